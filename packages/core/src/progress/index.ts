@@ -1,0 +1,2 @@
+export * from './mergeProgress';
+export * from './progress.schema';

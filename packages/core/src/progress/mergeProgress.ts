@@ -1,0 +1,79 @@
+import type { Attempt, HuntProgress, Progress, TrailProgress } from './progress.schema';
+
+function getEarliestInstant(...instants: (string | undefined)[]): string | undefined {
+  const definedInstants = instants.filter((instant) => instant !== undefined);
+  return definedInstants.sort((a, b) => Date.parse(a) - Date.parse(b))[0];
+}
+
+function uniteIds(a: readonly string[], b: readonly string[]): string[] {
+  return [...new Set([...a, ...b])].sort();
+}
+
+/** Merges by `key`; `merge` receives two records with the same key. */
+function mergeByKey<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+  merge: (a: Item, b: Item) => Item,
+): Item[] {
+  const itemsByKey = new Map<string, Item>();
+  for (const item of items) {
+    const existingItem = itemsByKey.get(getKey(item));
+    itemsByKey.set(getKey(item), existingItem ? merge(existingItem, item) : item);
+  }
+  return [...itemsByKey.values()].sort((a, b) => (getKey(a) < getKey(b) ? -1 : 1));
+}
+
+/** The higher attempt wins. Within one attempt, `idLists` replaces the lists of `a`. */
+function mergeAttempts<Item extends Attempt>(a: Item, b: Item, idLists: Partial<Item>): Item {
+  if (a.attemptNumber !== b.attemptNumber) {
+    const [older, newer] = a.attemptNumber < b.attemptNumber ? [a, b] : [b, a];
+    const previouslyCompletedAt = getEarliestInstant(
+      older.previouslyCompletedAt,
+      older.completedAt,
+      newer.previouslyCompletedAt,
+    );
+    return { ...newer, previouslyCompletedAt };
+  }
+  return {
+    ...a,
+    ...idLists,
+    startedAt: getEarliestInstant(a.startedAt, b.startedAt),
+    completedAt: getEarliestInstant(a.completedAt, b.completedAt),
+    previouslyCompletedAt: getEarliestInstant(a.previouslyCompletedAt, b.previouslyCompletedAt),
+  };
+}
+
+function mergeTrailProgress(a: TrailProgress, b: TrailProgress): TrailProgress {
+  const stopToggles = mergeByKey(
+    [...(a.stopToggles ?? []), ...(b.stopToggles ?? [])],
+    (toggle) => toggle.stopId,
+    (first, second) => (first.count >= second.count ? first : second),
+  );
+  return mergeAttempts(a, b, {
+    visitedStopIds: uniteIds(a.visitedStopIds, b.visitedStopIds),
+    stopToggles: stopToggles.length > 0 ? stopToggles : undefined,
+  });
+}
+
+function mergeHuntProgress(a: HuntProgress, b: HuntProgress): HuntProgress {
+  return mergeAttempts(a, b, {
+    solvedStepIds: uniteIds(a.solvedStepIds, b.solvedStepIds),
+    hintedStepIds: uniteIds(a.hintedStepIds, b.hintedStepIds),
+  });
+}
+
+/** Commutative, associative and idempotent, so devices converge in any order of requests. */
+export function mergeProgress(a: Progress, b: Progress): Progress {
+  return {
+    trailProgress: mergeByKey(
+      [...a.trailProgress, ...b.trailProgress],
+      (progress) => progress.trailId,
+      mergeTrailProgress,
+    ),
+    huntProgress: mergeByKey(
+      [...a.huntProgress, ...b.huntProgress],
+      (progress) => progress.huntId,
+      mergeHuntProgress,
+    ),
+  };
+}

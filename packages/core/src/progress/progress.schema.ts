@@ -1,0 +1,41 @@
+import * as z from 'zod';
+import { idSchema, instantSchema } from '../content';
+
+const MAX_ID_COUNT = 500;
+const idListSchema = z.array(idSchema).max(MAX_ID_COUNT);
+
+const attemptSchema = z.object({
+  /** Raised by "Start again". */
+  attemptNumber: z.int32().min(1),
+  startedAt: instantSchema,
+  completedAt: instantSchema.optional(),
+  /** The earliest completion of any earlier attempt, so that a restart keeps the stamp. */
+  previouslyCompletedAt: instantSchema.optional(),
+});
+export type Attempt = z.infer<typeof attemptSchema>;
+
+export const trailProgressSchema = attemptSchema.extend({
+  trailId: idSchema,
+  /** Every stop marked in this attempt. The list only grows, so that it merges by union. */
+  visitedStopIds: idListSchema,
+  /** Undo and redo operations per stop. An odd `count` means that the mark is undone. */
+  stopToggles: z
+    .array(z.object({ stopId: idSchema, count: z.int32().min(1) }))
+    .max(MAX_ID_COUNT)
+    .optional(),
+});
+export type TrailProgress = z.infer<typeof trailProgressSchema>;
+
+export const huntProgressSchema = attemptSchema.extend({
+  huntId: idSchema,
+  solvedStepIds: idListSchema,
+  hintedStepIds: idListSchema,
+});
+export type HuntProgress = z.infer<typeof huntProgressSchema>;
+
+/** The request and response body of `PUT /me/progress`. */
+export const progressSchema = z.object({
+  trailProgress: z.array(trailProgressSchema).max(MAX_ID_COUNT),
+  huntProgress: z.array(huntProgressSchema).max(MAX_ID_COUNT),
+});
+export type Progress = z.infer<typeof progressSchema>;
