@@ -1,0 +1,13 @@
+import type * as z from 'zod';
+import { HttpError } from './HttpError';
+
+/** Validates a request's body, query or parameters. Throws a 400 for the first invalid field. */
+export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+
+  const [issue] = result.error.issues;
+  throw new HttpError(400, 'invalid_request', issue?.message ?? 'The request is not valid.', {
+    field: issue?.path.join('.') || undefined,
+  });
+}
