@@ -1,1 +1,4 @@
-export {};
+export * from './cityTime';
+export * from './statusDescription';
+export * from './venueStatus';
+export * from './weeklyHours';

@@ -1,0 +1,75 @@
+import * as z from 'zod';
+import { CONTENT_KINDS, type Content } from '@rambla/core';
+import type { RecordStorage, StorageOperation } from '../storage.types';
+
+/** Increment when a content schema changes: a cache of another version is downloaded again. */
+export const CACHE_FORMAT_VERSION = 1;
+
+const COLLECTION = 'content';
+const METADATA_KEY = 'metadata';
+
+export interface ContentSnapshot {
+  content: Content;
+  cursor: string;
+  refreshedAtMs: number;
+}
+
+export interface ContentCache {
+  /** Resolves to null if there is no usable cache. An unusable one is deleted. */
+  readSnapshot(): Promise<ContentSnapshot | null>;
+  /** Writes in one transaction, skipping each list that is already stored. */
+  writeSnapshot(snapshot: ContentSnapshot): Promise<void>;
+}
+
+/** Records were validated when downloaded; validating them again would dominate launch time. */
+function createListSchema<Kind extends keyof Content>(): z.ZodType<Content[Kind]> {
+  return z.custom<Content[Kind]>(Array.isArray);
+}
+
+const cacheSchema = z.object({
+  [METADATA_KEY]: z.object({
+    formatVersion: z.literal(CACHE_FORMAT_VERSION),
+    cursor: z.string(),
+    refreshedAtMs: z.number(),
+  }),
+  venues: createListSchema<'venues'>(),
+  offers: createListSchema<'offers'>(),
+  trails: createListSchema<'trails'>(),
+  hunts: createListSchema<'hunts'>(),
+});
+
+function createPutOperation(key: string, value: unknown): StorageOperation {
+  return { type: 'put', collection: COLLECTION, key, value: JSON.stringify(value) };
+}
+
+/** Stores one JSON array per content kind, so that a launch is one query and five `JSON.parse`s. */
+export function createContentCache(storage: RecordStorage): ContentCache {
+  let storedContent: Content | undefined;
+
+  return {
+    async readSnapshot() {
+      try {
+        const records = await storage.readCollection(COLLECTION);
+        if (records.length === 0) return null;
+        const { metadata, ...content } = cacheSchema.parse(
+          Object.fromEntries(records.map(({ key, value }) => [key, JSON.parse(value)])),
+        );
+        storedContent = content;
+        return { content, cursor: metadata.cursor, refreshedAtMs: metadata.refreshedAtMs };
+      } catch {
+        // If the reset fails too, the app still runs on the content that it downloads.
+        await storage.reset().catch(() => undefined);
+        return null;
+      }
+    },
+
+    async writeSnapshot({ content, ...metadata }) {
+      const changedKinds = CONTENT_KINDS.filter((kind) => content[kind] !== storedContent?.[kind]);
+      await storage.write([
+        ...changedKinds.map((kind) => createPutOperation(kind, content[kind])),
+        createPutOperation(METADATA_KEY, { formatVersion: CACHE_FORMAT_VERSION, ...metadata }),
+      ]);
+      storedContent = content;
+    },
+  };
+}
