@@ -1,4 +1,5 @@
 export * from './account';
+export * from './admin';
 export * from './city';
 export * from './content';
 export * from './geo';

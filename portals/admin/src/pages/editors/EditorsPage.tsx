@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { PageHeader } from '../../components/PageHeader';
+
+export function EditorsPage(): ReactElement {
+  return <PageHeader title="Editors" />;
+}

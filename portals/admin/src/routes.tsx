@@ -1,0 +1,35 @@
+import type { ComponentType } from 'react';
+import { createBrowserRouter, type RouteObject } from 'react-router';
+import { LoadingState } from './components/LoadingState';
+import { NotFoundPage } from './layout/NotFoundPage';
+import { RouteErrorPage } from './layout/RouteErrorPage';
+import { SessionGuard } from './layout/SessionGuard';
+import { SignOutPage } from './layout/SignOutPage';
+
+function createLazyRoute(path: string, loadPage: () => Promise<ComponentType>): RouteObject {
+  return { path, lazy: { Component: loadPage }, ErrorBoundary: RouteErrorPage };
+}
+
+const publicRoutes = [
+  createLazyRoute('sign-in', async () => (await import('./pages/sign-in/SignInPage')).SignInPage),
+  { path: 'sign-out', Component: SignOutPage },
+];
+
+const editorRoutes = [
+  createLazyRoute('', async () => (await import('./pages/overview/OverviewPage')).OverviewPage),
+  createLazyRoute('import', async () => (await import('./pages/import/ImportPage')).ImportPage),
+  createLazyRoute('history', async () => (await import('./pages/history/HistoryPage')).HistoryPage),
+  createLazyRoute('editors', async () => (await import('./pages/editors/EditorsPage')).EditorsPage),
+  { path: '*', Component: NotFoundPage },
+];
+
+export const router = createBrowserRouter(
+  [
+    {
+      HydrateFallback: LoadingState,
+      ErrorBoundary: RouteErrorPage,
+      children: [...publicRoutes, { Component: SessionGuard, children: editorRoutes }],
+    },
+  ],
+  { basename: '/admin' },
+);

@@ -1,0 +1,48 @@
+import { createTheme, type CSSProperties } from '@mui/material';
+import {
+  FONT_FAMILY,
+  fontSizes,
+  fontWeights,
+  lineHeights,
+  palettes,
+  radii,
+  type TextVariant,
+} from '@rambla/tokens';
+import { components } from './components';
+import { createPalette } from './palette';
+
+function createTextStyle(variant: TextVariant, weight: keyof typeof fontWeights): CSSProperties {
+  return {
+    fontSize: `${fontSizes[variant] / 16}rem`,
+    lineHeight: lineHeights[variant] / fontSizes[variant],
+    fontWeight: fontWeights[weight],
+  };
+}
+
+export const theme = createTheme({
+  cssVariables: true,
+  colorSchemes: {
+    light: { palette: createPalette(palettes.light) },
+    dark: { palette: createPalette(palettes.dark) },
+  },
+  shape: { borderRadius: radii.input },
+  typography: {
+    fontFamily: `${FONT_FAMILY}, system-ui, sans-serif`,
+    fontWeightRegular: fontWeights.regular,
+    fontWeightMedium: fontWeights.bold,
+    fontWeightBold: fontWeights.bold,
+    h1: { ...createTextStyle('heading', 'bold'), letterSpacing: '-0.02em' },
+    h2: createTextStyle('section', 'bold'),
+    h3: createTextStyle('title', 'bold'),
+    subtitle1: createTextStyle('body', 'bold'),
+    subtitle2: createTextStyle('meta', 'bold'),
+    body1: createTextStyle('body', 'regular'),
+    body2: createTextStyle('meta', 'medium'),
+    caption: createTextStyle('tab', 'bold'),
+    button: { ...createTextStyle('body', 'bold'), textTransform: 'none' },
+  },
+  components: {
+    ...components,
+    MuiTypography: { defaultProps: { variantMapping: { subtitle1: 'p', subtitle2: 'p' } } },
+  },
+});
