@@ -1,0 +1,96 @@
+import { getBearingDegrees, type Coordinates } from '../geo';
+import { getLineLengthMeters, getPointAlongLine } from './polyline';
+import type { Maneuver, RouteStep } from './route.types';
+import type { WaySection } from './walkingGraph.types';
+
+/** A shorter section, such as the crossing of a dual carriageway, gets no instruction. */
+const MIN_STEP_LENGTH_METERS = 15;
+/** Bearings are measured over this distance, so that a kink at a junction is not a turn. */
+const BEARING_DISTANCE_METERS = 15;
+
+const MIN_SLIGHT_TURN_DEGREES = 20;
+const MIN_TURN_DEGREES = 50;
+const MIN_SHARP_TURN_DEGREES = 135;
+
+function getInitialBearing(line: readonly Coordinates[]): number {
+  return getBearingDegrees(line[0]!, getPointAlongLine(line, BEARING_DISTANCE_METERS));
+}
+
+/** Returns the change of direction from `previous` to `next` in [-180, 180); right is positive. */
+function getTurnDegrees(previous: WaySection, next: WaySection): number {
+  const backwardBearing = getInitialBearing([...previous.points].reverse());
+  return ((getInitialBearing(next.points) - backwardBearing + 360) % 360) - 180;
+}
+
+function getManeuver(turnDegrees: number): Maneuver {
+  const isLeft = turnDegrees < 0;
+  const magnitude = Math.abs(turnDegrees);
+  if (magnitude < MIN_SLIGHT_TURN_DEGREES) return 'straight';
+  if (magnitude < MIN_TURN_DEGREES) return isLeft ? 'slightLeft' : 'slightRight';
+  if (magnitude < MIN_SHARP_TURN_DEGREES) return isLeft ? 'left' : 'right';
+  return isLeft ? 'sharpLeft' : 'sharpRight';
+}
+
+function isContinuation(previous: WaySection, next: WaySection): boolean {
+  return (
+    previous.name === next.name &&
+    (previous.kind === 'steps') === (next.kind === 'steps') &&
+    Math.abs(getTurnDegrees(previous, next)) < MIN_TURN_DEGREES
+  );
+}
+
+interface PositionedSection extends WaySection {
+  startDistanceMeters: number;
+}
+
+function mergeContinuations(sections: readonly PositionedSection[]): PositionedSection[] {
+  const mergedSections: PositionedSection[] = [];
+  sections.forEach((section, index) => {
+    if (index > 0 && isContinuation(sections[index - 1]!, section)) {
+      mergedSections[mergedSections.length - 1]!.points.push(...section.points.slice(1));
+    } else {
+      mergedSections.push({ ...section, points: [...section.points] });
+    }
+  });
+  return mergedSections;
+}
+
+function needsInstruction({ kind, points }: WaySection): boolean {
+  return kind === 'steps' || getLineLengthMeters(points) >= MIN_STEP_LENGTH_METERS;
+}
+
+/**
+ * Converts consecutive `sections` to instructions. The first section begins `startOffsetMeters`
+ * into a route of `routeLengthMeters`; the steps' distances add up to that length.
+ */
+export function createRouteSteps(
+  sections: readonly WaySection[],
+  startOffsetMeters: number,
+  routeLengthMeters: number,
+): RouteStep[] {
+  let distanceMeters = startOffsetMeters;
+  const positionedSections = sections.map((section) => {
+    const startDistanceMeters = distanceMeters;
+    distanceMeters += getLineLengthMeters(section.points);
+    return { ...section, startDistanceMeters };
+  });
+
+  // The second merge joins the two sides of a section that the filter removed.
+  const stepSections = mergeContinuations(
+    mergeContinuations(positionedSections).filter(needsInstruction),
+  );
+
+  return stepSections.map((section, index) => {
+    const previousSection = stepSections[index - 1];
+    const startDistanceMeters = previousSection ? section.startDistanceMeters : 0;
+    const endDistanceMeters = stepSections[index + 1]?.startDistanceMeters ?? routeLengthMeters;
+    return {
+      maneuver: previousSection ? getManeuver(getTurnDegrees(previousSection, section)) : 'depart',
+      name: section.name,
+      kind: section.kind,
+      bearingDegrees: getInitialBearing(section.points),
+      startDistanceMeters,
+      distanceMeters: endDistanceMeters - startDistanceMeters,
+    };
+  });
+}
