@@ -1,5 +1,7 @@
 export * from './contentUpdate.schema';
 export * from './fields';
+export * from './formatOpeningHours';
+export * from './history.types';
 export * from './hunt.schema';
 export * from './offer.schema';
 export * from './subcategories';

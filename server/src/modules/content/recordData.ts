@@ -1,0 +1,44 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  huntSchema,
+  offerSchema,
+  trailSchema,
+  venueSchema,
+  type ContentKind,
+  type FieldChange,
+} from '@rambla/core';
+import type * as z from 'zod';
+import type { ContentRecord, RecordData } from './content.types';
+
+export const RECORD_SCHEMAS: { [Kind in ContentKind]: z.ZodType<RecordData<Kind>> } = {
+  venues: venueSchema,
+  offers: offerSchema,
+  trails: trailSchema,
+  hunts: huntSchema,
+};
+
+/** The write path sets these. */
+const GENERATED_FIELDS = new Set(['id', 'updatedAt']);
+
+export function getFieldChanges(previousData: object, nextData: object): FieldChange[] {
+  const fieldChanges: FieldChange[] = [];
+  for (const field of Object.keys({ ...previousData, ...nextData })) {
+    const before: unknown = Reflect.get(previousData, field);
+    const after: unknown = Reflect.get(nextData, field);
+    if (before === after || GENERATED_FIELDS.has(field)) continue;
+    if (!isDeepStrictEqual(before, after)) fieldChanges.push({ field, before, after });
+  }
+  return fieldChanges;
+}
+
+export function getRecordTitle(data: RecordData): string {
+  return ('name' in data ? data.name : data.title) || 'Untitled';
+}
+
+/** Whether phones get the record. They are told that any other record is deleted. */
+export function isDelivered(
+  record: Pick<ContentRecord, 'data' | 'isDraft' | 'isDeleted'>,
+): boolean {
+  const isInactive = 'active' in record.data && !record.data.active;
+  return !record.isDeleted && !record.isDraft && !isInactive;
+}
