@@ -1,0 +1,35 @@
+import { describe, expect, it } from 'vitest';
+import { toCityTime } from '../../status';
+import { filterVenues, sortVenuesByDistance } from '..';
+import { createVenue } from './createVenue';
+
+const MONDAY_MORNING = toCityTime(new Date('2026-06-01T10:00:00Z'), 'UTC');
+const MONDAY_HOURS = [{ day: 1, opens: '09:00', closes: '17:00' }];
+
+describe('filterVenues', () => {
+  it('leaves closed and unknown venues out of "open"', () => {
+    const openVenue = createVenue({ openingHours: MONDAY_HOURS });
+    const venues = [openVenue, createVenue({ statusOverride: 'closedToday' }), createVenue()];
+    expect(filterVenues(venues, { openAt: MONDAY_MORNING })).toEqual([openVenue]);
+  });
+
+  it('combines filters with AND', () => {
+    const match = createVenue({ subcategory: 'cafe', openingHours: MONDAY_HOURS });
+    const venues = [
+      match,
+      { ...match, district: 'Aguada' },
+      { ...match, subcategory: 'bar' },
+      { ...match, openingHours: [] },
+    ];
+    expect(
+      filterVenues(venues, { district: 'Centro', subcategory: 'cafe', openAt: MONDAY_MORNING }),
+    ).toEqual([match]);
+  });
+});
+
+describe('sortVenuesByDistance', () => {
+  it('lists the nearest venue first', () => {
+    const [far, near] = [createVenue({ lat: 0.02 }), createVenue({ lat: -0.01 })];
+    expect(sortVenuesByDistance([far, near], { lat: 0, lng: 0 })).toEqual([near, far]);
+  });
+});

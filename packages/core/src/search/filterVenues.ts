@@ -1,0 +1,29 @@
+import type { Subcategory, Venue } from '../content';
+import { getDistanceMeters, type Coordinates } from '../geo';
+import { getVenueStatus, type CityTime } from '../status';
+
+export interface VenueFilters {
+  district?: string;
+  subcategory?: Subcategory;
+  /** Keeps the venues that are open at this time; those of unknown status are left out. */
+  openAt?: CityTime;
+}
+
+export function filterVenues(
+  venues: readonly Venue[],
+  { district, subcategory, openAt }: VenueFilters,
+): Venue[] {
+  return venues.filter(
+    (venue) =>
+      (district === undefined || venue.district === district) &&
+      (subcategory === undefined || venue.subcategory === subcategory) &&
+      (openAt === undefined || getVenueStatus(venue, openAt) === 'open'),
+  );
+}
+
+export function sortVenuesByDistance(venues: readonly Venue[], origin: Coordinates): Venue[] {
+  return venues
+    .map((venue) => ({ venue, distanceMeters: getDistanceMeters(origin, venue) }))
+    .sort((a, b) => a.distanceMeters - b.distanceMeters)
+    .map(({ venue }) => venue);
+}
