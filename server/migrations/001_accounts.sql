@@ -15,11 +15,10 @@ CREATE INDEX ON sessions (user_id);
 
 -- A code precedes its account, so it is keyed by address.
 CREATE TABLE sign_in_codes (
-  email text NOT NULL,
+  email text PRIMARY KEY,
   code_hash text NOT NULL,
   attempt_count integer NOT NULL DEFAULT 0,
-  expires_at timestamptz NOT NULL,
-  PRIMARY KEY (email, code_hash)
+  expires_at timestamptz NOT NULL
 );
 
 -- One row for each of an account's favourites, itineraries and progress. A request reads and

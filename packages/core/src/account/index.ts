@@ -1,2 +1,5 @@
+export * from './applyFavouriteChanges';
+export * from './applyItineraryChanges';
 export * from './auth.schema';
+export * from './editor.schema';
 export * from './sync.schema';

@@ -1,0 +1,19 @@
+import escapeHtml from 'escape-html';
+
+/** Markup that `html` inserts without escaping. */
+export class Html {
+  constructor(readonly markup: string) {}
+}
+
+type HtmlValue = Html | Html[] | string | number | undefined;
+
+function renderValue(value: HtmlValue): string {
+  if (value instanceof Html) return value.markup;
+  if (Array.isArray(value)) return value.map(renderValue).join('');
+  return escapeHtml(String(value ?? ''));
+}
+
+/** A template tag that escapes every interpolated string. */
+export function html(strings: TemplateStringsArray, ...values: HtmlValue[]): Html {
+  return new Html(String.raw({ raw: strings }, ...values.map(renderValue)));
+}

@@ -1,0 +1,123 @@
+import {
+  applyFavouriteChanges,
+  applyItineraryChanges,
+  mergeProgress,
+  progressSchema,
+  type AccountData,
+  type Favourite,
+  type FavouriteChange,
+  type ItineraryChange,
+  type Progress,
+  type SyncedItinerary,
+} from '@rambla/core';
+import { addDays } from 'date-fns/addDays';
+import { HttpError } from '../../http/HttpError';
+import { createUnauthorizedError } from '../auth/auth.errors';
+import type { AccountDocuments, AccountRepository, DocumentKind } from './account.types';
+
+export const MAX_FAVOURITE_COUNT = 5000;
+export const MAX_ITINERARY_COUNT = 500;
+
+/** Twice a session's idle timeout, so that a phone that was away long can repeat a request. */
+export const CHANGE_ID_RETENTION_DAYS = 180;
+
+const EMPTY_DOCUMENTS: AccountDocuments = {
+  favourites: [],
+  itineraries: { itineraries: [], lastRevision: 0 },
+  progress: { trailProgress: [], huntProgress: [] },
+};
+
+export interface AccountService {
+  getRecords(userId: string): Promise<Omit<AccountData, 'user'>>;
+  syncFavourites(userId: string, changes: FavouriteChange[]): Promise<Favourite[]>;
+  syncItineraries(userId: string, changes: ItineraryChange[]): Promise<SyncedItinerary[]>;
+  syncProgress(userId: string, progress: Progress): Promise<Progress>;
+}
+
+function createLimitError(limit: string): HttpError {
+  return new HttpError(422, 'limit_exceeded', `An account holds up to ${limit}.`);
+}
+
+/** Also drops a repeat within `changes`. */
+function selectNewChanges<Change extends { changeId: string }>(
+  changes: Change[],
+  appliedChangeIds: string[],
+): Change[] {
+  const seenIds = new Set(appliedChangeIds);
+  return changes.filter(({ changeId }) => {
+    const isNew = !seenIds.has(changeId.toLowerCase());
+    seenIds.add(changeId.toLowerCase());
+    return isNew;
+  });
+}
+
+export function createAccountService(dependencies: {
+  repository: AccountRepository;
+  getNow(): Date;
+}): AccountService {
+  const { repository, getNow } = dependencies;
+
+  /** Runs `update` again whenever another request writes between the read and the write. */
+  async function updateDocument<Kind extends DocumentKind, Change extends { changeId: string }>(
+    userId: string,
+    kind: Kind,
+    changes: Change[],
+    update: (body: AccountDocuments[Kind], newChanges: Change[]) => AccountDocuments[Kind],
+  ): Promise<AccountDocuments[Kind]> {
+    const changeIds = changes.map(({ changeId }) => changeId.toLowerCase());
+    while (true) {
+      const snapshot = await repository.readDocument(userId, kind, changeIds);
+      const storedBody = snapshot.body ?? EMPTY_DOCUMENTS[kind];
+      const newChanges = selectNewChanges(changes, snapshot.appliedChangeIds);
+      const body = update(storedBody, newChanges);
+      if (newChanges.length === 0 && JSON.stringify(body) === JSON.stringify(storedBody)) {
+        return body;
+      }
+
+      const result = await repository.writeDocument(userId, kind, {
+        body,
+        expectedVersion: snapshot.version,
+        changeIds,
+        changeIdsExpireAt: addDays(getNow(), CHANGE_ID_RETENTION_DAYS),
+      });
+      if (result === 'written') return body;
+      if (result === 'accountDeleted') throw createUnauthorizedError();
+    }
+  }
+
+  const service: AccountService = {
+    async getRecords(userId) {
+      const [favourites, itineraries, progress] = await Promise.all([
+        service.syncFavourites(userId, []),
+        service.syncItineraries(userId, []),
+        service.syncProgress(userId, EMPTY_DOCUMENTS.progress),
+      ]);
+      return { favourites, itineraries, ...progress };
+    },
+
+    syncFavourites: (userId, changes) =>
+      updateDocument(userId, 'favourites', changes, (storedFavourites, newChanges) => {
+        const favourites = applyFavouriteChanges(storedFavourites, newChanges);
+        if (favourites.length <= MAX_FAVOURITE_COUNT) return favourites;
+        throw createLimitError(`${MAX_FAVOURITE_COUNT} favourites`);
+      }),
+
+    async syncItineraries(userId, changes) {
+      const body = await updateDocument(userId, 'itineraries', changes, (storedSet, newChanges) => {
+        const set = applyItineraryChanges(storedSet, newChanges);
+        if (set.itineraries.length <= MAX_ITINERARY_COUNT) return set;
+        throw createLimitError(`${MAX_ITINERARY_COUNT} itineraries`);
+      });
+      return body.itineraries;
+    },
+
+    syncProgress: (userId, progress) =>
+      updateDocument(userId, 'progress', [], (storedProgress) => {
+        // Phones validate the response, so a union that exceeds the schema's limits is refused.
+        const mergedProgress = progressSchema.safeParse(mergeProgress(storedProgress, progress));
+        if (mergedProgress.success) return mergedProgress.data;
+        throw new HttpError(422, 'limit_exceeded', 'That is more progress than an account holds.');
+      }),
+  };
+  return service;
+}

@@ -1,0 +1,121 @@
+import type { UserProfile } from '@rambla/core';
+import type { Pool } from '../../database/pool';
+import { runInTransaction } from '../../database/runInTransaction';
+import type { AuthRepository, CodeRedemption } from './auth.types';
+
+interface UserRow {
+  id: string;
+  email: string;
+  display_name: string | null;
+  password_hash: string | null;
+  created_at: Date;
+}
+
+function toProfile(row: UserRow): UserProfile {
+  return {
+    uid: row.id,
+    email: row.email,
+    displayName: row.display_name ?? undefined,
+    createdAt: row.created_at.toISOString(),
+  };
+}
+
+function redeemCode(pool: Pool, redemption: CodeRedemption): Promise<UserProfile | undefined> {
+  const { profile, codeHash, passwordHash, session } = redemption;
+  return runInTransaction(pool, async (client) => {
+    const { rowCount } = await client.query(
+      'DELETE FROM sign_in_codes WHERE email = $1 AND code_hash = $2',
+      [profile.email, codeHash],
+    );
+    if (rowCount === 0) return undefined;
+
+    const { rows } = await client.query<UserRow>(
+      `INSERT INTO users (id, email, display_name, password_hash, created_at)
+       VALUES ($1, $2, $3, $4, $5)
+       ON CONFLICT (email) DO UPDATE SET
+         display_name = COALESCE(EXCLUDED.display_name, users.display_name),
+         password_hash = COALESCE(EXCLUDED.password_hash, users.password_hash)
+       RETURNING *`,
+      [profile.uid, profile.email, profile.displayName, passwordHash, profile.createdAt],
+    );
+    const user = toProfile(rows[0]!);
+    if (passwordHash) await client.query('DELETE FROM sessions WHERE user_id = $1', [user.uid]);
+    await client.query(
+      'INSERT INTO sessions (token_hash, user_id, expires_at) VALUES ($1, $2, $3)',
+      [session.tokenHash, user.uid, session.expiresAt],
+    );
+    return user;
+  });
+}
+
+export function createPostgresAuthRepository(pool: Pool): AuthRepository {
+  return {
+    async saveCode({ email, codeHash, expiresAt }) {
+      await pool.query(
+        `INSERT INTO sign_in_codes (email, code_hash, expires_at) VALUES ($1, $2, $3)
+         ON CONFLICT (email) DO UPDATE SET code_hash = $2, expires_at = $3, attempt_count = 0`,
+        [email, codeHash, expiresAt],
+      );
+    },
+
+    async claimCodeAttempt(email, maxAttemptCount, now) {
+      const { rows } = await pool.query<{ code_hash: string }>(
+        `UPDATE sign_in_codes SET attempt_count = attempt_count + 1
+         WHERE email = $1 AND attempt_count < $2 AND expires_at > $3
+         RETURNING code_hash`,
+        [email, maxAttemptCount, now],
+      );
+      return rows[0]?.code_hash;
+    },
+
+    redeemCode: (redemption) => redeemCode(pool, redemption),
+
+    async findUser(email) {
+      const { rows } = await pool.query<UserRow>('SELECT * FROM users WHERE email = $1', [email]);
+      return rows[0] && { profile: toProfile(rows[0]), passwordHash: rows[0].password_hash };
+    },
+
+    async deleteUser(email) {
+      await runInTransaction(pool, async (client) => {
+        await client.query('DELETE FROM sign_in_codes WHERE email = $1', [email]);
+        await client.query('DELETE FROM users WHERE email = $1', [email]);
+      });
+    },
+
+    async createSession({ profile, passwordHash }, { tokenHash, expiresAt }) {
+      const { rowCount } = await pool.query(
+        `INSERT INTO sessions (token_hash, user_id, expires_at)
+         SELECT $1, id, $2 FROM users WHERE id = $3 AND password_hash = $4 FOR SHARE`,
+        [tokenHash, expiresAt, profile.uid, passwordHash],
+      );
+      return rowCount === 1;
+    },
+
+    async findSession(tokenHash, now) {
+      const { rows } = await pool.query<UserRow & { expires_at: Date }>({
+        name: 'find-session',
+        text: `SELECT id, email, display_name, created_at, expires_at
+               FROM sessions JOIN users ON users.id = user_id
+               WHERE token_hash = $1 AND expires_at > $2`,
+        values: [tokenHash, now],
+      });
+      return rows[0] && { tokenHash, expiresAt: rows[0].expires_at, user: toProfile(rows[0]) };
+    },
+
+    async extendSession({ tokenHash, expiresAt }) {
+      await pool.query('UPDATE sessions SET expires_at = $2 WHERE token_hash = $1', [
+        tokenHash,
+        expiresAt,
+      ]);
+    },
+
+    async deleteSession(tokenHash) {
+      await pool.query('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);
+    },
+
+    async purgeExpired(now) {
+      await pool.query('DELETE FROM sign_in_codes WHERE expires_at <= $1', [now]);
+      await pool.query('DELETE FROM sessions WHERE expires_at <= $1', [now]);
+    },
+  };
+}
