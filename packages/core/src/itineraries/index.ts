@@ -1,1 +1,2 @@
 export * from './itinerary.schema';
+export * from './itineraryStops';

@@ -1,4 +1,5 @@
 import { getBearingDegrees, type Coordinates } from '../geo';
+import { getTurnDegrees } from '../location';
 import { getLineLengthMeters, getPointAlongLine } from './polyline';
 import type { Maneuver, RouteStep } from './route.types';
 import type { WaySection } from './walkingGraph.types';
@@ -17,9 +18,9 @@ function getInitialBearing(line: readonly Coordinates[]): number {
 }
 
 /** Returns the change of direction from `previous` to `next` in [-180, 180); right is positive. */
-function getTurnDegrees(previous: WaySection, next: WaySection): number {
+function getJunctionTurnDegrees(previous: WaySection, next: WaySection): number {
   const backwardBearing = getInitialBearing([...previous.points].reverse());
-  return ((getInitialBearing(next.points) - backwardBearing + 360) % 360) - 180;
+  return getTurnDegrees(backwardBearing + 180, getInitialBearing(next.points));
 }
 
 function getManeuver(turnDegrees: number): Maneuver {
@@ -35,7 +36,7 @@ function isContinuation(previous: WaySection, next: WaySection): boolean {
   return (
     previous.name === next.name &&
     (previous.kind === 'steps') === (next.kind === 'steps') &&
-    Math.abs(getTurnDegrees(previous, next)) < MIN_TURN_DEGREES
+    Math.abs(getJunctionTurnDegrees(previous, next)) < MIN_TURN_DEGREES
   );
 }
 
@@ -85,7 +86,9 @@ export function createRouteSteps(
     const startDistanceMeters = previousSection ? section.startDistanceMeters : 0;
     const endDistanceMeters = stepSections[index + 1]?.startDistanceMeters ?? routeLengthMeters;
     return {
-      maneuver: previousSection ? getManeuver(getTurnDegrees(previousSection, section)) : 'depart',
+      maneuver: previousSection
+        ? getManeuver(getJunctionTurnDegrees(previousSection, section))
+        : 'depart',
       name: section.name,
       kind: section.kind,
       bearingDegrees: getInitialBearing(section.points),

@@ -1,6 +1,7 @@
-import { isWithinBounds, UNITS_PER_DEGREE, type Bounds, type Coordinates } from '@rambla/core';
+import { isWithinBounds, type Bounds, type Coordinates } from '@rambla/core';
 import type { Position } from 'geojson';
 import type { OsmFeature } from '../extract/osmFeature';
+import { toCoordinates } from '../geometry/shapes';
 import { isBlockingBarrier } from './accessRules';
 import { collectWalkableLines, getPositionKey } from './collectWalkableLines';
 import { selectLargestComponent } from './selectLargestComponent';
@@ -15,13 +16,6 @@ function expandBounds({ west, south, east, north }: Bounds): Bounds {
     south: south - BOUNDS_MARGIN_DEGREES,
     east: east + BOUNDS_MARGIN_DEGREES,
     north: north + BOUNDS_MARGIN_DEGREES,
-  };
-}
-
-function toCoordinates([lng, lat]: Position): Coordinates {
-  return {
-    lat: Math.round(lat! * UNITS_PER_DEGREE) / UNITS_PER_DEGREE,
-    lng: Math.round(lng! * UNITS_PER_DEGREE) / UNITS_PER_DEGREE,
   };
 }
 

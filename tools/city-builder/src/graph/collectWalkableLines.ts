@@ -1,6 +1,7 @@
 import { UNITS_PER_DEGREE, type WayKind } from '@rambla/core';
-import type { Geometry, Position } from 'geojson';
+import type { Position } from 'geojson';
 import type { OsmFeature } from '../extract/osmFeature';
+import { getLines, getPolygons } from '../geometry/shapes';
 import { getWalkableKind, isPedestrianArea } from './accessRules';
 import { findSquareCrossings } from './findSquareCrossings';
 
@@ -13,16 +14,6 @@ export interface WalkableLine {
 /** GeoJSON ways have no node ids, so equal coordinates identify a shared node. */
 export function getPositionKey([lng, lat]: Position): string {
   return `${Math.round(lng! * UNITS_PER_DEGREE)},${Math.round(lat! * UNITS_PER_DEGREE)}`;
-}
-
-function getPolygons(geometry: Geometry): Position[][][] {
-  if (geometry.type === 'Polygon') return [geometry.coordinates];
-  return geometry.type === 'MultiPolygon' ? geometry.coordinates : [];
-}
-
-function getLinesAndRings(geometry: Geometry): Position[][] {
-  if (geometry.type === 'LineString') return [geometry.coordinates];
-  return geometry.type === 'MultiLineString' ? geometry.coordinates : getPolygons(geometry).flat();
 }
 
 function countLinesByPosition(lines: readonly WalkableLine[]): Map<string, number> {
@@ -44,7 +35,11 @@ export function collectWalkableLines(features: readonly OsmFeature[]): WalkableL
     return [{ geometry, kind, name: properties.name ?? '' }];
   });
   const lines = ways.flatMap(({ geometry, kind, name }) =>
-    getLinesAndRings(geometry).map((positions) => ({ name, kind, positions })),
+    [...getLines(geometry), ...getPolygons(geometry).flat()].map((positions) => ({
+      name,
+      kind,
+      positions,
+    })),
   );
 
   const lineCounts = countLinesByPosition(lines);

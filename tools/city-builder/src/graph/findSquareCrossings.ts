@@ -1,4 +1,5 @@
 import type { Position } from 'geojson';
+import { isInPolygon } from '../geometry/shapes';
 
 type Line = [Position, Position];
 
@@ -18,27 +19,15 @@ function areLinesCrossing(first: Line, second: Line): boolean {
   );
 }
 
-/** The even-odd rule, which also excludes holes. */
-function isInsideBoundary(point: Position, boundary: readonly Line[]): boolean {
-  const sidesToTheEast = boundary.filter((side) => {
-    const isStartNorth = side[0][1]! > point[1]!;
-    const isEndNorth = side[1][1]! > point[1]!;
-    return isStartNorth !== isEndNorth && getOrientation(side, point) > 0 === isEndNorth;
-  });
-  return sidesToTheEast.length % 2 === 1;
-}
-
-function isLineInside(line: Line, boundary: readonly Line[]): boolean {
+function isLineInside(line: Line, rings: Position[][], boundary: readonly Line[]): boolean {
   const [start, end] = line;
   const midpoint = [(start[0]! + end[0]!) / 2, (start[1]! + end[1]!) / 2];
-  return (
-    isInsideBoundary(midpoint, boundary) && !boundary.some((side) => areLinesCrossing(line, side))
-  );
+  return isInPolygon(midpoint, rings) && !boundary.some((side) => areLinesCrossing(line, side));
 }
 
 /** Returns the straight lines between a square's entrances that stay inside its `rings`. */
 export function findSquareCrossings(
-  rings: readonly Position[][],
+  rings: Position[][],
   isEntrance: (position: Position) => boolean,
 ): Line[] {
   const boundary = rings.flatMap((ring) =>
@@ -47,5 +36,5 @@ export function findSquareCrossings(
   const entrances = boundary.map(([start]) => start).filter(isEntrance);
   return entrances
     .flatMap((start, index) => entrances.slice(index + 1).map((end): Line => [start, end]))
-    .filter((line) => isLineInside(line, boundary));
+    .filter((line) => isLineInside(line, rings, boundary));
 }

@@ -1,0 +1,59 @@
+import type { Venue } from '../content';
+import { getDistanceMeters, type Coordinates } from '../geo';
+import { findRoute, type WalkingGraph } from '../routing';
+import { MAX_ITINERARY_VENUE_COUNT } from './itinerary.schema';
+import { optimizeVisitOrder, type DistanceMatrix } from './optimizeVisitOrder';
+
+export type AddStopRefusal = 'duplicate' | 'full';
+
+/** Returns the reason why `venueId` cannot be added to `venueIds`, or null if it can. */
+export function getAddStopRefusal(
+  venueIds: readonly string[],
+  venueId: string,
+): AddStopRefusal | null {
+  if (venueIds.includes(venueId)) return 'duplicate';
+  return venueIds.length >= MAX_ITINERARY_VENUE_COUNT ? 'full' : null;
+}
+
+/** Returns a copy of `venueIds` with the entry at `fromIndex` moved to `toIndex`. */
+export function moveStop(
+  venueIds: readonly string[],
+  fromIndex: number,
+  toIndex: number,
+): string[] {
+  const movedIds = [...venueIds];
+  movedIds.splice(toIndex, 0, ...movedIds.splice(fromIndex, 1));
+  return movedIds;
+}
+
+/** Returns the venues of `venueIds` in order, without those that are no longer listed. */
+export function getListedVenues(
+  venueIds: readonly string[],
+  venuesById: ReadonlyMap<string, Venue>,
+): Venue[] {
+  return venueIds.flatMap((venueId) => venuesById.get(venueId) ?? []);
+}
+
+/** A pair of stops without a route counts with its straight-line distance. */
+function createDistanceMatrix(graph: WalkingGraph, stops: readonly Coordinates[]): DistanceMatrix {
+  const lowerTriangle = stops.map((from, row) =>
+    stops
+      .slice(0, row + 1)
+      .map((to) => findRoute(graph, from, to)?.distanceMeters ?? getDistanceMeters(from, to)),
+  );
+  return stops.map((_from, row) =>
+    stops.map((_to, column) => lowerTriangle[Math.max(row, column)]![Math.min(row, column)]!),
+  );
+}
+
+/** Keeps the first listed venue first, and moves venues that are no longer listed to the end. */
+export function findShortestOrder(
+  graph: WalkingGraph,
+  venueIds: readonly string[],
+  venuesById: ReadonlyMap<string, Venue>,
+): string[] {
+  const venues = getListedVenues(venueIds, venuesById);
+  const order = optimizeVisitOrder(createDistanceMatrix(graph, venues));
+  const unlistedIds = venueIds.filter((venueId) => !venuesById.has(venueId));
+  return [...order.map((index) => venues[index]!.id), ...unlistedIds];
+}
