@@ -1,0 +1,62 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Image } from 'expo-image';
+import type { Venue } from '@rambla/core';
+import { artworkTints, motion, radii } from '@rambla/tokens';
+import { useScheme } from '@/theme';
+import { getVenueArtwork } from '@/theme/venueArtwork';
+
+const PICTURE_SCALE = 0.64;
+
+interface VenueArtworkProps {
+  venue: Pick<Venue, 'category' | 'subcategory' | 'photoUrl'>;
+  /** The side of the square tile. `style` can widen the tile without scaling the picture. */
+  size?: number;
+  style?: StyleProp<ViewStyle>;
+  /** Drawn behind the picture. */
+  backdrop?: ReactNode;
+}
+
+/** The picture of the venue's type on a tinted ground, covered by its photo once that loads. */
+export function VenueArtwork({
+  venue,
+  size = 52,
+  style,
+  backdrop,
+}: Readonly<VenueArtworkProps>): ReactElement {
+  const [failedPhotoUrl, setFailedPhotoUrl] = useState<string>();
+  const { image, tint } = getVenueArtwork(venue);
+  const backgroundColor = artworkTints[useScheme()][tint];
+  const pictureSize = Math.round(size * PICTURE_SCALE);
+  const { photoUrl } = venue;
+  return (
+    <View aria-hidden style={[styles.tile, { width: size, height: size, backgroundColor }, style]}>
+      {backdrop}
+      <Image
+        accessibilityLabel=""
+        source={image}
+        style={{ width: pictureSize, height: pictureSize }}
+      />
+      {photoUrl !== undefined && photoUrl !== failedPhotoUrl && (
+        <Image
+          accessibilityLabel=""
+          source={{ uri: photoUrl }}
+          recyclingKey={photoUrl}
+          transition={motion.revealDurationMs}
+          onError={() => setFailedPhotoUrl(photoUrl)}
+          style={StyleSheet.absoluteFill}
+          testID="venue-photo"
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.tile,
+  },
+});

@@ -1,0 +1,101 @@
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatDistance, getVenueTypeLabel, type Venue } from '@rambla/core';
+import { spacing } from '@rambla/tokens';
+import { Text, Touchable } from '@/components/ui';
+import { useStatusText } from '@/hooks/useStatusText';
+import { joinStatusText } from '@/i18n/status.strings';
+import { formatStreetAddress, venueStrings } from '@/i18n/venue.strings';
+import { OfferBadge } from './OfferBadge';
+import { VenueArtwork } from './VenueArtwork';
+import { StatusLine } from './VenueStatusLabel';
+
+interface VenueRowProps {
+  venue: Venue;
+  /** Pass a stable function, so that the row isn't rendered again with its list. */
+  onPress: (venueId: string) => void;
+  distanceMeters?: number;
+  hasOffer?: boolean;
+  /** For a list that already shows the address. */
+  isAddressHidden?: boolean;
+  /** Rendered beside the tappable area, so it can be a control. */
+  trailing?: ReactNode;
+}
+
+type VenueRowContentProps = Omit<VenueRowProps, 'distanceMeters'> & { distance?: string };
+
+const VenueRowContent = memo(function VenueRowContent({
+  venue,
+  onPress,
+  distance,
+  hasOffer = false,
+  isAddressHidden = false,
+  trailing,
+}: Readonly<VenueRowContentProps>): ReactElement {
+  const statusText = useStatusText(venue);
+  const typeLabel = getVenueTypeLabel(venue);
+  const address = formatStreetAddress(venue);
+  const labelParts = [venue.name, typeLabel, address, joinStatusText(statusText), distance];
+  return (
+    <View style={styles.row}>
+      <Touchable
+        isCard
+        accessibilityLabel={[...labelParts, hasOffer && venueStrings.offer]
+          .filter(Boolean)
+          .join(', ')}
+        onPress={() => onPress(venue.id)}
+        style={styles.target}
+        testID="venue-row"
+      >
+        <View>
+          <VenueArtwork venue={venue} />
+          {hasOffer && <OfferBadge />}
+        </View>
+        <View style={styles.details}>
+          <View style={styles.titleLine}>
+            <Text weight="bold" numberOfLines={2}>
+              {venue.name}
+            </Text>
+            {distance !== undefined && (
+              <Text variant="meta" color="muted" style={styles.distance}>
+                {distance}
+              </Text>
+            )}
+          </View>
+          <Text variant="meta" color="muted" numberOfLines={1}>
+            {isAddressHidden ? typeLabel : `${typeLabel} · ${address}`}
+          </Text>
+          <StatusLine {...statusText} />
+        </View>
+      </Touchable>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </View>
+  );
+});
+
+/** Has no background: put it in a `RowGroup`, or in a `GroupedRow` within a long list. */
+export function VenueRow({ distanceMeters, ...props }: Readonly<VenueRowProps>): ReactElement {
+  const distance = distanceMeters === undefined ? undefined : formatDistance(distanceMeters);
+  return <VenueRowContent distance={distance} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  target: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  details: { flex: 1, gap: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  distance: { flexShrink: 0 },
+  trailing: { flexDirection: 'row', marginLeft: -spacing.md, marginRight: spacing.sm },
+});

@@ -1,0 +1,33 @@
+import type { Venue } from '@rambla/core';
+
+export function formatStreetAddress({ street, buildingNumber }: Venue): string {
+  return buildingNumber ? `${street} ${buildingNumber}` : street;
+}
+
+export function formatVenueCount(count: number): string {
+  return count === 1 ? '1 place' : `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} places`;
+}
+
+export const venueStrings = {
+  offer: 'Offer',
+  missingTitle: 'No longer listed',
+  missingMessage: 'This place has left the guide.',
+  removeMissing: 'Remove the place that is no longer listed',
+  explore: 'Explore the city',
+  share: 'Share',
+  shareFailed: "We couldn't share that. Please try again.",
+  directions: 'Directions',
+  addToItinerary: 'Add to itinerary',
+  website: 'Website',
+  call: 'Call',
+  getCallLabel: (phone: string): string => `Call ${phone}`,
+  getDistanceAway: (distance: string): string => `${distance} away`,
+  showOnMap: 'Show on map',
+  threeWordHint: 'Three-word address · tap to copy',
+  threeWordCopied: 'Three-word address copied',
+  copyFailed: "We couldn't copy that. Please try again.",
+  hoursTitle: 'Opening hours',
+  today: 'Today',
+  noHoursTitle: "We don't have hours for this place",
+  noHoursMessage: 'Check with them before you set off.',
+} as const;
