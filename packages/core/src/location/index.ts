@@ -1,1 +1,3 @@
-export {};
+export * from './arrival';
+export * from './compass';
+export * from './vicinity';

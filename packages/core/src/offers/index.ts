@@ -1,1 +1,2 @@
-export {};
+export * from './offerDates';
+export * from './offerListings';

@@ -1,2 +1,5 @@
+export * from './attempt';
+export * from './huntProgress';
 export * from './mergeProgress';
 export * from './progress.schema';
+export * from './trailProgress';
