@@ -1,16 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
-import {
-  huntSchema,
-  offerSchema,
-  trailSchema,
-  venueSchema,
-  type ContentKind,
-  type FieldChange,
-} from '@rambla/core';
-import type * as z from 'zod';
+import { huntSchema, offerSchema, trailSchema, venueSchema, type FieldChange } from '@rambla/core';
 import type { ContentRecord, RecordData } from './content.types';
 
-export const RECORD_SCHEMAS: { [Kind in ContentKind]: z.ZodType<RecordData<Kind>> } = {
+export const RECORD_SCHEMAS = {
   venues: venueSchema,
   offers: offerSchema,
   trails: trailSchema,

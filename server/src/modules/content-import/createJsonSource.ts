@@ -1,0 +1,95 @@
+import { getFieldLabel, type City, type ContentKind } from '@rambla/core';
+import type { ContentRecord } from '../content/content.types';
+import { getFieldChanges, RECORD_SCHEMAS } from '../content/recordData';
+import { assertRowCount, FileError } from './FileError';
+import { decodeText } from './files/decodeText';
+import type { ImportSource, PlannedRow } from './import.types';
+import { createDuplicateCheck, planRow, refuseRow, type Candidate } from './planRow';
+
+type JsonObject = Record<string, unknown>;
+
+/** An editor's correction of one of these fields protects the others, which must agree with it. */
+const LINKED_FIELDS = [
+  ['lat', 'lng'],
+  ['street', 'buildingNumber'],
+  ['category', 'subcategory'],
+  ['stops', 'lengthMeters'],
+];
+
+function isJsonObject(value: unknown): value is JsonObject {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+function parseItems(bytes: Uint8Array): JsonObject[] {
+  let items: unknown;
+  try {
+    items = JSON.parse(decodeText(bytes));
+  } catch (error) {
+    if (!(error instanceof SyntaxError)) throw error;
+    throw new FileError(`This file isn't valid JSON: ${error.message.replace(/\s+/g, ' ')}`);
+  }
+  if (!Array.isArray(items) || items.length === 0 || !items.every(isJsonObject)) {
+    throw new FileError('A JSON file must hold one list of venues, of trails or of hunts.');
+  }
+  assertRowCount(items.length);
+  return items;
+}
+
+function detectKind(fields: Set<string>): ContentKind {
+  if (fields.has('stops')) return 'trails';
+  return fields.has('steps') ? 'hunts' : 'venues';
+}
+
+function getProtectedFields({ editedFields }: ContentRecord): string[] {
+  return editedFields.flatMap(
+    (field) => LINKED_FIELDS.find((group) => group.includes(field)) ?? field,
+  );
+}
+
+/** Plans the candidate with editors' corrections in place of the file's values. */
+function planUpdate(candidate: Candidate, record: ContentRecord, city: City): PlannedRow {
+  const fileData = { ...record.data, ...candidate.data };
+  const protectedFields = getProtectedFields(record);
+  const keptChanges = getFieldChanges(record.data, fileData).filter(({ field }) =>
+    protectedFields.includes(field),
+  );
+  const corrections = Object.fromEntries(keptChanges.map(({ field, before }) => [field, before]));
+
+  const plannedRow = planRow({ ...candidate, data: { ...fileData, ...corrections } }, record, city);
+  if (plannedRow.outcome !== 'unchanged' || keptChanges.length === 0) return plannedRow;
+  const labels = keptChanges.map(({ field }) => getFieldLabel(field)).join(', ');
+  return { ...plannedRow, outcome: 'kept', detail: `Editors' corrections stay: ${labels}.` };
+}
+
+/** Reads venues.json, trails.json or hunts.json. A field that no item has is left as it is. */
+export function createJsonSource(bytes: Uint8Array): ImportSource {
+  const items = parseItems(bytes);
+  const fields = new Set<string>();
+  for (const item of items) Object.keys(item).forEach((field) => fields.add(field));
+  const kind = detectKind(fields);
+  const knownFields = Object.keys(RECORD_SCHEMAS[kind].shape).filter((field) => fields.has(field));
+
+  return {
+    kind,
+    isFromCityFiles: true,
+    ignoredColumns: [...fields].filter((field) => !knownFields.includes(field)),
+    planRows(records, { city }) {
+      const recordsById = new Map(records.map((record) => [record.id, record]));
+      const findDuplicate = createDuplicateCheck();
+
+      return items.map((item, index) => {
+        const id = typeof item.id === 'string' ? item.id.trim() : '';
+        const title = [item.name, item.title].find((text) => typeof text === 'string') ?? id;
+        const data = Object.fromEntries(
+          knownFields.map((field) => [field, item[field] ?? undefined]),
+        );
+        const candidate = { row: index + 1, kind, id, title, data, problems: [] };
+
+        const duplicate = id && findDuplicate(id, candidate.row);
+        if (duplicate) return refuseRow(candidate, [duplicate]);
+        const record = recordsById.get(id);
+        return record ? planUpdate(candidate, record, city) : planRow(candidate, undefined, city);
+      });
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import { CsvError, parse, type Options } from 'csv-parse/sync';
+import { stringify } from 'csv-stringify/sync';
+import { assertRowCount, FileError } from '../FileError';
+import type { SheetRow } from '../import.types';
+import { findHeaderRow, HEADER_SEARCH_ROW_COUNT } from '../spreadsheet/header';
+import { decodeText } from './decodeText';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+
+/** Text that a spreadsheet would run as a formula, after any apostrophes of its own. */
+const FORMULA = /^'*[=+\-@\t\r]/;
+
+function escapeFormula(text: string): string {
+  return FORMULA.test(text) ? `'${text}` : text;
+}
+
+function unescapeFormula(text: string): string {
+  return text.startsWith("'") && FORMULA.test(text) ? text.slice(1) : text;
+}
+
+function parseRows(text: string, options: Options): SheetRow[] {
+  const rows: SheetRow[] = [];
+  parse(text, {
+    ...options,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_column_count: true,
+    relax_quotes: true,
+    skip_empty_lines: true,
+    ltrim: true,
+    on_record(record, { records, empty_lines: emptyLineCount }) {
+      const cells = record.map((cell) => unescapeFormula(cell.trim()));
+      if (cells.some(Boolean)) rows.push({ row: records + emptyLineCount, cells });
+      assertRowCount(rows.length, HEADER_SEARCH_ROW_COUNT);
+      return record;
+    },
+  });
+  return rows;
+}
+
+/** The delimiter is the one that splits a leading row into known column headings. */
+function findDelimiter(text: string): string | undefined {
+  return DELIMITERS.find((delimiter) => {
+    const options = { delimiter, to: HEADER_SEARCH_ROW_COUNT, skip_records_with_error: true };
+    return findHeaderRow(parseRows(text, options)) !== undefined;
+  });
+}
+
+export function readCsv(bytes: Uint8Array): SheetRow[] {
+  const text = decodeText(bytes);
+  const delimiter = findDelimiter(text);
+  try {
+    return delimiter ? parseRows(text, { delimiter }) : [];
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    const row = Number(error.records) + Number(error.empty_lines) + 1;
+    throw new FileError(`Row ${row} has a quotation mark (") that is never closed.`);
+  }
+}
+
+/** The byte-order mark makes Excel read the file as UTF-8. */
+export function writeCsv(rows: (string | number)[][]): Buffer {
+  const csv = stringify(rows, {
+    bom: true,
+    record_delimiter: 'windows',
+    // Quoting keeps text in one cell in a spreadsheet that splits at semicolons or tabs.
+    quoted_match: /[;\t\r\n]/,
+    cast: { string: escapeFormula },
+  });
+  return Buffer.from(csv);
+}

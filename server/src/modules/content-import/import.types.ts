@@ -1,0 +1,28 @@
+import type { City, ContentKind, ImportRowResult } from '@rambla/core';
+import type { ContentChange, ContentRecord } from '../content/content.types';
+
+/** A date stands apart because no column takes one: the spreadsheet has converted what was typed. */
+export type Cell = string | Date;
+
+/** A row with at least one value. */
+export interface SheetRow {
+  row: number;
+  cells: Cell[];
+}
+
+export interface PlanContext {
+  city: City;
+  author: string;
+}
+
+export interface PlannedRow extends ImportRowResult {
+  change?: Extract<ContentChange, { action: 'save' }>;
+}
+
+/** A file that has been read, and can be compared with the records of its kind. */
+export interface ImportSource {
+  kind: ContentKind;
+  isFromCityFiles: boolean;
+  ignoredColumns: string[];
+  planRows(records: ContentRecord[], context: PlanContext): PlannedRow[];
+}

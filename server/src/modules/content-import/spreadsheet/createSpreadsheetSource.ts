@@ -1,0 +1,80 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { ImportProblem } from '@rambla/core';
+import type { ContentRecord } from '../../content/content.types';
+import { assertRowCount, FileError } from '../FileError';
+import type { ImportSource, PlanContext, PlannedRow, SheetRow } from '../import.types';
+import { createDuplicateCheck, planRow, refuseRow } from '../planRow';
+import { findHeaderRow, readHeader, type Header } from './header';
+import { matchVenues } from './matchVenues';
+import { applyVenueRow, readVenueRow, type VenueRow } from './readVenueRow';
+
+type VenueRecord = ContentRecord<'venues'>;
+
+const AMBIGUOUS_MATCH: ImportProblem = {
+  column: 'ID',
+  message: 'Several venues have this name and address. Add the ID, which an export shows.',
+};
+
+/** An old export must not undo what another editor has changed since. */
+function findStaleRevision(
+  { texts }: VenueRow,
+  record: VenueRecord,
+  author: string,
+): ImportProblem | undefined {
+  const isStale = Boolean(texts.revision) && Number(texts.revision) < record.revision;
+  if (!isStale || record.updatedBy === author) return undefined;
+  return {
+    column: 'Revision',
+    message: `${record.updatedBy} changed this venue after the export. Remove the row to keep their change, or empty this cell to overwrite it.`,
+  };
+}
+
+function planVenueRows(
+  rows: VenueRow[],
+  header: Header,
+  records: VenueRecord[],
+  { city, author }: PlanContext,
+): PlannedRow[] {
+  const recordsById = new Map(records.map((record) => [record.id, record]));
+  const matches = matchVenues(rows, header, recordsById);
+  const findDuplicate = createDuplicateCheck();
+
+  return rows.map((venueRow, index) => {
+    const { id, isAmbiguous } = matches[index]!;
+    const record = recordsById.get(id);
+    const label = { row: venueRow.row, title: venueRow.texts.name || record?.data.name || '' };
+    if (venueRow.problems.length > 0) return refuseRow(label, venueRow.problems);
+
+    const matchProblem = isAmbiguous ? AMBIGUOUS_MATCH : findDuplicate(id, label.row);
+    if (matchProblem) return refuseRow(label, [matchProblem]);
+
+    const values = applyVenueRow(venueRow, record?.data);
+    const plannedRow = planRow({ ...label, ...values, kind: 'venues', id }, record, city);
+    const staleRevision =
+      record && plannedRow.change && findStaleRevision(venueRow, record, author);
+    return staleRevision ? refuseRow(label, [staleRevision]) : plannedRow;
+  });
+}
+
+export function createSpreadsheetSource(sheetRows: SheetRow[]): ImportSource {
+  const headerRow = findHeaderRow(sheetRows);
+  if (!headerRow) {
+    throw new FileError(
+      'No row of column headings was found. The file needs a Name or ID column and at least one more from the template, such as Street.',
+    );
+  }
+  const header = readHeader(headerRow);
+  const dataRows = sheetRows.filter(
+    ({ row, cells }) => row > headerRow.row && !isDeepStrictEqual(cells, headerRow.cells),
+  );
+  if (dataRows.length === 0) throw new FileError('This file has column headings but no venues.');
+  assertRowCount(dataRows.length);
+
+  const rows = dataRows.map((sheetRow) => readVenueRow(sheetRow, header));
+  return {
+    kind: 'venues',
+    isFromCityFiles: false,
+    ignoredColumns: header.ignoredColumns,
+    planRows: (records, context) => planVenueRows(rows, header, records as VenueRecord[], context),
+  };
+}
