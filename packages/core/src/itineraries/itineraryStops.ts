@@ -1,8 +1,7 @@
 import type { Venue } from '../content';
-import { getDistanceMeters, type Coordinates } from '../geo';
-import { findRoute, type WalkingGraph } from '../routing';
+import { createDistanceMatrix, type WalkingGraph } from '../routing';
 import { MAX_ITINERARY_VENUE_COUNT } from './itinerary.schema';
-import { optimizeVisitOrder, type DistanceMatrix } from './optimizeVisitOrder';
+import { optimizeVisitOrder } from './optimizeVisitOrder';
 
 export type AddStopRefusal = 'duplicate' | 'full';
 
@@ -32,18 +31,6 @@ export function getListedVenues(
   venuesById: ReadonlyMap<string, Venue>,
 ): Venue[] {
   return venueIds.flatMap((venueId) => venuesById.get(venueId) ?? []);
-}
-
-/** A pair of stops without a route counts with its straight-line distance. */
-function createDistanceMatrix(graph: WalkingGraph, stops: readonly Coordinates[]): DistanceMatrix {
-  const lowerTriangle = stops.map((from, row) =>
-    stops
-      .slice(0, row + 1)
-      .map((to) => findRoute(graph, from, to)?.distanceMeters ?? getDistanceMeters(from, to)),
-  );
-  return stops.map((_from, row) =>
-    stops.map((_to, column) => lowerTriangle[Math.max(row, column)]![Math.min(row, column)]!),
-  );
 }
 
 /** Keeps the first listed venue first, and moves venues that are no longer listed to the end. */

@@ -1,8 +1,7 @@
-/** Symmetric: `distances[a][b]` is the distance between stops `a` and `b`. */
-export type DistanceMatrix = readonly (readonly number[])[];
+import type { DistanceMatrix } from '../routing';
 
-/** The exact search takes O(2^n * n^2) time, which is a few milliseconds at this size. */
-export const MAX_EXACT_STOP_COUNT = 11;
+/** The exact search takes O(2^n * n^2) time. */
+const MAX_EXACT_STOP_COUNT = 11;
 
 /** Smaller differences are rounding errors, and must not reorder the stops. */
 const MIN_IMPROVEMENT = 0.5;

@@ -1,6 +1,6 @@
 import { getDistanceMeters, type Coordinates } from '../geo';
 import { createRouteSteps } from './createRouteSteps';
-import { findShortestPath } from './findShortestPath';
+import { findShortestPaths } from './findShortestPaths';
 import { createWaySection, getEdgePoints } from './graphEdges';
 import { getLineLengthMeters } from './polyline';
 import type { MultiStopRoute, Route } from './route.types';
@@ -40,6 +40,12 @@ function getPathSections(
     .filter((section) => getLineLengthMeters(section.points) >= MIN_SECTION_LENGTH_METERS);
 }
 
+/** Two shops in one arcade are nearer to each other than to the street. */
+export function isDirectWalk(source: GraphPosition, target: GraphPosition): boolean {
+  const directMeters = getDistanceMeters(source.position, target.position);
+  return directMeters <= Math.max(source.offsetMeters, target.offsetMeters);
+}
+
 function createDirectRoute(from: Coordinates, to: Coordinates): Route {
   return {
     points: [from, to],
@@ -63,12 +69,9 @@ export function findRoute(
   const target = snapToGraph(graph, to);
   if (!source || !target) return null;
 
-  // Two shops in one arcade are nearer to each other than to the street.
-  if (getDistanceMeters(from, to) <= Math.max(source.offsetMeters, target.offsetMeters)) {
-    return createDirectRoute(from, to);
-  }
+  if (isDirectWalk(source, target)) return createDirectRoute(from, to);
 
-  const path = findShortestPath(graph, source, target);
+  const [path] = findShortestPaths(graph, source, [target]);
   if (!path) return null;
 
   const sections = getPathSections(graph, path.arcs, source, target);

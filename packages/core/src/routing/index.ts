@@ -1,6 +1,7 @@
 export * from './arrivalWarning';
+export * from './createDistanceMatrix';
 export * from './createWalkingGraph';
-export * from './findRoute';
+export { findRoute, findRouteThrough } from './findRoute';
 export * from './graphFormat';
 export { getLineLengthMeters, METERS_PER_LATITUDE_DEGREE } from './polyline';
 export * from './route.types';

@@ -15,6 +15,8 @@ const INITIAL_SEARCH_RADIUS_METERS = 30;
 
 /** The point of the graph that is nearest to a position. */
 export interface GraphPosition extends LineProjection {
+  /** The position that was snapped. */
+  position: Coordinates;
   edge: number;
   /** Distance along the edge from its first point. */
   edgeDistanceMeters: number;
@@ -42,7 +44,7 @@ function snapWithinRadius(
     const projection = projectOntoLine(points, position);
     if (projection.offsetMeters <= (nearest?.offsetMeters ?? radiusMeters)) {
       const edgeDistanceMeters = getDistanceAlongLine(points, projection);
-      nearest = { ...projection, edge, edgeDistanceMeters };
+      nearest = { ...projection, position, edge, edgeDistanceMeters };
     }
   }
   return nearest;

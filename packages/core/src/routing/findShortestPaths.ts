@@ -10,6 +10,14 @@ export interface GraphPath {
   lengthMeters: number;
 }
 
+interface SearchTree {
+  graph: WalkingGraph;
+  source: GraphPosition;
+  /** The shortest known distance from `source` to each node, and the last arc on that path. */
+  distancesMeters: Float64Array;
+  incomingArcs: Uint32Array;
+}
+
 interface QueueEntry {
   node: number;
   distanceMeters: number;
@@ -50,32 +58,54 @@ function findPathWithinEdge(source: GraphPosition, target: GraphPosition): Graph
   };
 }
 
-function traceArcs(
-  graph: WalkingGraph,
-  incomingArcs: Uint32Array,
-  sourceEdge: number,
-  lastArc: number,
-): number[] {
+function getArcs({ edge }: GraphPosition): number[] {
+  return [2 * edge, 2 * edge + 1];
+}
+
+function traceArcs({ graph, source, incomingArcs }: SearchTree, lastArc: number): number[] {
   const arcs = [lastArc];
   let arc = lastArc;
   do {
     arc = incomingArcs[graph.arcSources[arc]!]!;
     arcs.push(arc);
-  } while (arc >> 1 !== sourceEdge);
+  } while (arc >> 1 !== source.edge);
   return arcs.reverse();
 }
 
-/** A* search between two positions on edges. Returns null if they are not connected. */
-export function findShortestPath(
+/** Returns the shortest path to `target` that the search has found so far. */
+function getBestPath(tree: SearchTree, target: GraphPosition): GraphPath | null {
+  const { graph, source, distancesMeters } = tree;
+  let bestPath = findPathWithinEdge(source, target);
+  for (const arc of getArcs(target)) {
+    const nodeDistanceMeters = distancesMeters[graph.arcSources[arc]!]!;
+    const lengthMeters = nodeDistanceMeters + getDistanceAlongArc(graph, arc, target);
+    if (lengthMeters < (bestPath?.lengthMeters ?? Infinity)) {
+      bestPath = { arcs: traceArcs(tree, arc), lengthMeters };
+    }
+  }
+  return bestPath;
+}
+
+function getLongestLength(paths: readonly (GraphPath | null)[]): number {
+  return Math.max(0, ...paths.map((path) => path?.lengthMeters ?? Infinity));
+}
+
+/**
+ * Returns the shortest path to each of `targets`, or null for one that is not connected to
+ * `source`. The search is A* for one target, and Dijkstra's algorithm for several.
+ */
+export function findShortestPaths(
   graph: WalkingGraph,
   source: GraphPosition,
-  target: GraphPosition,
-): GraphPath | null {
+  targets: readonly GraphPosition[],
+): (GraphPath | null)[] {
   const { nodeArcOffsets, outgoingArcs, arcSources, edgeLengthsMeters } = graph;
   const nodeCount = nodeArcOffsets.length - 1;
   const distancesMeters = new Float64Array(nodeCount).fill(Infinity);
   const incomingArcs = new Uint32Array(nodeCount);
-  const estimateRemainingMeters = createHeuristic(graph, target.point);
+  const tree = { graph, source, distancesMeters, incomingArcs };
+  const estimateRemainingMeters =
+    targets.length === 1 ? createHeuristic(graph, targets[0]!.point) : () => 0;
   const queue = new TinyQueue<QueueEntry>(
     [],
     (a, b) => a.estimatedTotalMeters - b.estimatedTotalMeters,
@@ -90,31 +120,30 @@ export function findShortestPath(
     queue.push({ node, distanceMeters, estimatedTotalMeters });
   }
 
-  for (const arc of [2 * source.edge, 2 * source.edge + 1]) {
-    relaxArc(arc, getDistanceAlongArc(graph, arc ^ 1, source));
-  }
+  for (const arc of getArcs(source)) relaxArc(arc, getDistanceAlongArc(graph, arc ^ 1, source));
 
-  let bestPath = findPathWithinEdge(source, target);
-  let bestLengthMeters = bestPath?.lengthMeters ?? Infinity;
+  const targetNodes = targets.map((target) => getArcs(target).map((arc) => arcSources[arc]!));
+  const isTargetNode = new Uint8Array(nodeCount);
+  for (const node of targetNodes.flat()) isTargetNode[node] = 1;
+  const paths = targets.map((target) => getBestPath(tree, target));
+  let searchLimitMeters = getLongestLength(paths);
 
   for (let entry = queue.pop(); entry; entry = queue.pop()) {
     const { node, distanceMeters, estimatedTotalMeters } = entry;
-    if (estimatedTotalMeters >= bestLengthMeters) break;
+    if (estimatedTotalMeters >= searchLimitMeters) break;
     if (distanceMeters > distancesMeters[node]!) continue;
 
-    for (let offset = nodeArcOffsets[node]!; offset < nodeArcOffsets[node + 1]!; offset++) {
+    if (isTargetNode[node]) {
+      targets.forEach((target, index) => {
+        if (targetNodes[index]!.includes(node)) paths[index] = getBestPath(tree, target);
+      });
+      searchLimitMeters = getLongestLength(paths);
+    }
+    const endOffset = nodeArcOffsets[node + 1]!;
+    for (let offset = nodeArcOffsets[node]!; offset < endOffset; offset++) {
       const arc = outgoingArcs[offset]!;
-      const edge = arc >> 1;
-      if (edge === target.edge) {
-        const lengthMeters = distanceMeters + getDistanceAlongArc(graph, arc, target);
-        if (lengthMeters < bestLengthMeters) {
-          bestLengthMeters = lengthMeters;
-          bestPath = { arcs: traceArcs(graph, incomingArcs, source.edge, arc), lengthMeters };
-        }
-      } else if (edge !== source.edge) {
-        relaxArc(arc, distanceMeters + edgeLengthsMeters[edge]!);
-      }
+      relaxArc(arc, distanceMeters + edgeLengthsMeters[arc >> 1]!);
     }
   }
-  return bestPath;
+  return paths;
 }

@@ -1,0 +1,44 @@
+import { describe, expect, it } from 'vitest';
+import { findRoute, getRouteProgress, isAtDestination, isOffRoute } from '..';
+import { cornerGraph, toPoint } from './graphFixtures';
+
+const route = findRoute(cornerGraph, toPoint([0, 0]), toPoint([200, 100]))!;
+
+describe('getRouteProgress', () => {
+  it('counts down the remaining distance', () => {
+    expect(getRouteProgress(route, toPoint([120, 6])).remainingMeters).toBeCloseTo(180, 1);
+  });
+
+  it('measures the distance to the next turn', () => {
+    expect(getRouteProgress(route, toPoint([120, 6])).stepRemainingMeters).toBeCloseTo(80, 1);
+  });
+
+  it('advances to the next step after the turn', () => {
+    expect(getRouteProgress(route, toPoint([200, 10])).stepIndex).toBe(1);
+  });
+});
+
+describe('isOffRoute', () => {
+  it.each([
+    { offsetMeters: 25, accuracyMeters: 5, expected: false },
+    { offsetMeters: 35, accuracyMeters: 5, expected: true },
+    { offsetMeters: 35, accuracyMeters: null, expected: true },
+    { offsetMeters: 60, accuracyMeters: 150, expected: false },
+  ])(
+    'is $expected at $offsetMeters m ± $accuracyMeters m',
+    ({ offsetMeters, accuracyMeters, expected }) => {
+      expect(isOffRoute(route, { ...toPoint([100, -offsetMeters]), accuracyMeters })).toBe(
+        expected,
+      );
+    },
+  );
+});
+
+describe('isAtDestination', () => {
+  it.each([
+    [20, true],
+    [21, false],
+  ])('at %d m is %s', (distanceMeters, expected) => {
+    expect(isAtDestination(toPoint([distanceMeters, 0]), toPoint([0, 0]))).toBe(expected);
+  });
+});
