@@ -33,7 +33,7 @@ CREATE TABLE account_documents (
 
 CREATE TABLE applied_changes (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  change_id uuid NOT NULL,
+  change_id text NOT NULL,
   expires_at timestamptz NOT NULL,
   PRIMARY KEY (user_id, change_id)
 );

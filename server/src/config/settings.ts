@@ -3,6 +3,8 @@ import * as z from 'zod';
 import { CommandError } from '../cli/runCommand';
 import { DEFAULT_CITY_DIRECTORY } from '../paths';
 
+const EMAIL_ADDRESS = /[^\s<>]+@[^\s<>]+/;
+
 export const portSchema = z
   .string()
   .regex(/^\d+$/, 'must be a port number')
@@ -20,11 +22,12 @@ export const databaseSettingsSchema = z.object({
 
 export const serverSettingsSchema = databaseSettingsSchema.extend({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
-  MAIL_FROM: z.string().includes('@', 'must contain an e-mail address'),
+  MAIL_FROM: z.string().regex(EMAIL_ADDRESS, 'must contain an e-mail address'),
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, abort: true, error: 'must be an http:// or https:// URL' })
     .refine((url) => new URL(url).pathname === '/', 'must not have a path')
     .transform((url) => new URL(url).origin),
+  CONTACT_EMAIL: z.email('must be an e-mail address').optional(),
   PORT: portSchema.default(4000),
   TRUSTED_PROXY_COUNT: z
     .string()
@@ -51,4 +54,9 @@ export function readSettings<Settings>(
     return name in variables ? `${name} ${message}` : `${name} is not set`;
   });
   throw new CommandError(`Invalid settings: ${problems.join('; ')}.`);
+}
+
+/** The address on the privacy page. It defaults to the sender's. */
+export function getContactEmail({ CONTACT_EMAIL, MAIL_FROM }: ServerSettings): string {
+  return CONTACT_EMAIL ?? MAIL_FROM.match(EMAIL_ADDRESS)?.[0] ?? MAIL_FROM;
 }

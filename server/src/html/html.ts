@@ -5,11 +5,10 @@ export class Html {
   constructor(readonly markup: string) {}
 }
 
-type HtmlValue = Html | Html[] | string | number | undefined;
+type HtmlValue = Html | string | number | undefined;
 
 function renderValue(value: HtmlValue): string {
   if (value instanceof Html) return value.markup;
-  if (Array.isArray(value)) return value.map(renderValue).join('');
   return escapeHtml(String(value ?? ''));
 }
 

@@ -7,11 +7,10 @@ export function setSecurityHeaders(publicUrl: string): RequestHandler {
     contentSecurityPolicy: {
       directives: {
         // A venue's photo may be on any site.
-        imgSrc: ["'self'", 'data:', 'blob:', 'https:', publicUrl],
+        imgSrc: ["'self'", 'data:', 'blob:', 'https:', 'http:'],
         upgradeInsecureRequests: isHttps ? [] : null,
       },
     },
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
     strictTransportSecurity: isHttps,
   });
 }

@@ -22,7 +22,7 @@ export interface RateLimit {
   reset(requester: Requester): Promise<void>;
 }
 
-const WINDOW_SECONDS = 15 * 60;
+export const RATE_LIMIT_WINDOW_MINUTES = 15;
 
 /** Requests per window. App limits per client are high: one carrier address has many phones. */
 const LIMITS = {
@@ -30,7 +30,7 @@ const LIMITS = {
   codeAttempt: { perAddress: 30, perClient: 3000 },
   passwordAttempt: { perAddress: 10, perClient: 3000 },
   editorPasswordAttempt: { perAddress: 10, perClient: 500 },
-  editorMail: { perAddress: 5, perClient: 100 },
+  editorPasswordReset: { perAddress: 5, perClient: 100 },
 };
 
 async function consumePoint(limiter: RateLimiterAbstract, key: string): Promise<void> {
@@ -52,7 +52,7 @@ export function createRateLimit(
     createRateLimiter({
       keyPrefix: `${name}:${scope}`,
       points: LIMITS[name][scope],
-      duration: WINDOW_SECONDS,
+      duration: RATE_LIMIT_WINDOW_MINUTES * 60,
     });
   const addressLimiter = createLimiter('perAddress');
   const clientLimiter = createLimiter('perClient');

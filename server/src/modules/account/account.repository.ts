@@ -6,7 +6,7 @@ const FOREIGN_KEY_VIOLATION = '23503';
 
 const READ_DOCUMENT = `
   SELECT body, version, ARRAY(
-    SELECT change_id::text FROM applied_changes WHERE user_id = $1 AND change_id = ANY($3)
+    SELECT change_id FROM applied_changes WHERE user_id = $1 AND change_id = ANY($3)
   ) AS "appliedChangeIds"
   FROM account_documents WHERE user_id = $1 AND kind = $2`;
 
@@ -18,7 +18,7 @@ const WRITE_DOCUMENT = `
     RETURNING user_id
   ), recorded AS (
     INSERT INTO applied_changes (user_id, change_id, expires_at)
-    SELECT user_id, unnest($5::uuid[]), $6 FROM written
+    SELECT user_id, unnest($5::text[]), $6 FROM written
     ON CONFLICT DO NOTHING
   )
   SELECT FROM written`;

@@ -1,5 +1,9 @@
-import { favouritesRequestSchema, itinerariesRequestSchema, progressSchema } from '@rambla/core';
-import type { UserProfile } from '@rambla/core';
+import {
+  favouritesRequestSchema,
+  itinerariesRequestSchema,
+  progressSchema,
+  type UserProfile,
+} from '@rambla/core';
 import { Router, type Request } from 'express';
 import { parseInput } from '../../http/parseInput';
 import type { AuthService } from '../auth/auth.service';

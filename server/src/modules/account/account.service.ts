@@ -45,8 +45,8 @@ function selectNewChanges<Change extends { changeId: string }>(
 ): Change[] {
   const seenIds = new Set(appliedChangeIds);
   return changes.filter(({ changeId }) => {
-    const isNew = !seenIds.has(changeId.toLowerCase());
-    seenIds.add(changeId.toLowerCase());
+    const isNew = !seenIds.has(changeId);
+    seenIds.add(changeId);
     return isNew;
   });
 }
@@ -64,7 +64,7 @@ export function createAccountService(dependencies: {
     changes: Change[],
     update: (body: AccountDocuments[Kind], newChanges: Change[]) => AccountDocuments[Kind],
   ): Promise<AccountDocuments[Kind]> {
-    const changeIds = changes.map(({ changeId }) => changeId.toLowerCase());
+    const changeIds = changes.map(({ changeId }) => changeId);
     while (true) {
       const snapshot = await repository.readDocument(userId, kind, changeIds);
       const storedBody = snapshot.body ?? EMPTY_DOCUMENTS[kind];

@@ -1,0 +1,28 @@
+import { html, Html } from '@rambla/server/src/html/html';
+import { renderPage } from '@rambla/server/src/modules/pages/pageLayout';
+import { Router } from 'express';
+import type { InboxMessage, SmtpInbox } from './startSmtpInbox';
+
+function renderSummary({ id, to, subject, receivedAt }: InboxMessage): string {
+  return html`<section class="card">
+    <h2><a href="/dev/mail/${id}">${subject}</a></h2>
+    <p>To <b>${to}</b> at ${new Date(receivedAt).toLocaleTimeString('en-GB')}</p>
+  </section>`.markup;
+}
+
+/** Serves the inbox as JSON at /dev/inbox, and as pages at /dev/mail. */
+export function createInboxRouter({ messages }: SmtpInbox): Router {
+  return Router()
+    .get('/dev/inbox', (_request, response) => response.json(messages))
+    .get('/dev/mail', (_request, response) => {
+      const body = html`<h1>Inbox</h1>
+        <p>Mail from the development server arrives here, and nowhere else. Reload to see more.</p>
+        ${new Html(messages.map(renderSummary).join(''))}`;
+      response.send(renderPage({ title: 'Inbox', body, isWide: true }, 'development'));
+    })
+    .get('/dev/mail/:id', (request, response, next) => {
+      const message = messages.find(({ id }) => id === request.params.id);
+      if (message) response.send(message.html);
+      else next();
+    });
+}

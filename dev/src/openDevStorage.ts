@@ -1,0 +1,34 @@
+import type { Content } from '@rambla/core';
+import { migrate } from '@rambla/server/src/database/migrate';
+import { connectToDatabase, type Pool } from '@rambla/server/src/database/pool';
+import type { Logger } from '@rambla/server/src/logger';
+import { createPostgresStorage, type Storage } from '@rambla/server/src/storage';
+import { createInMemoryStorage } from './repositories/createInMemoryStorage';
+import { seedSampleContent } from './samples/seedSampleContent';
+import { seedTestEditor, seedTestUser } from './seedTestLogins';
+
+export interface DevStorage {
+  storage: Storage;
+  pool?: Pool;
+  /** False for a database that holds other content: it gets no samples and no test logins. */
+  isSeeded: boolean;
+}
+
+export async function openDevStorage(
+  databaseUrl: string | undefined,
+  content: Content,
+  logger: Logger,
+): Promise<DevStorage> {
+  if (!databaseUrl) {
+    const storage = createInMemoryStorage(content);
+    await seedTestUser(storage.authRepository);
+    return { storage, isSeeded: true };
+  }
+
+  const pool = await connectToDatabase(databaseUrl, logger);
+  await migrate(pool);
+  const storage = createPostgresStorage(pool);
+  const isSeeded = await seedSampleContent(pool, content);
+  if (isSeeded) await Promise.all([seedTestUser(storage.authRepository), seedTestEditor(pool)]);
+  return { storage, pool, isSeeded };
+}

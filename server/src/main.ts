@@ -1,0 +1,47 @@
+import { createApp } from './app';
+import { runCommand } from './cli/runCommand';
+import { waitForShutdownSignal } from './cli/waitForShutdownSignal';
+import { readCity } from './config/readCity';
+import { getContactEmail, readSettings, serverSettingsSchema } from './config/settings';
+import { migrate } from './database/migrate';
+import { connectToDatabase } from './database/pool';
+import { closeServer, getPort, listen } from './http/listen';
+import { createLogger } from './logger';
+import { createSmtpMailer } from './mail/mailer';
+import { PORTAL_BUILD_DIRECTORY } from './paths';
+import { schedulePurge } from './schedulePurge';
+import { createPostgresStorage } from './storage';
+
+await runCommand(async () => {
+  const settings = readSettings(serverSettingsSchema);
+  const city = readCity(settings.CITY_DIRECTORY);
+  const logger = createLogger(settings.LOG_LEVEL);
+  const pool = await connectToDatabase(settings.DATABASE_URL, logger);
+  await migrate(pool);
+
+  const storage = createPostgresStorage(pool);
+  const app = createApp({
+    storage,
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM, logger),
+    logger,
+    getNow: () => new Date(),
+    city,
+    publicUrl: settings.PUBLIC_URL,
+    contactEmail: getContactEmail(settings),
+    trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
+    backOffice: {
+      pool,
+      cityDirectory: settings.CITY_DIRECTORY,
+      portalDirectory: PORTAL_BUILD_DIRECTORY,
+    },
+  });
+  const shutdownSignal = waitForShutdownSignal();
+  const server = await listen({ port: settings.PORT, settingName: 'PORT' }, app);
+  const cancelPurge = schedulePurge(storage, logger);
+  logger.info({ port: getPort(server) }, 'Listening');
+
+  logger.info({ signal: await shutdownSignal }, 'Shutting down');
+  cancelPurge();
+  await closeServer(server);
+  await pool.end();
+});
