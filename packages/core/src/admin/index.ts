@@ -1,1 +1,5 @@
 export * from './cityInfo';
+export * from './editing.types';
+export * from './offerState';
+export * from './recordInput.schema';
+export * from './venueList';

@@ -1,0 +1,30 @@
+import { MAX_PHOTO_MEGABYTES } from '@rambla/core';
+import express, { Router } from 'express';
+import type { Pool } from '../../database/pool';
+import { findPhoto } from './photos.repository';
+import { storePhoto } from './photos.service';
+
+const PHOTO_ID_PATTERN = /^[0-9a-f]{64}$/;
+
+export function createPhotoUploadRouter(pool: Pool, publicUrl: string): Router {
+  const parseUpload = express.raw({ limit: `${MAX_PHOTO_MEGABYTES}mb` });
+  return Router().post('/photos', parseUpload, async (request, response) => {
+    const id = await storePhoto(pool, request.body);
+    response.status(201).json({ url: `${publicUrl}/photos/${id}.webp` });
+  });
+}
+
+/** Public: phones load the photos without a session. */
+export function createPhotoRouter(pool: Pool): Router {
+  return Router().get('/photos/:id.webp', async ({ params: { id } }, response, next) => {
+    const image = PHOTO_ID_PATTERN.test(id) && (await findPhoto(pool, id));
+    if (!image) return next();
+    response.type('webp').set({
+      'Cache-Control': 'public, max-age=31536000, immutable',
+      'Cross-Origin-Resource-Policy': 'cross-origin',
+      'Access-Control-Allow-Origin': '*',
+      ETag: `"${id}"`,
+    });
+    response.send(image);
+  });
+}
