@@ -1,3 +1,5 @@
 export * from './colors';
 export * from './metrics';
 export * from './typography';
+export * from './mapColors';
+export * from './stampInks';

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
-import type { LocationFix } from '@/services/location.types';
+import type { LocationAccess, LocationFix } from '@/services/location.types';
 import { getLocationStatus, type LocationStatus } from '@/stores/locationStatus';
 import type { LocationAccuracy } from '@/stores/locationWatch';
 import { useServices, useStores } from './useAppContext';
@@ -16,6 +16,7 @@ export interface LocationOptions {
 
 export interface UserLocation {
   status: LocationStatus;
+  access: LocationAccess | null;
   /** The position for distances. It is `null` unless `status` is `ready` or `approximate`. */
   fix: LocationFix | null;
   /** An accurate position from the current watch. Only this one may decide an arrival. */
@@ -59,6 +60,7 @@ export function useLocation({
     const isInCity = status === 'ready' || status === 'approximate';
     return {
       status,
+      access: state.access,
       fix: isInCity ? state.fix : null,
       trustedFix: status === 'ready' ? state.trustedFix : null,
       ...actions,

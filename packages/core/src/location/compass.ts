@@ -59,12 +59,3 @@ export function getCompassPoint(bearingDegrees: number): CompassPoint {
   const index = Math.round(normalizeDegrees(bearingDegrees) / 45) % COMPASS_POINTS.length;
   return COMPASS_POINTS[index] ?? 'N';
 }
-
-export type RelativeDirection = 'ahead' | 'right' | 'behind' | 'left';
-
-export function getRelativeDirection(arrowDegrees: number): RelativeDirection {
-  const turnDegrees = getTurnDegrees(0, arrowDegrees);
-  if (Math.abs(turnDegrees) <= 30) return 'ahead';
-  if (Math.abs(turnDegrees) >= 135) return 'behind';
-  return turnDegrees > 0 ? 'right' : 'left';
-}

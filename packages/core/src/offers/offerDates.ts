@@ -15,13 +15,13 @@ function getLastValidInstant(offer: Pick<Offer, 'endsAt'>): Date {
   return new Date(Date.parse(offer.endsAt) - 1);
 }
 
+/** `today` is the city's date, as `yyyy-MM-dd`. */
 export function getOfferExpiry(
   offer: Pick<Offer, 'endsAt'>,
-  now: Date,
+  today: string,
   timeZone: string,
 ): OfferExpiry {
   const lastValidInstant = getLastValidInstant(offer);
-  const today = formatInTimeZone(now, timeZone, 'yyyy-MM-dd');
   const lastDay = formatInTimeZone(lastValidInstant, timeZone, 'yyyy-MM-dd');
   const pattern = lastDay.slice(0, 4) === today.slice(0, 4) ? 'd MMMM' : 'd MMMM yyyy';
   return {

@@ -12,15 +12,14 @@ export function isOfferVisible(offer: Offer, now: Date): boolean {
   return offer.active && Date.parse(offer.startsAt) <= nowMs && nowMs < Date.parse(offer.endsAt);
 }
 
-/** Returns the visible offers whose venue still exists. */
+/** Pairs each offer with its venue, and omits an offer whose venue no longer exists. */
 export function getOfferListings(
   offers: readonly Offer[],
   venuesById: ReadonlyMap<string, Venue>,
-  now: Date,
 ): OfferListing[] {
   return offers.flatMap((offer) => {
     const venue = venuesById.get(offer.venueId);
-    return venue && isOfferVisible(offer, now) ? [{ offer, venue }] : [];
+    return venue ? [{ offer, venue }] : [];
   });
 }
 

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui';
+import { passportStrings } from '@/i18n/passport.strings';
+import { StartAgainButton } from './StartAgainButton';
+
+interface CompletionActionsProps {
+  onStartAgain: () => void;
+  onPassportPress: () => void;
+}
+
+/** The action bar of a finished trail or hunt. */
+export function CompletionActions({
+  onStartAgain,
+  onPassportPress,
+}: Readonly<CompletionActionsProps>): ReactElement {
+  return (
+    <>
+      <StartAgainButton variant="labelled" onConfirm={onStartAgain} />
+      <Button label={passportStrings.open} style={{ flex: 1 }} onPress={onPassportPress} />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { Icon, ProgressBar, Text, Touchable, XStack, YStack } from '@/components/ui';
+import { passportStrings as strings } from '@/i18n/passport.strings';
+import type { PassportEntry } from './PassportPage';
+import { Stamp } from './Stamp';
+
+export function PassportProgressRow({ entry }: Readonly<{ entry: PassportEntry }>): ReactElement {
+  const { kind, title, summary, onPress } = entry;
+  const formatProgress = kind === 'hunt' ? strings.getClueProgress : strings.getStopProgress;
+  const progress = formatProgress(summary.doneCount, summary.totalCount);
+  return (
+    <Touchable
+      isCard
+      accessibilityLabel={`${title}, ${progress}`}
+      onPress={onPress}
+      testID="passport-progress"
+    >
+      <XStack gap="$md" paddingHorizontal="$lg" paddingVertical="$md">
+        <Stamp kind={kind} size={48} />
+        <YStack flex={1} gap="$xs">
+          <Text weight="bold">{title}</Text>
+          <ProgressBar
+            accessibilityLabel={progress}
+            fraction={summary.doneCount / summary.totalCount}
+          />
+          <Text variant="meta" color="muted">
+            {`${strings.kinds[kind]} · ${progress}`}
+          </Text>
+        </YStack>
+        <Icon name="chevron-right" color="muted" />
+      </XStack>
+    </Touchable>
+  );
+}

@@ -1,0 +1,103 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withSpring,
+} from 'react-native-reanimated';
+import Svg, { Circle, G, Rect } from 'react-native-svg';
+import { stampInks, type StampKind } from '@rambla/tokens';
+import { Text, YStack } from '@/components/ui';
+import { useScheme } from '@/theme';
+import { Stamp } from './Stamp';
+
+const CONFETTI_COUNT = 22;
+const CONFETTI_SCALE = 1.45;
+
+function Confetti(): ReactElement {
+  const inks = Object.values(stampInks[useScheme()]);
+  return (
+    <Svg width="100%" height="100%" viewBox="-100 -100 200 200">
+      {Array.from({ length: CONFETTI_COUNT }, (_, index) => {
+        const radius = 79 + ((index * 7) % 16);
+        return (
+          <G
+            key={index}
+            transform={`rotate(${(index * 360) / CONFETTI_COUNT})`}
+            fill={inks[index % inks.length]}
+          >
+            {index % 3 === 0 ? (
+              <Circle cy={radius} r={2.2} />
+            ) : (
+              <Rect x={-1.4} y={radius - 4} width={2.8} height={8} rx={1.4} />
+            )}
+          </G>
+        );
+      })}
+    </Svg>
+  );
+}
+
+interface StampCeremonyProps {
+  kind: StampKind;
+  stampedAt: string | undefined;
+  size: number;
+  title: string;
+  message: string;
+}
+
+/** Presses a stamp onto the page, and scatters confetti from under it. */
+export function StampCeremony({
+  kind,
+  stampedAt,
+  size,
+  title,
+  message,
+}: Readonly<StampCeremonyProps>): ReactElement {
+  const press = useSharedValue(0);
+  const burst = useSharedValue(0);
+  useEffect(() => {
+    press.set(withSpring(1, { duration: 450, dampingRatio: 0.6 }));
+    burst.set(withDelay(180, withSpring(1, { duration: 600, dampingRatio: 0.7 })));
+  }, [press, burst]);
+
+  const stampStyle = useAnimatedStyle(() => ({
+    opacity: Math.min(1, press.get()),
+    transform: [
+      { scale: interpolate(press.get(), [0, 1], [2, 1]) },
+      { rotate: `${interpolate(press.get(), [0, 1], [14, -8])}deg` },
+    ],
+  }));
+  const confettiStyle = useAnimatedStyle(() => ({
+    opacity: Math.min(1, burst.get()),
+    transform: [{ scale: interpolate(burst.get(), [0, 1], [0.6, 1]) }],
+  }));
+
+  const stageSize = size * CONFETTI_SCALE;
+  return (
+    <YStack gap="$sm" alignItems="center" testID="stamp-ceremony">
+      <YStack width={stageSize} height={stageSize} alignItems="center" justifyContent="center">
+        <Animated.View aria-hidden style={[StyleSheet.absoluteFill, confettiStyle]}>
+          <Confetti />
+        </Animated.View>
+        <Animated.View style={stampStyle}>
+          <Stamp kind={kind} size={size} stampedAt={stampedAt} />
+        </Animated.View>
+      </YStack>
+      <Text
+        variant="heading"
+        align="center"
+        role="heading"
+        aria-level={2}
+        maxFontSizeMultiplier={1.4}
+      >
+        {title}
+      </Text>
+      <Text color="muted" align="center">
+        {message}
+      </Text>
+    </YStack>
+  );
+}

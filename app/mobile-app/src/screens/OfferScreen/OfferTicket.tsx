@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatOfferValidity, type OfferListing } from '@rambla/core';
+import { spacing } from '@rambla/tokens';
+import { ExpiryBadge } from '@/components/offer/ExpiryBadge';
+import { Ticket } from '@/components/offer/Ticket';
+import { Text, XStack, YStack } from '@/components/ui';
+import { VenueArtwork } from '@/components/venue/VenueArtwork';
+import { useServices } from '@/hooks/useAppContext';
+import { useOfferExpiry } from '@/hooks/useOfferExpiry';
+import { offersStrings } from '@/i18n/offers.strings';
+
+function ValidityDate({ label, date }: Readonly<{ label: string; date: string }>): ReactElement {
+  return (
+    <YStack flex={1}>
+      <Text variant="meta" color="muted">
+        {label}
+      </Text>
+      <Text weight="bold">{date}</Text>
+    </YStack>
+  );
+}
+
+export function OfferTicket({ offer, venue }: Readonly<OfferListing>): ReactElement {
+  const expiry = useOfferExpiry(offer);
+  const { from, until } = formatOfferValidity(offer, useServices().city.timeZone);
+  const stub = (
+    <XStack gap="$md" alignItems="flex-start" paddingBottom="$xs">
+      <ValidityDate label={offersStrings.validFrom} date={from} />
+      <ValidityDate label={offersStrings.validUntil} date={until} />
+    </XStack>
+  );
+  return (
+    <Ticket stub={stub}>
+      <VenueArtwork venue={venue} size={132} style={styles.cover} />
+      <Text variant="heading" role="heading" aria-level={2} maxFontSizeMultiplier={1.4}>
+        {offer.title}
+      </Text>
+      <ExpiryBadge expiry={expiry} />
+    </Ticket>
+  );
+}
+
+const styles = StyleSheet.create({ cover: { width: '100%', marginBottom: spacing.xs } });

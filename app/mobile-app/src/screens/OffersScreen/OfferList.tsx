@@ -1,0 +1,113 @@
+import { useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  formatDistance,
+  getDistanceMeters,
+  sortOfferListings,
+  type OfferListing,
+} from '@rambla/core';
+import { spacing } from '@rambla/tokens';
+import { LastUpdatedLabel } from '@/components/content/LastUpdatedLabel';
+import { LocationNotice } from '@/components/location/LocationNotice';
+import { OfferCard } from '@/components/offer/OfferCard';
+import { Button, EmptyState, Reveal, Text, useBottomPadding, YStack } from '@/components/ui';
+import { useContentRefresh } from '@/hooks/useContentRefresh';
+import { useLocation } from '@/hooks/useLocation';
+import { useOfferListings } from '@/hooks/useOfferListings';
+import { useSortOrigin } from '@/hooks/useSortOrigin';
+import { offersStrings as strings } from '@/i18n/offers.strings';
+import { illustrations } from '@/theme/illustrations';
+
+interface OfferListProps {
+  heading: ReactElement;
+  onOfferPress: (offerId: string) => void;
+  onExplorePress: () => void;
+}
+
+export function OfferList({
+  heading,
+  onOfferPress,
+  onExplorePress,
+}: Readonly<OfferListProps>): ReactElement {
+  const listRef = useRef<FlashListRef<OfferListing>>(null);
+  const paddingBottom = useBottomPadding();
+  const { refreshing, onRefresh } = useContentRefresh();
+  const location = useLocation();
+  const { fix } = location;
+  const { origin, isOutdated, lockOrigin, unlockOrigin } = useSortOrigin(fix);
+  const unsortedListings = useOfferListings();
+  const listings = useMemo(
+    () => sortOfferListings(unsortedListings, origin),
+    [unsortedListings, origin],
+  );
+
+  function sortAgain(): void {
+    unlockOrigin();
+    listRef.current?.scrollToOffset({ offset: 0 });
+  }
+
+  const unlocatedOrder =
+    location.status === 'searching' ? strings.findingYou : strings.alphabetical;
+  const header = (
+    <YStack gap="$md" paddingBottom="$md">
+      {heading}
+      <LastUpdatedLabel />
+      {listings.length > 0 && (
+        <>
+          <LocationNotice location={location} purpose="offers" />
+          <Text variant="meta" color="muted">
+            {`${strings.getCount(listings.length)} · ${origin ? strings.nearestFirst : unlocatedOrder}`}
+          </Text>
+        </>
+      )}
+    </YStack>
+  );
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={listings}
+        keyExtractor={({ offer }) => offer.id}
+        renderItem={({ item }) => (
+          <View style={styles.item} onTouchStart={lockOrigin}>
+            <OfferCard
+              {...item}
+              distance={fix ? formatDistance(getDistanceMeters(fix, item.venue)) : undefined}
+              onPress={onOfferPress}
+            />
+          </View>
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyState
+            illustration={illustrations.ticket}
+            title={strings.emptyTitle}
+            message={strings.emptyMessage}
+            action={{ label: strings.emptyAction, onPress: onExplorePress }}
+          />
+        }
+        // By default FlashList follows the first visible row to its new index after a sort.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshing={refreshing}
+        onRefresh={() => {
+          unlockOrigin();
+          onRefresh();
+        }}
+        contentContainerStyle={{ padding: spacing.lg, paddingBottom }}
+        testID="offer-list"
+      />
+      {isOutdated && (
+        <Reveal style={[styles.sortAgain, { bottom: paddingBottom }]}>
+          <Button label={strings.sortAgain} icon="near-me" size="medium" onPress={sortAgain} />
+        </Reveal>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingBottom: spacing.md },
+  sortAgain: { position: 'absolute', alignSelf: 'center' },
+});

@@ -1,0 +1,32 @@
+import { useCallback, type ReactElement } from 'react';
+import { ContentGate } from '@/components/content/ContentGate';
+import { OfferListSkeleton } from '@/components/offer/OfferListSkeleton';
+import { PageHeading, Screen, YStack } from '@/components/ui';
+import { offersStrings } from '@/i18n/offers.strings';
+import type { TabScreenProps } from '@/navigation/routes.types';
+import { OfferList } from './OfferList';
+
+export function OffersScreen({ navigation }: Readonly<TabScreenProps<'Offers'>>): ReactElement {
+  const openOffer = useCallback(
+    (offerId: string) => navigation.navigate('Offer', { offerId }),
+    [navigation],
+  );
+  const heading = <PageHeading title={offersStrings.title} subtitle={offersStrings.subtitle} />;
+  const skeleton = (
+    <>
+      <YStack padding="$lg">{heading}</YStack>
+      <OfferListSkeleton />
+    </>
+  );
+  return (
+    <Screen testID="offers-screen">
+      <ContentGate skeleton={skeleton}>
+        <OfferList
+          heading={heading}
+          onOfferPress={openOffer}
+          onExplorePress={() => navigation.navigate('Explore')}
+        />
+      </ContentGate>
+    </Screen>
+  );
+}
