@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import type { Coordinates } from '@rambla/core';
+import { useServices } from '@/hooks/useAppContext';
+import { mapStrings } from '@/i18n/map.strings';
+import userImage from '../../../assets/markers/user.png';
+import { toLatLng } from './camera';
+
+/** Below venue markers and pins, so that it never takes their taps. */
+const Z_INDEX = 0;
+
+export function UserMarker({ position }: Readonly<{ position: Coordinates }>): ReactElement {
+  const { Marker } = useServices().map;
+  return (
+    <Marker
+      coordinate={toLatLng(position)}
+      image={userImage}
+      zIndex={Z_INDEX}
+      accessibilityLabel={mapStrings.youAreHere}
+      testID="user-marker"
+    />
+  );
+}

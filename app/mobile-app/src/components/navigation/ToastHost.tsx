@@ -1,0 +1,68 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { radii, sizes, spacing } from '@rambla/tokens';
+import { Reveal, Text, Touchable } from '@/components/ui';
+import { useStores } from '@/hooks/useAppContext';
+import { useColors } from '@/theme';
+import { useTabBarInset } from './FloatingTabBar';
+
+const MESSAGE_DURATION_MS = 4000;
+const ACTION_DURATION_MS = 8000;
+
+export function ToastHost(): ReactElement | null {
+  const colors = useColors();
+  const bottom = useTabBarInset() + spacing.md;
+  const { toast, dismissToast } = useStore(useStores().toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(dismissToast, toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast, dismissToast]);
+
+  if (!toast) return null;
+  const { message, action } = toast;
+  return (
+    <Reveal
+      key={message}
+      role="status"
+      testID="toast"
+      style={[styles.toast, { bottom, backgroundColor: colors.text }]}
+    >
+      <Text color="background" weight="medium" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          accessibilityLabel={action.label}
+          style={styles.action}
+          onPress={() => {
+            dismissToast();
+            action.onPress();
+          }}
+        >
+          <Text color="background" weight="bold" style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Reveal>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.control,
+    borderRadius: radii.tile,
+  },
+  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  action: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: spacing.lg },
+  actionLabel: { textDecorationLine: 'underline' },
+});

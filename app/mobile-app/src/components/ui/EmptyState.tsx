@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Image } from 'expo-image';
+import { sizes, spacing } from '@rambla/tokens';
+import { Button, type ButtonProps } from './Button';
+import { Reveal } from './Reveal';
+import { YStack } from './Stack';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  /** An image from `theme/illustrations`. */
+  illustration: number;
+  title: string;
+  message?: string;
+  action?: ButtonProps;
+  testID?: string;
+}
+
+/** The empty, error and permission states: artwork, one line and one action. */
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+  testID,
+}: Readonly<EmptyStateProps>): ReactElement {
+  return (
+    <Reveal style={styles.container} testID={testID}>
+      <YStack padding="$xl" marginBottom="$md" borderRadius="$pill" backgroundColor="$accentTonal">
+        <Image accessibilityLabel="" source={illustration} style={styles.illustration} />
+      </YStack>
+      <Text variant="section" align="center" role="heading" aria-level={2}>
+        {title}
+      </Text>
+      {message ? (
+        <Text color="muted" align="center">
+          {message}
+        </Text>
+      ) : null}
+      {action && <Button style={styles.action} {...action} />}
+    </Reveal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    maxWidth: sizes.formColumn,
+    padding: spacing.xl,
+  },
+  illustration: { width: 80, height: 80 },
+  action: { marginTop: spacing.md, paddingHorizontal: spacing.xxl },
+});

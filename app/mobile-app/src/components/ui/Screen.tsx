@@ -1,0 +1,122 @@
+import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '@rambla/tokens';
+import { commonStrings } from '@/i18n/common.strings';
+import { useColors } from '@/theme';
+import { BottomInsetContext, useBottomPadding } from './BottomInset';
+import { IconButton } from './IconButton';
+import { XStack, YStack } from './Stack';
+import { Text } from './Text';
+
+interface ScreenProps {
+  title?: string;
+  /** Shows the header with its back button. */
+  onBack?: () => void;
+  headerActions?: ReactNode;
+  /** Draws `children` under the status bar, and floats the header's buttons over them. */
+  isEdgeToEdge?: boolean;
+  /** The pinned action bar. Its children are laid out in a row. */
+  footer?: ReactNode;
+  children: ReactNode;
+  testID?: string;
+}
+
+/** The scaffold of every screen: safe areas, header, keyboard avoidance and action bar. */
+export function Screen({
+  title,
+  onBack,
+  headerActions,
+  isEdgeToEdge = false,
+  footer,
+  children,
+  testID,
+}: Readonly<ScreenProps>): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const inheritedBottomInset = useContext(BottomInsetContext);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      testID={testID}
+      style={[
+        styles.fill,
+        { backgroundColor: colors.background, paddingTop: isEdgeToEdge ? 0 : insets.top },
+      ]}
+    >
+      {onBack && (
+        <View style={[styles.header, isEdgeToEdge && [styles.floatingHeader, { top: insets.top }]]}>
+          <IconButton
+            icon="arrow-back"
+            isFloating={isEdgeToEdge}
+            accessibilityLabel={commonStrings.back}
+            onPress={onBack}
+          />
+          {title ? (
+            <Text variant="section" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+              {title}
+            </Text>
+          ) : null}
+          <XStack marginLeft="auto" gap="$xs">
+            {headerActions}
+          </XStack>
+        </View>
+      )}
+      <BottomInsetContext value={footer ? 0 : inheritedBottomInset}>
+        <YStack flex={1}>{children}</YStack>
+      </BottomInsetContext>
+      {footer && (
+        <XStack
+          gap="$sm"
+          paddingHorizontal="$lg"
+          paddingTop="$md"
+          paddingBottom={Math.max(insets.bottom, spacing.md)}
+          borderTopLeftRadius="$card"
+          borderTopRightRadius="$card"
+          backgroundColor="$card"
+        >
+          {footer}
+        </XStack>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A screen's scrolling body, with the gutter and the gap between sections. */
+export function ScreenScrollView({
+  contentContainerStyle,
+  ...scrollViewProps
+}: Readonly<ScrollViewProps & { ref?: Ref<ScrollView> }>): ReactElement {
+  const paddingBottom = useBottomPadding();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.scrollContent, { paddingBottom }, contentContainerStyle]}
+      {...scrollViewProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg - 2,
+    paddingVertical: spacing.sm,
+  },
+  floatingHeader: { position: 'absolute', left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
+  scrollContent: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+  },
+});

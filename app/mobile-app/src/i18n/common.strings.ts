@@ -1,0 +1,20 @@
+export const commonStrings = {
+  appName: 'Rambla',
+  tagline: 'Your city, street by street.',
+  back: 'Back',
+  cancel: 'Cancel',
+  chooseDate: 'Choose a date',
+  clearSearch: 'Clear search',
+  close: 'Close',
+  done: 'Done',
+  loading: 'Loading',
+  retry: 'Retry',
+  undo: 'Undo',
+  saveFailed: "We couldn't save that. Free up some space on your phone and try again.",
+  linkFailed: "We couldn't open that link on this phone.",
+  tabs: { Explore: 'Explore', Map: 'Map', Offers: 'Offers', Trails: 'Trails', Me: 'Me' },
+  crash: {
+    title: 'Something went wrong',
+    message: 'This screen hit a snag. Everything you saved is safe.',
+  },
+} as const;

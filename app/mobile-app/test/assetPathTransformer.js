@@ -1,0 +1,3 @@
+module.exports = {
+  process: (_source, filePath) => ({ code: `module.exports = ${JSON.stringify(filePath)};` }),
+};

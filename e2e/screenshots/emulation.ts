@@ -1,0 +1,37 @@
+import type { Page } from '@playwright/test';
+
+/** The status bar and home indicator of a phone with a notch. */
+export async function emulateSafeArea(page: Page): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
+}
+
+interface Fiber {
+  return: Fiber | null;
+  memoizedProps: { maxFontSizeMultiplier?: number; allowFontScaling?: boolean } | null;
+}
+
+/** Scales text as the system's text size setting does, within each element's own limit. */
+export async function emulateFontScale(page: Page, fontScale: number): Promise<void> {
+  await page.addInitScript((scale) => {
+    function getScaleLimit(element: Element): number {
+      const [, fiber] =
+        Object.entries(element).find(([key]) => key.startsWith('__reactFiber')) ?? [];
+      for (let node: Fiber | null = fiber; node; node = node.return) {
+        if (node.memoizedProps?.allowFontScaling === false) return 1;
+        if (node.memoizedProps?.maxFontSizeMultiplier)
+          return node.memoizedProps.maxFontSizeMultiplier;
+      }
+      return 1;
+    }
+
+    new MutationObserver(() => {
+      const selector = ':is([dir="auto"], input):not([data-scaled])';
+      for (const element of document.querySelectorAll<HTMLElement>(selector)) {
+        const factor = Math.min(scale, getScaleLimit(element));
+        element.dataset.scaled = 'true';
+        element.style.zoom = String(factor);
+      }
+    }).observe(document, { childList: true, subtree: true });
+  }, fontScale);
+}

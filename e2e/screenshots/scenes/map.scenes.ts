@@ -1,0 +1,5 @@
+import type { Scene } from '../scene';
+
+export const scenes: Scene[] = [
+  { name: 'map', prepare: ({ phone }) => phone.launch({ path: 'map' }) },
+];

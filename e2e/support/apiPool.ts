@@ -1,0 +1,53 @@
+import type { Content } from '@rambla/core';
+import { createSampleContent } from '@rambla/dev/src/samples/createSampleContent';
+import { startDevApi } from '@rambla/dev/src/startDevApi';
+import { createContent, MONDAY_MORNING } from '@rambla/dev/src/testing/contentFixtures';
+import {
+  createEmptyTestDatabase,
+  type TestDatabase,
+} from '@rambla/server/src/__tests__/support/createTestDatabase';
+
+export type DevApi = Awaited<ReturnType<typeof startDevApi>>;
+
+interface ApiOptions {
+  /** By default, the sample city with offers that are current at `MONDAY_MORNING`. */
+  content?: Partial<Content>;
+}
+
+export type StartApi = (options?: ApiOptions) => Promise<DevApi>;
+
+export interface ApiPool {
+  /** Starts the in-memory API. */
+  startApi: StartApi;
+  /** Starts the real server, with the back office, on a new PostgreSQL database. */
+  startServer: (options?: ApiOptions) => Promise<DevApi & { database: TestDatabase }>;
+  stopAll: () => Promise<void>;
+}
+
+function resolveContent({ content }: ApiOptions): Content {
+  return content ? createContent(content) : createSampleContent(new Date(MONDAY_MORNING));
+}
+
+export function createApiPool(): ApiPool {
+  const teardowns: (() => Promise<unknown>)[] = [];
+  return {
+    async startApi(options = {}) {
+      const api = await startDevApi({ content: resolveContent(options) });
+      teardowns.push(() => api.stop());
+      return api;
+    },
+    async startServer(options = {}) {
+      const database = await createEmptyTestDatabase();
+      teardowns.push(() => database.drop());
+      const api = await startDevApi({
+        databaseUrl: database.url,
+        content: resolveContent(options),
+      });
+      teardowns.push(() => api.stop());
+      return { ...api, database };
+    },
+    async stopAll() {
+      for (const tearDown of teardowns.reverse()) await tearDown();
+    },
+  };
+}
