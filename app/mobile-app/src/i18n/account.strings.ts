@@ -9,7 +9,6 @@ export const requestErrorStrings = {
 
 export const meStrings = {
   title: 'Me',
-  greeting: (name: string) => `Hello, ${name}`,
   subtitle: (cityName: string) => `Your ${cityName}`,
   guest: {
     title: 'Take your places with you',
@@ -28,7 +27,6 @@ export const meStrings = {
   settings: 'Settings',
   location: 'Location settings',
   about: 'About Rambla',
-  yourData: 'Your data',
   exportData: 'Export my data',
   exportHint: 'A file with everything you have saved',
   deleteData: 'Delete my data',
@@ -55,7 +53,7 @@ export const syncStrings = {
   rejected: (count: number) => `${formatChangeCount(count)} saved on this phone only`,
   syncNow: 'Sync now',
   review: {
-    open: 'Review',
+    open: 'Tap to see what you can do',
     title: 'Not saved to your account',
     message:
       "Your account couldn't take these changes, most likely because it's full. " +

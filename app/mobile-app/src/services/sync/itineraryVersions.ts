@@ -5,6 +5,16 @@ export function moveToId(itinerary: Itinerary, id: string): Itinerary {
   return id === itinerary.id ? itinerary : { ...itinerary, id, name: getCopyName(itinerary.name) };
 }
 
+/** A conflict copy differs from its source only in its id and its name. */
+function isCopyOf(candidate: Itinerary, source: Itinerary): boolean {
+  return (
+    candidate.createdAt === source.createdAt &&
+    candidate.updatedAt === source.updatedAt &&
+    candidate.name.endsWith(getCopyName('')) &&
+    hasSameItineraryContent({ ...candidate, name: source.name }, source)
+  );
+}
+
 /**
  * Finds the itinerary that still holds the content of `version`: the itinerary itself, or the
  * conflict copy that a sync has made of it. There is none if another phone has changed it.
@@ -13,12 +23,9 @@ export function findVersion<Item extends Itinerary>(
   itineraries: readonly Item[],
   version: Itinerary,
 ): Item | undefined {
-  const matches = itineraries.filter(
-    (candidate) =>
-      (candidate.id === version.id || candidate.createdAt === version.createdAt) &&
-      hasSameItineraryContent(candidate, moveToId(version, candidate.id)),
-  );
-  return matches.find(({ id }) => id === version.id) ?? matches[0];
+  const original = itineraries.find(({ id }) => id === version.id);
+  if (original && hasSameItineraryContent(original, version)) return original;
+  return itineraries.find((candidate) => candidate !== original && isCopyOf(candidate, version));
 }
 
 /** Returns `edit` with an id under which it overwrites nothing but `openedVersion`. */

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { ListRow, RowGroup, Text } from '@/components/ui';
+import { useAccount } from '@/hooks/useAccount';
+import { deleteDataStrings as strings } from '@/i18n/account.strings';
+
+export function DataSummary(): ReactElement {
+  const favouriteCount = useAccount((state) => state.favourites.length);
+  const itineraryCount = useAccount((state) => state.itineraries.length);
+  const { trailProgress, huntProgress } = useAccount((state) => state.progress);
+  const rows = [
+    { icon: 'favorite', title: strings.favourites, count: favouriteCount },
+    { icon: 'event-note', title: strings.itineraries, count: itineraryCount },
+    { icon: 'explore', title: strings.progress, count: trailProgress.length + huntProgress.length },
+  ] as const;
+
+  return (
+    <RowGroup>
+      {rows.map(({ icon, title, count }) => (
+        <ListRow
+          key={title}
+          icon={icon}
+          title={title}
+          trailing={<Text variant="title">{count}</Text>}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Image } from 'expo-image';
+import { Button, Card, Text, XStack, YStack } from '@/components/ui';
+import { useAccount } from '@/hooks/useAccount';
+import { meStrings } from '@/i18n/account.strings';
+import { illustrations } from '@/theme/illustrations';
+
+const strings = meStrings.guest;
+
+export function GuestCard({ onSignIn }: Readonly<{ onSignIn: () => void }>): ReactElement {
+  const hasSessionExpired = useAccount((state) => state.hasSessionExpired);
+  return (
+    <Card gap="$lg" testID="guest-card">
+      <XStack gap="$lg">
+        <YStack padding="$md" borderRadius="$pill" backgroundColor="$accentTonal">
+          <Image
+            accessibilityLabel=""
+            source={hasSessionExpired ? illustrations.lock : illustrations.wave}
+            style={styles.illustration}
+          />
+        </YStack>
+        <YStack flex={1} gap={2}>
+          <Text variant="title">{hasSessionExpired ? strings.expiredTitle : strings.title}</Text>
+          <Text variant="meta" color="muted">
+            {hasSessionExpired ? strings.expiredMessage : strings.message}
+          </Text>
+        </YStack>
+      </XStack>
+      <Button label={strings.signIn} size="medium" onPress={onSignIn} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ illustration: { width: 36, height: 36 } });

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { format } from 'date-fns/format';
+import type { UserProfile } from '@rambla/core';
+import { RowGroup, Text, XStack, YStack } from '@/components/ui';
+import { useAccount } from '@/hooks/useAccount';
+import { meStrings } from '@/i18n/account.strings';
+import { RejectedChangesRow } from './RejectedChangesRow';
+import { SyncStatusRow } from './SyncStatusRow';
+
+export function ProfileCard({ user }: Readonly<{ user: UserProfile }>): ReactElement {
+  const rejectedChangeCount = useAccount((state) => state.rejectedChangeCount);
+  const name = user.displayName || user.email;
+  const [initial = ''] = name;
+
+  return (
+    <RowGroup>
+      <XStack gap="$lg" padding="$lg" testID="profile-card">
+        <XStack
+          aria-hidden
+          width="$row"
+          height="$row"
+          justifyContent="center"
+          borderRadius="$pill"
+          backgroundColor="$primary"
+        >
+          <Text variant="heading" color="onPrimary" maxFontSizeMultiplier={1}>
+            {initial.toUpperCase()}
+          </Text>
+        </XStack>
+        <YStack flex={1}>
+          <Text variant="title" numberOfLines={2}>
+            {name}
+          </Text>
+          {name !== user.email && (
+            <Text variant="meta" color="muted" numberOfLines={1} ellipsizeMode="middle">
+              {user.email}
+            </Text>
+          )}
+          <Text variant="meta" color="muted">
+            {meStrings.memberSince(format(user.createdAt, 'MMMM yyyy'))}
+          </Text>
+        </YStack>
+      </XStack>
+      {rejectedChangeCount > 0 ? (
+        <RejectedChangesRow changeCount={rejectedChangeCount} />
+      ) : (
+        <SyncStatusRow />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,40 @@
+import { verifyRequestSchema, type UserProfile } from '@rambla/core';
+import type { RootParamList } from '@/navigation/routes.types';
+import type { SignInRequest } from '@/services/sync/accountStorage';
+
+const CODE_LIFETIME_MS = 10 * 60_000;
+const linkSchema = verifyRequestSchema.pick({ email: true, code: true });
+
+export type SignInStep =
+  | { name: 'start'; hasInvalidLink: boolean }
+  | { name: 'code'; request: SignInRequest; linkCode?: string }
+  | { name: 'confirmLink'; email: string; code: string }
+  | { name: 'signedIn'; email: string };
+
+interface SignInContext {
+  params: RootParamList['SignIn'];
+  user: UserProfile | null;
+  request: SignInRequest | null;
+  isAwaitingCode: boolean;
+}
+
+export function isCodeStillValid(request: SignInRequest | null, now: Date): boolean {
+  return request !== null && now.getTime() - Date.parse(request.requestedAt) < CODE_LIFETIME_MS;
+}
+
+export function getSignInStep({
+  params,
+  user,
+  request,
+  isAwaitingCode,
+}: SignInContext): SignInStep {
+  const link = linkSchema.safeParse(params).data;
+  if (user && (!link || link.email === user.email)) return { name: 'signedIn', email: user.email };
+  if (link) {
+    return !user && request?.email === link.email
+      ? { name: 'code', request, linkCode: link.code }
+      : { name: 'confirmLink', ...link };
+  }
+  if (request && isAwaitingCode) return { name: 'code', request };
+  return { name: 'start', hasInvalidLink: Boolean(params?.email ?? params?.code) };
+}
