@@ -33,7 +33,9 @@ CREATE TABLE content_history (
   kind text NOT NULL,
   record_id text NOT NULL,
   title text NOT NULL,
+  search_text text NOT NULL,
   action text NOT NULL,
   field_changes json NOT NULL,
   PRIMARY KEY (version, position)
 );
+CREATE INDEX ON content_history (kind, record_id);

@@ -6,6 +6,7 @@ export * from './history.types';
 export * from './hunt.schema';
 export * from './import.types';
 export * from './offer.schema';
+export * from './overview.types';
 export * from './subcategories';
 export * from './trail.schema';
 export * from './venue.schema';

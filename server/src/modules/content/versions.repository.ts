@@ -1,3 +1,4 @@
+import { normalizeSearchText } from '@rambla/core';
 import type { Queryable } from '../../database/pool';
 import type { AppliedChange } from './applyChange';
 import { getRecordTitle, isDelivered } from './recordData';
@@ -40,6 +41,7 @@ export async function storeChanges(
     isDelivered: isDelivered(record),
     position: firstPosition + index,
     title: getRecordTitle(record.data),
+    searchText: normalizeSearchText(getRecordTitle(record.data)),
     action,
     fieldChanges,
   }));
@@ -48,10 +50,11 @@ export async function storeChanges(
        SELECT * FROM json_to_recordset($2) AS (
          kind text, id text, data json, revision integer, "isDraft" boolean, "isDeleted" boolean,
          "isDelivered" boolean, "editedFields" text[], position integer, title text, action text,
-         "fieldChanges" json)
+         "searchText" text, "fieldChanges" json)
      ), history AS (
-       INSERT INTO content_history (version, position, kind, record_id, title, action, field_changes)
-       SELECT $1, position, kind, id, title, action, "fieldChanges" FROM changes
+       INSERT INTO content_history
+         (version, position, kind, record_id, title, search_text, action, field_changes)
+       SELECT $1, position, kind, id, title, "searchText", action, "fieldChanges" FROM changes
      )
      INSERT INTO content_records
        (kind, id, data, revision, version, is_draft, is_deleted, is_delivered, edited_fields)
