@@ -1,0 +1,65 @@
+import type { ChangeSet, HistoryEntry, HistoryPage } from '@rambla/core';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+import { requestJson } from '../../api/client';
+import { useSnackbar } from '../../hooks/useSnackbar';
+
+/** An empty value doesn't filter. */
+export type HistoryFilter = Record<'search' | 'kind' | 'action', string>;
+
+export const NO_FILTER: HistoryFilter = { search: '', kind: '', action: '' };
+
+export function useChangeSets(filter: HistoryFilter): UseInfiniteQueryResult<ChangeSet[]> {
+  return useInfiniteQuery({
+    queryKey: ['history', filter],
+    queryFn: ({ pageParam, signal }) =>
+      requestJson<HistoryPage>('/history', {
+        query: { ...filter, beforeVersion: pageParam },
+        signal,
+      }),
+    initialPageParam: undefined as number | undefined,
+    getNextPageParam: ({ nextVersion }) => nextVersion,
+    select: ({ pages }) => pages.flatMap(({ changeSets }) => changeSets),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** Loads the entries that follow those which came with the change set. */
+export function useLaterEntries(
+  { version, entries }: ChangeSet,
+  filter: HistoryFilter,
+  isEnabled: boolean,
+): UseInfiniteQueryResult<HistoryEntry[]> {
+  return useInfiniteQuery({
+    queryKey: ['history', filter, version],
+    queryFn: ({ pageParam, signal }) =>
+      requestJson<HistoryEntry[]>('/history/entries', {
+        query: { ...filter, version, afterPosition: pageParam },
+        signal,
+      }),
+    initialPageParam: entries.at(-1)?.position,
+    getNextPageParam: (page) => page.at(-1)?.position,
+    select: ({ pages }) => pages.flat(),
+    enabled: isEnabled,
+  });
+}
+
+export function useRestore(entry: HistoryEntry): UseMutationResult<void, Error, void> {
+  const queryClient = useQueryClient();
+  const showSnackbar = useSnackbar();
+  const body = { kind: entry.kind, id: entry.recordId };
+  return useMutation({
+    mutationFn: () => requestJson('/history/restore', { method: 'POST', body }),
+    onSuccess: async () => {
+      await queryClient.invalidateQueries();
+      showSnackbar(`“${entry.title}” is restored.`);
+    },
+    onError: ({ message }) => showSnackbar(message),
+  });
+}
