@@ -12,6 +12,14 @@ function createLazyRoute(path: string, loadPage: () => Promise<ComponentType>): 
 
 const publicRoutes = [
   createLazyRoute('sign-in', async () => (await import('./pages/sign-in/SignInPage')).SignInPage),
+  createLazyRoute(
+    'reset-password',
+    async () => (await import('./pages/sign-in/ResetPasswordPage')).ResetPasswordPage,
+  ),
+  createLazyRoute(
+    'set-password',
+    async () => (await import('./pages/sign-in/SetPasswordPage')).SetPasswordPage,
+  ),
   { path: 'sign-out', Component: SignOutPage },
 ];
 
