@@ -7,7 +7,7 @@ import { HttpError } from '../http/HttpError';
 const hashQueue = pLimit(2);
 const MAX_QUEUED_HASH_COUNT = 200;
 
-const COMMON_PASSWORDS = new Set(dictionary['passwords-common']);
+const COMMON_PASSWORDS = new Set(dictionary.passwords);
 const REPEATED_SEQUENCE = /^(.{1,4})\1+$/s;
 
 async function enqueueHash<Result>(operation: () => Promise<Result>): Promise<Result> {
