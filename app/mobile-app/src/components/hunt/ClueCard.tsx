@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import type { HuntStep, HuntSummary } from '@rambla/core';
+import { Card, Icon, Reveal, Text, XStack } from '@/components/ui';
+import { huntsStrings as strings } from '@/i18n/hunts.strings';
+import { StepIndicator } from './StepIndicator';
+
+interface ClueCardProps {
+  step: HuntStep;
+  summary: HuntSummary;
+  hasJustSolved: boolean;
+}
+
+export function ClueCard({ step, summary, hasJustSolved }: Readonly<ClueCardProps>): ReactElement {
+  return (
+    <Card gap="$md" aria-live="polite" testID="clue-card">
+      <XStack gap="$sm" justifyContent="space-between">
+        <Text variant="meta" weight="bold" color="accent" role="heading" aria-level={2}>
+          {strings.getCluePosition(summary.doneCount + 1, summary.totalCount)}
+        </Text>
+        {hasJustSolved && (
+          <XStack gap="$xs" flexShrink={1}>
+            <Icon name="check-circle" size={16} color="open" />
+            <Text variant="meta" weight="bold" color="open">
+              {strings.correct}
+            </Text>
+          </XStack>
+        )}
+      </XStack>
+      <StepIndicator summary={summary} />
+      <Text variant="title" weight="medium">
+        {step.clue}
+      </Text>
+      {summary.isHintRevealed && (
+        <Reveal testID="hint">
+          <XStack
+            gap="$sm"
+            alignItems="flex-start"
+            padding="$md"
+            borderRadius="$tile"
+            backgroundColor="$rewardTonal"
+          >
+            <Icon name="lightbulb" color="reward" />
+            <Text variant="meta">{step.hint}</Text>
+          </XStack>
+        </Reveal>
+      )}
+    </Card>
+  );
+}

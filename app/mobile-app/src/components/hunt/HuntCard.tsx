@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Stamp } from '@/components/passport/Stamp';
+import { Badge, Card, Text, Touchable, XStack, YStack } from '@/components/ui';
+import type { HuntEntry } from '@/hooks/useProgress';
+import { huntsStrings } from '@/i18n/hunts.strings';
+import { passportStrings } from '@/i18n/passport.strings';
+import { StepIndicator } from './StepIndicator';
+
+const STATE_BADGES = {
+  notStarted: { tone: 'unknown' },
+  inProgress: { tone: 'accent', icon: 'explore' },
+  completed: { tone: 'reward', icon: 'check' },
+} as const;
+
+interface HuntCardProps extends HuntEntry {
+  onPress: (huntId: string) => void;
+}
+
+export function HuntCard({ hunt, summary, onPress }: Readonly<HuntCardProps>): ReactElement {
+  const { state, doneCount, totalCount, currentStep, stampedAt } = summary;
+  const stateLabel = passportStrings.states[state];
+  const clueLabel =
+    state === 'inProgress'
+      ? passportStrings.getClueProgress(doneCount, totalCount)
+      : huntsStrings.getClueCount(totalCount);
+  return (
+    <Touchable
+      isCard
+      accessibilityLabel={`${hunt.title}, ${stateLabel}, ${clueLabel}`}
+      onPress={() => onPress(hunt.id)}
+      testID="hunt-card"
+    >
+      <Card gap="$md">
+        <XStack gap="$lg">
+          <View style={stampedAt ? styles.tilted : undefined}>
+            <Stamp kind="hunt" size={stampedAt ? 96 : 76} stampedAt={stampedAt} />
+          </View>
+          <YStack flex={1} gap="$sm">
+            <Text variant="section">{hunt.title}</Text>
+            <XStack gap="$sm" flexWrap="wrap">
+              <Badge label={stateLabel} {...STATE_BADGES[state]} />
+              <Text variant="meta" color="muted">
+                {clueLabel}
+              </Text>
+            </XStack>
+          </YStack>
+        </XStack>
+        {currentStep && (
+          <Text color="muted" numberOfLines={2}>
+            {`“${currentStep.clue}”`}
+          </Text>
+        )}
+        {state === 'inProgress' && <StepIndicator summary={summary} />}
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ tilted: { transform: [{ rotate: '-8deg' }] } });

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { Image } from 'expo-image';
+import { spacing } from '@rambla/tokens';
+import { LastUpdatedLabel } from '@/components/content/LastUpdatedLabel';
+import { EmptyState, Text, useBottomPadding, XStack, YStack } from '@/components/ui';
+import { useContentRefresh } from '@/hooks/useContentRefresh';
+import { useHuntEntries } from '@/hooks/useProgress';
+import { huntsStrings as strings } from '@/i18n/hunts.strings';
+import { illustrations } from '@/theme/illustrations';
+import { HuntCard } from './HuntCard';
+
+const RULE_ILLUSTRATIONS = [illustrations.magnifier, illustrations.compass, illustrations.gem];
+
+function HowToPlay(): ReactElement {
+  return (
+    <XStack
+      alignItems="flex-start"
+      gap="$sm"
+      padding="$lg"
+      borderRadius="$card"
+      backgroundColor="$accentTonal"
+    >
+      {strings.howToPlay.map((rule, index) => (
+        <YStack key={rule} flex={1} gap="$sm" alignItems="center">
+          <Image
+            accessibilityLabel=""
+            source={RULE_ILLUSTRATIONS[index]}
+            style={styles.illustration}
+          />
+          <Text variant="meta" weight="bold" color="accent" align="center">
+            {rule}
+          </Text>
+        </YStack>
+      ))}
+    </XStack>
+  );
+}
+
+export function HuntList({
+  onHuntPress,
+}: Readonly<{ onHuntPress: (huntId: string) => void }>): ReactElement {
+  const entries = useHuntEntries();
+  const paddingBottom = useBottomPadding();
+  const refreshProps = useContentRefresh();
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={({ hunt }) => hunt.id}
+      renderItem={({ item }) => (
+        <YStack paddingTop="$md">
+          <HuntCard {...item} onPress={onHuntPress} />
+        </YStack>
+      )}
+      ListHeaderComponent={
+        <YStack gap="$md" paddingTop="$xs">
+          <LastUpdatedLabel />
+          {entries.length > 0 && <HowToPlay />}
+        </YStack>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          illustration={illustrations.compass}
+          title={strings.emptyTitle}
+          message={strings.emptyMessage}
+        />
+      }
+      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
+      testID="hunt-list"
+      {...refreshProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ illustration: { width: 44, height: 44 } });

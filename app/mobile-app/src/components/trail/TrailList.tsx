@@ -1,0 +1,62 @@
+import { useState, type ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { TRAIL_THEMES, type TrailTheme } from '@rambla/core';
+import { LastUpdatedLabel } from '@/components/content/LastUpdatedLabel';
+import { STAMP_ICONS } from '@/components/passport/stampStyle';
+import { Chip, ChipRow, EmptyState, useBottomPadding, YStack } from '@/components/ui';
+import { useContentRefresh } from '@/hooks/useContentRefresh';
+import { useTrailEntries } from '@/hooks/useProgress';
+import { trailsStrings as strings } from '@/i18n/trails.strings';
+import { illustrations } from '@/theme/illustrations';
+import { TrailCard } from './TrailCard';
+
+export function TrailList({
+  onTrailPress,
+}: Readonly<{ onTrailPress: (trailId: string) => void }>): ReactElement {
+  const [selectedTheme, setSelectedTheme] = useState<TrailTheme>();
+  const entries = useTrailEntries().filter(
+    ({ trail }) => !selectedTheme || trail.theme === selectedTheme,
+  );
+  const paddingBottom = useBottomPadding();
+  const refreshProps = useContentRefresh();
+  const showAll = (): void => setSelectedTheme(undefined);
+
+  const header = (
+    <YStack gap="$sm" paddingBottom="$sm">
+      <ChipRow>
+        <Chip label={strings.allThemes} isSelected={!selectedTheme} onPress={showAll} />
+        {TRAIL_THEMES.map((theme) => (
+          <Chip
+            key={theme}
+            label={strings.themes[theme]}
+            icon={STAMP_ICONS[theme]}
+            isSelected={theme === selectedTheme}
+            onPress={() => setSelectedTheme(theme === selectedTheme ? undefined : theme)}
+          />
+        ))}
+      </ChipRow>
+      <LastUpdatedLabel marginHorizontal="$lg" />
+    </YStack>
+  );
+  const emptyText = selectedTheme
+    ? { title: strings.emptyThemeTitle, action: { label: strings.showAll, onPress: showAll } }
+    : { title: strings.emptyTitle, message: strings.emptyMessage };
+
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={({ trail }) => trail.id}
+      renderItem={({ item }) => (
+        <YStack paddingHorizontal="$lg" paddingBottom="$md">
+          <TrailCard {...item} onPress={onTrailPress} />
+        </YStack>
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<EmptyState illustration={illustrations.shoe} {...emptyText} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom }}
+      testID="trail-list"
+      {...refreshProps}
+    />
+  );
+}

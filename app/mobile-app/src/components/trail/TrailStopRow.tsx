@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import type { TrailStop } from '@rambla/core';
+import { Badge, Button, Text, XStack, YStack } from '@/components/ui';
+import { useVenue } from '@/hooks/useContent';
+import { commonStrings } from '@/i18n/common.strings';
+import { trailsStrings as strings } from '@/i18n/trails.strings';
+import { TimelineRail, type StopState } from './TimelineRail';
+
+interface TrailStopRowProps {
+  stop: TrailStop;
+  stopNumber: number;
+  state: StopState;
+  isLast: boolean;
+  /** Whether the trail has been started, so that stops can be marked. */
+  isTracking: boolean;
+  /** The formatted distance from the user, shown for the next stop. */
+  distance?: string;
+  onMark: (stop: TrailStop) => void;
+  onUndo: (stop: TrailStop) => void;
+  onVenuePress: (venueId: string) => void;
+}
+
+export function TrailStopRow({
+  stop,
+  stopNumber,
+  state,
+  isLast,
+  isTracking,
+  distance,
+  onMark,
+  onUndo,
+  onVenuePress,
+}: Readonly<TrailStopRowProps>): ReactElement {
+  const venue = useVenue(stop.venueId);
+  const isNext = state === 'next';
+  return (
+    <XStack gap="$sm" alignItems="stretch" testID={`trail-stop-${stop.id}`}>
+      <TimelineRail stopNumber={stopNumber} state={state} isLast={isLast} />
+      <YStack
+        flex={1}
+        gap="$sm"
+        padding="$lg"
+        marginBottom="$sm"
+        borderRadius="$card"
+        borderWidth={2}
+        borderColor={isNext ? '$primary' : '$card'}
+        backgroundColor="$card"
+      >
+        {isNext && (
+          <Badge
+            icon="near-me"
+            label={distance ? `${strings.nextStop} · ${distance}` : strings.nextStop}
+          />
+        )}
+        <Text
+          variant="title"
+          role="heading"
+          aria-level={3}
+          aria-label={strings.getPinLabel(stopNumber, stop.name, state === 'visited')}
+        >
+          {stop.name}
+        </Text>
+        {stop.text ? <Text color="muted">{stop.text}</Text> : null}
+        {(isTracking || venue) && (
+          <XStack columnGap="$xs" rowGap="$sm" flexWrap="wrap" marginTop="$xs">
+            {isTracking && state !== 'visited' && (
+              <Button
+                label={strings.markVisited}
+                accessibilityLabel={strings.getMarkLabel(stop.name)}
+                variant={isNext ? 'solid' : 'soft'}
+                size="medium"
+                onPress={() => onMark(stop)}
+              />
+            )}
+            {state === 'visited' && (
+              <Button
+                label={commonStrings.undo}
+                accessibilityLabel={strings.getUndoLabel(stop.name)}
+                icon="undo"
+                variant="soft"
+                size="medium"
+                onPress={() => onUndo(stop)}
+              />
+            )}
+            {venue && (
+              <Button
+                label={strings.viewVenue}
+                accessibilityLabel={strings.getVenueLabel(stop.name)}
+                variant={isTracking ? 'ghost' : 'soft'}
+                size="medium"
+                onPress={() => onVenuePress(venue.id)}
+              />
+            )}
+          </XStack>
+        )}
+      </YStack>
+    </XStack>
+  );
+}

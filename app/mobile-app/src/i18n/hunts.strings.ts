@@ -1,0 +1,51 @@
+import type { CompassPoint } from '@rambla/core';
+
+const directions: Record<CompassPoint, string> = {
+  N: 'north',
+  NE: 'north-east',
+  E: 'east',
+  SE: 'south-east',
+  S: 'south',
+  SW: 'south-west',
+  W: 'west',
+  NW: 'north-west',
+};
+
+export const huntsStrings = {
+  title: 'Treasure hunts',
+  howToPlay: ['Read the clue', 'Follow the compass', 'Answer to move on'],
+  getClueCount: (count: number): string => (count === 1 ? '1 clue' : `${count} clues`),
+  emptyTitle: 'No hunts yet',
+  emptyMessage: 'We’re still hiding the treasure. Pull down to check again.',
+  missingTitle: 'This hunt is no longer listed',
+  missingAction: 'See all hunts',
+
+  getCluePosition: (number: number, total: number): string => `Clue ${number} of ${total}`,
+  correct: 'Right answer!',
+  hint: 'Hint',
+  arrive: 'I’m here',
+  directions,
+  getCompassLabel: (point: CompassPoint, bearing: string): string =>
+    `Head ${directions[point]}, ${bearing}`,
+  noCompass: 'No compass on this phone, so go by the bearing.',
+  proximity: {
+    far: 'Follow the arrow',
+    near: 'Getting warmer',
+    close: 'Very warm! Look around you',
+    arrived: 'You’ve found it!',
+  },
+
+  answerPrompt: 'Get it right to unlock the next clue.',
+  lastAnswerPrompt: 'Get it right to earn your stamp.',
+  wrongAnswer: 'Not that one. Have another go.',
+  getWrongChoiceLabel: (choice: string): string => `${choice}, wrong answer`,
+
+  completedTitle: 'Treasure found!',
+  getCompletedMessage: (hintCount: number): string =>
+    hintCount === 0
+      ? 'Every clue solved, and not a single hint. The stamp is yours.'
+      : 'Every clue solved. The stamp is yours.',
+  cluesSolved: 'Clues solved',
+  hintsUsed: 'Hints used',
+  moreHunts: 'More hunts',
+} as const;

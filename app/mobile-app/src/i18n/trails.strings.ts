@@ -1,0 +1,32 @@
+export const trailsStrings = {
+  title: 'Trails',
+  subtitle: 'for curious feet',
+  tabs: { trails: 'Trails', hunts: 'Hunts' },
+  allThemes: 'All',
+  themes: { art: 'Art', architecture: 'Architecture', entertainment: 'Entertainment' },
+  getStopCount: (count: number): string => (count === 1 ? '1 stop' : `${count} stops`),
+  emptyTitle: 'No trails yet',
+  emptyMessage: 'New walks are on their way. Pull down to check again.',
+  emptyThemeTitle: 'No trails on this theme yet',
+  showAll: 'Show all trails',
+
+  missingTitle: 'This trail is no longer listed',
+  missingAction: 'See all trails',
+  start: 'Start',
+  nextStop: 'Next stop',
+  next: 'Next',
+  weakSignal: 'weak signal',
+  directions: 'Directions',
+  getDirectionsLabel: (name: string): string => `Directions to ${name}`,
+  markVisited: 'Mark as visited',
+  getMarkLabel: (name: string): string => `Mark as visited: ${name}`,
+  getUndoLabel: (name: string): string => `Undo visit to ${name}`,
+  viewVenue: 'Details',
+  getVenueLabel: (name: string): string => `Details of ${name}`,
+  getPinLabel: (number: number, name: string, isVisited: boolean): string =>
+    `Stop ${number}, ${name}${isVisited ? ', visited' : ''}`,
+  getCheckInMessage: (name: string): string => `You’ve reached ${name}.`,
+  completedTitle: 'Trail complete!',
+  getCompletedMessage: (distance: string): string =>
+    `That’s ${distance} of the city under your feet, and a stamp in your passport.`,
+} as const;

@@ -1,0 +1,108 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  getBearingDegrees,
+  getDistanceMeters,
+  getStepTarget,
+  HUNT_ARRIVAL_RADIUS_METERS,
+  isWithinRadius,
+  type HuntStep,
+} from '@rambla/core';
+import { spacing } from '@rambla/tokens';
+import { ClueCard } from '@/components/hunt/ClueCard';
+import { Compass } from '@/components/hunt/Compass';
+import { describeLocation } from '@/components/location/describeLocation';
+import { LocationExplanation } from '@/components/location/LocationExplanation';
+import { StartAgainButton } from '@/components/passport/StartAgainButton';
+import { Button, Reveal, Screen, ScreenScrollView, YStack } from '@/components/ui';
+import { useServices } from '@/hooks/useAppContext';
+import type { HuntPlay } from '@/hooks/useHuntPlay';
+import { useLocation } from '@/hooks/useLocation';
+import { huntsStrings as strings } from '@/i18n/hunts.strings';
+import { locationStrings } from '@/i18n/location.strings';
+
+const MIN_DIAL_SIZE = 170;
+const MAX_DIAL_SIZE = 320;
+/** The header, a typical clue, the distance and the action bar. */
+const RESERVED_HEIGHT = 545;
+
+interface ClueViewProps {
+  title: string;
+  step: HuntStep;
+  play: HuntPlay;
+  onBack: () => void;
+}
+
+export function ClueView({ title, step, play, onBack }: Readonly<ClueViewProps>): ReactElement {
+  const { city, haptics } = useServices();
+  const { width, height } = useWindowDimensions();
+  const location = useLocation({ accuracy: 'high' });
+  const { summary } = play;
+  const { trustedFix, fix } = location;
+  const position = trustedFix ?? fix;
+  const target = getStepTarget(step);
+  const isInRange =
+    trustedFix !== null && isWithinRadius(trustedFix, target, HUNT_ARRIVAL_RADIUS_METERS);
+  const problem = describeLocation(location, {
+    ...locationStrings.purposes.hunt,
+    cityName: city.name,
+  });
+  const availableSize = Math.min(width - 2 * spacing.xl, height - RESERVED_HEIGHT, MAX_DIAL_SIZE);
+
+  useEffect(() => {
+    if (isInRange) haptics.playFeedback('success');
+  }, [haptics, isInRange]);
+
+  const footer = (
+    <>
+      <Button
+        label={strings.hint}
+        icon="lightbulb-outline"
+        variant="soft"
+        isDisabled={summary.isHintRevealed}
+        style={styles.hint}
+        onPress={() => play.revealHint(step)}
+      />
+      <Button
+        label={strings.arrive}
+        icon="flag"
+        isDisabled={!isInRange}
+        style={styles.arrive}
+        onPress={() => play.confirmArrival(step)}
+        testID="arrive-button"
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={title}
+      onBack={onBack}
+      headerActions={
+        summary.doneCount > 0 && <StartAgainButton variant="icon" onConfirm={play.startAgain} />
+      }
+      footer={footer}
+      testID="hunt-screen"
+    >
+      <ScreenScrollView>
+        <Reveal>
+          <ClueCard step={step} summary={summary} hasJustSolved={play.hasJustSolved} />
+        </Reveal>
+        <YStack flexGrow={1} justifyContent="center">
+          {problem && <LocationExplanation {...problem} />}
+          {!problem && position && (
+            <Compass
+              size={Math.max(MIN_DIAL_SIZE, availableSize)}
+              bearingDegrees={getBearingDegrees(position, target)}
+              distanceMeters={getDistanceMeters(position, target)}
+              isInRange={isInRange}
+              isSignalWeak={!trustedFix}
+            />
+          )}
+        </YStack>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { flex: 2 }, arrive: { flex: 3 } });

@@ -1,0 +1,138 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { formatDistance, getDistanceMeters, type Trail, type TrailStop } from '@rambla/core';
+import { radii, spacing } from '@rambla/tokens';
+import { CompletionActions } from '@/components/passport/CompletionActions';
+import { StartAgainButton } from '@/components/passport/StartAgainButton';
+import type { StopState } from '@/components/trail/TimelineRail';
+import { TrailMap } from '@/components/trail/TrailMap';
+import { TrailStopRow } from '@/components/trail/TrailStopRow';
+import { Button, Screen, ScreenScrollView, YStack } from '@/components/ui';
+import { useToast } from '@/hooks/useToast';
+import { useTrailPlay } from '@/hooks/useTrailPlay';
+import { trailsStrings as strings } from '@/i18n/trails.strings';
+import type { RootScreenProps } from '@/navigation/routes.types';
+import { NextStopBar } from './NextStopBar';
+import { TrailIntroduction } from './TrailIntroduction';
+
+const MAP_HEIGHT_RATIO = 0.36;
+
+interface TrailDetailProps {
+  trail: Trail;
+  navigation: RootScreenProps<'Trail'>['navigation'];
+}
+
+export function TrailDetail({ trail, navigation }: Readonly<TrailDetailProps>): ReactElement {
+  const topInset = useSafeAreaInsets().top;
+  const mapHeight = useWindowDimensions().height * MAP_HEIGHT_RATIO + topInset;
+  const showToast = useToast();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const stopOffsets = useRef(new Map<string, number>());
+
+  function scrollToStop(stop: TrailStop): void {
+    scrollViewRef.current?.scrollTo({ y: (stopOffsets.current.get(stop.id) ?? 0) - spacing.lg });
+  }
+
+  const { summary, location, start, markStop, undoStop } = useTrailPlay(
+    trail,
+    (stop, isCompleted) => {
+      if (isCompleted) return;
+      showToast({ message: strings.getCheckInMessage(stop.name) });
+      scrollToStop(stop);
+    },
+  );
+  const { state, stops, visitedStopIds } = summary;
+  const nextStop = state === 'inProgress' ? summary.nextStop : undefined;
+  const position = location.trustedFix ?? location.fix;
+  const distance =
+    nextStop && position ? formatDistance(getDistanceMeters(position, nextStop)) : undefined;
+
+  useEffect(() => {
+    if (state === 'completed') scrollViewRef.current?.scrollTo({ y: 0 });
+  }, [state]);
+
+  function getStopState(stop: TrailStop): StopState {
+    if (visitedStopIds.has(stop.id)) return 'visited';
+    return stop === nextStop ? 'next' : 'upcoming';
+  }
+
+  const footer = (
+    <>
+      {state === 'notStarted' && (
+        <Button label={strings.start} icon="play-arrow" style={styles.start} onPress={start} />
+      )}
+      {nextStop && (
+        <NextStopBar
+          stop={nextStop}
+          distance={distance}
+          isSignalWeak={location.status === 'ready' && !location.trustedFix}
+          onDirectionsPress={() =>
+            navigation.navigate('Directions', { trailId: trail.id, stopId: nextStop.id })
+          }
+        />
+      )}
+      {state === 'completed' && (
+        <CompletionActions
+          onStartAgain={start}
+          onPassportPress={() => navigation.popTo('Tabs', { screen: 'Me' })}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      isEdgeToEdge
+      onBack={navigation.goBack}
+      headerActions={nextStop && <StartAgainButton variant="icon" onConfirm={start} />}
+      footer={footer}
+      testID="trail-screen"
+    >
+      <YStack height={mapHeight}>
+        <TrailMap
+          trail={trail}
+          summary={summary}
+          userPosition={position}
+          topInset={topInset + spacing.xl}
+          onStopPress={scrollToStop}
+        />
+      </YStack>
+      <YStack
+        flex={1}
+        marginTop={-radii.dialog}
+        overflow="hidden"
+        borderTopLeftRadius="$dialog"
+        borderTopRightRadius="$dialog"
+        backgroundColor="$background"
+      >
+        <ScreenScrollView ref={scrollViewRef} contentContainerStyle={styles.timeline}>
+          <TrailIntroduction trail={trail} summary={summary} location={location} />
+          {stops.map((stop, index) => (
+            <View
+              key={stop.id}
+              onLayout={({ nativeEvent }) => stopOffsets.current.set(stop.id, nativeEvent.layout.y)}
+            >
+              <TrailStopRow
+                stop={stop}
+                stopNumber={index + 1}
+                state={getStopState(stop)}
+                isLast={index === stops.length - 1}
+                isTracking={state !== 'notStarted'}
+                distance={distance}
+                onMark={markStop}
+                onUndo={undoStop}
+                onVenuePress={(venueId) => navigation.navigate('Venue', { venueId })}
+              />
+            </View>
+          ))}
+        </ScreenScrollView>
+      </YStack>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  start: { flex: 1 },
+  timeline: { gap: 0, paddingTop: spacing.xl },
+});
