@@ -1,4 +1,5 @@
-import type { Venue } from '@rambla/core';
+import { getVenueTypeLabel, type Venue } from '@rambla/core';
+import { joinStatusText, type StatusText } from './status.strings';
 
 export function formatStreetAddress({ street, buildingNumber }: Venue): string {
   return buildingNumber ? `${street} ${buildingNumber}` : street;
@@ -19,7 +20,6 @@ export const venueStrings = {
   directions: 'Directions',
   addToItinerary: 'Add to itinerary',
   website: 'Website',
-  call: 'Call',
   getCallLabel: (phone: string): string => `Call ${phone}`,
   getDistanceAway: (distance: string): string => `${distance} away`,
   showOnMap: 'Show on map',
@@ -31,3 +31,26 @@ export const venueStrings = {
   noHoursTitle: "We don't have hours for this place",
   noHoursMessage: 'Check with them before you set off.',
 } as const;
+
+/** What a screen reader says for a venue's row or card. */
+export function formatVenueLabel(
+  venue: Venue,
+  statusText: StatusText,
+  distance: string | undefined,
+  hasOffer: boolean,
+): string {
+  return [
+    venue.name,
+    getVenueTypeLabel(venue),
+    formatStreetAddress(venue),
+    joinStatusText(statusText),
+    distance,
+    hasOffer && venueStrings.offer,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+export function formatThreeWordAddress(words: string): string {
+  return `///${words}`;
+}

@@ -19,10 +19,14 @@ const FOLDED_CHARACTER = /[\u0300-\u036f'‘’ʼ´`ßæœøłđðþħıς]/g;
 /** A run of whitespace, dashes, and full stops or commas that end a word. */
 const WORD_SEPARATOR = /(?:[\s\u2010-\u2015-]|[.,](?!\S))+/g;
 
+/** Most names need only lower case, and this test costs less than the replacements. */
+const NORMALIZED_ASCII_TEXT = /^[a-z0-9]+(?: [a-z0-9]+)*$/;
+
 /** Removes case, accents and apostrophes, and leaves one space between words. */
 export function normalizeSearchText(text: string): string {
-  return text
-    .toLowerCase()
+  const lowerCaseText = text.toLowerCase();
+  if (NORMALIZED_ASCII_TEXT.test(lowerCaseText)) return lowerCaseText;
+  return lowerCaseText
     .normalize('NFD')
     .replace(FOLDED_CHARACTER, (character) => LETTER_REPLACEMENTS[character] ?? '')
     .replace(WORD_SEPARATOR, ' ')

@@ -14,9 +14,14 @@ export interface SearchEntry {
 export interface SearchIndex {
   /** Ordered by name, so that every filtered subset is in A–Z order. */
   entries: readonly SearchEntry[];
+  /** The `text` of all entries, one a line, so that a native `indexOf` scans them in one call. */
+  joinedText: string;
+  /** Keyed by the offset of the line break that ends the entry's line in `joinedText`. */
+  entriesByLineEnd: ReadonlyMap<number, SearchEntry>;
 }
 
-export function createSearchIndex(venues: readonly Venue[]): SearchIndex {
+/** Returns one entry for each venue, ordered by name. */
+export function createSearchEntries(venues: readonly Venue[]): SearchEntry[] {
   const normalizedTexts = new Map<string, string>();
 
   function normalizeRepeatedText(text: string): string {
@@ -37,5 +42,32 @@ export function createSearchIndex(venues: readonly Venue[]): SearchIndex {
     const text = ['', name, street, buildingNumber, district, typeLabel].join(' ');
     return { venue, name, street, district, text };
   });
-  return { entries: entries.sort((a, b) => compareSortKeys(a.name, b.name)) };
+  return entries.sort((a, b) => compareSortKeys(a.name, b.name));
+}
+
+export function createSearchIndex(venues: readonly Venue[]): SearchIndex {
+  const entries = createSearchEntries(venues);
+  const entriesByLineEnd = new Map<number, SearchEntry>();
+  let lineEnd = -1;
+  for (const entry of entries) {
+    lineEnd += entry.text.length + 1;
+    entriesByLineEnd.set(lineEnd, entry);
+  }
+  const joinedText = `${entries.map(({ text }) => text).join('\n')}\n`;
+  return { entries, joinedText, entriesByLineEnd };
+}
+
+/** Returns the entries whose `text` contains `word`, which must be normalised and not empty. */
+export function findEntriesWithWord(
+  { joinedText, entriesByLineEnd }: SearchIndex,
+  word: string,
+): SearchEntry[] {
+  const matches: SearchEntry[] = [];
+  let matchOffset = joinedText.indexOf(word);
+  while (matchOffset !== -1) {
+    const lineEnd = joinedText.indexOf('\n', matchOffset);
+    matches.push(entriesByLineEnd.get(lineEnd)!);
+    matchOffset = joinedText.indexOf(word, lineEnd);
+  }
+  return matches;
 }

@@ -1,6 +1,6 @@
 import type { Venue } from '../content';
 import { normalizeSearchText } from './normalizeSearchText';
-import type { SearchIndex } from './searchIndex';
+import { findEntriesWithWord, type SearchEntry, type SearchIndex } from './searchIndex';
 
 export const MIN_QUERY_LENGTH = 2;
 
@@ -10,18 +10,12 @@ export function normalizeQuery(query: string): string {
 }
 
 /**
- * Returns every match, ranked: name prefix, name substring, street, district, then venues in whose
- * fields each word of a multi-word query starts a word. Each rank is in A–Z order.
+ * Returns the `candidates` that match the normalised `phrase`, ranked: name prefix, name substring,
+ * street, district, then those in which each word of a multi-word phrase starts a word of any
+ * field. Each rank keeps the order of `candidates`.
  */
-export function searchVenues(index: SearchIndex, query: string): Venue[] {
-  const phrase = normalizeQuery(query);
-  if (phrase === '') return [];
-
-  const words = phrase.split(' ');
-  const wordPrefixes = words.map((word) => ` ${word}`);
-  const longestWord = words.reduce((a, b) => (b.length > a.length ? b : a));
-  const candidates = index.entries.filter(({ text }) => text.includes(longestWord));
-
+export function rankMatches(candidates: readonly SearchEntry[], phrase: string): Venue[] {
+  const wordPrefixes = phrase.split(' ').map((word) => ` ${word}`);
   const namePrefixMatches: Venue[] = [];
   const nameMatches: Venue[] = [];
   const streetMatches: Venue[] = [];
@@ -33,9 +27,17 @@ export function searchVenues(index: SearchIndex, query: string): Venue[] {
     else if (nameOffset > 0) nameMatches.push(venue);
     else if (street.includes(phrase)) streetMatches.push(venue);
     else if (district.includes(phrase)) districtMatches.push(venue);
-    else if (words.length > 1 && wordPrefixes.every((prefix) => text.includes(prefix))) {
+    else if (wordPrefixes.length > 1 && wordPrefixes.every((prefix) => text.includes(prefix))) {
       wordMatches.push(venue);
     }
   }
   return namePrefixMatches.concat(nameMatches, streetMatches, districtMatches, wordMatches);
+}
+
+/** Returns every match of `query` in rank order, and A–Z within a rank. */
+export function searchVenues(index: SearchIndex, query: string): Venue[] {
+  const phrase = normalizeQuery(query);
+  if (phrase === '') return [];
+  const longestWord = phrase.split(' ').reduce((a, b) => (b.length > a.length ? b : a));
+  return rankMatches(findEntriesWithWord(index, longestWord), phrase);
 }

@@ -1,11 +1,10 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDistance, getVenueTypeLabel, type Venue } from '@rambla/core';
-import { spacing } from '@rambla/tokens';
+import { sizes, spacing } from '@rambla/tokens';
 import { Text, Touchable } from '@/components/ui';
 import { useStatusText } from '@/hooks/useStatusText';
-import { joinStatusText } from '@/i18n/status.strings';
-import { formatStreetAddress, venueStrings } from '@/i18n/venue.strings';
+import { formatStreetAddress, formatVenueLabel } from '@/i18n/venue.strings';
 import { OfferBadge } from './OfferBadge';
 import { VenueArtwork } from './VenueArtwork';
 import { StatusLine } from './VenueStatusLabel';
@@ -16,8 +15,8 @@ interface VenueRowProps {
   onPress: (venueId: string) => void;
   distanceMeters?: number;
   hasOffer?: boolean;
-  /** For a list that already shows the address. */
-  isAddressHidden?: boolean;
+  /** Omits the address and shrinks the artwork, for a narrow list of one street. */
+  isCompact?: boolean;
   /** Rendered beside the tappable area, so it can be a control. */
   trailing?: ReactNode;
 }
@@ -29,26 +28,23 @@ const VenueRowContent = memo(function VenueRowContent({
   onPress,
   distance,
   hasOffer = false,
-  isAddressHidden = false,
+  isCompact = false,
   trailing,
 }: Readonly<VenueRowContentProps>): ReactElement {
   const statusText = useStatusText(venue);
   const typeLabel = getVenueTypeLabel(venue);
   const address = formatStreetAddress(venue);
-  const labelParts = [venue.name, typeLabel, address, joinStatusText(statusText), distance];
   return (
     <View style={styles.row}>
       <Touchable
         isCard
-        accessibilityLabel={[...labelParts, hasOffer && venueStrings.offer]
-          .filter(Boolean)
-          .join(', ')}
+        accessibilityLabel={formatVenueLabel(venue, statusText, distance, hasOffer)}
         onPress={() => onPress(venue.id)}
-        style={styles.target}
+        style={[styles.target, isCompact && styles.compactTarget]}
         testID="venue-row"
       >
         <View>
-          <VenueArtwork venue={venue} />
+          <VenueArtwork venue={venue} size={isCompact ? sizes.touchTarget : sizes.control} />
           {hasOffer && <OfferBadge />}
         </View>
         <View style={styles.details}>
@@ -63,7 +59,7 @@ const VenueRowContent = memo(function VenueRowContent({
             )}
           </View>
           <Text variant="meta" color="muted" numberOfLines={1}>
-            {isAddressHidden ? typeLabel : `${typeLabel} · ${address}`}
+            {isCompact ? typeLabel : `${typeLabel} · ${address}`}
           </Text>
           <StatusLine {...statusText} />
         </View>
@@ -89,6 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  compactTarget: { paddingHorizontal: spacing.md },
   details: { flex: 1, gap: 1 },
   titleLine: {
     flexDirection: 'row',

@@ -13,7 +13,7 @@ export function StatusLine({ status, headline, detail }: Readonly<StatusText>): 
   return (
     <View style={styles.line}>
       <View style={[styles.dot, { backgroundColor: colors[status] }]} />
-      <Text variant="meta" weight="bold" color={status} numberOfLines={1}>
+      <Text variant="meta" weight="bold" color={status}>
         {headline}
         {detail !== undefined && <Text variant="meta" color="muted">{` · ${detail}`}</Text>}
       </Text>
@@ -27,6 +27,6 @@ export function VenueStatusLabel({ venue }: Readonly<{ venue: Venue }>): ReactEl
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 6 },
-  dot: { width: 8, height: 8, borderRadius: radii.pill },
+  line: { flexDirection: 'row', flexShrink: 1, gap: 6 },
+  dot: { marginTop: 5, width: 8, height: 8, borderRadius: radii.pill },
 });

@@ -1,0 +1,55 @@
+import { useMemo } from 'react';
+import {
+  filterVenues,
+  normalizeQuery,
+  searchVenues,
+  sortVenuesByDistance,
+  type Coordinates,
+  type Subcategory,
+  type Venue,
+} from '@rambla/core';
+import { getSearchIndex } from '@/stores/venueIndexes';
+import { useCityTime } from './useCityTime';
+import { useContent } from './useContent';
+
+export interface SearchCriteria {
+  query: string;
+  isOpenNow: boolean;
+  district?: string;
+  subcategory?: Subcategory;
+}
+
+export interface SearchResults {
+  venues: Venue[];
+  order: 'relevance' | 'distance' | 'name';
+  /** Whether venues match the query and the filters exclude all of them. */
+  isFilteredOut: boolean;
+}
+
+export const EMPTY_CRITERIA: SearchCriteria = { query: '', isOpenNow: false };
+
+export function hasActiveCriteria(criteria: SearchCriteria): boolean {
+  const { query, isOpenNow, district, subcategory } = criteria;
+  return normalizeQuery(query) !== '' || isOpenNow || Boolean(district ?? subcategory);
+}
+
+/** Without a query, lists every venue that passes the filters, nearest to `origin` first. */
+export function useVenueSearch(
+  { query, isOpenNow, district, subcategory }: SearchCriteria,
+  origin: Coordinates | null,
+): SearchResults {
+  const allVenues = useContent((state) => state.venues);
+  const cityTime = useCityTime();
+  const openAt = isOpenNow ? cityTime : undefined;
+
+  return useMemo(() => {
+    const index = getSearchIndex(allVenues);
+    const hasQuery = normalizeQuery(query) !== '';
+    const matches = hasQuery ? searchVenues(index, query) : index.entries.map(({ venue }) => venue);
+    const venues = filterVenues(matches, { district, subcategory, openAt });
+    const isFilteredOut = venues.length === 0 && (matches.length > 0 || !hasQuery);
+    if (hasQuery) return { venues, order: 'relevance', isFilteredOut };
+    if (!origin) return { venues, order: 'name', isFilteredOut };
+    return { venues: sortVenuesByDistance(venues, origin), order: 'distance', isFilteredOut };
+  }, [allVenues, query, district, subcategory, openAt, origin]);
+}

@@ -1,0 +1,42 @@
+import { memo, type ReactElement } from 'react';
+import { LocationNotice } from '@/components/location/LocationNotice';
+import { SectionHeading, YStack } from '@/components/ui';
+import { useContent } from '@/hooks/useContent';
+import { useLocation } from '@/hooks/useLocation';
+import type { SearchCriteria } from '@/hooks/useVenueSearch';
+import { exploreStrings } from '@/i18n/explore.strings';
+import { formatVenueCount } from '@/i18n/venue.strings';
+import { getStreetIndex } from '@/stores/venueIndexes';
+import { OpenVenueRail } from './OpenVenueRail';
+import { SubcategoryTiles } from './SubcategoryTiles';
+
+export interface BrowseHeaderProps {
+  onCriteriaChange: (changes: Partial<SearchCriteria>) => void;
+  onVenuePress: (venueId: string) => void;
+}
+
+export const BrowseHeader = memo(function BrowseHeader({
+  onCriteriaChange,
+  onVenuePress,
+}: Readonly<BrowseHeaderProps>): ReactElement {
+  const venues = useContent((state) => state.venues);
+  const location = useLocation();
+  const streetCount = exploreStrings.getStreetCount(getStreetIndex(venues).length);
+  return (
+    <YStack gap="$lg" paddingTop="$sm">
+      <SubcategoryTiles onCriteriaChange={onCriteriaChange} />
+      <OpenVenueRail
+        position={location.fix}
+        onVenuePress={onVenuePress}
+        onSeeAllPress={() => onCriteriaChange({ isOpenNow: true })}
+      />
+      <YStack gap="$xl" paddingHorizontal="$lg" paddingTop="$sm">
+        <LocationNotice location={location} purpose="distances" />
+        <SectionHeading
+          title={exploreStrings.streetsTitle}
+          subtitle={`${streetCount} · ${formatVenueCount(venues.length)}`}
+        />
+      </YStack>
+    </YStack>
+  );
+});

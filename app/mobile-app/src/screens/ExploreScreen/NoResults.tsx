@@ -1,0 +1,56 @@
+import { useMemo, type ReactElement } from 'react';
+import { suggestSpelling } from '@rambla/core';
+import { EmptyState, type ButtonProps } from '@/components/ui';
+import { useContent } from '@/hooks/useContent';
+import type { SearchCriteria } from '@/hooks/useVenueSearch';
+import { exploreStrings } from '@/i18n/explore.strings';
+import { getSearchIndex, getSpellingDictionary } from '@/stores/venueIndexes';
+import { illustrations } from '@/theme/illustrations';
+
+interface NoResultsProps {
+  query: string;
+  isFilteredOut: boolean;
+  onCriteriaChange: (changes: Partial<SearchCriteria>) => void;
+}
+
+export function NoResults({
+  query,
+  isFilteredOut,
+  onCriteriaChange,
+}: Readonly<NoResultsProps>): ReactElement {
+  const venues = useContent((state) => state.venues);
+  const suggestion = useMemo(
+    () => suggestSpelling(getSearchIndex(venues), getSpellingDictionary(venues), query),
+    [venues, query],
+  );
+
+  function getAction(): ButtonProps {
+    if (isFilteredOut) {
+      return {
+        label: exploreStrings.clearFilters,
+        onPress: () =>
+          onCriteriaChange({ isOpenNow: false, district: undefined, subcategory: undefined }),
+      };
+    }
+    return {
+      label: suggestion
+        ? exploreStrings.getSpellingSuggestion(suggestion)
+        : exploreStrings.startAgain,
+      onPress: () => onCriteriaChange({ query: suggestion ?? '' }),
+    };
+  }
+
+  return (
+    <EmptyState
+      illustration={illustrations.magnifier}
+      title={exploreStrings.noResultsTitle}
+      message={
+        isFilteredOut
+          ? exploreStrings.filteredOutMessage
+          : exploreStrings.getNoResultsMessage(query.trim())
+      }
+      action={getAction()}
+      testID="no-results"
+    />
+  );
+}

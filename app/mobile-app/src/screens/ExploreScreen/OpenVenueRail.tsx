@@ -1,0 +1,84 @@
+import { useMemo, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import {
+  filterVenues,
+  formatDistance,
+  getDistanceMeters,
+  sortVenuesByDistance,
+  type Coordinates,
+} from '@rambla/core';
+import { spacing } from '@rambla/tokens';
+import { Button, SectionHeading, YStack } from '@/components/ui';
+import { useServices } from '@/hooks/useAppContext';
+import { useCityTime } from '@/hooks/useCityTime';
+import { useContent } from '@/hooks/useContent';
+import { useSortOrigin } from '@/hooks/useSortOrigin';
+import { useVenueIdsWithOffers } from '@/hooks/useVenueIdsWithOffers';
+import { exploreStrings } from '@/i18n/explore.strings';
+import { VenueCard } from './VenueCard';
+
+const CARD_COUNT = 6;
+
+interface OpenVenueRailProps {
+  /** Without a position, the rail shows the venues nearest to the city centre. */
+  position: Coordinates | null;
+  onVenuePress: (venueId: string) => void;
+  onSeeAllPress: () => void;
+}
+
+export function OpenVenueRail({
+  position,
+  onVenuePress,
+  onSeeAllPress,
+}: Readonly<OpenVenueRailProps>): ReactElement | null {
+  const { city } = useServices();
+  const venues = useContent((state) => state.venues);
+  const venueIdsWithOffers = useVenueIdsWithOffers();
+  const cityTime = useCityTime();
+  const origin = useSortOrigin(position) ?? city.center;
+  const nearestVenues = useMemo(() => {
+    // Offices and schools are open too, but nobody drops in on them.
+    const openVenues = filterVenues(venues, { openAt: cityTime }).filter(
+      ({ category }) => category !== 'other',
+    );
+    return sortVenuesByDistance(openVenues, origin).slice(0, CARD_COUNT);
+  }, [venues, cityTime, origin]);
+  if (nearestVenues.length === 0) return null;
+
+  return (
+    <YStack gap="$xs" testID="open-venue-rail">
+      <YStack paddingLeft="$lg">
+        <SectionHeading
+          title={position ? exploreStrings.openNearYou : exploreStrings.openInCentre}
+          trailing={
+            <Button
+              label={exploreStrings.seeAll}
+              accessibilityLabel={exploreStrings.seeAllLabel}
+              variant="ghost"
+              size="medium"
+              onPress={onSeeAllPress}
+            />
+          }
+        />
+      </YStack>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.row}
+      >
+        {nearestVenues.map((venue) => (
+          <VenueCard
+            key={venue.id}
+            venue={venue}
+            distance={position ? formatDistance(getDistanceMeters(position, venue)) : undefined}
+            hasOffer={venueIdsWithOffers.has(venue.id)}
+            onPress={onVenuePress}
+          />
+        ))}
+      </ScrollView>
+    </YStack>
+  );
+}
+
+const styles = StyleSheet.create({ row: { gap: spacing.md, paddingHorizontal: spacing.lg } });

@@ -1,0 +1,74 @@
+import { memo, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { Subcategory } from '@rambla/core';
+import { spacing } from '@rambla/tokens';
+import { Icon, XStack } from '@/components/ui';
+import { useContent } from '@/hooks/useContent';
+import type { SearchCriteria } from '@/hooks/useVenueSearch';
+import { exploreStrings } from '@/i18n/explore.strings';
+import { getFacets } from '@/stores/venueIndexes';
+import { SubcategorySheet } from './SubcategorySheet';
+import { SubcategoryTile, Tile, TILE_ARTWORK_SIZE } from './SubcategoryTile';
+
+const FEATURED_SUBCATEGORIES: readonly Subcategory[] = [
+  'restaurant',
+  'cafe',
+  'museum',
+  'pharmacy',
+  'bar',
+  'park',
+  'bakery',
+  'theatre',
+];
+
+interface SubcategoryTilesProps {
+  onCriteriaChange: (changes: Partial<SearchCriteria>) => void;
+}
+
+export const SubcategoryTiles = memo(function SubcategoryTiles({
+  onCriteriaChange,
+}: Readonly<SubcategoryTilesProps>): ReactElement | null {
+  const { subcategories } = useContent((state) => getFacets(state.venues));
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (subcategories.length === 0) return null;
+  return (
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.row}
+      >
+        {FEATURED_SUBCATEGORIES.filter((key) => subcategories.includes(key)).map((subcategory) => (
+          <SubcategoryTile
+            key={subcategory}
+            subcategory={subcategory}
+            onPress={() => onCriteriaChange({ subcategory })}
+          />
+        ))}
+        <Tile label={exploreStrings.allTypes} onPress={() => setIsSheetOpen(true)}>
+          <XStack
+            width={TILE_ARTWORK_SIZE}
+            height={TILE_ARTWORK_SIZE}
+            justifyContent="center"
+            borderRadius="$card"
+            backgroundColor="$card"
+          >
+            <Icon name="apps" size={28} color="accent" />
+          </XStack>
+        </Tile>
+      </ScrollView>
+      {isSheetOpen && (
+        <SubcategorySheet
+          subcategories={subcategories}
+          onSelect={(subcategory) => onCriteriaChange({ subcategory })}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.md, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,28 @@
+import { useCallback, type ReactElement } from 'react';
+import { ContentGate } from '@/components/content/ContentGate';
+import { Screen } from '@/components/ui';
+import { useContent } from '@/hooks/useContent';
+import type { TabScreenProps } from '@/navigation/routes.types';
+import { ExploreContent } from './ExploreContent';
+import { ExploreHeading } from './ExploreHeading';
+import { ExploreSkeleton } from './ExploreSkeleton';
+
+export function ExploreScreen({ navigation }: Readonly<TabScreenProps<'Explore'>>): ReactElement {
+  const isContentReady = useContent((state) => state.status === 'ready');
+  const openVenue = useCallback(
+    (venueId: string) => navigation.navigate('Venue', { venueId }),
+    [navigation],
+  );
+  const openStreet = useCallback(
+    (street: string) => navigation.navigate('Street', { street }),
+    [navigation],
+  );
+  return (
+    <Screen testID="explore-screen">
+      {!isContentReady && <ExploreHeading />}
+      <ContentGate skeleton={<ExploreSkeleton />}>
+        <ExploreContent onVenuePress={openVenue} onStreetPress={openStreet} />
+      </ContentGate>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { getDistricts, getVenueStatus, type Venue } from '@rambla/core';
+import { LastUpdatedLabel } from '@/components/content/LastUpdatedLabel';
+import { Card, ProgressBar, Text, XStack, YStack } from '@/components/ui';
+import { useCityTime } from '@/hooks/useCityTime';
+import { streetStrings } from '@/i18n/explore.strings';
+
+export function StreetSummary({ venues }: Readonly<{ venues: readonly Venue[] }>): ReactElement {
+  const cityTime = useCityTime();
+  const statuses = venues.map((venue) => getVenueStatus(venue, cityTime));
+  const openCount = statuses.filter((status) => status === 'open').length;
+  const unknownCount = statuses.filter((status) => status === 'unknown').length;
+  const openSummary = streetStrings.getOpenSummary(openCount, venues.length);
+  return (
+    <YStack gap="$md" paddingHorizontal="$lg" paddingTop="$xs" paddingBottom="$lg">
+      <LastUpdatedLabel />
+      <Card gap="$md">
+        <XStack
+          flexWrap="wrap"
+          alignItems="baseline"
+          justifyContent="space-between"
+          columnGap="$md"
+        >
+          <Text variant="section">{openSummary}</Text>
+          {unknownCount > 0 && (
+            <Text variant="meta" color="muted">
+              {streetStrings.getUnknownSummary(unknownCount)}
+            </Text>
+          )}
+        </XStack>
+        <ProgressBar
+          accessibilityLabel={openSummary}
+          fraction={openCount / venues.length}
+          color="open"
+        />
+        <Text variant="meta" color="muted">
+          {getDistricts(venues).join(' · ')}
+        </Text>
+      </Card>
+    </YStack>
+  );
+}

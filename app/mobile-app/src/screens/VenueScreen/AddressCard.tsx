@@ -1,0 +1,69 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Venue } from '@rambla/core';
+import { RouteMap } from '@/components/map/RouteMap';
+import { Card, Divider, Icon, ListRow, Touchable } from '@/components/ui';
+import { formatStreetAddress, formatThreeWordAddress, venueStrings } from '@/i18n/venue.strings';
+import { useVenueSharing } from './useVenueSharing';
+
+const LocationMap = memo(function LocationMap({ venue }: Readonly<{ venue: Venue }>): ReactElement {
+  return (
+    <RouteMap
+      isInteractive={false}
+      pins={[
+        { id: venue.id, position: venue, accessibilityLabel: venue.name, variant: 'highlighted' },
+      ]}
+    />
+  );
+});
+
+interface AddressCardProps {
+  venue: Venue;
+  onMapPress: () => void;
+  onStreetPress: () => void;
+}
+
+export function AddressCard({
+  venue,
+  onMapPress,
+  onStreetPress,
+}: Readonly<AddressCardProps>): ReactElement {
+  const { copyThreeWordAddress } = useVenueSharing(venue);
+  const { threeWordAddress } = venue;
+  return (
+    <Card padding={0} overflow="hidden">
+      <View style={styles.map}>
+        <LocationMap venue={venue} />
+        <Touchable
+          accessibilityLabel={venueStrings.showOnMap}
+          onPress={onMapPress}
+          style={StyleSheet.absoluteFill}
+        >
+          {null}
+        </Touchable>
+      </View>
+      <ListRow
+        icon="signpost"
+        title={formatStreetAddress(venue)}
+        subtitle={[venue.district, venue.postcode].filter(Boolean).join(' · ')}
+        onPress={onStreetPress}
+        testID="venue-address"
+      />
+      {threeWordAddress !== undefined && (
+        <>
+          <Divider />
+          <ListRow
+            icon="grid-4x4"
+            title={formatThreeWordAddress(threeWordAddress)}
+            subtitle={venueStrings.threeWordHint}
+            trailing={<Icon name="content-copy" size={18} color="muted" />}
+            onPress={() => copyThreeWordAddress(threeWordAddress)}
+            testID="three-word-address"
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ map: { height: 140 } });

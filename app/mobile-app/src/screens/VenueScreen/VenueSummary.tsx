@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  formatDistance,
+  getDayPeriods,
+  getDistanceMeters,
+  getOverrideStatus,
+  getVenueTypeLabel,
+  CATEGORY_LABELS,
+  type Venue,
+} from '@rambla/core';
+import { Badge, Button, Text, XStack, YStack, type IconName } from '@/components/ui';
+import { useCityTime } from '@/hooks/useCityTime';
+import { useLocation } from '@/hooks/useLocation';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
+import { useStatusText } from '@/hooks/useStatusText';
+import { formatDayPeriods, joinStatusText } from '@/i18n/status.strings';
+import { venueStrings } from '@/i18n/venue.strings';
+import { createPhoneUrl } from './createPhoneUrl';
+
+const STATUS_ICONS = {
+  open: 'check-circle',
+  closed: 'do-not-disturb-on',
+  unknown: 'help',
+} satisfies Record<string, IconName>;
+
+export function VenueSummary({ venue }: Readonly<{ venue: Venue }>): ReactElement {
+  const { fix } = useLocation();
+  const cityTime = useCityTime();
+  const statusText = useStatusText(venue);
+  const openUrl = useOpenUrl();
+  const { phone, websiteUrl } = venue;
+  const phoneUrl = phone && createPhoneUrl(phone);
+  const todayPeriods = getOverrideStatus(venue, cityTime.date)
+    ? []
+    : getDayPeriods(venue.openingHours, cityTime.day);
+  const facts = new Set([getVenueTypeLabel(venue), CATEGORY_LABELS[venue.category]]);
+  if (fix) facts.add(venueStrings.getDistanceAway(formatDistance(getDistanceMeters(fix, venue))));
+
+  return (
+    <YStack gap="$md">
+      <YStack gap={2}>
+        <Text variant="heading" role="heading" maxFontSizeMultiplier={1.4}>
+          {venue.name}
+        </Text>
+        <Text color="muted" weight="medium">
+          {[...facts].join(' · ')}
+        </Text>
+      </YStack>
+      <XStack flexWrap="wrap" columnGap="$md" rowGap="$sm" testID="venue-status">
+        <Badge
+          label={joinStatusText(statusText)}
+          tone={statusText.status}
+          icon={STATUS_ICONS[statusText.status]}
+        />
+        {todayPeriods.length > 0 && (
+          <Text variant="meta" color="muted">
+            {`${venueStrings.today} ${formatDayPeriods(todayPeriods).join(', ')}`}
+          </Text>
+        )}
+      </XStack>
+      {websiteUrl || phoneUrl ? (
+        <XStack flexWrap="wrap" gap="$sm" paddingTop="$xs">
+          {websiteUrl ? (
+            <Button
+              label={venueStrings.website}
+              icon="public"
+              variant="soft"
+              size="medium"
+              onPress={() => openUrl(websiteUrl)}
+              style={styles.contact}
+            />
+          ) : null}
+          {phoneUrl ? (
+            <Button
+              label={phone}
+              accessibilityLabel={venueStrings.getCallLabel(phone)}
+              icon="call"
+              variant="soft"
+              size="medium"
+              onPress={() => openUrl(phoneUrl)}
+              style={styles.contact}
+            />
+          ) : null}
+        </XStack>
+      ) : null}
+    </YStack>
+  );
+}
+
+const styles = StyleSheet.create({ contact: { flexGrow: 1, flexShrink: 1 } });
