@@ -1,2 +1,3 @@
 export * from './itinerary.schema';
 export * from './itineraryStops';
+export * from './itineraryPlan';

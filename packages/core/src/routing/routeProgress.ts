@@ -5,7 +5,8 @@ import type { Route } from './route.types';
 
 /** Wide enough for the far pavement of an avenue, and narrower than a city block. */
 const OFF_ROUTE_DISTANCE_METERS = 30;
-const DESTINATION_RADIUS_METERS = 20;
+const ARRIVAL_RADIUS_METERS = 20;
+const DEPARTURE_RADIUS_METERS = 80;
 
 export interface RouteProgress {
   remainingMeters: number;
@@ -33,6 +34,12 @@ export function isOffRoute(route: Route, fix: PositionEstimate): boolean {
   return offsetMeters > Math.max(OFF_ROUTE_DISTANCE_METERS, fix.accuracyMeters ?? 0);
 }
 
-export function isAtDestination(position: Coordinates, destination: Coordinates): boolean {
-  return isWithinRadius(position, destination, DESTINATION_RADIUS_METERS);
+/** The radius widens once `hasArrived`, so that position noise does not undo an arrival. */
+export function isAtDestination(
+  position: Coordinates,
+  destination: Coordinates,
+  hasArrived: boolean,
+): boolean {
+  const radiusMeters = hasArrived ? DEPARTURE_RADIUS_METERS : ARRIVAL_RADIUS_METERS;
+  return isWithinRadius(position, destination, radiusMeters);
 }

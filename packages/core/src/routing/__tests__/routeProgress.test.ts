@@ -36,9 +36,16 @@ describe('isOffRoute', () => {
 
 describe('isAtDestination', () => {
   it.each([
-    [20, true],
-    [21, false],
-  ])('at %d m is %s', (distanceMeters, expected) => {
-    expect(isAtDestination(toPoint([distanceMeters, 0]), toPoint([0, 0]))).toBe(expected);
-  });
+    { distanceMeters: 20, hasArrived: false, expected: true },
+    { distanceMeters: 21, hasArrived: false, expected: false },
+    { distanceMeters: 40, hasArrived: true, expected: true },
+    { distanceMeters: 81, hasArrived: true, expected: false },
+  ])(
+    'is $expected at $distanceMeters m when hasArrived is $hasArrived',
+    ({ distanceMeters, hasArrived, expected }) => {
+      expect(isAtDestination(toPoint([distanceMeters, 0]), toPoint([0, 0]), hasArrived)).toBe(
+        expected,
+      );
+    },
+  );
 });

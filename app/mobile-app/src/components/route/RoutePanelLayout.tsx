@@ -1,0 +1,54 @@
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radii, sizes, spacing } from '@rambla/tokens';
+import { RouteMap } from '@/components/map/RouteMap';
+import { ScreenScrollView, YStack } from '@/components/ui';
+
+const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
+/** The panel's rounded corners overlap the map by this much. */
+const PANEL_OVERLAP = radii.dialog;
+
+interface RoutePanelLayoutProps {
+  map: Omit<ComponentProps<typeof RouteMap>, 'coveredInsets'>;
+  /** Floats over the map, beside the back button. */
+  mapOverlay?: ReactNode;
+  children: ReactNode;
+}
+
+/** The body of an edge-to-edge screen: a route map above a scrolling panel. */
+export function RoutePanelLayout({
+  map,
+  mapOverlay,
+  children,
+}: Readonly<RoutePanelLayoutProps>): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <>
+      <YStack flex={11} marginBottom={-PANEL_OVERLAP}>
+        <RouteMap {...map} coveredInsets={{ top: top + HEADER_HEIGHT, bottom: PANEL_OVERLAP }} />
+        <YStack
+          position="absolute"
+          top={top + spacing.sm}
+          left={spacing.lg + sizes.touchTarget + spacing.sm}
+          right="$lg"
+        >
+          {mapOverlay}
+        </YStack>
+      </YStack>
+      <YStack
+        flex={9}
+        overflow="hidden"
+        borderTopLeftRadius="$dialog"
+        borderTopRightRadius="$dialog"
+        backgroundColor="$background"
+      >
+        <ScreenScrollView tabIndex={0} contentContainerStyle={styles.panel}>
+          {children}
+        </ScreenScrollView>
+      </YStack>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ panel: { gap: spacing.md, paddingTop: spacing.lg } });

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Icon, ListRow } from '@/components/ui';
+import { useServices } from '@/hooks/useAppContext';
+import { useToast } from '@/hooks/useToast';
+import { formatThreeWordAddress, venueStrings } from '@/i18n/venue.strings';
+
+/** Shows a three-word address, and copies it when pressed. */
+export function ThreeWordRow({ address }: Readonly<{ address: string }>): ReactElement {
+  const { sharing } = useServices();
+  const showToast = useToast();
+  const formattedAddress = formatThreeWordAddress(address);
+
+  function copyAddress(): void {
+    sharing.copyText(formattedAddress).then(
+      () => showToast({ message: venueStrings.threeWordCopied }),
+      () => showToast({ message: venueStrings.copyFailed }),
+    );
+  }
+
+  return (
+    <ListRow
+      icon="grid-4x4"
+      title={formattedAddress}
+      subtitle={venueStrings.threeWordHint}
+      trailing={<Icon name="content-copy" size={18} color="muted" />}
+      onPress={copyAddress}
+      testID="three-word-address"
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import type { ItineraryPlan, MultiStopRoute, PlannedStop } from '@rambla/core';
+import { formatWalk } from './directions.strings';
+import { formatLongDate, itineraryStrings } from './itinerary.strings';
+import { formatStreetAddress, formatThreeWordAddress } from './venue.strings';
+
+/** Describes the walk to `stop`. It is empty until the walking graph has loaded. */
+export function formatIncomingLeg({ stopNumber, incomingLeg }: PlannedStop): string {
+  if (stopNumber === 1) return itineraryStrings.start;
+  if (incomingLeg === undefined) return '';
+  if (incomingLeg === null) return itineraryStrings.noRoute;
+  const { distanceMeters } = incomingLeg;
+  return distanceMeters < 1 ? itineraryStrings.sameSpot : formatWalk(distanceMeters);
+}
+
+export function formatTotalWalk({ legs, distanceMeters }: MultiStopRoute): string {
+  if (legs.every((leg) => leg === null)) return itineraryStrings.noRoute;
+  return itineraryStrings.getTotal(formatWalk(distanceMeters), legs.includes(null));
+}
+
+function joinLines(lines: readonly (string | null | undefined)[], separator = '\n'): string {
+  return lines.filter(Boolean).join(separator);
+}
+
+export function formatShareText(name: string, date: string | null, plan: ItineraryPlan): string {
+  const heading = joinLines([
+    name.trim() || itineraryStrings.map.untitled,
+    date && formatLongDate(date),
+    plan.walk && formatTotalWalk(plan.walk),
+  ]);
+  const stopTexts = plan.stops.map(({ venue, stopNumber }) =>
+    joinLines([
+      `${stopNumber}. ${venue.name}`,
+      formatStreetAddress(venue),
+      venue.threeWordAddress && formatThreeWordAddress(venue.threeWordAddress),
+    ]),
+  );
+  return joinLines([heading, ...stopTexts], '\n\n');
+}

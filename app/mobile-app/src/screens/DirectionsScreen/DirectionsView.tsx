@@ -1,0 +1,84 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { getRouteLines } from '@/components/route/getRouteLines';
+import { RoutePanelLayout } from '@/components/route/RoutePanelLayout';
+import { Button, Screen } from '@/components/ui';
+import { useLocation } from '@/hooks/useLocation';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
+import { commonStrings } from '@/i18n/common.strings';
+import { directionsStrings } from '@/i18n/directions.strings';
+import { createMapsAppUrl } from '@/services/createMapsAppUrl';
+import { DestinationCard } from './DestinationCard';
+import { DirectionsStatus } from './DirectionsStatus';
+import { DESTINATION_ICON } from './getStepIcon';
+import { NextTurnCard } from './NextTurnCard';
+import { StepList } from './StepList';
+import type { Destination } from './useDestination';
+import { useDirections } from './useDirections';
+
+interface DirectionsViewProps {
+  destination: Destination;
+  onBack: () => void;
+}
+
+export function DirectionsView({
+  destination,
+  onBack,
+}: Readonly<DirectionsViewProps>): ReactElement {
+  const { name, position, venue } = destination;
+  const openUrl = useOpenUrl();
+  const location = useLocation({ accuracy: 'high' });
+  const directions = useDirections(location, position);
+  const walk = directions.status === 'walking' ? directions : undefined;
+  const route = walk?.route;
+  const lines = useMemo(() => (route ? getRouteLines(route) : []), [route]);
+  const hasArrived = directions.status === 'arrived';
+
+  return (
+    <Screen
+      isEdgeToEdge
+      onBack={onBack}
+      testID="directions-screen"
+      footer={
+        hasArrived ? (
+          <Button label={commonStrings.done} style={styles.action} onPress={onBack} />
+        ) : (
+          <Button
+            label={directionsStrings.openMapsApp}
+            icon="open-in-new"
+            variant={walk ? 'soft' : 'solid'}
+            style={styles.action}
+            onPress={() => openUrl(createMapsAppUrl(position, name))}
+          />
+        )
+      }
+    >
+      <RoutePanelLayout
+        map={{
+          lines,
+          pins: [
+            {
+              id: 'destination',
+              position,
+              accessibilityLabel: name,
+              icon: DESTINATION_ICON,
+              variant: 'highlighted',
+            },
+          ],
+          userPosition: location.fix,
+        }}
+        mapOverlay={
+          walk && (
+            <NextTurnCard route={walk.route} progress={walk.progress} destinationName={name} />
+          )
+        }
+      >
+        <DirectionsStatus directions={directions} location={location} venue={venue} />
+        <DestinationCard {...destination} />
+        {walk && <StepList route={walk.route} progress={walk.progress} destinationName={name} />}
+      </RoutePanelLayout>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flex: 1 } });
