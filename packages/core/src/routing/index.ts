@@ -2,6 +2,7 @@ export * from './arrivalWarning';
 export * from './createDistanceMatrix';
 export * from './createWalkingGraph';
 export { findRoute, findRouteThrough } from './findRoute';
+export * from './findWaysWithin';
 export * from './graphFormat';
 export { getLineLengthMeters, METERS_PER_LATITUDE_DEGREE } from './polyline';
 export * from './route.types';

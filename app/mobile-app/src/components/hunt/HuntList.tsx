@@ -6,7 +6,8 @@ import { spacing } from '@rambla/tokens';
 import { LastUpdatedLabel } from '@/components/content/LastUpdatedLabel';
 import { EmptyState, Text, useBottomPadding, XStack, YStack } from '@/components/ui';
 import { useContentRefresh } from '@/hooks/useContentRefresh';
-import { useHuntEntries } from '@/hooks/useProgress';
+import { useHuntEntries, type HuntEntry } from '@/hooks/useProgress';
+import { useScrollToTopRef } from '@/hooks/useScrollToTopRef';
 import { huntsStrings as strings } from '@/i18n/hunts.strings';
 import { illustrations } from '@/theme/illustrations';
 import { HuntCard } from './HuntCard';
@@ -42,10 +43,12 @@ export function HuntList({
   onHuntPress,
 }: Readonly<{ onHuntPress: (huntId: string) => void }>): ReactElement {
   const entries = useHuntEntries();
+  const listRef = useScrollToTopRef<HuntEntry>();
   const paddingBottom = useBottomPadding();
   const refreshProps = useContentRefresh();
   return (
     <FlashList
+      ref={listRef}
       data={entries}
       keyExtractor={({ hunt }) => hunt.id}
       renderItem={({ item }) => (

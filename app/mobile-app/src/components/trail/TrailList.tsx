@@ -5,7 +5,8 @@ import { LastUpdatedLabel } from '@/components/content/LastUpdatedLabel';
 import { STAMP_ICONS } from '@/components/passport/stampStyle';
 import { Chip, ChipRow, EmptyState, useBottomPadding, YStack } from '@/components/ui';
 import { useContentRefresh } from '@/hooks/useContentRefresh';
-import { useTrailEntries } from '@/hooks/useProgress';
+import { useTrailEntries, type TrailEntry } from '@/hooks/useProgress';
+import { useScrollToTopRef } from '@/hooks/useScrollToTopRef';
 import { trailsStrings as strings } from '@/i18n/trails.strings';
 import { illustrations } from '@/theme/illustrations';
 import { TrailCard } from './TrailCard';
@@ -17,6 +18,7 @@ export function TrailList({
   const entries = useTrailEntries().filter(
     ({ trail }) => !selectedTheme || trail.theme === selectedTheme,
   );
+  const listRef = useScrollToTopRef<TrailEntry>();
   const paddingBottom = useBottomPadding();
   const refreshProps = useContentRefresh();
   const showAll = (): void => setSelectedTheme(undefined);
@@ -44,6 +46,7 @@ export function TrailList({
 
   return (
     <FlashList
+      ref={listRef}
       data={entries}
       keyExtractor={({ trail }) => trail.id}
       renderItem={({ item }) => (

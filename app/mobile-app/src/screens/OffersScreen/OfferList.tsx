@@ -1,6 +1,6 @@
-import { useMemo, useRef, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import {
   formatDistance,
   getDistanceMeters,
@@ -15,7 +15,8 @@ import { Button, EmptyState, Reveal, Text, useBottomPadding, YStack } from '@/co
 import { useContentRefresh } from '@/hooks/useContentRefresh';
 import { useLocation } from '@/hooks/useLocation';
 import { useOfferListings } from '@/hooks/useOfferListings';
-import { useSortOrigin } from '@/hooks/useSortOrigin';
+import { useLockableSortOrigin } from '@/hooks/useLockableSortOrigin';
+import { useScrollToTopRef } from '@/hooks/useScrollToTopRef';
 import { offersStrings as strings } from '@/i18n/offers.strings';
 import { illustrations } from '@/theme/illustrations';
 
@@ -30,12 +31,12 @@ export function OfferList({
   onOfferPress,
   onExplorePress,
 }: Readonly<OfferListProps>): ReactElement {
-  const listRef = useRef<FlashListRef<OfferListing>>(null);
+  const listRef = useScrollToTopRef<OfferListing>();
   const paddingBottom = useBottomPadding();
   const { refreshing, onRefresh } = useContentRefresh();
   const location = useLocation();
   const { fix } = location;
-  const { origin, isOutdated, lockOrigin, unlockOrigin } = useSortOrigin(fix);
+  const { origin, isOutdated, lockOrigin, unlockOrigin } = useLockableSortOrigin(fix);
   const unsortedListings = useOfferListings();
   const listings = useMemo(
     () => sortOfferListings(unsortedListings, origin),

@@ -1,0 +1,55 @@
+import type { PhoneSettings } from '@rambla/preview/src/simulator/simulator';
+import type { Scene } from '../scene';
+
+const LOCATION_STATES: Record<string, Partial<PhoneSettings>> = {
+  on: {},
+  'not-asked': { permission: 'undetermined' },
+  denied: { permission: 'denied' },
+  'services-off': { isServiceEnabled: false },
+  approximate: { isPrecise: false, accuracyMeters: 3000 },
+};
+
+export const scenes: Scene[] = [
+  {
+    name: 'offers',
+    async prepare({ page, phone }) {
+      await phone.launch({ path: 'offers' });
+      await page.getByTestId('offer-card').first().waitFor();
+    },
+  },
+  {
+    name: 'offers-location-denied',
+    async prepare({ page, phone }) {
+      await phone.launch({ path: 'offers', settings: { permission: 'denied' } });
+      await page.getByTestId('offer-card').first().waitFor();
+    },
+  },
+  {
+    name: 'offers-empty',
+    async prepare({ page, phone }) {
+      await phone.launch({ path: 'offers', content: {} });
+      await page.getByText('No offers right now').waitFor();
+    },
+  },
+  {
+    name: 'offer',
+    async prepare({ page, phone }) {
+      await phone.launch({ path: 'offers/sample-offer-2' });
+      await page.getByText('Valid until').waitFor();
+    },
+  },
+  {
+    name: 'offer-ended',
+    async prepare({ page, phone }) {
+      await phone.launch({ path: 'offers/ended', content: {} });
+      await page.getByText('This offer isn’t available').waitFor();
+    },
+  },
+  ...Object.entries(LOCATION_STATES).map(([name, settings]): Scene => ({
+    name: `location-settings-${name}`,
+    async prepare({ page, phone }) {
+      await phone.launch({ path: 'location-settings', content: {}, settings });
+      await page.getByTestId('location-settings-screen').getByTestId('location-notice').waitFor();
+    },
+  })),
+];
