@@ -7,31 +7,39 @@ interface Rule {
   days: number[];
   ranges: TimeRange[];
   isClosed: boolean;
+  /** "Mon 9am-5pm", as opposed to "9am-5pm Mon". */
+  isDaysFirst: boolean;
   /** It follows the previous rule without a semicolon, so it may add a shift to that rule's days. */
   isContinuation: boolean;
 }
 
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
-function createRule(isContinuation: boolean): Rule {
-  return { days: [], ranges: [], isClosed: false, isContinuation };
+function isStartOfRule(token: HoursToken, previous: Rule): boolean {
+  const { days, ranges, isClosed, isDaysFirst } = previous;
+  if (token.type === 'closed') return ranges.length > 0;
+  const isComplete = days.length > 0 && (ranges.length > 0 || isClosed);
+  return isComplete && token.type === (isDaysFirst ? 'days' : 'times');
 }
 
 function groupIntoRules(tokens: HoursToken[]): Rule[] {
-  const rules = [createRule(false)];
+  const rules: Rule[] = [];
+  let rule: Rule | undefined;
   for (const token of tokens) {
-    const { days, ranges, isClosed } = rules.at(-1)!;
-    const isComplete = days.length > 0 && (ranges.length > 0 || isClosed);
-    const startsRule =
-      token.type === 'closed' ? ranges.length > 0 : token.type === 'days' && isComplete;
-    if (token.type === 'ruleEnd' || startsRule) rules.push(createRule(token.type !== 'ruleEnd'));
-
-    const rule = rules.at(-1)!;
+    if (token.type === 'ruleEnd') {
+      rule = undefined;
+      continue;
+    }
+    if (!rule || isStartOfRule(token, rule)) {
+      const isDaysFirst = token.type === 'days';
+      rule = { days: [], ranges: [], isClosed: false, isDaysFirst, isContinuation: Boolean(rule) };
+      rules.push(rule);
+    }
     if (token.type === 'days') rule.days.push(...token.days);
     if (token.type === 'times') rule.ranges.push(token.range);
     if (token.type === 'closed') rule.isClosed = true;
   }
-  return rules.filter(({ days, ranges, isClosed }) => days.length + ranges.length > 0 || isClosed);
+  return rules;
 }
 
 function doRangesOverlap(first: TimeRange, second: TimeRange): boolean {
@@ -61,7 +69,8 @@ export function parseOpeningHours(text: string): OpeningPeriod[] {
 
   for (const [index, rule] of rules.entries()) {
     const isDaily = rule.days.length === 0;
-    if (rule.isClosed === rule.ranges.length > 0 || (isDaily && index > 0)) {
+    const hasTimes = rule.ranges.length > 0;
+    if (hasTimes === rule.isClosed || (isDaily && index > 0)) {
       throw new CellError(`“${text}” doesn't give both days and times, as in Mo-Fr 09:00-17:00.`);
     }
     for (const day of new Set(isDaily ? EVERY_DAY : rule.days)) {

@@ -14,6 +14,7 @@ const TIME = String.raw`(\d{1,2})(?:[:.h](\d\d)(?::00)?)? ?(?:(am|pm)|hrs|hs|h)?
 export const TIME_RANGE_PATTERN = `${TIME}-${TIME}`;
 
 const TIME_RANGE = new RegExp(`^${TIME_RANGE_PATTERN}$`);
+const TWENTY_FOUR_HOUR_RANGE = /^\d\d:\d\d-\d\d:\d\d$/;
 const MINUTES_PER_DAY = 24 * 60;
 
 /** Nobody opens this early, so a bare "1-5" probably means the afternoon. */
@@ -67,7 +68,7 @@ export function parseTimeRange(text: string): TimeRange {
   if (!isValidTime(opens) || !isValidTime(closes)) {
     throw new CellError(`“${text}” has a time that doesn't exist.`);
   }
-  if (isAmbiguous(opens, closes)) {
+  if (!TWENTY_FOUR_HOUR_RANGE.test(text) && isAmbiguous(opens, closes)) {
     throw new CellError(
       `“${text}” could be morning or evening. Add am and pm, or write times as 09:00-17:00.`,
     );

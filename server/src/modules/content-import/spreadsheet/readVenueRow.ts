@@ -14,6 +14,13 @@ export interface VenueRow {
 const NO_VALUE = /^([-–—]+|n\/a|null)?$/i;
 const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|ERROR!|SPILL!|##+)$/;
 
+const DATE_MESSAGE =
+  'The spreadsheet turned this into a date. Format the column as text and type it again.';
+
+function describeFormulaError(text: string): string {
+  return `The cell shows the spreadsheet error ${text}.`;
+}
+
 export function readVenueRow({ row, cells }: SheetRow, header: Header): VenueRow {
   const venueRow: VenueRow = { row, texts: {}, problems: [] };
   if (cells.slice(header.cellCount).some(Boolean)) {
@@ -24,12 +31,10 @@ export function readVenueRow({ row, cells }: SheetRow, header: Header): VenueRow
   }
   for (const [field, index] of header.columnIndexes) {
     const cell = cells[index];
-    if (cell instanceof Date || (cell && FORMULA_ERROR.test(cell))) {
-      const message =
-        cell instanceof Date
-          ? 'The spreadsheet turned this into a date. Format the column as text and type it again.'
-          : `The cell shows the spreadsheet error ${cell}.`;
-      venueRow.problems.push({ column: getFieldLabel(field), message });
+    if (cell instanceof Date) {
+      venueRow.problems.push({ column: getFieldLabel(field), message: DATE_MESSAGE });
+    } else if (field === 'id' && cell && FORMULA_ERROR.test(cell)) {
+      venueRow.problems.push({ column: getFieldLabel(field), message: describeFormulaError(cell) });
     } else if (cell !== undefined) {
       venueRow.texts[field] = cell;
     }
@@ -57,6 +62,8 @@ function readValue(column: VenueColumn, text: string | undefined, stored?: Venue
     if (!column.isRequired) return column.emptyValue;
     throw new CellError(text === undefined ? 'A new venue needs this column.' : 'Fill this in.');
   }
+
+  if (FORMULA_ERROR.test(text)) throw new CellError(describeFormulaError(text));
 
   const value = column.parse(text);
   // Another spelling of the stored value is not a change.

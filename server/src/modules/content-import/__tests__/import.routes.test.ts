@@ -1,0 +1,125 @@
+import { createSampleContent } from '@rambla/dev/src/samples/createSampleContent';
+import { createVenue } from '@rambla/dev/src/testing/contentFixtures';
+import { parse } from 'csv-parse/sync';
+import { strFromU8, unzipSync } from 'fflate';
+import request from 'supertest';
+import { describe, expect, it } from 'vitest';
+import { createRouterApp } from '../../../__tests__/support/createRouterApp';
+import { createImportRouter } from '../import.routes';
+import { CAFE_ROW, CITY, CLEAN_CSV, HEADER, setUpImport } from './importHarness';
+
+const { database, importAs, importCsv, importJson, listVenues } = setUpImport();
+
+const AWKWARD_NAMES = [
+  '=1+1',
+  '+A1',
+  '-A1',
+  '@A1',
+  "'=1",
+  'a;=1',
+  'Two  "spaces"',
+  'a\nb',
+  '-',
+  '#N/A',
+  '007',
+  '_x0041_',
+];
+
+function createClient() {
+  return request(createRouterApp(createImportRouter({ pool: database.pool, city: CITY })));
+}
+
+function upload(path: string, csv: string, fingerprint?: string) {
+  const query = { fileName: 'venues.csv', fingerprint };
+  return createClient()
+    .post(path)
+    .query(query)
+    .type('application/octet-stream')
+    .send(Buffer.from(csv));
+}
+
+async function download(path: string): Promise<Buffer> {
+  return (await createClient().get(path).responseType('blob').expect(200)).body;
+}
+
+function importAwkwardNames() {
+  return importJson(AWKWARD_NAMES.map((name, index) => createVenue({ id: `0${index}`, name })));
+}
+
+describe('importing', () => {
+  it('writes nothing for a preview', async () => {
+    const { body } = await upload('/import/preview', CLEAN_CSV).expect(200);
+
+    expect(body.counts.added).toBe(2);
+    expect(await listVenues()).toEqual([]);
+  });
+
+  it('applies a confirmed preview', async () => {
+    const preview = await upload('/import/preview', CLEAN_CSV);
+    await upload('/import', CLEAN_CSV, preview.body.fingerprint).expect(200);
+
+    expect(await listVenues()).toHaveLength(2);
+  });
+
+  it('refuses a preview that a later change has outdated', async () => {
+    const preview = await upload('/import/preview', CLEAN_CSV);
+    await importCsv(HEADER, CAFE_ROW.replace('food', 'other'));
+
+    await upload('/import', CLEAN_CSV, preview.body.fingerprint).expect(409);
+  });
+
+  it('refuses a body that is not a file', async () => {
+    await createClient().post('/import/preview?fileName=a.csv').send({}).expect(400);
+  });
+});
+
+describe.each(['csv', 'xlsx'])('a %s export', (format) => {
+  it('of the whole city imports without a change', async () => {
+    const { venues } = createSampleContent(new Date());
+    await importJson(venues);
+    const { counts } = await importAs(`a.${format}`, await download(`/export?format=${format}`));
+
+    expect(counts.unchanged).toBe(venues.length);
+  });
+
+  it('of awkward names imports without a change', async () => {
+    await importAwkwardNames();
+    const { rows } = await importAs(`a.${format}`, await download(`/export?format=${format}`));
+
+    expect(rows).toEqual([]);
+  });
+
+  it('fills another database with the same venues', async () => {
+    await importJson(createSampleContent(new Date()).venues.slice(0, 300));
+    const file = await download(`/export?format=${format}`);
+    const expectedCsv = await download('/export?format=csv');
+    await database.pool.query('DELETE FROM content_records');
+    await importAs(`a.${format}`, file);
+
+    expect(String(await download('/export?format=csv'))).toBe(String(expectedCsv));
+  });
+});
+
+it('exports no CSV cell that starts a formula', async () => {
+  await importAwkwardNames();
+  const rows = parse<{ Name: string }>(await download('/export?format=csv'), {
+    bom: true,
+    columns: true,
+  });
+
+  expect(rows.filter(({ Name }) => /^[=+\-@]/.test(Name))).toEqual([]);
+});
+
+it('exports no XLSX cell with a formula', async () => {
+  await importAwkwardNames();
+  const files = unzipSync(await download('/export?format=xlsx'));
+
+  expect(strFromU8(files['xl/worksheets/sheet1.xml']!)).not.toContain('<f>');
+});
+
+it('has a template whose headings it knows', async () => {
+  const template = await download('/import/template?format=csv');
+  const report = await importCsv(`${template}Sol,Shop,,Colonia,,Centro,,-34.9,-56.19`);
+
+  expect(report).toMatchObject({ counts: { added: 1 }, ignoredColumns: [] });
+});
