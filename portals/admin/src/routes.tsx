@@ -25,6 +25,14 @@ const publicRoutes = [
 
 const editorRoutes = [
   createLazyRoute('', async () => (await import('./pages/overview/OverviewPage')).OverviewPage),
+  createLazyRoute('venues', async () => (await import('./pages/venues/VenuesPage')).VenuesPage),
+  createLazyRoute('venues/:id', async () => (await import('./pages/venues/VenuePage')).VenuePage),
+  createLazyRoute('offers', async () => (await import('./pages/offers/OffersPage')).OffersPage),
+  createLazyRoute('offers/:id', async () => (await import('./pages/offers/OfferPage')).OfferPage),
+  createLazyRoute('trails', async () => (await import('./pages/trails/TrailsPage')).TrailsPage),
+  createLazyRoute('trails/:id', async () => (await import('./pages/trails/TrailPage')).TrailPage),
+  createLazyRoute('hunts', async () => (await import('./pages/hunts/HuntsPage')).HuntsPage),
+  createLazyRoute('hunts/:id', async () => (await import('./pages/hunts/HuntPage')).HuntPage),
   createLazyRoute('import', async () => (await import('./pages/import/ImportPage')).ImportPage),
   createLazyRoute('history', async () => (await import('./pages/history/HistoryPage')).HistoryPage),
   createLazyRoute('editors', async () => (await import('./pages/editors/EditorsPage')).EditorsPage),

@@ -77,7 +77,7 @@ export function createVenueInputSchema({ bounds }: InputOptions): z.ZodType<Venu
 }
 
 export function createOfferInputSchema(): z.ZodType<Offer> {
-  const instantSchema = z.iso.datetime({ offset: true, abort: true, error: 'Choose a date.' });
+  const instantSchema = z.iso.datetime({ offset: true, error: 'Choose a date.' });
   return offerSchema.safeExtend({
     venueId: z.string().min(1, 'Choose a venue.').pipe(idSchema),
     startsAt: instantSchema,

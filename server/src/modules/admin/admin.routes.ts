@@ -1,7 +1,17 @@
+import path from 'node:path';
 import type { City } from '@rambla/core';
 import { Router } from 'express';
 import type { Pool } from '../../database/pool';
+import { createImportRouter } from '../content-import/import.routes';
+import { createEditingRouter } from '../editing/editing.routes';
+import { createVenueLister } from '../editing/venueList.service';
+import { createHistoryRouter } from '../history/history.routes';
+import { createOverviewRouter } from '../overview/overview.routes';
 import { createPhotoUploadRouter } from '../photos/photos.routes';
+import { createTileRepository } from '../tiles/tiles.repository';
+import { createTileRouter } from '../tiles/tiles.routes';
+import { createWalkRouter } from '../walks/walks.routes';
+import { readWalkingGraph } from '../walks/walks.service';
 
 export interface AdminDependencies {
   pool: Pool;
@@ -10,6 +20,20 @@ export interface AdminDependencies {
   publicUrl: string;
 }
 
-export function createAdminRouter({ pool, publicUrl }: AdminDependencies): Router {
-  return Router().use(createPhotoUploadRouter(pool, publicUrl));
+/** Must be mounted behind the editor session guard, which sets `response.locals.editor`. */
+export function createAdminRouter(dependencies: AdminDependencies): Router {
+  const { pool, city, cityDirectory, publicUrl } = dependencies;
+  const generatedDirectory = path.join(cityDirectory, 'generated');
+  const graph = readWalkingGraph(generatedDirectory);
+  const listVenues = createVenueLister(pool);
+
+  return Router().use(
+    createOverviewRouter({ pool, listVenues }),
+    createHistoryRouter({ pool }),
+    createImportRouter({ pool, city }),
+    createEditingRouter({ pool, bounds: city.bounds, graph }, listVenues),
+    createPhotoUploadRouter(pool, publicUrl),
+    createTileRouter(city, createTileRepository(generatedDirectory)),
+    createWalkRouter(graph),
+  );
 }

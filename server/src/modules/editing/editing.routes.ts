@@ -7,7 +7,7 @@ import { findRecord, listRecords } from '../content/records.repository';
 import { writeRecord } from '../content/writeContent';
 import { listAuthors } from './editing.repository';
 import { listOffers, listTrails, saveRecord, type EditingContext } from './editing.service';
-import { createVenueLister } from './venueList.service';
+import type { ListVenues } from './venueList.service';
 
 const revisionSchema = z.int32().min(0);
 const deleteRequestSchema = z.object({ baseRevision: revisionSchema });
@@ -44,17 +44,10 @@ function addRecordRoutes(router: Router, kind: ContentKind, context: EditingCont
     const { email } = response.locals.editor;
     response.json(await writeRecord(pool, email, { action: 'delete', kind, id, baseRevision }));
   });
-
-  router.post(`/${kind}/:id/restore`, async (request, response) => {
-    const id = parseInput(idSchema, request.params.id);
-    const { email } = response.locals.editor;
-    response.json(await writeRecord(pool, email, { action: 'restore', kind, id }));
-  });
 }
 
-export function createEditingRouter(context: EditingContext): Router {
+export function createEditingRouter(context: EditingContext, listVenues: ListVenues): Router {
   const { pool } = context;
-  const listVenues = createVenueLister(pool);
   const router = Router();
 
   router.get('/venues', async (request, response) => {

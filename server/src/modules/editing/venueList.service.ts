@@ -14,6 +14,8 @@ import { createContentRepository } from '../content/content.repository';
 import type { ContentRecord } from '../content/content.types';
 import { listRecords } from '../content/records.repository';
 
+export type ListVenues = (query: VenueQuery) => Promise<VenuePage>;
+
 interface VenueSnapshot {
   /** Ordered by name. */
   venues: Venue[];
@@ -70,7 +72,7 @@ function selectPage(snapshot: VenueSnapshot, query: VenueQuery): VenuePage {
  * Searches with the app's own ranking, in memory. The snapshot is reloaded when the content cursor
  * changes, so a write by another instance or by a command shows at once.
  */
-export function createVenueLister(pool: Pool): (query: VenueQuery) => Promise<VenuePage> {
+export function createVenueLister(pool: Pool): ListVenues {
   const contentRepository = createContentRepository(pool);
   let cache: { cursor: string; snapshot: Promise<VenueSnapshot> } | undefined;
 

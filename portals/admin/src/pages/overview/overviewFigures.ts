@@ -50,7 +50,7 @@ export function getUrgentFigures({ offers, trails }: Overview): FigureCardProps[
       tone: getTone(offers.endingSoon),
     },
     {
-      path: '/trails?problem=missingVenue',
+      path: '/trails?status=missingVenue',
       Icon: LostStopIcon,
       count: trails.stopsWithMissingVenue,
       label: `trail ${pluralize(trails.stopsWithMissingVenue, 'stop')} whose venue is gone`,

@@ -1,0 +1,102 @@
+import type { Content } from '@rambla/core';
+import { createSampleContent } from '@rambla/dev/src/samples/createSampleContent';
+import { MONDAY_MORNING } from '@rambla/dev/src/testing/contentFixtures';
+import { findRecord } from '@rambla/server/src/modules/content/records.repository';
+import { writeRecord } from '@rambla/server/src/modules/content/writeContent';
+import type { DevApi } from '../../support/apiPool';
+import { BackOffice } from '../../support/BackOffice';
+import { PHONE_VIEWPORT } from '../../support/browser';
+import type { Scene } from '../scene';
+
+const samples = createSampleContent(new Date(MONDAY_MORNING));
+const venue = samples.venues.find(
+  ({ category, openingHours }) => category === 'food' && openingHours.length > 7,
+)!;
+const venuePath = `venues/${venue.id}`;
+const trailPath = `trails/${samples.trails[0]!.id}`;
+const huntPath = `hunts/${samples.hunts[0]!.id}`;
+
+interface SceneOptions {
+  content?: Partial<Content>;
+  act?(office: BackOffice, server: DevApi): Promise<unknown>;
+}
+
+function createScene(name: string, path: string, { content, act }: SceneOptions = {}): Scene {
+  return {
+    name: `admin-${name}`,
+    isDesktop: true,
+    async prepare({ page, apis }) {
+      const server = await apis.startServer({ content });
+      const office = new BackOffice(page);
+      await office.launch(server, path);
+      await page.getByRole('heading', { level: 1 }).waitFor();
+      await page.waitForLoadState('networkidle');
+      await act?.(office, server);
+    },
+  };
+}
+
+async function provokeConflict(office: BackOffice, { pool }: DevApi): Promise<void> {
+  const { id, revision, data } = (await findRecord(pool!, 'venues', venue.id))!;
+  await writeRecord(pool!, 'colleague@example.com', {
+    action: 'save',
+    kind: 'venues',
+    id,
+    baseRevision: revision,
+    data: { ...data, name: `${data.name} Centro`, postcode: '11100' },
+  });
+  await office.fillFields({ Name: `Café ${venue.name}` });
+  await office.pressButton('Save');
+  await office.page.getByRole('dialog').waitFor();
+}
+
+async function addUnreachableClue(office: BackOffice): Promise<void> {
+  await office.clickMap({ x: 120, y: 640 });
+  await office.pressButton('Publish');
+  await office.page.getByText('The nearest street or path').waitFor();
+}
+
+export const scenes: Scene[] = [
+  createScene('venues', 'venues'),
+  createScene('venues-filtered', 'venues?search=cafe&category=food&missing=photo'),
+  createScene('venues-no-matches', 'venues?search=zzzz'),
+  createScene('venues-empty', 'venues', { content: {} }),
+  createScene('venues-narrow', 'venues', {
+    act: ({ page }) => page.setViewportSize(PHONE_VIEWPORT),
+  }),
+  createScene('venue', venuePath),
+  createScene('venue-hours', venuePath, {
+    act: ({ page }) =>
+      page.getByRole('main').evaluate((main) => main.scrollTo(0, main.scrollHeight)),
+  }),
+  createScene('venue-narrow', venuePath, {
+    async act({ page }) {
+      await page.setViewportSize(PHONE_VIEWPORT);
+      await page.getByRole('group', { name: 'Wednesday' }).scrollIntoViewIfNeeded();
+    },
+  }),
+  createScene('venue-invalid', 'venues/new', { act: (office) => office.pressButton('Save') }),
+  createScene('venue-conflict', venuePath, { act: provokeConflict }),
+  createScene('venue-session-expired', venuePath, {
+    async act(office) {
+      await office.page.context().clearCookies();
+      await office.pressButton('Save');
+      await office.page.getByRole('dialog').waitFor();
+    },
+  }),
+  createScene('offers', 'offers'),
+  createScene('offers-empty', 'offers', { content: {} }),
+  createScene('offer', `offers/${samples.offers[0]!.id}`),
+  createScene('trails', 'trails'),
+  createScene('trail', trailPath, {
+    act: ({ page }) =>
+      page.getByRole('listitem', { name: 'stop 2' }).getByRole('button').first().click(),
+  }),
+  createScene('trail-new', 'trails/new'),
+  createScene('hunts', 'hunts'),
+  createScene('hunt', huntPath, {
+    act: ({ page }) =>
+      page.getByRole('listitem', { name: 'clue 1' }).getByRole('button').first().click(),
+  }),
+  createScene('hunt-invalid', 'hunts/new', { act: addUnreachableClue }),
+];

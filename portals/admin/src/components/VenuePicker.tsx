@@ -1,0 +1,55 @@
+import { Autocomplete, Stack, TextField, Typography, type TextFieldProps } from '@mui/material';
+import type { Venue } from '@rambla/core';
+import { useState, type ReactElement } from 'react';
+import { useVenuePage } from '../api/records';
+import { formatAddress } from '../pages/venues/venueLabels';
+import { VenueThumbnail } from './VenueThumbnail';
+
+const MAX_OPTION_COUNT = 20;
+
+type VenuePickerProps = Pick<TextFieldProps, 'error' | 'helperText' | 'inputRef' | 'disabled'> & {
+  label: string;
+  value: Venue | null;
+  onChange: (venue: Venue | null) => void;
+};
+
+export function VenuePicker(props: Readonly<VenuePickerProps>): ReactElement {
+  const { value, onChange, disabled, ...textFieldProps } = props;
+  const [search, setSearch] = useState<string>();
+  const { data, error, isPending } = useVenuePage({ search });
+  const venues = data?.records.slice(0, MAX_OPTION_COUNT).map((record) => record.data) ?? [];
+
+  return (
+    <Autocomplete
+      fullWidth
+      autoHighlight
+      disabled={disabled}
+      options={venues}
+      value={value}
+      inputValue={search ?? value?.name ?? ''}
+      loading={isPending}
+      noOptionsText={error?.message ?? 'No venues match'}
+      filterOptions={(options) => options}
+      getOptionKey={({ id }) => id}
+      getOptionLabel={({ name }) => name}
+      isOptionEqualToValue={(a, b) => a.id === b.id}
+      onInputChange={(_, text, reason) => reason === 'input' && setSearch(text)}
+      onClose={() => setSearch(undefined)}
+      onChange={(_, venue) => onChange(venue)}
+      renderInput={(inputProps) => (
+        <TextField {...inputProps} {...textFieldProps} placeholder="Search by name or street" />
+      )}
+      renderOption={({ key, ...optionProps }, venue) => (
+        <li key={key} {...optionProps}>
+          <VenueThumbnail venue={venue} />
+          <Stack sx={{ ml: 1.5 }}>
+            <Typography variant="subtitle1">{venue.name}</Typography>
+            <Typography variant="body2" color="textSecondary">
+              {formatAddress(venue)} · {venue.district}
+            </Typography>
+          </Stack>
+        </li>
+      )}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import HistoryIcon from '@mui/icons-material/HistoryRounded';
+import { Button } from '@mui/material';
+import type { ContentKind } from '@rambla/core';
+import type { ReactElement } from 'react';
+import { createSearchParams, Link, useLocation } from 'react-router';
+import type { RecordOf } from '../api/records';
+import { PageHeader } from '../components/PageHeader';
+import { useInstantFormatter } from '../hooks/useInstantFormatter';
+import { DeleteButton } from './DeleteButton';
+import { DraftChip } from './DraftChip';
+import { getRecordTitle } from './recordState';
+
+interface RecordHeaderProps {
+  definition: { kind: ContentKind; noun: string; hasDrafts: boolean; deletionNotice: string };
+  record: RecordOf | undefined;
+  isDraft: boolean;
+}
+
+export function RecordHeader(props: Readonly<RecordHeaderProps>): ReactElement {
+  const { definition, record, isDraft } = props;
+  const { kind, noun, hasDrafts, deletionNotice } = definition;
+  const formatInstant = useInstantFormatter();
+  const listPath = `/${kind}${useLocation().state?.listSearch ?? ''}`;
+  const backLink = { path: listPath, label: `Back to ${kind}` };
+
+  if (!record) return <PageHeader title={`New ${noun}`} backLink={backLink} />;
+  return (
+    <PageHeader
+      title={getRecordTitle(record)}
+      subtitle={`Last changed ${formatInstant(record.updatedAt)} by ${record.updatedBy}`}
+      badge={hasDrafts && !record.isDeleted && <DraftChip isDraft={isDraft} />}
+      backLink={backLink}
+      actions={
+        <>
+          <Button
+            component={Link}
+            to={`/history?${createSearchParams({ kind, recordId: record.id })}`}
+            startIcon={<HistoryIcon />}
+          >
+            History
+          </Button>
+          {!record.isDeleted && (
+            <DeleteButton kind={kind} record={record} notice={deletionNotice} listPath={listPath} />
+          )}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import type { SvgIconComponent } from '@mui/icons-material';
+import { ToggleButton, ToggleButtonGroup } from '@mui/material';
+import type { GridColDef } from '@mui/x-data-grid';
+import { normalizeSearchText } from '@rambla/core';
+import type { ReactElement } from 'react';
+import { useRecordList, type RecordOf } from '../api/records';
+import { DataTable } from '../components/DataTable';
+import { EmptyState } from '../components/EmptyState';
+import { QueryGate } from '../components/QueryGate';
+import { SearchField } from '../components/SearchField';
+import { useUrlFilters } from '../hooks/useUrlFilters';
+import { NoMatchesState, useRowClickHandler } from './listParts';
+
+export interface StatusFilter<Row> {
+  label: string;
+  matches(row: Row): boolean;
+}
+
+interface RecordTableProps<Row extends RecordOf> {
+  kind: 'offers' | 'trails' | 'hunts';
+  columns: GridColDef<Row>[];
+  /** By the value of the `status` query parameter. */
+  statusFilters: Record<string, StatusFilter<Row>>;
+  getSearchText(row: Row): string;
+  emptyState: { Icon: SvgIconComponent; title: string; description: string; action: ReactElement };
+}
+
+export const DRAFT_FILTERS: Record<string, StatusFilter<RecordOf>> = {
+  published: { label: 'Published', matches: ({ isDraft }) => !isDraft },
+  draft: { label: 'Drafts', matches: ({ isDraft }) => isDraft },
+};
+
+/** Lists a kind that has few enough records to filter in the browser, latest change first. */
+export function RecordTable<Row extends RecordOf>(
+  props: Readonly<RecordTableProps<Row>>,
+): ReactElement {
+  const { kind, columns, statusFilters, getSearchText, emptyState } = props;
+  const [{ search = '', status }, updateFilters] = useUrlFilters();
+  const query = useRecordList<Row>(kind);
+  const handleRowClick = useRowClickHandler(kind);
+  const filterEntries = Object.entries(statusFilters);
+  const statusFilter = filterEntries.find(([key]) => key === status)?.[1];
+
+  function selectRows(rows: Row[]): Row[] {
+    const searchText = normalizeSearchText(search);
+    return rows
+      .filter((row) => statusFilter?.matches(row) ?? true)
+      .filter((row) => normalizeSearchText(getSearchText(row)).includes(searchText))
+      .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt));
+  }
+
+  const toolbar = (
+    <>
+      <SearchField
+        label={`Search ${kind}`}
+        value={search}
+        onChange={(text) => updateFilters({ search: text })}
+      />
+      <ToggleButtonGroup
+        aria-label="Status"
+        value={statusFilter ? status : ''}
+        onChange={(_, value) => updateFilters({ status: value })}
+      >
+        <ToggleButton value="">All</ToggleButton>
+        {filterEntries.map(([key, { label }]) => (
+          <ToggleButton key={key} value={key}>
+            {label}
+          </ToggleButton>
+        ))}
+      </ToggleButtonGroup>
+    </>
+  );
+
+  return (
+    <QueryGate query={query}>
+      {(rows) =>
+        rows.length === 0 ? (
+          <EmptyState {...emptyState} />
+        ) : (
+          <DataTable
+            label={kind}
+            toolbar={toolbar}
+            emptyState={<NoMatchesState kind={kind} />}
+            columns={columns}
+            rows={selectRows(rows)}
+            onRowClick={handleRowClick}
+          />
+        )
+      }
+    </QueryGate>
+  );
+}

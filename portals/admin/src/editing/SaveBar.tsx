@@ -1,0 +1,66 @@
+import { Button, Stack, Typography } from '@mui/material';
+import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
+
+interface SaveBarProps {
+  hasDrafts: boolean;
+  isDraft: boolean;
+  isNew: boolean;
+  isSaving: boolean;
+  error: Error | null;
+  onSave: (isDraft: boolean) => void;
+}
+
+const barStyle = {
+  position: 'sticky',
+  bottom: 0,
+  zIndex: 'appBar',
+  alignItems: 'center',
+  justifyContent: 'flex-end',
+  flexWrap: 'wrap',
+  gap: 1,
+  mt: 'auto',
+  mx: { xs: -2, md: -4 },
+  mb: { xs: -2, md: -4 },
+  px: { xs: 2, md: 4 },
+  py: 1.5,
+  borderTop: 1,
+  borderColor: 'divider',
+  bgcolor: 'background.paper',
+};
+
+/** The submit button, which Enter also triggers, never changes whether the record is published. */
+export function SaveBar(props: Readonly<SaveBarProps>): ReactElement {
+  const { hasDrafts, isDraft, isNew, isSaving, error, onSave } = props;
+  const { isDirty, errors } = useFormState();
+  const hasInvalidField = Object.keys(errors).length > 0;
+  const problem = hasInvalidField ? 'Check the marked fields.' : error?.message;
+  const cleanStatus = isNew ? 'Not saved yet' : 'All changes saved';
+  const saveLabel = hasDrafts ? 'Publish changes' : 'Save';
+
+  return (
+    <Stack direction="row" sx={barStyle}>
+      <Typography
+        role="status"
+        variant="subtitle1"
+        color={problem ? 'error' : isDirty ? 'warning' : 'textSecondary'}
+        sx={{ flex: '1 1 160px' }}
+      >
+        {problem ? `Not saved. ${problem}` : isDirty ? 'Unsaved changes' : cleanStatus}
+      </Typography>
+      {hasDrafts && !isDraft && (
+        <Button variant="outlined" disabled={isSaving} onClick={() => onSave(true)}>
+          Unpublish
+        </Button>
+      )}
+      <Button type="submit" variant={isDraft ? 'outlined' : 'contained'} loading={isSaving}>
+        {isDraft ? 'Save draft' : saveLabel}
+      </Button>
+      {isDraft && (
+        <Button variant="contained" disabled={isSaving} onClick={() => onSave(false)}>
+          Publish
+        </Button>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,45 @@
+import type { Coordinates } from '@rambla/core';
+import { divIcon } from 'leaflet';
+import { useMemo, type ReactElement } from 'react';
+import { Marker } from 'react-leaflet';
+import { roundCoordinates } from './latLng';
+import { PIN_SIZE } from './mapStyle';
+
+interface MapPinProps {
+  position: Coordinates;
+  number?: number;
+  isSelected?: boolean;
+  hasWarning?: boolean;
+  onMove: (position: Coordinates) => void;
+  onClick?: () => void;
+}
+
+export function MapPin(props: Readonly<MapPinProps>): ReactElement {
+  const { number, isSelected, hasWarning, onMove, onClick } = props;
+  const { lat, lng } = props.position;
+  // A new position or icon object would end a drag that is in progress.
+  const position = useMemo(() => ({ lat, lng }), [lat, lng]);
+  const icon = useMemo(
+    () =>
+      divIcon({
+        className: `map-pin ${isSelected ? 'is-selected' : ''} ${hasWarning ? 'has-warning' : ''}`,
+        html: String(number ?? '●'),
+        iconSize: [PIN_SIZE, PIN_SIZE],
+      }),
+    [number, isSelected, hasWarning],
+  );
+
+  return (
+    <Marker
+      draggable
+      keyboard={false}
+      position={position}
+      icon={icon}
+      zIndexOffset={isSelected ? 1000 : 0}
+      eventHandlers={{
+        click: () => onClick?.(),
+        dragend: ({ target }) => onMove(roundCoordinates(target.getLatLng())),
+      }}
+    />
+  );
+}

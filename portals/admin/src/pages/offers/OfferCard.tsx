@@ -1,0 +1,90 @@
+import NearMeIcon from '@mui/icons-material/NearMeRounded';
+import { Box, Stack, Typography } from '@mui/material';
+import { getOfferExpiry, type Offer, type Venue } from '@rambla/core';
+import { radii } from '@rambla/tokens';
+import type { ReactElement } from 'react';
+import { useCity } from '../../api/city';
+import { StatusChip } from '../../components/StatusChip';
+import { VenueThumbnail } from '../../components/VenueThumbnail';
+import { useCityTime } from '../../hooks/useCityTime';
+
+interface OfferCardProps {
+  offer: Pick<Offer, 'title' | 'terms' | 'endsAt'>;
+  venue: Venue | undefined;
+}
+
+const notchStyle = {
+  content: '""',
+  position: 'absolute',
+  top: -11,
+  width: 20,
+  height: 20,
+  borderRadius: '50%',
+  bgcolor: 'background.default',
+};
+
+const stubStyle = {
+  position: 'relative',
+  alignItems: 'center',
+  justifyContent: 'space-between',
+  mx: 2,
+  py: 1.5,
+  borderTop: '2px dashed',
+  borderColor: 'divider',
+  '&::before': { ...notchStyle, left: -26 },
+  '&::after': { ...notchStyle, right: -26 },
+};
+
+const termsStyle = {
+  display: '-webkit-box',
+  WebkitBoxOrient: 'vertical',
+  WebkitLineClamp: 2,
+  overflow: 'hidden',
+};
+
+function describeExpiry(offer: Pick<Offer, 'endsAt'>, today: string, timeZone: string): string {
+  if (!offer.endsAt) return 'Until …';
+  const { remainingDayCount, lastDayLabel } = getOfferExpiry(offer, today, timeZone);
+  return ['Ends today', 'Ends tomorrow'][remainingDayCount] ?? `Until ${lastDayLabel}`;
+}
+
+/** Mirrors the app's offer card, at the width that it has on a phone. */
+export function OfferCard({ offer, venue }: Readonly<OfferCardProps>): ReactElement {
+  const expiry = describeExpiry(offer, useCityTime().date, useCity().timeZone);
+  return (
+    <Box
+      sx={{
+        alignSelf: 'center',
+        width: 'min(358px, 100%)',
+        my: 1,
+        overflowWrap: 'anywhere',
+        borderRadius: `${radii.card}px`,
+        bgcolor: 'background.paper',
+      }}
+    >
+      <Stack sx={{ gap: 1, p: 2 }}>
+        <Stack direction="row" sx={{ gap: 1.5 }}>
+          <Stack sx={{ flex: 1, minWidth: 0, gap: 0.5 }}>
+            <Typography variant="h2" component="p">
+              {offer.title || 'Your offer’s title'}
+            </Typography>
+            <Typography variant="subtitle1" noWrap>
+              {venue?.name ?? 'The venue'}
+            </Typography>
+          </Stack>
+          <VenueThumbnail venue={venue ?? { category: 'shop' }} size={68} />
+        </Stack>
+        <Typography variant="body2" color="textSecondary" sx={termsStyle}>
+          {offer.terms || 'The first two lines of the terms show here.'}
+        </Typography>
+      </Stack>
+      <Stack direction="row" sx={stubStyle}>
+        <StatusChip label={expiry} tone="warning" />
+        <Stack direction="row" sx={{ alignItems: 'center', gap: 0.5, color: 'primary.main' }}>
+          <NearMeIcon fontSize="inherit" />
+          <Typography variant="subtitle1">200 m</Typography>
+        </Stack>
+      </Stack>
+    </Box>
+  );
+}

@@ -1,0 +1,39 @@
+import { useMemo, type ReactElement } from 'react';
+import { useCity } from '../../api/city';
+import { FormTextField } from '../../components/FormTextField';
+import { Section } from '../../components/Section';
+import { EditorColumns } from '../../editing/EditorColumns';
+import { RecordEditorPage } from '../../editing/RecordEditorPage';
+import { DateTimeFields } from './DateTimeFields';
+import { createOfferEditor } from './offerEditor';
+import { OfferPreview } from './OfferPreview';
+import { OfferVenueField } from './OfferVenueField';
+
+export function OfferPage(): ReactElement {
+  const { name: cityName, timeZone } = useCity();
+  const definition = useMemo(() => createOfferEditor(timeZone), [timeZone]);
+  return (
+    <RecordEditorPage definition={definition}>
+      <EditorColumns isAsideSticky aside={<OfferPreview />}>
+        <Section title="Details">
+          <OfferVenueField />
+          <FormTextField name="title" label="Title" placeholder="What people get" />
+          <FormTextField
+            name="terms"
+            label="Terms"
+            placeholder="Who can use it, when and how"
+            multiline
+            minRows={4}
+          />
+        </Section>
+        <Section
+          title="Dates"
+          description={`In ${cityName} time. Leave a time empty to include the whole day.`}
+        >
+          <DateTimeFields name="startsAt" dateLabel="First day" timeLabel="From (optional)" />
+          <DateTimeFields name="endsAt" dateLabel="Last day" timeLabel="Until (optional)" />
+        </Section>
+      </EditorColumns>
+    </RecordEditorPage>
+  );
+}

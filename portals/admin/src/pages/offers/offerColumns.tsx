@@ -1,0 +1,61 @@
+import type { GridColDef } from '@mui/x-data-grid';
+import {
+  formatOfferValidity,
+  getOfferState,
+  type OfferListItem,
+  type OfferState,
+} from '@rambla/core';
+import { getRecordPath } from '../../api/records';
+import { StatusChip, type StatusChipProps } from '../../components/StatusChip';
+import { TextCell } from '../../components/TextCell';
+import { createLastChangeColumn } from '../../editing/listParts';
+
+const OFFER_STATE_CHIPS: Record<OfferState, StatusChipProps> = {
+  draft: { label: 'Draft' },
+  scheduled: { label: 'Scheduled', tone: 'primary' },
+  live: { label: 'Live', tone: 'success' },
+  ended: { label: 'Ended' },
+};
+
+export function createOfferColumns(now: Date, timeZone: string): GridColDef<OfferListItem>[] {
+  return [
+    {
+      field: 'title',
+      headerName: 'Offer',
+      flex: 3,
+      minWidth: 260,
+      valueGetter: (_, { data }) => data.title,
+      renderCell: ({ row: { id, data, venueName } }) => (
+        <TextCell
+          text={data.title}
+          detail={venueName ?? 'Venue no longer listed'}
+          path={getRecordPath('offers', id)}
+        />
+      ),
+    },
+    {
+      field: 'state',
+      headerName: 'Status',
+      width: 140,
+      valueGetter: (_, { data }) => getOfferState(data, now),
+      renderCell: ({ row }) =>
+        row.venueName ? (
+          <StatusChip {...OFFER_STATE_CHIPS[getOfferState(row.data, now)]} />
+        ) : (
+          <StatusChip label="Hidden" tone="warning" />
+        ),
+    },
+    {
+      field: 'endsAt',
+      headerName: 'Dates',
+      flex: 2,
+      minWidth: 240,
+      valueGetter: (_, { data }) => Date.parse(data.endsAt),
+      renderCell({ row }) {
+        const { from, until } = formatOfferValidity(row.data, timeZone);
+        return <TextCell text={`Until ${until}`} detail={`From ${from}`} />;
+      },
+    },
+    createLastChangeColumn(),
+  ];
+}

@@ -1,0 +1,70 @@
+import ExpandIcon from '@mui/icons-material/ExpandMoreRounded';
+import { ButtonBase, Menu, MenuItem } from '@mui/material';
+import { getVenueStatus } from '@rambla/core';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { saveRecord, type RecordOf } from '../../api/records';
+import { StatusChip } from '../../components/StatusChip';
+import { useCityTime } from '../../hooks/useCityTime';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import { createOverrideFields, getActiveOverride } from './statusOverride';
+import { OVERRIDE_LABELS, type StatusOverride } from './venueLabels';
+
+const STATUS_CHIPS = {
+  open: { label: 'Open', tone: 'success' },
+  closed: { label: 'Closed', tone: 'error' },
+  unknown: { label: 'No hours', tone: 'neutral' },
+} as const;
+
+/** Shows a venue's current status, and overrides it for today without opening the editor. */
+export function TodayMenu({ record }: Readonly<{ record: RecordOf<'venues'> }>): ReactElement {
+  const { id, revision, data: venue } = record;
+  const [anchor, setAnchor] = useState<HTMLElement>();
+  const showSnackbar = useSnackbar();
+  const cityTime = useCityTime();
+  const activeOverride = getActiveOverride(venue, cityTime.date);
+  const chip = STATUS_CHIPS[getVenueStatus(venue, cityTime)];
+  const label = activeOverride === 'none' ? chip.label : OVERRIDE_LABELS[activeOverride];
+
+  const { mutate } = useMutation({
+    mutationFn: (override: StatusOverride) =>
+      saveRecord('venues', id, {
+        baseRevision: revision,
+        data: { ...venue, ...createOverrideFields(override, cityTime.date) },
+      }),
+    onSuccess: (_, override) =>
+      showSnackbar(`${venue.name}: ${OVERRIDE_LABELS[override].toLowerCase()}.`),
+    onError: (error) => showSnackbar(`Not saved. ${error.message}`),
+  });
+
+  return (
+    // The row opens the venue when it is clicked.
+    <span onClick={(event) => event.stopPropagation()}>
+      <ButtonBase
+        aria-haspopup="menu"
+        aria-label={`${label}: change today’s status of ${venue.name}`}
+        onClick={({ currentTarget }) => setAnchor(currentTarget)}
+        sx={{ py: 1, borderRadius: 1, font: 'inherit', '& *': { cursor: 'inherit' } }}
+      >
+        <StatusChip label={label} tone={chip.tone} />
+        <ExpandIcon fontSize="small" color="action" />
+      </ButtonBase>
+      {anchor && (
+        <Menu open anchorEl={anchor} onClose={() => setAnchor(undefined)}>
+          {(Object.keys(OVERRIDE_LABELS) as StatusOverride[]).map((override) => (
+            <MenuItem
+              key={override}
+              selected={override === activeOverride}
+              onClick={() => {
+                setAnchor(undefined);
+                mutate(override);
+              }}
+            >
+              {OVERRIDE_LABELS[override]}
+            </MenuItem>
+          ))}
+        </Menu>
+      )}
+    </span>
+  );
+}

@@ -1,0 +1,91 @@
+import StorefrontIcon from '@mui/icons-material/StorefrontOutlined';
+import { Button } from '@mui/material';
+import { venueQuerySchema, VENUE_PAGE_SIZE, type VenuePage } from '@rambla/core';
+import { useMemo, type ReactElement } from 'react';
+import { Link } from 'react-router';
+import { useVenuePage } from '../../api/records';
+import { DataTable } from '../../components/DataTable';
+import { EmptyState } from '../../components/EmptyState';
+import { PageHeader } from '../../components/PageHeader';
+import { ErrorState } from '../../components/ErrorState';
+import { AddButton, NoMatchesState, useRowClickHandler } from '../../editing/listParts';
+import { useUrlFilters } from '../../hooks/useUrlFilters';
+import { venueColumns } from './venueColumns';
+import { VenueFilters } from './VenueFilters';
+
+const EMPTY_PAGE: VenuePage = { records: [], matchCount: 0, totalCount: 0, districts: [] };
+
+function describeCount({ matchCount, totalCount }: VenuePage): string {
+  const total = `${totalCount.toLocaleString('en-GB')} ${totalCount === 1 ? 'venue' : 'venues'}`;
+  return matchCount === totalCount ? total : `${matchCount.toLocaleString('en-GB')} of ${total}`;
+}
+
+function NoVenuesState(): ReactElement {
+  return (
+    <EmptyState
+      Icon={StorefrontIcon}
+      title="No venues yet"
+      description="Load your city’s venues from a spreadsheet, or add them one at a time."
+      action={
+        <Button variant="contained" component={Link} to="/import">
+          Import a spreadsheet
+        </Button>
+      }
+    />
+  );
+}
+
+export function VenuesPage(): ReactElement {
+  const [filters, updateFilters] = useUrlFilters();
+  const query = venueQuerySchema.parse(filters);
+  const { sort, direction, page } = query;
+  const { data, error, isPending, refetch } = useVenuePage(query);
+  const venuePage = data ?? EMPTY_PAGE;
+  const handleRowClick = useRowClickHandler('venues');
+  // The grid returns to its first page when it gets a new sort model.
+  const sortModel = useMemo(
+    () => (sort ? [{ field: sort, sort: direction }] : []),
+    [sort, direction],
+  );
+
+  function renderEmptyState(): ReactElement {
+    if (error) return <ErrorState error={error} onRetry={() => refetch()} />;
+    return venuePage.totalCount === 0 ? <NoVenuesState /> : <NoMatchesState kind="venues" />;
+  }
+
+  return (
+    <>
+      <PageHeader
+        title="Venues"
+        subtitle={<span role="status">{data ? describeCount(data) : '\u00a0'}</span>}
+        actions={<AddButton kind="venues" label="Add venue" />}
+      />
+      <DataTable
+        label="Venues"
+        toolbar={
+          <VenueFilters
+            query={query}
+            districts={venuePage.districts}
+            onChange={(changes) => updateFilters({ ...changes, page: undefined })}
+          />
+        }
+        emptyState={renderEmptyState()}
+        columns={venueColumns}
+        rows={venuePage.records}
+        rowCount={data?.matchCount ?? page * VENUE_PAGE_SIZE}
+        loading={isPending}
+        paginationMode="server"
+        paginationModel={{ page: page - 1, pageSize: VENUE_PAGE_SIZE }}
+        onPaginationModelChange={(model) =>
+          updateFilters({ page: model.page > 0 ? `${model.page + 1}` : undefined })
+        }
+        sortingMode="server"
+        sortModel={sortModel}
+        onSortModelChange={([item]) =>
+          updateFilters({ sort: item?.field, direction: item?.sort ?? undefined, page: undefined })
+        }
+        onRowClick={handleRowClick}
+      />
+    </>
+  );
+}

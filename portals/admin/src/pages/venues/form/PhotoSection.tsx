@@ -1,0 +1,93 @@
+import UploadIcon from '@mui/icons-material/FileUploadOutlined';
+import { Alert, Avatar, Button, Stack } from '@mui/material';
+import { MAX_PHOTO_MEGABYTES } from '@rambla/core';
+import { radii } from '@rambla/tokens';
+import { useMutation } from '@tanstack/react-query';
+import { useRef, type ChangeEvent, type DragEvent, type ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { requestJson } from '../../../api/client';
+import { Section } from '../../../components/Section';
+import { getVenueArtworkUrl } from '../../../components/VenueThumbnail';
+import type { VenueValues } from './venueEditor';
+
+async function uploadPhoto(file: File): Promise<{ url: string }> {
+  if (file.size > MAX_PHOTO_MEGABYTES * 1024 * 1024) {
+    throw new Error(`Use a photo of at most ${MAX_PHOTO_MEGABYTES} MB.`);
+  }
+  return requestJson('/photos', { method: 'POST', body: file });
+}
+
+const previewStyle = {
+  width: '100%',
+  height: 190,
+  borderRadius: `${radii.tile}px`,
+  bgcolor: 'background.soft',
+};
+
+export function PhotoSection(): ReactElement {
+  const { control, setValue } = useFormContext<VenueValues>();
+  const [photoUrl, category, subcategory] = useWatch({
+    control,
+    name: ['photoUrl', 'category', 'subcategory'],
+  });
+  const fileInputRef = useRef<HTMLInputElement>(null);
+  const setPhotoUrl = (url: string): void => setValue('photoUrl', url, { shouldDirty: true });
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: uploadPhoto,
+    onSuccess: ({ url }) => setPhotoUrl(url),
+  });
+
+  function handleFileChange({ target }: ChangeEvent<HTMLInputElement>): void {
+    if (target.files?.[0]) mutate(target.files[0]);
+    target.value = '';
+  }
+
+  function handleDrop(event: DragEvent): void {
+    event.preventDefault();
+    if (event.dataTransfer.files[0]) mutate(event.dataTransfer.files[0]);
+  }
+
+  return (
+    <Section
+      title="Photo"
+      description={
+        photoUrl
+          ? 'The cover of the venue’s page in the app.'
+          : `The app shows this artwork until you add a JPEG, PNG or WebP of up to ${MAX_PHOTO_MEGABYTES} MB.`
+      }
+    >
+      <Avatar
+        src={photoUrl || undefined}
+        alt="The venue’s photo"
+        onDragOver={(event) => event.preventDefault()}
+        onDrop={handleDrop}
+        sx={previewStyle}
+      >
+        <img src={getVenueArtworkUrl({ category, subcategory })} alt="" width={96} height={96} />
+      </Avatar>
+      {error && <Alert severity="error">{error.message}</Alert>}
+      <Stack direction="row" sx={{ flexWrap: 'wrap', gap: 1 }}>
+        <input
+          hidden
+          ref={fileInputRef}
+          type="file"
+          accept="image/jpeg,image/png,image/webp"
+          onChange={handleFileChange}
+        />
+        <Button
+          variant="outlined"
+          startIcon={<UploadIcon />}
+          loading={isPending}
+          onClick={() => fileInputRef.current?.click()}
+        >
+          {photoUrl ? 'Replace photo' : 'Upload photo'}
+        </Button>
+        {photoUrl && (
+          <Button color="error" onClick={() => setPhotoUrl('')}>
+            Remove photo
+          </Button>
+        )}
+      </Stack>
+    </Section>
+  );
+}
