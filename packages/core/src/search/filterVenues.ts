@@ -1,8 +1,10 @@
-import type { Subcategory, Venue } from '../content';
+import type { Subcategory, Venue, VenueCategory } from '../content';
 import { getDistanceMeters, type Coordinates } from '../geo';
 import { getVenueStatus, type CityTime } from '../status';
 
 export interface VenueFilters {
+  /** Empty or absent means every category. */
+  categories?: readonly VenueCategory[];
   district?: string;
   subcategory?: Subcategory;
   /** Keeps the venues that are open at this time; those of unknown status are left out. */
@@ -11,10 +13,11 @@ export interface VenueFilters {
 
 export function filterVenues(
   venues: readonly Venue[],
-  { district, subcategory, openAt }: VenueFilters,
+  { categories = [], district, subcategory, openAt }: VenueFilters,
 ): Venue[] {
   return venues.filter(
     (venue) =>
+      (categories.length === 0 || categories.includes(venue.category)) &&
       (district === undefined || venue.district === district) &&
       (subcategory === undefined || venue.subcategory === subcategory) &&
       (openAt === undefined || getVenueStatus(venue, openAt) === 'open'),

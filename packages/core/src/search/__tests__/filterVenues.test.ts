@@ -13,6 +13,15 @@ describe('filterVenues', () => {
     expect(filterVenues(venues, { openAt: MONDAY_MORNING })).toEqual([openVenue]);
   });
 
+  it('keeps the venues of any listed category', () => {
+    const venues = [
+      createVenue({ category: 'food' }),
+      createVenue(),
+      createVenue({ category: 'other' }),
+    ];
+    expect(filterVenues(venues, { categories: ['food', 'shop'] })).toEqual(venues.slice(0, 2));
+  });
+
   it('combines filters with AND', () => {
     const match = createVenue({ subcategory: 'cafe', openingHours: MONDAY_HOURS });
     const venues = [
