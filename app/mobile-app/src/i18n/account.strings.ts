@@ -171,6 +171,10 @@ export const aboutStrings = {
     title: '© OpenStreetMap contributors',
     subtitle: 'Map, places and routes · Open Database Licence (ODbL)',
   },
+  districts: {
+    title: 'Catálogo de Datos Abiertos de Uruguay',
+    subtitle: 'District boundaries · Uruguay Open Data Licence',
+  },
   fluentEmoji: { title: 'Fluent Emoji, © Microsoft', subtitle: 'Artwork · MIT Licence' },
   quicksand: {
     title: 'Quicksand, © The Quicksand Project Authors',

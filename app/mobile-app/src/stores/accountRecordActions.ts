@@ -1,14 +1,10 @@
+import type { Itinerary } from '@rambla/core';
 import { discardRejectedEntries, requeueRejectedEntries } from '@/services/sync/batches';
 import { enqueueFavourite, enqueueItinerary, enqueueProgress } from '@/services/sync/enqueueChange';
-import type { LocalAccount } from '@/services/sync/localAccount';
+import type { LocalAccount, RecordsUpdate } from '@/services/sync/localAccount';
 import { findVersion, resolveEdit } from '@/services/sync/itineraryVersions';
 import type { SyncScheduler } from '@/services/sync/syncScheduler';
-import {
-  EMPTY_RECORDS,
-  selectItineraries,
-  type RecordKind,
-  type UserRecords,
-} from '@/services/sync/userRecords';
+import { EMPTY_RECORDS, selectItineraries, type RecordKind } from '@/services/sync/userRecords';
 import type { AccountServices, RecordActions } from './account.types';
 
 export function createRecordActions(
@@ -16,15 +12,17 @@ export function createRecordActions(
   localAccount: LocalAccount,
   scheduler: SyncScheduler,
 ): RecordActions {
-  async function updateRecords(update: (records: UserRecords) => UserRecords): Promise<void> {
-    await localAccount.updateRecords(localAccount.getState().session, update);
+  function updateRecords(update: RecordsUpdate): Promise<unknown> {
+    return localAccount.updateRecords(localAccount.getState().session, update);
   }
 
   async function enqueueChange(
     kind: RecordKind,
-    update: (records: UserRecords) => UserRecords,
+    update: RecordsUpdate,
+    openedVersion?: Itinerary,
   ): Promise<void> {
-    await updateRecords(update);
+    if (openedVersion) await localAccount.updateOwnerRecords(openedVersion.id, update);
+    else await updateRecords(update);
     if (localAccount.getState().session) scheduler.scheduleSync(kind);
   }
 
@@ -41,24 +39,27 @@ export function createRecordActions(
 
     async saveItinerary(edit, openedVersion) {
       let itinerary = edit;
-      await enqueueChange('itineraries', (records) => {
+      const enqueueEdit: RecordsUpdate = (records) => {
         if (openedVersion) {
           itinerary = resolveEdit(selectItineraries(records), edit, openedVersion, createUuid());
         }
         return enqueueItinerary(records, { changeId: createUuid(), isDeleted: false, itinerary });
-      });
+      };
+      await enqueueChange('itineraries', enqueueEdit, openedVersion);
       return itinerary;
     },
 
-    deleteItinerary: (id, openedVersion) =>
-      enqueueChange('itineraries', (records) => {
+    deleteItinerary(id, openedVersion) {
+      const enqueueDeletion: RecordsUpdate = (records) => {
         const itineraries = selectItineraries(records);
         const itinerary = openedVersion
           ? findVersion(itineraries, openedVersion)
           : itineraries.find((candidate) => candidate.id === id);
         if (!itinerary) return records;
         return enqueueItinerary(records, { changeId: createUuid(), isDeleted: true, itinerary });
-      }),
+      };
+      return enqueueChange('itineraries', enqueueDeletion, openedVersion);
+    },
 
     saveProgress: (progress) =>
       enqueueChange('progress', (records) =>
@@ -70,6 +71,8 @@ export function createRecordActions(
       await scheduler.syncAll();
     },
 
-    discardRejectedChanges: () => updateRecords(discardRejectedEntries),
+    async discardRejectedChanges() {
+      await updateRecords(discardRejectedEntries);
+    },
   };
 }

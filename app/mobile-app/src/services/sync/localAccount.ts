@@ -9,6 +9,7 @@ import {
   type SignInRequest,
 } from './accountStorage';
 import { mergeGuestRecords } from './enqueueChange';
+import { SignedOutAccounts } from './SignedOutAccounts';
 import { EMPTY_RECORDS, type UserRecords } from './userRecords';
 
 export interface LocalState {
@@ -17,15 +18,16 @@ export interface LocalState {
   signInRequest: SignInRequest | null;
 }
 
+export type RecordsUpdate = (records: UserRecords) => UserRecords;
+
 /** The phone's durable state. Methods run one at a time, and change memory only after storage. */
 export interface LocalAccount {
   getState(): LocalState;
   load(): Promise<void>;
   /** Rejects if `session` has ended, so that its records never reach the next user. */
-  updateRecords(
-    session: Session | null,
-    update: (records: UserRecords) => UserRecords,
-  ): Promise<UserRecords>;
+  updateRecords(session: Session | null, update: RecordsUpdate): Promise<UserRecords>;
+  /** Updates the records that `itineraryId` came from, even if their session has ended. */
+  updateOwnerRecords(itineraryId: string, update: RecordsUpdate): Promise<UserRecords>;
   saveSignInRequest(request: SignInRequest): Promise<void>;
   /** Ends any current session, and moves the guest's records into the account. */
   startSession(session: Session): Promise<void>;
@@ -42,6 +44,7 @@ export function createLocalAccount(
   { userStorage, tokenStore }: Pick<AppServices, 'userStorage' | 'tokenStore'>,
   onChange: (state: LocalState) => void,
 ): LocalAccount {
+  const signedOutAccounts = new SignedOutAccounts();
   let state = EMPTY_STATE;
   let isLoaded = false;
   let lastTask: Promise<unknown> = Promise.resolve();
@@ -49,6 +52,8 @@ export function createLocalAccount(
   function setState(changes: Partial<LocalState>): void {
     state = { ...state, ...changes };
     isLoaded = true;
+    const { session, records } = state;
+    if (session) signedOutAccounts.recordOwnership({ user: session.user, records });
     onChange(state);
   }
 
@@ -93,7 +98,18 @@ export function createLocalAccount(
   /** The guest has no records, because sign-in moved them into the account. */
   async function switchToGuest(user: UserProfile, accountRecords: UserRecords): Promise<void> {
     await removeUser(user, accountRecords);
+    signedOutAccounts.putAccount({ user, records: accountRecords });
     setState({ session: null, records: EMPTY_RECORDS });
+  }
+
+  async function updateCurrentRecords(update: RecordsUpdate): Promise<UserRecords> {
+    const records = update(state.records);
+    const operations = createUpdateOperations(state.session?.user ?? null, state.records, records);
+    if (operations.length > 0) {
+      await userStorage.write(operations);
+      setState({ records });
+    }
+    return state.records;
   }
 
   return {
@@ -105,14 +121,19 @@ export function createLocalAccount(
         if (session && session !== state.session) {
           throw new Error('The session ended before its records were written.');
         }
-        const records = update(state.records);
-        const user = state.session?.user ?? null;
-        const operations = createUpdateOperations(user, state.records, records);
-        if (operations.length > 0) {
-          await userStorage.write(operations);
-          setState({ records });
-        }
-        return state.records;
+        return updateCurrentRecords(update);
+      }),
+
+    updateOwnerRecords: (itineraryId, update) =>
+      runAfterLoad(async () => {
+        const owner = signedOutAccounts.findOwner(itineraryId);
+        if (!owner) return updateCurrentRecords(update);
+
+        const records = update(owner.records);
+        const storedRecords = await readUserRecords(userStorage, owner.user);
+        await userStorage.write(createUpdateOperations(owner.user, storedRecords, records));
+        signedOutAccounts.putAccount({ user: owner.user, records });
+        return records;
       }),
 
     saveSignInRequest: (signInRequest) =>
@@ -125,7 +146,8 @@ export function createLocalAccount(
       runAfterLoad(async () => {
         if (state.session) await switchToGuest(state.session.user, state.records);
         const storedRecords = await readUserRecords(userStorage, session.user);
-        const records = mergeGuestRecords(storedRecords, state.records);
+        const accountRecords = signedOutAccounts.getRecords(session.user) ?? storedRecords;
+        const records = mergeGuestRecords(accountRecords, state.records);
 
         // The token comes first: if the process dies in between, the user is still the guest.
         await tokenStore.writeToken(session.token);
@@ -135,6 +157,7 @@ export function createLocalAccount(
           createDeviceOperation('user', session.user),
           createDeviceOperation('signInRequest', null),
         ]);
+        signedOutAccounts.removeAccount(session.user);
         setState({ session, records, signInRequest: null });
       }),
 
@@ -147,18 +170,17 @@ export function createLocalAccount(
 
     deleteAccount: (user) =>
       runAfterLoad(async () => {
-        await userStorage.write([
-          createClearOperation(user),
-          createDeviceOperation('signInRequest', null),
-        ]);
-        setState({ signInRequest: null });
+        // A sync can get the deleted account's 401, and end the session, before this runs.
         if (state.session?.user.uid === user.uid) await switchToGuest(user, EMPTY_RECORDS);
+        else await userStorage.write([createClearOperation(user)]);
+        signedOutAccounts.removeAccount(user);
       }),
 
     deleteDatabase: () =>
       runExclusively(async () => {
         await userStorage.reset();
         await deleteUnusedToken();
+        signedOutAccounts.removeAll();
         setState(EMPTY_STATE);
       }),
   };
