@@ -23,7 +23,7 @@ function isJsonObject(value: unknown): value is JsonObject {
 function parseItems(bytes: Uint8Array): JsonObject[] {
   let items: unknown;
   try {
-    items = JSON.parse(decodeText(bytes));
+    items = JSON.parse(decodeText(bytes).normalize());
   } catch (error) {
     if (!(error instanceof SyntaxError)) throw error;
     throw new FileError(`This file isn't valid JSON: ${error.message.replace(/\s+/g, ' ')}`);

@@ -55,6 +55,31 @@ it.each([
   expect((await importCsv(csv)).counts).toMatchObject({ unchanged: 2, refused: 0 });
 });
 
+it('removes a thousands separator from a building number', async () => {
+  await importCsv(HEADER, CAFE_ROW.replace('675', '"1,291"'));
+
+  expect(await listVenues()).toMatchObject([{ buildingNumber: '1291' }]);
+});
+
+describe('the spelling of a street', () => {
+  const OTHER_ROW = CAFE_ROW.replace('Café Sol', 'Otro');
+
+  it('follows the guide', async () => {
+    await importCsv(HEADER, CAFE_ROW);
+    await importCsv(HEADER, OTHER_ROW.replace('Sarandí', 'SARANDI'));
+
+    expect(await listVenues()).toMatchObject([{ street: 'Sarandí' }, { street: 'Sarandí' }]);
+  });
+
+  it('changes if the file respells every venue on it', async () => {
+    const csv = [HEADER, CAFE_ROW, OTHER_ROW].join('\n');
+    await importCsv(csv.replaceAll('Sarandí', 'Sarandi'));
+    await importCsv(csv);
+
+    expect(await listVenues()).toMatchObject([{ street: 'Sarandí' }, { street: 'Sarandí' }]);
+  });
+});
+
 describe('a refused row', () => {
   it.each([
     [

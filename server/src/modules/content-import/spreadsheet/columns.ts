@@ -66,7 +66,7 @@ export const VENUE_COLUMNS: readonly VenueColumn[] = [
     field: 'buildingNumber',
     aliases: ['number', 'house number', 'street number', 'building no'],
     width: 16,
-    parse: cells.parseCode,
+    parse: cells.parseAddressCode,
   },
   {
     field: 'district',
@@ -80,7 +80,7 @@ export const VENUE_COLUMNS: readonly VenueColumn[] = [
     aliases: ['postal code', 'zip', 'zip code'],
     width: 10,
     emptyValue: '',
-    parse: cells.parseCode,
+    parse: cells.parseAddressCode,
   },
   {
     field: 'lat',

@@ -7,6 +7,7 @@ import { createDuplicateCheck, planRow, refuseRow } from '../planRow';
 import { findHeaderRow, readHeader, type Header } from './header';
 import { matchVenues } from './matchVenues';
 import { applyVenueRow, readVenueRow, type VenueRow } from './readVenueRow';
+import { unifySpellings } from './unifySpellings';
 
 type VenueRecord = ContentRecord<'venues'>;
 
@@ -37,6 +38,12 @@ function planVenueRows(
 ): PlannedRow[] {
   const recordsById = new Map(records.map((record) => [record.id, record]));
   const matches = matchVenues(rows, header, recordsById);
+  const listedVenues = records.filter(({ isDeleted }) => !isDeleted).map(({ data }) => data);
+  unifySpellings(
+    rows,
+    matches.map(({ id }) => id),
+    listedVenues,
+  );
   const findDuplicate = createDuplicateCheck();
 
   return rows.map((venueRow, index) => {

@@ -21,6 +21,11 @@ export function parseCode(text: string): string {
   return parseText(text).replace(/^(\d+)[.,]0$/, '$1');
 }
 
+/** Also removes the thousands separator that a spreadsheet adds to a number: "1,291". */
+export function parseAddressCode(text: string): string {
+  return parseCode(text).replace(/^([1-9]\d?)[,. ](\d{3})$/, '$1$2');
+}
+
 const COORDINATE = /^([+-]?)(\d+(?:\.\d*)?(?:e[+-]?\d+)?|\.\d+)°?([nsew]?)$/i;
 
 /** A coordinate is at most 180, so its only separator is the decimal one. */
