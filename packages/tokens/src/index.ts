@@ -3,3 +3,4 @@ export * from './metrics';
 export * from './typography';
 export * from './mapColors';
 export * from './stampInks';
+export * from './skyline';

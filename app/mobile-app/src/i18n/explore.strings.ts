@@ -19,6 +19,7 @@ export const exploreStrings = {
     `Nothing matches “${query}”. Try another name, street or district.`,
   getSpellingSuggestion: (suggestion: string): string => `Did you mean “${suggestion}”?`,
   filteredOutMessage: 'Nothing matches with these filters on.',
+  getBrowseSubcategory: (label: string): string => `Browse “${label}”`,
   startAgain: 'Start again',
   clearFilters: 'Clear filters',
   noVenuesTitle: 'Nothing here yet',

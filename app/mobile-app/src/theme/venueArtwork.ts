@@ -129,7 +129,7 @@ export const subcategoryArtwork: Record<Subcategory, Artwork> = {
   cinema: { image: cinema, tint: 'violet' },
   nightlife: { image: nightlife, tint: 'violet' },
   landmark: { image: landmark, tint: 'sand' },
-  monument: { image: monument, tint: 'teal' },
+  monument: { image: monument, tint: 'blue' },
   park: { image: park, tint: 'teal' },
   worship: { image: worship, tint: 'violet' },
   stadium: { image: stadium, tint: 'blue' },

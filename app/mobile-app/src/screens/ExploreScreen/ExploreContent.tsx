@@ -85,5 +85,5 @@ export function ExploreContent(listProps: Readonly<ExploreContentProps>): ReactE
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
-  search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -16,7 +16,7 @@ function SkeletonRow({
 
 export function ExploreSkeleton(): ReactElement {
   return (
-    <SkeletonGroup flex={1} gap="$lg" padding="$lg" paddingTop="$sm" overflow="hidden">
+    <SkeletonGroup flex={1} gap="$lg" padding="$lg" paddingTop={0} overflow="hidden">
       <Skeleton height="$control" borderRadius="$pill" />
       <SkeletonRow widths={[112, 124, 76, 76]} height={36} />
       <SkeletonRow widths={[76, 76, 76, 76, 76]} height={88} />

@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
-import { suggestSpelling } from '@rambla/core';
+import { findMatchingSubcategories, SUBCATEGORIES, suggestSpelling } from '@rambla/core';
 import { EmptyState, type ButtonProps } from '@/components/ui';
 import { useContent } from '@/hooks/useContent';
 import type { SearchCriteria } from '@/hooks/useVenueSearch';
 import { exploreStrings } from '@/i18n/explore.strings';
-import { getSearchIndex, getSpellingDictionary } from '@/stores/venueIndexes';
+import { getFacets, getSearchIndex, getSpellingDictionary } from '@/stores/venueIndexes';
 import { illustrations } from '@/theme/illustrations';
 
 interface NoResultsProps {
@@ -30,6 +30,13 @@ export function NoResults({
         label: exploreStrings.clearFilters,
         onPress: () =>
           onCriteriaChange({ isOpenNow: false, district: undefined, subcategory: undefined }),
+      };
+    }
+    const [subcategory] = findMatchingSubcategories(getFacets(venues).subcategories, query);
+    if (subcategory) {
+      return {
+        label: exploreStrings.getBrowseSubcategory(SUBCATEGORIES[subcategory].label),
+        onPress: () => onCriteriaChange({ subcategory, query: '' }),
       };
     }
     return {

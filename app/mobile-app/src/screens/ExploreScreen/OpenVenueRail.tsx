@@ -19,6 +19,9 @@ import { VenueCard } from './VenueCard';
 
 const CARD_COUNT = 6;
 
+/** Leaves out offices and schools, which are open but take no casual visitors. */
+const FEATURED_CATEGORIES = ['food', 'attraction', 'shop', 'service'] as const;
+
 interface OpenVenueRailProps {
   /** Without a position, the rail shows the venues nearest to the city centre. */
   position: Coordinates | null;
@@ -37,10 +40,7 @@ export function OpenVenueRail({
   const cityTime = useCityTime();
   const origin = useSortOrigin(position) ?? city.center;
   const nearestVenues = useMemo(() => {
-    // Offices and schools are open too, but nobody drops in on them.
-    const openVenues = filterVenues(venues, { openAt: cityTime }).filter(
-      ({ category }) => category !== 'other',
-    );
+    const openVenues = filterVenues(venues, { categories: FEATURED_CATEGORIES, openAt: cityTime });
     return sortVenuesByDistance(openVenues, origin).slice(0, CARD_COUNT);
   }, [venues, cityTime, origin]);
   if (nearestVenues.length === 0) return null;

@@ -1,6 +1,6 @@
 import { useCallback, type ReactElement } from 'react';
 import { ContentGate } from '@/components/content/ContentGate';
-import { Screen } from '@/components/ui';
+import { Screen, YStack } from '@/components/ui';
 import { useContent } from '@/hooks/useContent';
 import type { TabScreenProps } from '@/navigation/routes.types';
 import { ExploreContent } from './ExploreContent';
@@ -19,10 +19,12 @@ export function ExploreScreen({ navigation }: Readonly<TabScreenProps<'Explore'>
   );
   return (
     <Screen testID="explore-screen">
-      {!isContentReady && <ExploreHeading />}
-      <ContentGate skeleton={<ExploreSkeleton />}>
-        <ExploreContent onVenuePress={openVenue} onStreetPress={openStreet} />
-      </ContentGate>
+      <YStack flex={1} paddingTop="$sm">
+        {!isContentReady && <ExploreHeading />}
+        <ContentGate skeleton={<ExploreSkeleton />}>
+          <ExploreContent onVenuePress={openVenue} onStreetPress={openStreet} />
+        </ContentGate>
+      </YStack>
     </Screen>
   );
 }

@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
 import { getDistricts, getVenueStatus, type Venue } from '@rambla/core';
 import { LastUpdatedLabel } from '@/components/content/LastUpdatedLabel';
-import { Card, ProgressBar, Text, XStack, YStack } from '@/components/ui';
+import { Card, PageHeading, ProgressBar, Text, XStack, YStack } from '@/components/ui';
 import { useCityTime } from '@/hooks/useCityTime';
 import { streetStrings } from '@/i18n/explore.strings';
 
-export function StreetSummary({ venues }: Readonly<{ venues: readonly Venue[] }>): ReactElement {
+interface StreetSummaryProps {
+  street: string;
+  venues: readonly Venue[];
+}
+
+export function StreetSummary({ street, venues }: Readonly<StreetSummaryProps>): ReactElement {
   const cityTime = useCityTime();
   const statuses = venues.map((venue) => getVenueStatus(venue, cityTime));
   const openCount = statuses.filter((status) => status === 'open').length;
@@ -13,6 +18,12 @@ export function StreetSummary({ venues }: Readonly<{ venues: readonly Venue[] }>
   const openSummary = streetStrings.getOpenSummary(openCount, venues.length);
   return (
     <YStack gap="$md" paddingHorizontal="$lg" paddingTop="$xs" paddingBottom="$lg">
+      <YStack gap={2}>
+        <PageHeading title={street} />
+        <Text color="muted" weight="medium">
+          {getDistricts(venues).join(' · ')}
+        </Text>
+      </YStack>
       <LastUpdatedLabel />
       <Card gap="$md">
         <XStack
@@ -21,7 +32,7 @@ export function StreetSummary({ venues }: Readonly<{ venues: readonly Venue[] }>
           justifyContent="space-between"
           columnGap="$md"
         >
-          <Text variant="section">{openSummary}</Text>
+          <Text variant="title">{openSummary}</Text>
           {unknownCount > 0 && (
             <Text variant="meta" color="muted">
               {streetStrings.getUnknownSummary(unknownCount)}
@@ -33,9 +44,6 @@ export function StreetSummary({ venues }: Readonly<{ venues: readonly Venue[] }>
           fraction={openCount / venues.length}
           color="open"
         />
-        <Text variant="meta" color="muted">
-          {getDistricts(venues).join(' · ')}
-        </Text>
       </Card>
     </YStack>
   );

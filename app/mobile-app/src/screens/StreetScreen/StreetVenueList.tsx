@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 import type { Venue } from '@rambla/core';
 import { radii, spacing } from '@rambla/tokens';
@@ -13,11 +13,15 @@ import { RoadSegment } from './RoadSegment';
 import { StreetSummary } from './StreetSummary';
 
 interface StreetVenueListProps {
+  street: string;
+  onScroll: ScrollViewProps['onScroll'];
   venues: readonly Venue[];
   onVenuePress: (venueId: string) => void;
 }
 
 export function StreetVenueList({
+  street,
+  onScroll,
   venues,
   onVenuePress,
 }: Readonly<StreetVenueListProps>): ReactElement {
@@ -41,7 +45,8 @@ export function StreetVenueList({
           </View>
         </View>
       )}
-      ListHeaderComponent={<StreetSummary venues={venues} />}
+      ListHeaderComponent={<StreetSummary street={street} venues={venues} />}
+      onScroll={onScroll}
       contentContainerStyle={{ paddingBottom }}
       testID="street-venue-list"
       {...refreshProps}

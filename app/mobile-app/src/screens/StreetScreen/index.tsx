@@ -1,8 +1,10 @@
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { getStreetVenues } from '@rambla/core';
+import { lineHeights } from '@rambla/tokens';
 import { ContentGate } from '@/components/content/ContentGate';
 import { EmptyState, Screen, ScreenScrollView } from '@/components/ui';
 import { useContent } from '@/hooks/useContent';
+import { useScrollThreshold } from '@/hooks/useScrollThreshold';
 import { streetStrings } from '@/i18n/explore.strings';
 import type { RootScreenProps } from '@/navigation/routes.types';
 import { illustrations } from '@/theme/illustrations';
@@ -15,15 +17,25 @@ export function StreetScreen({
   const { street } = route.params;
   const allVenues = useContent((state) => state.venues);
   const venues = useMemo(() => getStreetVenues(allVenues, street), [allVenues, street]);
+  const { isPastThreshold: isHeadingHidden, onScroll } = useScrollThreshold(lineHeights.heading);
   const openVenue = useCallback(
     (venueId: string) => navigation.navigate('Venue', { venueId }),
     [navigation],
   );
   return (
-    <Screen title={street} onBack={navigation.goBack} testID="street-screen">
+    <Screen
+      title={isHeadingHidden ? street : undefined}
+      onBack={navigation.goBack}
+      testID="street-screen"
+    >
       <ContentGate>
         {venues.length > 0 ? (
-          <StreetVenueList venues={venues} onVenuePress={openVenue} />
+          <StreetVenueList
+            street={street}
+            onScroll={onScroll}
+            venues={venues}
+            onVenuePress={openVenue}
+          />
         ) : (
           <ScreenScrollView>
             <EmptyState

@@ -2,9 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Venue } from '@rambla/core';
 import { RouteMap } from '@/components/map/RouteMap';
-import { Card, Divider, Icon, ListRow, Touchable } from '@/components/ui';
-import { formatStreetAddress, formatThreeWordAddress, venueStrings } from '@/i18n/venue.strings';
-import { useVenueSharing } from './useVenueSharing';
+import { Card, Divider, ListRow, Touchable } from '@/components/ui';
+import { ThreeWordRow } from '@/components/venue/ThreeWordRow';
+import { formatStreetAddress, venueStrings } from '@/i18n/venue.strings';
 
 const LocationMap = memo(function LocationMap({ venue }: Readonly<{ venue: Venue }>): ReactElement {
   return (
@@ -28,7 +28,6 @@ export function AddressCard({
   onMapPress,
   onStreetPress,
 }: Readonly<AddressCardProps>): ReactElement {
-  const { copyThreeWordAddress } = useVenueSharing(venue);
   const { threeWordAddress } = venue;
   return (
     <Card padding={0} overflow="hidden">
@@ -52,18 +51,11 @@ export function AddressCard({
       {threeWordAddress !== undefined && (
         <>
           <Divider />
-          <ListRow
-            icon="grid-4x4"
-            title={formatThreeWordAddress(threeWordAddress)}
-            subtitle={venueStrings.threeWordHint}
-            trailing={<Icon name="content-copy" size={18} color="muted" />}
-            onPress={() => copyThreeWordAddress(threeWordAddress)}
-            testID="three-word-address"
-          />
+          <ThreeWordRow address={threeWordAddress} />
         </>
       )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 140 } });
+const styles = StyleSheet.create({ map: { height: 140, overflow: 'hidden' } });

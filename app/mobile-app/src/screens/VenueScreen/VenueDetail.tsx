@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Venue } from '@rambla/core';
@@ -8,11 +8,12 @@ import { VenueOffers } from '@/components/offer/VenueOffers';
 import { IconButton, Reveal, Screen, YStack } from '@/components/ui';
 import { ArtworkBackdrop } from '@/components/venue/ArtworkBackdrop';
 import { VenueArtwork } from '@/components/venue/VenueArtwork';
+import { useScrollThreshold } from '@/hooks/useScrollThreshold';
 import { venueStrings } from '@/i18n/venue.strings';
 import type { RootScreenProps } from '@/navigation/routes.types';
 import { useColors } from '@/theme';
 import { AddressCard } from './AddressCard';
-import { useVenueSharing } from './useVenueSharing';
+import { useShareVenue } from './useShareVenue';
 import { VenueActions } from './VenueActions';
 import { VenueSummary } from './VenueSummary';
 import { WeeklyHoursCard } from './WeeklyHoursCard';
@@ -28,8 +29,10 @@ interface VenueDetailProps extends Pick<RootScreenProps<'Venue'>, 'navigation'> 
 export function VenueDetail({ venue, navigation }: Readonly<VenueDetailProps>): ReactElement {
   const colors = useColors();
   const topInset = useSafeAreaInsets().top;
-  const { shareVenue } = useVenueSharing(venue);
-  const [isCoverHidden, setIsCoverHidden] = useState(false);
+  const shareVenue = useShareVenue(venue);
+  const { isPastThreshold: isCoverHidden, onScroll } = useScrollThreshold(
+    COVER_HEIGHT - HEADER_HEIGHT,
+  );
   const venueId = venue.id;
   return (
     <Screen
@@ -53,12 +56,7 @@ export function VenueDetail({ venue, navigation }: Readonly<VenueDetailProps>): 
       }
       testID="venue-screen"
     >
-      <ScrollView
-        scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) =>
-          setIsCoverHidden(nativeEvent.contentOffset.y > COVER_HEIGHT - HEADER_HEIGHT)
-        }
-      >
+      <ScrollView scrollEventThrottle={32} onScroll={onScroll}>
         <VenueArtwork
           venue={venue}
           size={ARTWORK_SIZE}
