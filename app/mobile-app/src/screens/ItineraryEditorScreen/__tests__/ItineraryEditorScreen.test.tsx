@@ -1,0 +1,280 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
+import type { Itinerary, Venue } from '@rambla/core';
+import { createItinerary, createNumberedVenues } from '@rambla/dev/src/testing/itineraryFixtures';
+import { NativeDatePicker } from '@/services/native/NativeDatePicker';
+import { flushAsyncWork } from '../../../../test/renderApp';
+import { pressButton, renderItineraries } from '../../../../test/renderItineraries';
+
+const DISCARD_TITLE = 'Discard your changes?';
+
+function renderEditor(overrides: Partial<Itinerary> = {}, venues?: Venue[]) {
+  const itinerary = createItinerary({ venueIds: ['shop-1', 'shop-3', 'shop-2'], ...overrides });
+  return renderItineraries(`itineraries/edit?itineraryId=${itinerary.id}`, [itinerary], venues);
+}
+
+async function typeText(label: string | RegExp, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await flushAsyncWork();
+}
+
+function getStopNames() {
+  return screen.queryAllByTestId('itinerary-stop-name').map((name) => name.props.children);
+}
+
+describe('saving', () => {
+  it('stores a new itinerary that starts with the given venue', async () => {
+    const app = await renderItineraries('itineraries/edit?venueId=shop-2');
+    await typeText('Name', '  Sunday stroll ');
+    await pressButton('Save');
+    expect(app.getAccount().itineraries).toMatchObject([
+      { name: 'Sunday stroll', venueIds: ['shop-2'] },
+    ]);
+  });
+
+  it('leaves without asking after a save', async () => {
+    await renderEditor();
+    await typeText('Name', 'Renamed');
+    await pressButton('Save');
+    expect(screen.queryByTestId('itinerary-editor')).toBeNull();
+  });
+
+  it.each([
+    ['an empty name', '', 'Give your itinerary a name.'],
+    ['a name of spaces', '   ', 'Give your itinerary a name.'],
+    ['a name of 61 characters', 'x'.repeat(61), 'Use at most 60 characters.'],
+  ])('refuses %s with an inline error', async (_description, name, expectedError) => {
+    const app = await renderItineraries('itineraries/edit');
+    await typeText('Name', name);
+    await pressButton('Save');
+    expect(screen.getByText(expectedError)).toBeOnTheScreen();
+    expect(app.getAccount().itineraries).toEqual([]);
+  });
+
+  it('keeps the edits when the write fails', async () => {
+    const app = await renderEditor();
+    jest.spyOn(app.services.userStorage, 'write').mockRejectedValue(new Error('disk full'));
+    await typeText('Name', 'Renamed');
+    await pressButton('Save');
+    expect(screen.getByTestId('toast')).toHaveTextContent(/couldn.t save/);
+    expect(screen.getByDisplayValue('Renamed')).toBeOnTheScreen();
+  });
+});
+
+describe('the date', () => {
+  it('is taken from the date picker', async () => {
+    const app = await renderEditor();
+    await pressButton(/^Date/);
+    await act(async () => screen.UNSAFE_getByType(NativeDatePicker).props.onConfirm('2027-01-17'));
+    await pressButton('Save');
+    expect(app.getAccount().itineraries[0]?.date).toBe('2027-01-17');
+  });
+
+  it('can be removed', async () => {
+    const app = await renderEditor({ date: '2027-01-17' });
+    await pressButton('Remove the date');
+    await pressButton('Save');
+    expect(app.getAccount().itineraries[0]?.date).toBeUndefined();
+  });
+
+  it('marks only the stops that are closed on it', async () => {
+    const venues = createNumberedVenues(3);
+    venues[0]!.openingHours = [{ day: 1, opens: '09:00', closes: '17:00' }];
+    venues[1]!.openingHours = [{ day: 0, opens: '09:00', closes: '17:00' }];
+    await renderEditor({ date: '2027-01-17' }, venues);
+    expect(screen.getAllByText('Closed on Sun 17 Jan')).toHaveLength(1);
+  });
+});
+
+describe('adding stops', () => {
+  it('appends a search result', async () => {
+    await renderEditor({ venueIds: ['shop-1'] });
+    await pressButton('Add places');
+    await typeText(/^Search/, 'shop 04');
+    await pressButton('Add Shop 04');
+    await pressButton(/^Done/);
+    expect(getStopNames()).toEqual(['Shop 01', 'Shop 04']);
+  });
+
+  it('offers the favourites before a search', async () => {
+    const app = await renderEditor({ venueIds: [] });
+    await act(() => app.getAccount().setFavourite('shop-4', true));
+    await pressButton('Add places');
+    expect(screen.getByLabelText('Add Shop 04')).toBeOnTheScreen();
+  });
+
+  it('refuses a 31st venue with a message', async () => {
+    const venues = createNumberedVenues(31);
+    await renderEditor({ venueIds: venues.slice(0, 30).map((venue) => venue.id) }, venues);
+    await pressButton('Add places');
+    await typeText(/^Search/, 'shop 31');
+    await pressButton('Add Shop 31');
+    expect(screen.getByText(/holds up to 30 places/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Done · 30 of 30')).toBeOnTheScreen();
+  });
+});
+
+describe('ordering stops', () => {
+  it.each([
+    ['Move up: Shop 03', ['Shop 03', 'Shop 01', 'Shop 02']],
+    ['Move down: Shop 03', ['Shop 01', 'Shop 02', 'Shop 03']],
+    ['Move up: Shop 01', ['Shop 01', 'Shop 03', 'Shop 02']],
+    ['Remove Shop 03', ['Shop 01', 'Shop 02']],
+  ])('"%s" gives %j', async (label, expectedNames) => {
+    await renderEditor();
+    await pressButton(label);
+    expect(getStopNames()).toEqual(expectedNames);
+  });
+
+  it('applies the shortest order', async () => {
+    await renderEditor();
+    await pressButton('Shortest order');
+    await screen.findByText('Reordered: 160 m less walking');
+    expect(getStopNames()).toEqual(['Shop 01', 'Shop 02', 'Shop 03']);
+  });
+
+  it('says when there is no shorter order', async () => {
+    await renderEditor({ venueIds: ['shop-1', 'shop-2', 'shop-3'] });
+    await pressButton('Shortest order');
+    expect(await screen.findByText(/no shorter order/)).toBeOnTheScreen();
+  });
+
+  it('removes a venue that is no longer listed', async () => {
+    const app = await renderEditor({ venueIds: ['deleted', 'shop-1'] });
+    await pressButton('Remove the place that is no longer listed');
+    await pressButton('Save');
+    expect(app.getAccount().itineraries[0]?.venueIds).toEqual(['shop-1']);
+  });
+});
+
+describe('walking times', () => {
+  it('are shown for each leg', async () => {
+    await renderEditor();
+    expect(screen.getAllByTestId('itinerary-stop')[1]).toHaveTextContent(/4 min walk · 320 m/);
+  });
+
+  it('are shown in total', async () => {
+    await renderEditor();
+    expect(screen.getByText('6 min walk · 480 m')).toBeOnTheScreen();
+  });
+
+  it('are a lower bound if a leg has no route', async () => {
+    const venues = createNumberedVenues(3);
+    venues[1]!.lng += 0.02;
+    await renderEditor({}, venues);
+    expect(screen.getByText('At least 4 min walk · 320 m')).toBeOnTheScreen();
+  });
+});
+
+it('shares the itinerary as text', async () => {
+  const venues = createNumberedVenues(2);
+  venues[1]!.threeWordAddress = 'mate.sunset.harbour';
+  const app = await renderEditor({ date: '2027-01-17', venueIds: ['shop-1', 'shop-2'] }, venues);
+  await pressButton('Share itinerary');
+  const expectedText =
+    'Day out\nSunday 17 January 2027\n2 min walk · 160 m\n\n' +
+    '1. Shop 01\nSarandí\n\n2. Shop 02\nSarandí\n///mate.sunset.harbour';
+  expect(app.simulator.getState().events).toEqual([{ type: 'share', value: expectedText }]);
+});
+
+describe('deleting', () => {
+  it('deletes after confirmation', async () => {
+    const app = await renderEditor();
+    await pressButton('Delete itinerary');
+    await pressButton('Delete');
+    expect(app.getAccount().itineraries).toEqual([]);
+  });
+
+  it('keeps the itinerary on Cancel', async () => {
+    const app = await renderEditor();
+    await pressButton('Delete itinerary');
+    await pressButton('Cancel');
+    expect(app.getAccount().itineraries).toHaveLength(1);
+  });
+});
+
+describe('the unsaved-changes guard', () => {
+  it('lets an unchanged form close', async () => {
+    await renderEditor();
+    await pressButton('Back');
+    expect(screen.queryByTestId('itinerary-editor')).toBeNull();
+  });
+
+  it('keeps the edits on "Keep editing"', async () => {
+    await renderEditor();
+    await typeText('Name', 'Renamed');
+    await pressButton('Back');
+    await pressButton('Keep editing');
+    expect(screen.getByDisplayValue('Renamed')).toBeOnTheScreen();
+  });
+
+  it('leaves on "Discard"', async () => {
+    await renderEditor();
+    await pressButton('Move up: Shop 03');
+    await pressButton('Back');
+    await pressButton('Discard');
+    expect(screen.queryByTestId('itinerary-editor')).toBeNull();
+  });
+
+  it("intercepts Android's back button", async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderEditor();
+    await typeText('Name', 'Renamed');
+    const [, handleBackPress] = addListener.mock.calls.at(-1)!;
+    await act(async () => void handleBackPress({} as never));
+    expect(screen.getByText(DISCARD_TITLE)).toBeOnTheScreen();
+  });
+
+  it('cancels the iOS swipe and asks', async () => {
+    await renderEditor();
+    await typeText('Name', 'Renamed');
+    const { props } = screen.UNSAFE_getAllByType(ScreenStackItem).at(-1)!;
+    expect(props.preventNativeDismiss).toBe(true);
+    await act(async () => props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } }));
+    expect(screen.getByText(DISCARD_TITLE)).toBeOnTheScreen();
+  });
+});
+
+describe('a change to the stored itinerary', () => {
+  const changedItinerary = createItinerary({
+    name: 'Changed',
+    updatedAt: '2027-01-03T12:00:00.000Z',
+  });
+
+  it('appears in a form without edits', async () => {
+    const app = await renderEditor();
+    await act(() => app.getAccount().saveItinerary(changedItinerary));
+    expect(screen.getByDisplayValue('Changed')).toBeOnTheScreen();
+  });
+
+  it('is kept beside the edits, which are saved as a copy', async () => {
+    const app = await renderEditor();
+    await typeText('Name', 'Renamed');
+    await act(() => app.getAccount().saveItinerary(changedItinerary));
+    await pressButton('Save');
+    const names = app.getAccount().itineraries.map(({ name }) => name);
+    expect(names.sort()).toEqual(['Changed', expect.stringMatching(/^Renamed/)]);
+  });
+
+  it('does not discard the edits if it is a deletion', async () => {
+    const app = await renderEditor();
+    await typeText('Name', 'Renamed');
+    await act(() => app.getAccount().deleteItinerary(changedItinerary.id));
+    expect(screen.getByDisplayValue('Renamed')).toBeOnTheScreen();
+  });
+});
+
+it('closes the form when its account is signed out', async () => {
+  const { account } = (await renderEditor()).getStores();
+  const user = { uid: 'user-a', email: 'a@example.test', createdAt: '2027-01-01T00:00:00.000Z' };
+  await act(async () => account.setState({ user }));
+  await typeText('Name', 'Private plans');
+  await act(async () => account.setState({ user: null, itineraries: [] }));
+  expect(screen.queryByDisplayValue('Private plans')).toBeNull();
+});
+
+it('explains a link to an itinerary that does not exist', async () => {
+  await renderItineraries('itineraries/edit?itineraryId=unknown');
+  expect(screen.getByText('This itinerary isn’t here')).toBeOnTheScreen();
+});

@@ -1,0 +1,33 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { Itinerary } from '@rambla/core';
+import {
+  createNorthboundGraphAsset,
+  createNumberedVenues,
+} from '@rambla/dev/src/testing/itineraryFixtures';
+import { flushAsyncWork, renderApp } from './renderApp';
+
+/** Launches the app with numbered shops along one street, stores `itineraries`, and opens `path`. */
+export async function renderItineraries(
+  path: string,
+  itineraries: Itinerary[] = [],
+  venues = createNumberedVenues(4),
+) {
+  const graphAsset = createNorthboundGraphAsset([
+    { name: 'Florida', kind: 'street', lengthMeters: 5000 },
+  ]);
+  const app = await renderApp({
+    path: 'itineraries',
+    content: { venues },
+    services: { loadWalkingGraph: async () => graphAsset },
+  });
+  const getAccount = () => app.getStores().account.getState();
+  for (const itinerary of itineraries) await act(() => getAccount().saveItinerary(itinerary));
+  await app.openLink(path);
+  await flushAsyncWork();
+  return { ...app, getAccount };
+}
+
+export async function pressButton(label: string | RegExp) {
+  fireEvent.press(await screen.findByLabelText(label));
+  await flushAsyncWork();
+}

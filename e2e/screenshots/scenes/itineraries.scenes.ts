@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import { createItinerary } from '@rambla/dev/src/testing/itineraryFixtures';
+import { openItinerary, storeItineraries } from '../../support/itineraryActions';
+import type { Phone } from '../../support/Phone';
+import type { Scene, SceneContext } from '../scene';
+
+const PALACE = 'way-463297039';
+const THEATRE = 'way-81799045';
+const MUSEUM = 'node-3000665176';
+const BOOKSHOP = 'node-3200079362';
+const CAFE = 'node-3454449533';
+const MARKET = 'way-179066483';
+
+const oldTown = createItinerary({
+  name: 'Sunday in the old town',
+  date: '2027-01-17',
+  venueIds: [THEATRE, MUSEUM, BOOKSHOP, CAFE, MARKET, PALACE],
+});
+const itineraries = [
+  oldTown,
+  createItinerary({
+    id: randomUUID(),
+    name: 'Books and coffee',
+    date: '2027-01-11',
+    venueIds: [BOOKSHOP, CAFE, MUSEUM],
+  }),
+  createItinerary({ id: randomUUID(), name: 'For a rainy day', venueIds: [THEATRE, PALACE] }),
+];
+
+async function launchWithItineraries(phone: Phone, path: string): Promise<void> {
+  await phone.launch({ path });
+  await storeItineraries(phone, itineraries);
+}
+
+function createEditorScene(
+  name: string,
+  interact?: (context: SceneContext) => Promise<unknown>,
+  itinerary = oldTown,
+): Scene {
+  return {
+    name,
+    async prepare(context) {
+      await context.phone.launch({ path: 'itineraries' });
+      await openItinerary(context.phone, itinerary);
+      await interact?.(context);
+    },
+  };
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'itineraries',
+    async prepare({ phone, page }) {
+      await launchWithItineraries(phone, 'itineraries');
+      await page
+        .getByText(/min walk/)
+        .first()
+        .waitFor();
+    },
+  },
+  {
+    name: 'itineraries-empty',
+    async prepare({ phone, page }) {
+      await phone.launch({ path: 'itineraries' });
+      await page.getByText('Plan a day out').waitFor();
+    },
+  },
+  {
+    name: 'itinerary-add-sheet',
+    async prepare({ phone }) {
+      await launchWithItineraries(phone, `venues/${MARKET}`);
+      await phone.pressButton('Add to itinerary');
+    },
+  },
+  {
+    name: 'itinerary-editor-empty-name',
+    async prepare({ phone }) {
+      await phone.launch({ path: 'itineraries/edit' });
+      await phone.pressButton('Save');
+    },
+  },
+  createEditorScene('itinerary-editor'),
+  createEditorScene('itinerary-editor-not-listed', undefined, {
+    ...oldTown,
+    venueIds: ['deleted', CAFE],
+  }),
+  createEditorScene('itinerary-editor-search', async ({ phone, page }) => {
+    await phone.pressButton('Add places');
+    await page.getByRole('searchbox').fill('museo t');
+    await page.getByTestId('venue-row').first().waitFor();
+  }),
+  createEditorScene('itinerary-editor-discard', async ({ phone }) => {
+    await phone.pressButton('Remove the date');
+    await phone.pressButton('Back');
+  }),
+  createEditorScene('itinerary-editor-delete', ({ phone }) =>
+    phone.pressButton('Delete itinerary'),
+  ),
+  createEditorScene('itinerary-map', ({ phone }) => phone.pressButton('View on map')),
+  createEditorScene('itinerary-map-stop', async ({ phone }) => {
+    await phone.pressButton('View on map');
+    await phone.pressButton(/^Stop 2, .*walk/);
+  }),
+];

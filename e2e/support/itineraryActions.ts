@@ -1,0 +1,25 @@
+import type { Itinerary } from '@rambla/core';
+import type { Phone } from './Phone';
+
+/** The part of the preview's `appContext` that these actions use. */
+interface PreviewWindow {
+  appContext: {
+    stores: { account: { getState(): { saveItinerary(itinerary: Itinerary): Promise<unknown> } } };
+  };
+}
+
+/** Stores `itineraries` on a launched phone, as the editor would. */
+export async function storeItineraries(phone: Phone, itineraries: Itinerary[]): Promise<void> {
+  await phone.page.evaluate(async (records) => {
+    const account = (window as unknown as PreviewWindow).appContext.stores.account.getState();
+    for (const itinerary of records) await account.saveItinerary(itinerary);
+  }, itineraries);
+}
+
+/** Stores `itinerary` on a launched phone and opens it in the editor. */
+export async function openItinerary(phone: Phone, itinerary: Itinerary): Promise<void> {
+  await storeItineraries(phone, [itinerary]);
+  const url = `rambla://itineraries/edit?itineraryId=${itinerary.id}`;
+  await phone.update({ incomingLink: { url } });
+  await phone.page.getByTestId('itinerary-editor').waitFor();
+}
