@@ -13,7 +13,7 @@ const directions: Record<CompassPoint, string> = {
 
 export const huntsStrings = {
   title: 'Treasure hunts',
-  howToPlay: ['Read the clue', 'Follow the compass', 'Answer to move on'],
+  howToPlay: ['Solve the clue', 'Follow the compass', 'Answer the question'],
   getClueCount: (count: number): string => (count === 1 ? '1 clue' : `${count} clues`),
   emptyTitle: 'No hunts yet',
   emptyMessage: 'We’re still hiding the treasure. Pull down to check again.',

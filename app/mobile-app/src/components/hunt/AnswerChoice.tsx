@@ -47,7 +47,7 @@ export function AnswerChoice({
           minHeight="$row"
           gap="$md"
           padding="$md"
-          borderRadius="$card"
+          borderRadius="$panel"
           borderWidth={2}
           borderColor={isWrong ? '$closed' : '$card'}
           backgroundColor="$card"

@@ -9,13 +9,14 @@ import { locationStrings } from '@/i18n/location.strings';
 import { ApproachRing } from './ApproachRing';
 import { CompassArrow } from './CompassArrow';
 import { CompassRose } from './CompassRose';
+import { DialFrame } from './DialFrame';
 import { TreasureGem } from './TreasureGem';
 
 const CLOSE_METERS = 60;
 const NEAR_METERS = 150;
+const GEM_SIZE = 104;
 
 interface CompassProps {
-  size: number;
   bearingDegrees: number;
   distanceMeters: number;
   isInRange: boolean;
@@ -34,7 +35,7 @@ function getCaption(
 }
 
 export function Compass(props: Readonly<CompassProps>): ReactElement {
-  const { size, bearingDegrees, distanceMeters, isInRange, isSignalWeak } = props;
+  const { bearingDegrees, distanceMeters, isInRange, isSignalWeak } = props;
   const { hasCompass, roseDegrees, arrowDegrees } = useCompassAngles(bearingDegrees);
   const roseStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${roseDegrees.get()}deg` }],
@@ -46,12 +47,11 @@ export function Compass(props: Readonly<CompassProps>): ReactElement {
   const bearing = `${Math.round(bearingDegrees) % 360}°`;
 
   return (
-    <YStack gap="$sm" alignItems="center">
-      <View
-        accessible
-        role="img"
-        aria-label={isInRange ? strings.proximity.arrived : strings.getCompassLabel(point, bearing)}
-        style={[styles.dial, { width: size, height: size }]}
+    <YStack flexGrow={1} gap="$sm" justifyContent="center">
+      <DialFrame
+        accessibilityLabel={
+          isInRange ? strings.proximity.arrived : strings.getCompassLabel(point, bearing)
+        }
       >
         <ApproachRing
           ratio={isSignalWeak ? 0 : getApproachRatio(distanceMeters)}
@@ -62,7 +62,7 @@ export function Compass(props: Readonly<CompassProps>): ReactElement {
             <CompassRose />
           </Animated.View>
         )}
-        {isInRange && <TreasureGem size={size * 0.42} />}
+        {isInRange && <TreasureGem size={GEM_SIZE} />}
         {!isInRange && hasCompass && (
           <Animated.View style={[StyleSheet.absoluteFill, arrowStyle]} testID="compass-arrow">
             <CompassArrow />
@@ -78,8 +78,8 @@ export function Compass(props: Readonly<CompassProps>): ReactElement {
             </Text>
           </View>
         )}
-      </View>
-      <YStack alignItems="center" maxWidth="100%">
+      </DialFrame>
+      <YStack alignItems="center">
         <Text variant="display" maxFontSizeMultiplier={1.2} testID="hunt-distance">
           {formatDistance(distanceMeters)}
         </Text>
@@ -90,8 +90,3 @@ export function Compass(props: Readonly<CompassProps>): ReactElement {
     </YStack>
   );
 }
-
-// A rotated square layer is wider than the dial, and would make its scroll view overflow.
-const styles = StyleSheet.create({
-  dial: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-});

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 import { Image } from 'expo-image';
-import { spacing } from '@rambla/tokens';
 import { LastUpdatedLabel } from '@/components/content/LastUpdatedLabel';
 import { EmptyState, Text, useBottomPadding, XStack, YStack } from '@/components/ui';
 import { useContentRefresh } from '@/hooks/useContentRefresh';
@@ -20,7 +19,7 @@ function HowToPlay(): ReactElement {
       alignItems="flex-start"
       gap="$sm"
       padding="$lg"
-      borderRadius="$card"
+      borderRadius="$panel"
       backgroundColor="$accentTonal"
     >
       {strings.howToPlay.map((rule, index) => (
@@ -39,9 +38,13 @@ function HowToPlay(): ReactElement {
   );
 }
 
-export function HuntList({
-  onHuntPress,
-}: Readonly<{ onHuntPress: (huntId: string) => void }>): ReactElement {
+interface HuntListProps {
+  /** Scrolls with the list. It brings its own gutter. */
+  heading?: ReactElement;
+  onHuntPress: (huntId: string) => void;
+}
+
+export function HuntList({ heading, onHuntPress }: Readonly<HuntListProps>): ReactElement {
   const entries = useHuntEntries();
   const listRef = useScrollToTopRef<HuntEntry>();
   const paddingBottom = useBottomPadding();
@@ -52,15 +55,18 @@ export function HuntList({
       data={entries}
       keyExtractor={({ hunt }) => hunt.id}
       renderItem={({ item }) => (
-        <YStack paddingTop="$md">
+        <YStack paddingHorizontal="$lg" paddingTop="$md">
           <HuntCard {...item} onPress={onHuntPress} />
         </YStack>
       )}
       ListHeaderComponent={
-        <YStack gap="$md" paddingTop="$xs">
-          <LastUpdatedLabel />
-          {entries.length > 0 && <HowToPlay />}
-        </YStack>
+        <>
+          {heading}
+          <YStack gap="$md" paddingHorizontal="$lg" paddingTop="$md">
+            <LastUpdatedLabel />
+            {entries.length > 0 && <HowToPlay />}
+          </YStack>
+        </>
       }
       ListEmptyComponent={
         <EmptyState
@@ -69,7 +75,7 @@ export function HuntList({
           message={strings.emptyMessage}
         />
       }
-      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
+      contentContainerStyle={{ paddingBottom }}
       testID="hunt-list"
       {...refreshProps}
     />

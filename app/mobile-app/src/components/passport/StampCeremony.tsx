@@ -95,9 +95,11 @@ export function StampCeremony({
       >
         {title}
       </Text>
-      <Text color="muted" align="center">
+      <Text color="muted" align="center" style={styles.message}>
         {message}
       </Text>
     </YStack>
   );
 }
+
+const styles = StyleSheet.create({ message: { maxWidth: 280 } });

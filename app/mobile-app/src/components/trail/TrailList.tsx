@@ -11,9 +11,13 @@ import { trailsStrings as strings } from '@/i18n/trails.strings';
 import { illustrations } from '@/theme/illustrations';
 import { TrailCard } from './TrailCard';
 
-export function TrailList({
-  onTrailPress,
-}: Readonly<{ onTrailPress: (trailId: string) => void }>): ReactElement {
+interface TrailListProps {
+  /** Scrolls with the list. It brings its own gutter. */
+  heading: ReactElement;
+  onTrailPress: (trailId: string) => void;
+}
+
+export function TrailList({ heading, onTrailPress }: Readonly<TrailListProps>): ReactElement {
   const [selectedTheme, setSelectedTheme] = useState<TrailTheme>();
   const entries = useTrailEntries().filter(
     ({ trail }) => !selectedTheme || trail.theme === selectedTheme,
@@ -25,6 +29,7 @@ export function TrailList({
 
   const header = (
     <YStack gap="$sm" paddingBottom="$sm">
+      {heading}
       <ChipRow>
         <Chip label={strings.allThemes} isSelected={!selectedTheme} onPress={showAll} />
         {TRAIL_THEMES.map((theme) => (

@@ -41,7 +41,7 @@ export function TrailStopRow({
         gap="$sm"
         padding="$lg"
         marginBottom="$sm"
-        borderRadius="$card"
+        borderRadius="$panel"
         borderWidth={2}
         borderColor={isNext ? '$primary' : '$card'}
         backgroundColor="$card"

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   getBearingDegrees,
   getDistanceMeters,
@@ -8,7 +8,6 @@ import {
   isWithinRadius,
   type HuntStep,
 } from '@rambla/core';
-import { spacing } from '@rambla/tokens';
 import { ClueCard } from '@/components/hunt/ClueCard';
 import { Compass } from '@/components/hunt/Compass';
 import { describeLocation } from '@/components/location/describeLocation';
@@ -21,11 +20,6 @@ import { useLocation } from '@/hooks/useLocation';
 import { huntsStrings as strings } from '@/i18n/hunts.strings';
 import { locationStrings } from '@/i18n/location.strings';
 
-const MIN_DIAL_SIZE = 170;
-const MAX_DIAL_SIZE = 320;
-/** The header, a typical clue, the distance and the action bar. */
-const RESERVED_HEIGHT = 545;
-
 interface ClueViewProps {
   title: string;
   step: HuntStep;
@@ -35,7 +29,6 @@ interface ClueViewProps {
 
 export function ClueView({ title, step, play, onBack }: Readonly<ClueViewProps>): ReactElement {
   const { city, haptics } = useServices();
-  const { width, height } = useWindowDimensions();
   const location = useLocation({ accuracy: 'high' });
   const { summary } = play;
   const { trustedFix, fix } = location;
@@ -47,7 +40,6 @@ export function ClueView({ title, step, play, onBack }: Readonly<ClueViewProps>)
     ...locationStrings.purposes.hunt,
     cityName: city.name,
   });
-  const availableSize = Math.min(width - 2 * spacing.xl, height - RESERVED_HEIGHT, MAX_DIAL_SIZE);
 
   useEffect(() => {
     if (isInRange) haptics.playFeedback('success');
@@ -84,7 +76,7 @@ export function ClueView({ title, step, play, onBack }: Readonly<ClueViewProps>)
       footer={footer}
       testID="hunt-screen"
     >
-      <ScreenScrollView>
+      <ScreenScrollView tabIndex={0}>
         <Reveal>
           <ClueCard step={step} summary={summary} hasJustSolved={play.hasJustSolved} />
         </Reveal>
@@ -92,7 +84,6 @@ export function ClueView({ title, step, play, onBack }: Readonly<ClueViewProps>)
           {problem && <LocationExplanation {...problem} />}
           {!problem && position && (
             <Compass
-              size={Math.max(MIN_DIAL_SIZE, availableSize)}
               bearingDegrees={getBearingDegrees(position, target)}
               distanceMeters={getDistanceMeters(position, target)}
               isInRange={isInRange}

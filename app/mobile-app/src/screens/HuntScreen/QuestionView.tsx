@@ -4,6 +4,7 @@ import type { HuntStep } from '@rambla/core';
 import { spacing } from '@rambla/tokens';
 import { AnswerChoice } from '@/components/hunt/AnswerChoice';
 import { TreasureGem } from '@/components/hunt/TreasureGem';
+import { useStampColors } from '@/components/passport/stampStyle';
 import { Reveal, Screen, ScreenScrollView, Text, YStack } from '@/components/ui';
 import type { HuntPlay } from '@/hooks/useHuntPlay';
 import { huntsStrings as strings } from '@/i18n/hunts.strings';
@@ -24,6 +25,7 @@ export function QuestionView({
   onBack,
 }: Readonly<QuestionViewProps>): ReactElement {
   const [hasAnsweredWrongly, setHasAnsweredWrongly] = useState(false);
+  const { tint } = useStampColors('hunt');
   const { doneCount, totalCount } = play.summary;
   const prompt = doneCount + 1 === totalCount ? strings.lastAnswerPrompt : strings.answerPrompt;
 
@@ -41,11 +43,11 @@ export function QuestionView({
           gap="$sm"
           alignItems="center"
           padding="$xl"
-          borderRadius="$card"
-          backgroundColor="$accentTonal"
+          borderRadius="$panel"
+          style={{ backgroundColor: tint }}
         >
           <TreasureGem size={80} />
-          <Text variant="meta" weight="bold" color="accent">
+          <Text variant="meta" weight="bold" color="reward">
             {strings.getCluePosition(doneCount + 1, totalCount)}
           </Text>
           <Text variant="section" align="center" role="heading" aria-level={2}>

@@ -16,7 +16,7 @@ export function HuntScreen({ navigation, route }: Readonly<RootScreenProps<'Hunt
 
   const skeleton = (
     <SkeletonGroup padding="$lg" gap="$xxl">
-      <Skeleton height={160} borderRadius="$card" />
+      <Skeleton height={160} borderRadius="$panel" />
       <Skeleton width={260} height={260} alignSelf="center" borderRadius="$pill" />
     </SkeletonGroup>
   );

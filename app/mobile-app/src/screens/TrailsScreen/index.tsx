@@ -14,17 +14,31 @@ const TABS = [
 
 export function TrailsScreen({ navigation }: Readonly<TabScreenProps<'Trails'>>): ReactElement {
   const [selectedTab, setSelectedTab] = useState<'trails' | 'hunts'>('trails');
+  const heading = (
+    <YStack gap="$md" padding="$lg" paddingBottom={0}>
+      <PageHeading title={strings.title} subtitle={strings.subtitle} />
+      <SegmentedTabs options={TABS} value={selectedTab} onChange={setSelectedTab} />
+    </YStack>
+  );
+  const skeleton = (
+    <>
+      {heading}
+      <TrailListSkeleton />
+    </>
+  );
   return (
     <Screen testID="trails-screen">
-      <YStack gap="$md" padding="$lg" paddingBottom="$sm">
-        <PageHeading title={strings.title} subtitle={strings.subtitle} />
-        <SegmentedTabs options={TABS} value={selectedTab} onChange={setSelectedTab} />
-      </YStack>
-      <ContentGate skeleton={<TrailListSkeleton />}>
+      <ContentGate skeleton={skeleton}>
         {selectedTab === 'trails' ? (
-          <TrailList onTrailPress={(trailId) => navigation.navigate('Trail', { trailId })} />
+          <TrailList
+            heading={heading}
+            onTrailPress={(trailId) => navigation.navigate('Trail', { trailId })}
+          />
         ) : (
-          <HuntList onHuntPress={(huntId) => navigation.navigate('Hunt', { huntId })} />
+          <HuntList
+            heading={heading}
+            onHuntPress={(huntId) => navigation.navigate('Hunt', { huntId })}
+          />
         )}
       </ContentGate>
     </Screen>

@@ -1,0 +1,143 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { moveNorth } from '@rambla/dev/src/testing/contentFixtures';
+import { createTrail, createTrailStop } from '@rambla/dev/src/testing/walkFixtures';
+import type { PhoneSettings } from '@rambla/preview/src/simulator/simulator';
+import { finishMapLoading, flushAsyncWork, renderApp } from '../../../../test/renderApp';
+
+const trail = createTrail();
+const firstStop = createTrailStop(1);
+
+function renderTrail(phone: Partial<PhoneSettings> = {}) {
+  return renderApp({ path: 'trails/trail-a', content: { trails: [trail] }, phone });
+}
+
+async function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await flushAsyncWork();
+}
+
+async function startWalk(phone: Partial<PhoneSettings> = {}) {
+  const app = await renderTrail(phone);
+  await pressButton('Start');
+  return app;
+}
+
+async function markAllStops() {
+  for (const { name } of trail.stops) await pressButton(`Mark as visited: ${name}`);
+}
+
+describe('before the start', () => {
+  it('has a pin for each stop', async () => {
+    await renderTrail();
+    await finishMapLoading();
+    expect(screen.getAllByTestId(/^route-pin-/)).toHaveLength(3);
+  });
+
+  it('does not check in', async () => {
+    const app = await renderTrail({ position: firstStop });
+    expect(app.getStores().account.getState().progress.trailProgress).toEqual([]);
+  });
+
+  it('asks for location when Start is pressed', async () => {
+    const app = await startWalk({ permission: 'undetermined' });
+    expect(app.simulator.getState().events).toEqual([{ type: 'permissionPrompt', value: '' }]);
+  });
+});
+
+describe('automatic check-in', () => {
+  it.each([
+    [30, '1 of 3 stops'],
+    [31, '0 of 3 stops'],
+  ])('at %d m from a stop shows "%s"', async (distanceMeters, expectedProgress) => {
+    const app = await startWalk();
+    await app.updatePhone({ position: moveNorth(firstStop, distanceMeters) });
+    expect(screen.getByText(expectedProgress)).toBeOnTheScreen();
+  });
+
+  it('plays one haptic per stop', async () => {
+    const app = await startWalk();
+    await app.updatePhone({ position: moveNorth(firstStop, 20) });
+    await app.updatePhone({ position: moveNorth(firstStop, 10) });
+    expect(app.simulator.getState().events).toEqual([{ type: 'haptic', value: 'success' }]);
+  });
+
+  it('ignores a weak fix', async () => {
+    const app = await startWalk();
+    await app.updatePhone({ position: firstStop, accuracyMeters: 100 });
+    expect(screen.getByText('0 of 3 stops')).toBeOnTheScreen();
+  });
+
+  it('does not override an undo while the user stands at the stop', async () => {
+    const app = await startWalk({ position: firstStop });
+    await pressButton('Undo visit to Stop 1');
+    await app.updatePhone({ position: moveNorth(firstStop, 5) });
+    expect(screen.getByText('0 of 3 stops')).toBeOnTheScreen();
+  });
+
+  it('marks a stop that was marked by mistake and undone', async () => {
+    const app = await startWalk();
+    await pressButton('Mark as visited: Stop 1');
+    await pressButton('Undo visit to Stop 1');
+    await app.updatePhone({ position: firstStop });
+    expect(screen.getByText('1 of 3 stops')).toBeOnTheScreen();
+  });
+});
+
+describe('with location denied', () => {
+  it('offers the settings', async () => {
+    await startWalk({ permission: 'denied' });
+    expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  });
+
+  it('still marks a stop by hand', async () => {
+    await startWalk({ permission: 'denied' });
+    await pressButton('Mark as visited: Stop 2');
+    expect(screen.getByText('1 of 3 stops')).toBeOnTheScreen();
+  });
+});
+
+it('shows the distance to the next stop', async () => {
+  await startWalk();
+  expect(screen.getByTestId('next-stop-bar')).toHaveTextContent('Next · 200 mStop 1');
+});
+
+it('gives directions to the next stop', async () => {
+  await startWalk();
+  await pressButton('Directions to Stop 1');
+  expect(await screen.findByTestId('directions-screen')).toHaveTextContent(/Stop 1/);
+});
+
+it('reports a mark that cannot be saved', async () => {
+  const app = await startWalk();
+  jest.spyOn(app.services.userStorage, 'write').mockRejectedValue(new Error('Disk full'));
+  await pressButton('Mark as visited: Stop 1');
+  expect(screen.getByText(/save that/)).toBeOnTheScreen();
+});
+
+it('is walked offline, with a restart half-way', async () => {
+  const app = await startWalk();
+  await app.updatePhone({ isOnline: false, position: firstStop });
+  await app.restart();
+  await app.updatePhone({ position: createTrailStop(2) });
+  await app.updatePhone({ position: createTrailStop(3) });
+  expect(screen.getByText('Trail complete!')).toBeOnTheScreen();
+});
+
+it('keeps the stamp in the passport after "Start again"', async () => {
+  const app = await startWalk();
+  await markAllStops();
+  await pressButton('Start again');
+  fireEvent.press(
+    within(screen.getByTestId('confirm-dialog')).getByRole('button', { name: 'Start again' }),
+  );
+  await screen.findByText('0 of 3 stops');
+  await app.openLink('me');
+  expect(
+    screen.getByRole('button', { name: 'Trail A, stamped on 11 January 2027' }),
+  ).toBeOnTheScreen();
+});
+
+it('says so when the trail no longer exists', async () => {
+  await renderApp({ path: 'trails/deleted' });
+  expect(screen.getByText('This trail is no longer listed')).toBeOnTheScreen();
+});

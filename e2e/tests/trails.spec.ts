@@ -1,0 +1,71 @@
+import { getStepTarget } from '@rambla/core';
+import { moveNorth } from '@rambla/dev/src/testing/contentFixtures';
+import { expect, test } from '../support/fixtures';
+import { cityHunts, cityTrails, solveHuntStep } from '../support/walks';
+
+const trail = cityTrails[0]!;
+const hunt = cityHunts[0]!;
+const content = { trails: [trail], hunts: [hunt] };
+const firstTarget = getStepTarget(hunt.steps[0]!);
+
+test('acceptance check 11: "I’m here" is enabled at 24 m and disabled at 40 m', async ({
+  page,
+  phone,
+}) => {
+  await phone.launch({ path: `hunts/${hunt.id}`, content });
+  const arrivalButton = page.getByRole('button', { name: 'I’m here' });
+
+  await phone.update({ position: moveNorth(firstTarget, 24) });
+  await expect(arrivalButton).toBeEnabled();
+
+  await phone.update({ position: moveNorth(firstTarget, 40) });
+  await expect(arrivalButton).toBeDisabled();
+});
+
+test('a whole trail is walked offline, with a restart half-way', async ({ page, phone }) => {
+  await phone.launch({ path: 'trails', content });
+  await phone.pressButton(new RegExp(`^${trail.title}`));
+  await phone.update({ isOnline: false });
+  await phone.pressButton('Start');
+
+  for (const { order, name, lat, lng } of trail.stops) {
+    if (order === 4) await phone.restart(`trails/${trail.id}`);
+    await expect(page.getByTestId('next-stop-bar')).toContainText(name);
+    await phone.update({ position: { lat, lng } });
+    await expect(page.getByRole('button', { name: `Undo visit to ${name}` })).toBeAttached();
+  }
+
+  await phone.pressButton('My passport');
+  await expect(page.getByTestId('passport-stamp')).toHaveAccessibleName(
+    `${trail.title}, stamped on 11 January 2027`,
+  );
+});
+
+test('a whole hunt is played offline, with a restart half-way', async ({ page, phone }) => {
+  await phone.launch({ path: 'trails', content });
+  await page.getByRole('tab', { name: 'Hunts' }).click();
+  await phone.pressButton(new RegExp(`^${hunt.title}`));
+  await phone.update({ isOnline: false });
+
+  for (const step of hunt.steps) {
+    if (step.order === 4) await phone.restart(`hunts/${hunt.id}`);
+    await solveHuntStep(phone, step);
+  }
+
+  await phone.pressButton('My passport');
+  await expect(page.getByTestId('passport-stamp')).toHaveAccessibleName(
+    `${hunt.title}, stamped on 11 January 2027`,
+  );
+});
+
+test("the preview's panel walks to the current clue", async ({ page, phone }) => {
+  await phone.launch({ path: `hunts/${hunt.id}`, content });
+  await page.setViewportSize({ width: 1280, height: 960 });
+  await page.reload();
+  const app = page.frameLocator('iframe');
+  await app.getByTestId('clue-card').waitFor();
+
+  await page.getByRole('button', { name: 'Walk to the current target' }).click();
+
+  await expect(app.getByRole('button', { name: 'I’m here' })).toBeEnabled();
+});
