@@ -8,7 +8,7 @@ function SkeletonRow({
   return (
     <XStack gap="$sm">
       {widths.map((width, index) => (
-        <Skeleton key={index} width={width} height={height} borderRadius="$card" />
+        <Skeleton key={index} width={width} height={height} borderRadius="$panel" />
       ))}
     </XStack>
   );
@@ -23,7 +23,7 @@ export function ExploreSkeleton(): ReactElement {
       <Skeleton width={150} height={22} />
       <SkeletonRow widths={[216, 216]} height={170} />
       <Skeleton width={120} height={22} />
-      <Skeleton height={240} borderRadius="$card" />
+      <Skeleton height={240} borderRadius="$panel" />
     </SkeletonGroup>
   );
 }

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getDistricts } from '@rambla/core';
 import { sizes, spacing } from '@rambla/tokens';
 import { Text, Touchable } from '@/components/ui';
@@ -8,6 +8,9 @@ import { formatVenueCount } from '@/i18n/venue.strings';
 import { useColors } from '@/theme';
 import { LETTER_INDEX_WIDTH } from './LetterIndex';
 import type { StreetListItem } from './streetListItems';
+
+/** Rows of equal height let FlashList compute the exact offset of a letter that it jumps to. */
+const MAX_SINGLE_LINE_FONT_SCALE = 1.3;
 
 interface StreetListRowProps {
   item: StreetListItem;
@@ -19,6 +22,7 @@ export const StreetListRow = memo(function StreetListRow({
   onStreetPress,
 }: Readonly<StreetListRowProps>): ReactElement {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   if (item.type === 'letter') {
     return (
       <View style={[styles.letter, { backgroundColor: colors.background }]}>
@@ -40,14 +44,14 @@ export const StreetListRow = memo(function StreetListRow({
         style={styles.street}
         testID="street-row"
       >
-        <View style={styles.details}>
-          <Text weight="bold">{name}</Text>
-          <Text variant="meta" color="muted" numberOfLines={1}>
-            {getDistricts(venues).join(' · ')}
+        <Text weight="bold" numberOfLines={fontScale > MAX_SINGLE_LINE_FONT_SCALE ? 3 : 1}>
+          {name}
+        </Text>
+        <Text variant="meta" color="muted" numberOfLines={1}>
+          <Text variant="meta" weight="bold" color="accent">
+            {venueCount}
           </Text>
-        </View>
-        <Text variant="meta" weight="bold" color="accent">
-          {venueCount}
+          {` · ${getDistricts(venues).join(', ')}`}
         </Text>
       </Touchable>
     </GroupedRow>
@@ -58,12 +62,8 @@ const styles = StyleSheet.create({
   letter: { paddingHorizontal: spacing.xxl, paddingVertical: spacing.sm },
   group: { marginLeft: spacing.lg, marginRight: LETTER_INDEX_WIDTH },
   street: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
     minHeight: sizes.row,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  details: { flex: 1 },
 });

@@ -51,7 +51,7 @@ export const SubcategoryTiles = memo(function SubcategoryTiles({
             width={TILE_ARTWORK_SIZE}
             height={TILE_ARTWORK_SIZE}
             justifyContent="center"
-            borderRadius="$card"
+            borderRadius="$panel"
             backgroundColor="$card"
           >
             <Icon name="apps" size={28} color="accent" />

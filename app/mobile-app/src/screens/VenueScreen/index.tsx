@@ -10,10 +10,10 @@ import { VenueDetail } from './VenueDetail';
 function VenueSkeleton(): ReactElement {
   return (
     <SkeletonGroup padding="$lg">
-      <Skeleton height={160} borderRadius="$card" />
+      <Skeleton height={160} borderRadius="$panel" />
       <Skeleton width="70%" height={28} />
       <Skeleton width="45%" />
-      <Skeleton height={220} marginTop="$md" borderRadius="$card" />
+      <Skeleton height={220} marginTop="$md" borderRadius="$panel" />
     </SkeletonGroup>
   );
 }

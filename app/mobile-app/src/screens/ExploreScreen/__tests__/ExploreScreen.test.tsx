@@ -7,7 +7,7 @@ import {
   createVenue,
   moveNorth,
 } from '@rambla/dev/src/testing/contentFixtures';
-import { renderApp } from '../../../../test/renderApp';
+import { flushAsyncWork, renderApp } from '../../../../test/renderApp';
 
 const content = {
   venues: [
@@ -37,12 +37,14 @@ const content = {
   offers: [createOffer({ venueId: 'pharmacy' })],
 };
 
-function search(query: string) {
+async function search(query: string) {
   fireEvent.changeText(screen.getByTestId('search-input'), query);
+  await flushAsyncWork();
 }
 
-function toggleChip(name: string) {
+async function toggleChip(name: string) {
   fireEvent.press(screen.getByRole('checkbox', { name }));
+  await flushAsyncWork();
 }
 
 /** The first part of each label, which is the name. */
@@ -86,13 +88,13 @@ describe('browsing', () => {
 describe('searching', () => {
   it('keeps the streets until the second character', async () => {
     await renderApp({ content });
-    search('c');
+    await search('c');
     expect(screen.getByText('Streets A–Z')).toBeOnTheScreen();
   });
 
   it('shows the name, type, status and distance of a result', async () => {
     await renderApp({ content });
-    search('brasil');
+    await search('brasil');
     expect(screen.getByTestId('venue-row')).toHaveTextContent(
       'Café Brasilero200 mCafé · SarandíOpen · closes 17:00',
     );
@@ -100,54 +102,61 @@ describe('searching', () => {
 
   it('hides distances when location is denied', async () => {
     await renderApp({ content, phone: { permission: 'denied' } });
-    search('brasil');
+    await search('brasil');
     expect(screen.getByTestId('venue-row')).not.toHaveTextContent(/200 m/);
   });
 
   it('marks a result that has an offer', async () => {
     await renderApp({ content });
-    search('roque');
+    await search('roque');
     expect(screen.getByTestId('offer-badge')).toBeOnTheScreen();
   });
 
   it('leaves closed and unknown venues out of "Open now"', async () => {
     await renderApp({ content });
-    toggleChip('Open now');
+    await toggleChip('Open now');
     expect(getListedNames()).toEqual(['San Roque', 'Café Brasilero']);
   });
 
   it('combines a district with "Open now"', async () => {
     await renderApp({ content });
-    toggleChip('Open now');
-    toggleChip('Ciudad Vieja');
+    await toggleChip('Open now');
+    await toggleChip('Ciudad Vieja');
     expect(getListedNames()).toEqual(['Café Brasilero']);
   });
 
   it('offers a matching subcategory as a chip', async () => {
     await renderApp({ content });
-    search('pharm');
+    await search('pharm');
     fireEvent.press(screen.getByRole('button', { name: 'Pharmacy' }));
+    expect(getListedNames()).toEqual(['San Roque']);
+  });
+
+  it('offers to browse a matching subcategory when no venue matches', async () => {
+    await renderApp({ content });
+    await search('pharm');
+    fireEvent.press(screen.getByText('Browse “Pharmacy”'));
     expect(getListedNames()).toEqual(['San Roque']);
   });
 
   it('offers a matching street as a chip', async () => {
     await renderApp({ content });
-    search('saran');
+    await search('saran');
     fireEvent.press(screen.getByTestId('street-suggestion'));
     expect(await screen.findByText('1 of 3 open now')).toBeOnTheScreen();
   });
 
   it('suggests the nearest spelling', async () => {
     await renderApp({ content });
-    search('brazilero');
+    await search('brazilero');
     fireEvent.press(screen.getByText('Did you mean “brasilero”?'));
     expect(getListedNames()).toEqual(['Café Brasilero']);
   });
 
   it('offers to clear filters that exclude every match', async () => {
     await renderApp({ content });
-    toggleChip('Open now');
-    search('fun fun');
+    await toggleChip('Open now');
+    await search('fun fun');
     fireEvent.press(screen.getByText('Clear filters'));
     expect(getListedNames()).toEqual(['Bar Fun Fun']);
   });
@@ -155,7 +164,7 @@ describe('searching', () => {
   it("returns to the streets on Android's back button", async () => {
     const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
     await renderApp({ content });
-    search('brasil');
+    await search('brasil');
     const [, handleBackPress] = addEventListener.mock.lastCall!;
     act(() => void (handleBackPress as () => boolean)());
     expect(screen.getByText('Streets A–Z')).toBeOnTheScreen();
@@ -165,14 +174,14 @@ describe('searching', () => {
 describe('status over time', () => {
   it('flips on the minute', async () => {
     const app = await renderApp({ content });
-    search('brasil');
+    await search('brasil');
     await app.updatePhone({ clockInstant: '2027-01-11T17:00:00-03:00' });
     expect(screen.getByText('Closed · opens tomorrow 09:00')).toBeOnTheScreen();
   });
 
   it('flips on return to the foreground', async () => {
     const app = await renderApp({ content });
-    search('brasil');
+    await search('brasil');
     await app.updatePhone({ isInForeground: false, clockInstant: '2027-01-11T16:40:00-03:00' });
     await app.updatePhone({ isInForeground: true });
     expect(screen.getByText('Closes in 20 min')).toBeOnTheScreen();
@@ -189,7 +198,7 @@ describe('without a network', () => {
     const app = await renderApp({ content });
     await app.updatePhone({ isOnline: false });
     await app.restart();
-    search('brasil');
+    await search('brasil');
     expect(getListedNames()).toEqual(['Café Brasilero']);
     expect(screen.getByText('Offline · Last updated today at 10:00')).toBeOnTheScreen();
   });
