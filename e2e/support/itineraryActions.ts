@@ -16,10 +16,10 @@ export async function storeItineraries(phone: Phone, itineraries: Itinerary[]): 
   }, itineraries);
 }
 
-/** Stores `itinerary` on a launched phone and opens it in the editor. */
+/** Stores `itinerary` on a phone that shows the Itineraries screen, and opens it in the editor. */
 export async function openItinerary(phone: Phone, itinerary: Itinerary): Promise<void> {
   await storeItineraries(phone, [itinerary]);
-  const url = `rambla://itineraries/edit?itineraryId=${itinerary.id}`;
-  await phone.update({ incomingLink: { url } });
+  const card = phone.page.getByTestId('itinerary-card');
+  await card.filter({ hasText: itinerary.name }).click();
   await phone.page.getByTestId('itinerary-editor').waitFor();
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import type { Itinerary } from '@rambla/core';
 import {
   createNorthboundGraphAsset,
@@ -12,6 +13,8 @@ export async function renderItineraries(
   itineraries: Itinerary[] = [],
   venues = createNumberedVenues(4),
 ) {
+  // The sortable list subscribes to its scroll view by native tag, which the mock lacks.
+  jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
   const graphAsset = createNorthboundGraphAsset([
     { name: 'Florida', kind: 'street', lengthMeters: 5000 },
   ]);

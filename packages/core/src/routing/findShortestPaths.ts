@@ -1,4 +1,4 @@
-import TinyQueue from 'tinyqueue';
+import FlatQueue from 'flatqueue';
 import { RADIANS_PER_DEGREE, type Coordinates } from '../geo';
 import { METERS_PER_LATITUDE_DEGREE } from './polyline';
 import type { GraphPosition } from './snapToGraph';
@@ -16,12 +16,6 @@ interface SearchTree {
   /** The shortest known distance from `source` to each node, and the last arc on that path. */
   distancesMeters: Float64Array;
   incomingArcs: Uint32Array;
-}
-
-interface QueueEntry {
-  node: number;
-  distanceMeters: number;
-  estimatedTotalMeters: number;
 }
 
 /** Keeps the planar estimate below the haversine edge lengths, as A* requires. */
@@ -106,18 +100,15 @@ export function findShortestPaths(
   const tree = { graph, source, distancesMeters, incomingArcs };
   const estimateRemainingMeters =
     targets.length === 1 ? createHeuristic(graph, targets[0]!.point) : () => 0;
-  const queue = new TinyQueue<QueueEntry>(
-    [],
-    (a, b) => a.estimatedTotalMeters - b.estimatedTotalMeters,
-  );
+  const isSettled = new Uint8Array(nodeCount);
+  const queue = new FlatQueue<number>();
 
   function relaxArc(arc: number, distanceMeters: number): void {
     const node = arcSources[arc ^ 1]!;
     if (distanceMeters >= distancesMeters[node]!) return;
     distancesMeters[node] = distanceMeters;
     incomingArcs[node] = arc;
-    const estimatedTotalMeters = distanceMeters + estimateRemainingMeters(node);
-    queue.push({ node, distanceMeters, estimatedTotalMeters });
+    queue.push(node, distanceMeters + estimateRemainingMeters(node));
   }
 
   for (const arc of getArcs(source)) relaxArc(arc, getDistanceAlongArc(graph, arc ^ 1, source));
@@ -128,10 +119,10 @@ export function findShortestPaths(
   const paths = targets.map((target) => getBestPath(tree, target));
   let searchLimitMeters = getLongestLength(paths);
 
-  for (let entry = queue.pop(); entry; entry = queue.pop()) {
-    const { node, distanceMeters, estimatedTotalMeters } = entry;
-    if (estimatedTotalMeters >= searchLimitMeters) break;
-    if (distanceMeters > distancesMeters[node]!) continue;
+  while ((queue.peekValue() ?? Infinity) < searchLimitMeters) {
+    const node = queue.pop()!;
+    if (isSettled[node]) continue;
+    isSettled[node] = 1;
 
     if (isTargetNode[node]) {
       targets.forEach((target, index) => {
@@ -139,6 +130,7 @@ export function findShortestPaths(
       });
       searchLimitMeters = getLongestLength(paths);
     }
+    const distanceMeters = distancesMeters[node]!;
     const endOffset = nodeArcOffsets[node + 1]!;
     for (let offset = nodeArcOffsets[node]!; offset < endOffset; offset++) {
       const arc = outgoingArcs[offset]!;

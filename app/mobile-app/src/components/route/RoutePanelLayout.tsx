@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing } from '@rambla/tokens';
 import { RouteMap } from '@/components/map/RouteMap';
 import { ScreenScrollView, YStack } from '@/components/ui';
+import { useFloatingShadow } from '@/theme';
 
 const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 /** The panel's rounded corners overlap the map by this much. */
@@ -22,6 +23,7 @@ export function RoutePanelLayout({
   mapOverlay,
   children,
 }: Readonly<RoutePanelLayoutProps>): ReactElement {
+  const boxShadow = useFloatingShadow();
   const { top } = useSafeAreaInsets();
   return (
     <>
@@ -42,6 +44,7 @@ export function RoutePanelLayout({
         borderTopLeftRadius="$dialog"
         borderTopRightRadius="$dialog"
         backgroundColor="$background"
+        style={{ boxShadow }}
       >
         <ScreenScrollView tabIndex={0} contentContainerStyle={styles.panel}>
           {children}

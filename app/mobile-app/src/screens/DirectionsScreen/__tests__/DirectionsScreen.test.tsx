@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { Polyline } from 'react-native-maps';
-import type { Coordinates, Trail, Venue } from '@rambla/core';
+import type { Coordinates, Venue } from '@rambla/core';
 import {
   CITY_CENTER,
   createDailyHours,
@@ -9,6 +9,7 @@ import {
   moveNorth,
 } from '@rambla/dev/src/testing/contentFixtures';
 import { createNorthboundGraphAsset } from '@rambla/dev/src/testing/itineraryFixtures';
+import { createTrail } from '@rambla/dev/src/testing/walkFixtures';
 import type { PhoneSettings } from '@rambla/preview/src/simulator/simulator';
 import { finishMapLoading, flushAsyncWork, renderApp } from '../../../../test/renderApp';
 
@@ -73,21 +74,12 @@ describe('with a route', () => {
   });
 
   it('leads to a trail stop that is not a venue', async () => {
-    const stop = { id: 'stop-1', order: 1, name: 'The fountain', text: '', ...DESTINATION };
-    const trail: Trail = {
-      id: 'trail-a',
-      title: 'Trail A',
-      theme: 'art',
-      description: '',
-      lengthMeters: 0,
-      stops: [stop],
-    };
     await renderApp({
       path: 'directions?trailId=trail-a&stopId=stop-1',
-      content: { trails: [trail] },
+      content: { trails: [createTrail()] },
       services: { loadWalkingGraph },
     });
-    expect(await screen.findByText('Arrive at The fountain')).toBeOnTheScreen();
+    expect(await screen.findByText('Arrive at Stop 1')).toBeOnTheScreen();
   });
 });
 
