@@ -3,7 +3,7 @@ import { DataGrid, type DataGridProps, type GridValidRowModel } from '@mui/x-dat
 import { fontWeights, radii } from '@rambla/tokens';
 import type { ReactElement, ReactNode } from 'react';
 
-export const TABLE_PAGE_SIZE = 100;
+const TABLE_PAGE_SIZE = 100;
 
 type DataTableProps<Row extends GridValidRowModel> = DataGridProps<Row> & {
   label: string;
@@ -15,9 +15,12 @@ type DataTableProps<Row extends GridValidRowModel> = DataGridProps<Row> & {
 
 const gridStyle = {
   '--DataGrid-rowBorderColor': 'var(--mui-palette-divider)',
-  '--DataGrid-t-color-border-base': 'var(--mui-palette-divider)',
-  '--DataGrid-t-color-background-base': 'var(--mui-palette-background-paper)',
-  '--DataGrid-t-header-background-base': 'var(--mui-palette-background-default)',
+  '& .MuiDataGrid-columnHeader, & .MuiDataGrid-columnHeaders .MuiDataGrid-filler': {
+    bgcolor: 'background.default',
+  },
+  '& .MuiDataGrid-footerContainer': { borderColor: 'divider' },
+  bgcolor: 'background.paper',
+  maxHeight: '100%',
   overflow: 'hidden',
   borderColor: 'divider',
   borderRadius: `${radii.tile}px`,
@@ -30,7 +33,7 @@ const gridStyle = {
   },
 };
 
-/** Fills the remaining height of the page. */
+/** Grows with its rows up to the remaining height of the page, then scrolls. */
 export function DataTable<Row extends GridValidRowModel>(
   props: Readonly<DataTableProps<Row>>,
 ): ReactElement {
@@ -48,7 +51,14 @@ export function DataTable<Row extends GridValidRowModel>(
         emptyState
       ) : (
         <Box sx={{ flex: 1, minHeight: 360, position: 'relative' }}>
-          <Stack sx={{ position: 'absolute', inset: 0 }}>
+          <Stack
+            sx={{
+              position: 'absolute',
+              width: '100%',
+              maxHeight: '100%',
+              height: gridProps.loading ? '100%' : undefined,
+            }}
+          >
             <DataGrid
               aria-label={label}
               rowHeight={56}

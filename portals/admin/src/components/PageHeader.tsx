@@ -27,7 +27,7 @@ export function PageHeader(props: Readonly<PageHeaderProps>): ReactElement {
           <BackIcon />
         </IconButton>
       )}
-      <Box sx={{ flex: '1 1 220px', minWidth: 0 }}>
+      <Box sx={{ flex: '1 1 150px', minWidth: 0 }}>
         <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', columnGap: 1.5 }}>
           <Typography variant="h1" sx={{ overflowWrap: 'anywhere' }}>
             {title}

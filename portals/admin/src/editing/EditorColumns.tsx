@@ -14,7 +14,14 @@ export function EditorColumns(props: Readonly<EditorColumnsProps>): ReactElement
   const { children, aside, isAsideSticky, template = '6fr 5fr' } = props;
   return (
     <Box
-      sx={{ display: 'grid', gap: 2, alignItems: 'start', gridTemplateColumns: { lg: template } }}
+      sx={{
+        display: 'grid',
+        gap: 2,
+        alignItems: 'start',
+        gridTemplateColumns: { lg: template },
+        // Keeps a focused control clear of the sticky save bar.
+        '& :is(input, textarea, button, li)': { scrollMarginBlock: '40px 96px' },
+      }}
     >
       <Stack sx={{ gap: 2, minWidth: 0 }}>{children}</Stack>
       <Stack

@@ -13,8 +13,6 @@ const panelStyle = {
   minHeight: 0,
   position: 'relative',
   overflowY: 'auto',
-  // Keeps a focused field clear of the sticky save bar.
-  scrollPaddingBlock: 96,
   outline: 'none',
   m: { md: 1 },
   ml: { md: 0 },
@@ -34,7 +32,7 @@ export function Shell(): ReactElement {
   }, [pathname]);
 
   return (
-    <Stack direction={{ md: 'row' }} sx={{ height: '100dvh' }}>
+    <Stack direction={{ md: 'row' }} sx={{ height: '100dvh', bgcolor: 'background.default' }}>
       <Box component="header" sx={{ display: { xs: 'none', md: 'block' } }}>
         <Button
           variant="contained"

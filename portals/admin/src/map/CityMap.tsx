@@ -59,6 +59,8 @@ interface CityMapProps extends MapBehaviourProps {
   height: number | { xs: number; lg: string };
   /** The points that the first view fits. Without any, it shows the city centre. */
   initialPoints: readonly Coordinates[];
+  /** Off by default, so that the wheel scrolls the page past the map. */
+  hasWheelZoom?: boolean;
   children: ReactNode;
 }
 
@@ -77,7 +79,7 @@ const hintStyle = {
 };
 
 export function CityMap(props: Readonly<CityMapProps>): ReactElement {
-  const { hint, height, initialPoints, children, ...behaviourProps } = props;
+  const { hint, height, initialPoints, hasWheelZoom = false, children, ...behaviourProps } = props;
   const { center, bounds, tiles } = useCity();
   const scheme = useMediaQuery('(prefers-color-scheme: dark)', { noSsr: true }) ? 'dark' : 'light';
   const hasPoints = initialPoints.length > 0;
@@ -86,13 +88,13 @@ export function CityMap(props: Readonly<CityMapProps>): ReactElement {
     <Box sx={{ ...mapStyle, height }}>
       <MapContainer
         bounds={toLatLngBounds(getBounds(hasPoints ? initialPoints : [center]))}
-        boundsOptions={{ padding: [48, 48], maxZoom: hasPoints ? STREET_ZOOM : CITY_ZOOM }}
+        boundsOptions={{ padding: [32, 32], maxZoom: hasPoints ? STREET_ZOOM : CITY_ZOOM }}
         maxBounds={latLngBounds(toLatLngBounds(bounds)).pad(BOUNDS_PADDING_RATIO)}
         minZoom={tiles.minZoom + 1}
         maxZoom={MAX_ZOOM}
-        // Each half of a double click would also pick a point, and the wheel scrolls the page.
+        // Each half of a double click would also pick a point.
         doubleClickZoom={false}
-        scrollWheelZoom={false}
+        scrollWheelZoom={hasWheelZoom}
         zoomControl={false}
         attributionControl={false}
       >

@@ -24,14 +24,16 @@ const fieldComponents: Components<Theme> = {
     },
   },
   MuiOutlinedInput: {
-    defaultProps: { notched: false },
     styleOverrides: {
       root: ({ theme }) => ({
         minHeight: CONTROL_HEIGHT,
         borderRadius: radii.input,
         backgroundColor: theme.vars.palette.background.paper,
       }),
-      notchedOutline: ({ theme }) => ({ borderColor: theme.vars.palette.outline }),
+      notchedOutline: ({ theme }) => ({
+        borderColor: theme.vars.palette.outline,
+        '& legend': { maxWidth: 0 },
+      }),
       input: ({ theme }) => ({
         '&::placeholder': { color: theme.vars.palette.text.secondary, opacity: 1 },
       }),

@@ -23,6 +23,7 @@ export function WaypointMap(props: Readonly<WaypointMapProps>): ReactElement {
     <CityMap
       label="Map of the route"
       hint={hint}
+      hasWheelZoom
       height={{ xs: 420, lg: 'max(420px, 100dvh - 216px)' }}
       initialPoints={waypoints.map(({ position }) => position)}
       focusPoint={selectedPosition}

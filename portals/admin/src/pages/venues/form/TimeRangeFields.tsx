@@ -12,7 +12,8 @@ interface TimeRangeFieldsProps {
 }
 
 const inputStyle = {
-  '& input': { px: 1.25 },
+  width: 100,
+  '& input': { px: 1, textAlign: 'center' },
   '& ::-webkit-calendar-picker-indicator': { display: 'none' },
 };
 

@@ -1,0 +1,98 @@
+import { createOffer } from '@rambla/dev/src/testing/contentFixtures';
+import type { BackOffice } from '../support/BackOffice';
+import {
+  bookshop,
+  cafe,
+  expect,
+  fetchContent,
+  launchWithContent,
+  refreshPhone,
+  test,
+} from '../support/editingFixtures';
+
+async function fillOffer(office: BackOffice, fields: Record<string, string> = {}) {
+  await office.pickVenue('Venue', cafe.name);
+  await office.fillFields({
+    Title: 'Two for one',
+    Terms: 'Any coffee.',
+    'Last day': '2027-01-31',
+    ...fields,
+  });
+}
+
+test('a published offer shows in the app', async ({ office, server, phone }) => {
+  await launchWithContent(phone, server);
+  await office.launch(server, 'offers/new');
+
+  await fillOffer(office);
+  await office.save('Publish');
+  await refreshPhone(phone, 'offers');
+
+  await expect(phone.page.getByTestId('offer-card')).toHaveText(
+    /Two for one.*Café Norte.*Until 31 January/,
+  );
+});
+
+test('dates are in city time although the browser is in Tokyo', async ({ office, server }) => {
+  await office.launch(server, 'offers/new');
+
+  await fillOffer(office, { 'First day': '2027-01-20', 'From (optional)': '18:30' });
+  await office.save('Publish');
+
+  expect((await fetchContent(server)).offers).toMatchObject([
+    { startsAt: '2027-01-20T21:30:00.000Z', endsAt: '2027-02-01T03:00:00.000Z' },
+  ]);
+});
+
+test('the preview follows the form while a date is typed digit by digit', async ({
+  office,
+  server,
+}) => {
+  await office.launch(server, 'offers/new');
+  await fillOffer(office, { 'Last day': '' });
+
+  await office.getField('Last day').pressSequentially('02022027');
+
+  await expect(office.page.getByRole('region', { name: 'Preview' })).toHaveText(
+    /Two for one.*Café Norte.*Any coffee.*Until 2 February/,
+  );
+});
+
+test('an offer that ends before it starts is refused beside the date', async ({
+  office,
+  server,
+}) => {
+  await office.launch(server, 'offers/new');
+
+  await fillOffer(office, { 'Last day': '2027-01-10' });
+  await office.pressButton('Publish');
+
+  await expect(office.getField('Last day')).toHaveAccessibleDescription(
+    'The offer must end after it starts.',
+  );
+});
+
+test('Enter in a field saves a draft without publishing it', async ({ office, server }) => {
+  await office.launch(server, 'offers/new');
+  await fillOffer(office);
+
+  await office.getField('Title').press('Enter');
+  await office.page.getByText('All changes saved').waitFor();
+
+  expect((await fetchContent(server)).offers).toEqual([]);
+});
+
+test.describe('with a published offer', () => {
+  const offer = createOffer({ venueId: bookshop.id });
+  test.use({ content: { offers: [offer] } });
+
+  test('unpublishing removes it from the app', async ({ office, server, phone }) => {
+    await launchWithContent(phone, server);
+    await office.launch(server, `offers/${offer.id}`);
+
+    await office.save('Unpublish');
+    await refreshPhone(phone, 'offers');
+
+    await expect(phone.page.getByText('No offers right now')).toBeVisible();
+  });
+});
