@@ -8,13 +8,14 @@ const PALACE = 'way-463297039';
 const THEATRE = 'way-81799045';
 const MUSEUM = 'node-3000665176';
 const BOOKSHOP = 'node-3200079362';
+const CATHEDRAL = 'way-116767301';
 const CAFE = 'node-3454449533';
 const MARKET = 'way-179066483';
 
 const oldTown = createItinerary({
   name: 'Sunday in the old town',
   date: '2027-01-17',
-  venueIds: [THEATRE, MUSEUM, BOOKSHOP, CAFE, MARKET, PALACE],
+  venueIds: [PALACE, THEATRE, MUSEUM, CATHEDRAL, CAFE, MARKET],
 });
 const itineraries = [
   oldTown,
@@ -99,6 +100,6 @@ export const scenes: Scene[] = [
   createEditorScene('itinerary-map', ({ phone }) => phone.pressButton('View on map')),
   createEditorScene('itinerary-map-stop', async ({ phone }) => {
     await phone.pressButton('View on map');
-    await phone.pressButton(/^Stop 2, .*walk/);
+    await phone.pressButton(/^Stop 2, .*from stop 1/);
   }),
 ];

@@ -1,6 +1,4 @@
 import {
-  formatDistance,
-  formatWalkingTime,
   getCompassPoint,
   type CompassPoint,
   type Maneuver,
@@ -43,11 +41,6 @@ export function formatInstruction({ maneuver, name, kind, bearingDegrees }: Rout
   if (kind === 'steps') return `${action} and take the steps`;
   const isTurn = maneuver !== 'depart' && maneuver !== 'straight';
   return `${action} ${isTurn ? 'onto' : 'along'} ${name || UNNAMED_WAYS[kind]}`;
-}
-
-/** For example "12 min walk · 950 m". */
-export function formatWalk(distanceMeters: number): string {
-  return `${formatWalkingTime(distanceMeters)} walk · ${formatDistance(distanceMeters)}`;
 }
 
 export const directionsStrings = {

@@ -1,5 +1,10 @@
-import type { ItineraryPlan, MultiStopRoute, PlannedStop } from '@rambla/core';
-import { formatWalk } from './directions.strings';
+import {
+  formatDistance,
+  formatWalkingTime,
+  type ItineraryPlan,
+  type MultiStopRoute,
+  type PlannedStop,
+} from '@rambla/core';
 import { formatLongDate, itineraryStrings } from './itinerary.strings';
 import { formatStreetAddress, formatThreeWordAddress } from './venue.strings';
 
@@ -9,12 +14,18 @@ export function formatIncomingLeg({ stopNumber, incomingLeg }: PlannedStop): str
   if (incomingLeg === undefined) return '';
   if (incomingLeg === null) return itineraryStrings.noRoute;
   const { distanceMeters } = incomingLeg;
-  return distanceMeters < 1 ? itineraryStrings.sameSpot : formatWalk(distanceMeters);
+  if (distanceMeters < 1) return itineraryStrings.sameSpot;
+  const time = formatWalkingTime(distanceMeters);
+  return itineraryStrings.getLeg(time, stopNumber - 1, formatDistance(distanceMeters));
 }
 
 export function formatTotalWalk({ legs, distanceMeters }: MultiStopRoute): string {
   if (legs.every((leg) => leg === null)) return itineraryStrings.noRoute;
-  return itineraryStrings.getTotal(formatWalk(distanceMeters), legs.includes(null));
+  const walk = itineraryStrings.getWalk(
+    formatWalkingTime(distanceMeters),
+    formatDistance(distanceMeters),
+  );
+  return legs.includes(null) ? itineraryStrings.getLowerBound(walk) : walk;
 }
 
 function joinLines(lines: readonly (string | null | undefined)[], separator = '\n'): string {

@@ -23,9 +23,11 @@ export const itineraryStrings = {
   refusals,
   start: 'Start here',
   sameSpot: 'At the same spot',
+  getLeg: (time: string, previousStopNumber: number, distance: string): string =>
+    `${time} from stop ${previousStopNumber} · ${distance}`,
   noRoute: 'No walking route',
-  getTotal: (walk: string, hasMissingLeg: boolean): string =>
-    hasMissingLeg ? `At least ${walk}` : walk,
+  getWalk: (time: string, distance: string): string => `${time} walk · ${distance}`,
+  getLowerBound: (walk: string): string => `At least ${walk}`,
   getStopLabel: (stopNumber: number, name: string): string => `Stop ${stopNumber}, ${name}`,
 
   list: {
@@ -46,7 +48,7 @@ export const itineraryStrings = {
   editor: {
     editTitle: 'Itinerary',
     name: 'Name',
-    namePlaceholder: 'Saturday in the old town',
+    namePlaceholder: 'For example, Old town Saturday',
     date: 'Date (optional)',
     datePlaceholder: 'Choose a date',
     clearDate: 'Remove the date',

@@ -22,7 +22,8 @@ export function useItineraryActions(
   const { account } = useStores();
   const showToast = useToast();
   // Created once, so that a repeated save cannot create a second itinerary.
-  const [id] = useState(() => openedVersion?.id ?? createUuid());
+  const [newId] = useState(() => createUuid());
+  const id = openedVersion?.id ?? newId;
 
   function reportOutcome(successMessage: Promise<string>): Promise<void> {
     return successMessage.then(

@@ -2,7 +2,6 @@ import { useMemo, useState, type ReactElement } from 'react';
 import type { PlannedStop } from '@rambla/core';
 import { ContentGate } from '@/components/content/ContentGate';
 import type { RoutePinProps } from '@/components/map/RoutePin';
-import { getRouteLines } from '@/components/route/getRouteLines';
 import { RoutePanelLayout } from '@/components/route/RoutePanelLayout';
 import { EmptyState, IconButton, RowGroup, Screen, SectionHeading } from '@/components/ui';
 import { useItineraryPlan } from '@/hooks/useItineraryPlan';
@@ -12,6 +11,7 @@ import { itineraryStrings } from '@/i18n/itinerary.strings';
 import { formatVenueCount } from '@/i18n/venue.strings';
 import type { RootScreenProps } from '@/navigation/routes.types';
 import { illustrations } from '@/theme/illustrations';
+import { getItineraryLines } from './getItineraryLines';
 import { StopRow } from './StopRow';
 
 const strings = itineraryStrings.map;
@@ -26,7 +26,7 @@ export function ItineraryMapScreen({
   const { fix } = useLocation();
   const [selectedStopNumber, setSelectedStopNumber] = useState<number>();
   const selectedStop = stops.find(({ stopNumber }) => stopNumber === selectedStopNumber);
-  const lines = useMemo(() => walk?.legs.flatMap((leg) => (leg ? getRouteLines(leg) : [])), [walk]);
+  const lines = useMemo(() => getItineraryLines(stops, selectedStop), [stops, selectedStop]);
 
   function createPin({ venue, stopNumber }: PlannedStop): RoutePinProps {
     return {

@@ -52,6 +52,17 @@ describe('saving', () => {
     expect(app.getAccount().itineraries).toEqual([]);
   });
 
+  it('writes to the itinerary that a link opened over the first one', async () => {
+    const app = await renderEditor();
+    const linkedItinerary = createItinerary({ id: app.services.createUuid(), name: 'Linked' });
+    await act(() => app.getAccount().saveItinerary(linkedItinerary));
+    await app.openLink(`itineraries/edit?itineraryId=${linkedItinerary.id}`);
+    await typeText('Name', 'Renamed');
+    await pressButton('Save');
+    const names = app.getAccount().itineraries.map(({ name }) => name);
+    expect(names.sort()).toEqual(['Day out', 'Renamed']);
+  });
+
   it('keeps the edits when the write fails', async () => {
     const app = await renderEditor();
     jest.spyOn(app.services.userStorage, 'write').mockRejectedValue(new Error('disk full'));
@@ -151,7 +162,9 @@ describe('ordering stops', () => {
 describe('walking times', () => {
   it('are shown for each leg', async () => {
     await renderEditor();
-    expect(screen.getAllByTestId('itinerary-stop')[1]).toHaveTextContent(/4 min walk · 320 m/);
+    expect(screen.getAllByTestId('itinerary-stop')[1]).toHaveTextContent(
+      /4 min from stop 1 · 320 m/,
+    );
   });
 
   it('are shown in total', async () => {
