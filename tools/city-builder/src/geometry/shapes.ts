@@ -22,6 +22,11 @@ export function getPolygons(geometry: OsmGeometry): Position[][][] {
   return geometry.type === 'MultiPolygon' ? geometry.coordinates : [];
 }
 
+export function getPositions(geometry: OsmGeometry): Position[] {
+  if (geometry.type === 'Point') return [geometry.coordinates];
+  return [...getLines(geometry).flat(), ...getPolygons(geometry).flat(2)];
+}
+
 export function isInPolygon(position: Position, rings: Position[][]): boolean {
   return booleanPointInPolygon(position, { type: 'Polygon', coordinates: rings });
 }
@@ -40,10 +45,9 @@ export function getRepresentativePoint(geometries: readonly OsmGeometry[]): Coor
     .flatMap(getPolygons)
     .sort((a, b) => getAreaSquareMeters(b) - getAreaSquareMeters(a));
   if (largestPolygon) {
-    return toCoordinates(polylabel(largestPolygon, INTERIOR_POINT_PRECISION_DEGREES));
+    const rings = largestPolygon as [number, number][][];
+    return toCoordinates(polylabel(rings, INTERIOR_POINT_PRECISION_DEGREES));
   }
-  const positions = geometries.flatMap((geometry) =>
-    geometry.type === 'Point' ? [geometry.coordinates] : getLines(geometry).flat(),
-  );
+  const positions = geometries.flatMap(getPositions);
   return toCoordinates(positions[Math.floor(positions.length / 2)]!);
 }

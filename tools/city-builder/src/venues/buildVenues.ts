@@ -8,6 +8,7 @@ import { parseOpeningHours, type OpeningHoursResult } from './parseOpeningHours'
 import { readContactDetails } from './readContactDetails';
 
 export interface VenueReport {
+  venueCount: number;
   duplicateCount: number;
   hoursCounts: Record<OpeningHoursResult['outcome'], number>;
   /** One line for each element that fails `venueSchema`. */
@@ -31,8 +32,9 @@ export function buildVenues(
 
   const venues: Venue[] = [];
   const report: VenueReport = {
+    venueCount: 0,
     duplicateCount: candidates.length - uniqueCandidates.length,
-    hoursCounts: { weekly: 0, irregular: 0, invalid: 0, missing: 0 },
+    hoursCounts: { weekly: 0, holidays: 0, irregular: 0, invalid: 0, missing: 0 },
     rejections: [],
   };
   for (const { id, name, type, point, tags } of uniqueCandidates) {
@@ -56,6 +58,7 @@ export function buildVenues(
     });
     if (result.success) {
       venues.push(result.data);
+      report.venueCount++;
       report.hoursCounts[hours.outcome]++;
     } else {
       report.rejections.push(`${id} (${formatValidationError(result.error)})`);

@@ -46,6 +46,14 @@ function isExcluded(tags: OsmTags): boolean {
   );
 }
 
+/** A building or a green is an attraction only if an encyclopaedia has an entry for it. */
+function classifyNotablePlace(tags: OsmTags): VenueType | undefined {
+  if (!tags.wikipedia && !tags.wikidata) return undefined;
+  if (tags.building) return { category: 'attraction', subcategory: 'landmark' };
+  if (tags.landuse === 'recreation_ground') return { category: 'attraction', subcategory: 'park' };
+  return undefined;
+}
+
 /** Returns undefined for anything that is not a venue, such as a bus stop or a car park. */
 export function classifyVenue(tags: OsmTags): VenueType | undefined {
   if (isExcluded(tags)) return undefined;
@@ -57,5 +65,5 @@ export function classifyVenue(tags: OsmTags): VenueType | undefined {
     if (subcategory) return { category: SUBCATEGORIES[subcategory].category, subcategory };
     if (key === 'shop') return { category: 'shop' };
   }
-  return undefined;
+  return classifyNotablePlace(tags);
 }

@@ -4,7 +4,7 @@ import type { OsmFeature, OsmTags } from '../extract/osmFeature';
 import { createNearestFinder } from '../geometry/createNearestFinder';
 import { getLines, getRepresentativePoint, toCoordinates } from '../geometry/shapes';
 import { groupBy } from '../groupBy';
-import { cleanText, getFirstValue, getNameKey } from './names';
+import { cleanText, getFirstValue, getNameKey, isAbbreviation } from './names';
 
 export interface Address {
   street?: string;
@@ -15,9 +15,10 @@ export interface Address {
 export type AddressResolver = (point: Coordinates, tags: OsmTags) => Address;
 
 const MAX_ADDRESS_DISTANCE_METERS = 30;
+const MAX_STREET_DISTANCE_METERS = 150;
 const STREET_SAMPLE_INTERVAL_METERS = 10;
 const STREET_HIGHWAYS =
-  /^(trunk|primary|secondary|tertiary|unclassified|residential|living_street|pedestrian|service)$/;
+  /^(trunk|primary|secondary|tertiary|unclassified|residential|living_street|pedestrian)$/;
 
 function readAddress(tags: OsmTags): Address {
   return {
@@ -77,15 +78,25 @@ export function createAddressResolver(features: readonly OsmFeature[]): AddressR
   const getSpelling = (street: string | undefined): string | undefined =>
     street && canonicalSpellings.get(street);
 
+  function expandStreet(street: string | undefined, point: Coordinates): string | undefined {
+    if (!street?.includes('.')) return getSpelling(street);
+    const match = findNearestStreet(point, MAX_STREET_DISTANCE_METERS, (candidate) =>
+      isAbbreviation(street, candidate.street),
+    );
+    return getSpelling(match?.street ?? street);
+  }
+
   return (point, tags) => {
     const tagged = readAddress(tags);
+    const taggedStreet = expandStreet(tagged.street, point);
     const nearest = findNearestAddress(
       point,
       MAX_ADDRESS_DISTANCE_METERS,
-      ({ street }) => !tagged.street || getSpelling(street) === getSpelling(tagged.street),
+      ({ street }) => !taggedStreet || getSpelling(street) === taggedStreet,
     );
     return {
-      street: getSpelling(tagged.street ?? nearest?.street ?? findNearestStreet(point)?.street),
+      street:
+        taggedStreet ?? expandStreet(nearest?.street ?? findNearestStreet(point)?.street, point),
       buildingNumber: tagged.buildingNumber ?? nearest?.buildingNumber,
       postcode: tagged.postcode ?? nearest?.postcode,
     };

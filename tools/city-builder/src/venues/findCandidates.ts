@@ -1,6 +1,11 @@
 import { getDistanceMeters, isWithinBounds, type Bounds, type Coordinates } from '@rambla/core';
 import type { OsmFeature, OsmGeometry, OsmTags } from '../extract/osmFeature';
-import { containsPoint, getRepresentativePoint } from '../geometry/shapes';
+import {
+  containsPoint,
+  getPositions,
+  getRepresentativePoint,
+  toCoordinates,
+} from '../geometry/shapes';
 import { groupBy } from '../groupBy';
 import { classifyVenue, type VenueType } from './classifyVenue';
 import { cleanText, getNameKey } from './names';
@@ -49,10 +54,21 @@ export function findCandidates(features: readonly OsmFeature[], bounds: Bounds):
     .sort((a, b) => a.id.localeCompare(b.id, 'en', { numeric: true }));
 }
 
+function listPoints({ point, geometries }: Candidate): Coordinates[] {
+  return [point, ...geometries.flatMap(getPositions).map(toCoordinates)];
+}
+
+function isNear(a: Candidate, b: Candidate): boolean {
+  const otherPoints = listPoints(b);
+  return listPoints(a).some((point) =>
+    otherPoints.some((other) => getDistanceMeters(point, other) <= MAX_DUPLICATE_DISTANCE_METERS),
+  );
+}
+
 function isSameVenue(a: Candidate, b: Candidate): boolean {
   if (a.type.category !== b.type.category) return false;
   return (
-    getDistanceMeters(a.point, b.point) <= MAX_DUPLICATE_DISTANCE_METERS ||
+    isNear(a, b) ||
     a.geometries.some((geometry) => containsPoint(geometry, b.point)) ||
     b.geometries.some((geometry) => containsPoint(geometry, a.point))
   );

@@ -1,0 +1,39 @@
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import type { Venue } from '@rambla/core';
+import { expect, it } from 'vitest';
+import { readExtract } from '../extract/readExtract';
+import { readCityConfig } from '../readCityConfig';
+import { buildVenues } from '../venues/buildVenues';
+import { getNameKey } from '../venues/names';
+
+const getPath = (name: string) =>
+  fileURLToPath(new URL(`../../../../cities/montevideo/${name}`, import.meta.url));
+const readAsset = (name: string) => readFileSync(getPath(`generated/${name}`));
+
+const venues: Venue[] = JSON.parse(readAsset('venues.json').toString());
+const tileDatabases = Buffer.concat([readAsset('tiles-light.db'), readAsset('tiles-dark.db')]);
+
+it('ships the venues that the extract builds', async () => {
+  const config = await readCityConfig(getPath('city.json'));
+  expect(buildVenues(await readExtract(config.extractPath), config).venues).toEqual(venues);
+});
+
+it('has more than 1,900 venues', () => {
+  expect(venues.length).toBeGreaterThan(1900);
+});
+
+it('spells each street in one way', () => {
+  const streets = [...new Set(venues.map(({ street }) => street))];
+  expect(new Set(streets.map(getNameKey)).size).toBe(streets.length);
+});
+
+it('ships at most 30 MB of tiles', () => {
+  expect(tileDatabases.length).toBeLessThanOrEqual(30_000_000);
+});
+
+it('ships the tile version that belongs to its tiles', () => {
+  const { version } = JSON.parse(readAsset('tiles.json').toString());
+  expect(createHash('sha256').update(tileDatabases).digest('hex').slice(0, 16)).toBe(version);
+});
