@@ -12,7 +12,6 @@ const ES_MODULE_PACKAGES = [
   'kdbush',
   'flatbush',
   'flatqueue',
-  'tinyqueue',
 ];
 
 function createProject(platform) {

@@ -57,7 +57,7 @@ export function createTestServices({
     map: {
       ...createNativeMapComponents(bundledCity.tileSet),
       tileSet: bundledCity.tileSet,
-      prepareTiles: async (colorScheme) => `file:///tiles/${colorScheme}/`,
+      prepareTiles: async (colorScheme) => `file:///tiles/${colorScheme}`,
     },
     loadWalkingGraph: async () =>
       new Uint8Array(readFileSync(String(bundledCity.walkingGraphAsset))).buffer,

@@ -11,9 +11,12 @@ interface RenderAppOptions extends TestServiceOptions {
   path?: string;
 }
 
-/** Lets pending promises and zero-delay timers run. */
+/** The tab navigator updates its state 32 ms after a transition. */
+const FLUSH_DELAY_MS = 50;
+
+/** Lets pending promises and short timers run. */
 export function flushAsyncWork() {
-  return act(() => new Promise<void>((resolve) => setTimeout(resolve)));
+  return act(() => new Promise<void>((resolve) => setTimeout(resolve, FLUSH_DELAY_MS)));
 }
 
 /** Renders the whole app, as the phone's entry point does, on a simulated phone. */

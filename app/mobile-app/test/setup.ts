@@ -15,6 +15,16 @@ jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({
   default: {},
 }));
 
+jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
+  const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
+  const datePicker = { open: jest.fn(() => new Promise(() => undefined)), dismiss: jest.fn() };
+  return {
+    ...registry,
+    getEnforcing: (name: string) =>
+      /^RNC\w*(Date|Time)Picker$/.test(name) ? datePicker : registry.getEnforcing(name),
+  };
+});
+
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
   useFonts: () => [true, null],

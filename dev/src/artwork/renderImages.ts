@@ -30,8 +30,8 @@ function drawStatusMarker(palette: Palette, status: Status, isSelected: boolean)
 }
 
 function drawUserMarker({ primary, onPrimary }: Palette): string {
-  return `<svg width="44" height="44" viewBox="-22 -22 44 44">
-    <circle r="22" fill="${primary}" opacity="0.2"/>
+  return `<svg width="64" height="64" viewBox="-32 -32 64 64">
+    <circle r="32" fill="${primary}" opacity="0.2"/>
     <circle r="8.5" fill="${primary}" stroke="${onPrimary}" stroke-width="3"/>
   </svg>`;
 }

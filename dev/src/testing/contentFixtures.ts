@@ -8,7 +8,7 @@ import {
   type OpeningPeriod,
   type Venue,
 } from '@rambla/core';
-import city from '../../../cities/montevideo/city.json';
+import city from '../../../cities/montevideo/city.json' with { type: 'json' };
 
 /** Monday 10:00 in the bundled city. */
 export const MONDAY_MORNING = '2027-01-11T10:00:00-03:00';

@@ -1,6 +1,6 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import type { ColorScheme } from '@rambla/tokens';
+import { applyOpacity, type ColorScheme } from '@rambla/tokens';
 import { TamaguiProvider } from '@tamagui/core';
 import { tamaguiConfig } from './tamagui.config';
 import { themes, type ThemeColors } from './themes';
@@ -20,6 +20,14 @@ export function ThemeProvider({ children }: Readonly<{ children: ReactNode }>): 
 
 export function useScheme(): ColorScheme {
   return useContext(ColorSchemeContext);
+}
+
+/** The `boxShadow` of something over the map. A shadow is invisible on a dark map; a ring is not. */
+export function useFloatingShadow(): string {
+  const { shadow, outline } = useColors();
+  return useScheme() === 'dark'
+    ? `0 0 0 1px ${applyOpacity(outline, 0.45)}, 0 2px 8px ${shadow}`
+    : `0 2px 8px ${shadow}`;
 }
 
 /** Colour values for components that don't accept Tamagui tokens, such as SVG shapes. */

@@ -1,3 +1,3 @@
 export { fontAssets, fontFamilies } from './fonts';
-export { ThemeProvider, useColors, useScheme } from './ThemeProvider';
+export { ThemeProvider, useColors, useFloatingShadow, useScheme } from './ThemeProvider';
 export type { ColorName, ThemeColors, Tone } from './themes';

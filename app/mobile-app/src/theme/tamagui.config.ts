@@ -10,7 +10,8 @@ export const tamaguiConfig = createTamagui({
   tokens: {
     space: { ...spacing, true: spacing.lg },
     size: { ...sizes, true: sizes.touchTarget },
-    radius: { ...radii, true: radii.card },
+    // A theme colour named `card` hides the radius of that name, so the radius is `$panel`.
+    radius: { ...radii, panel: radii.card, true: radii.card },
     zIndex: { true: 0 },
   },
   fonts: {

@@ -1,6 +1,6 @@
 import { Children, memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '@rambla/tokens';
+import { mapColors, spacing } from '@rambla/tokens';
 import { Button, Text, YStack } from '@/components/ui';
 import { useServices } from '@/hooks/useAppContext';
 import { useTileSource } from '@/hooks/useTileSource';
@@ -83,13 +83,14 @@ interface CityMapProps extends MapCanvasProps {
 /** Fills its parent with the bundled map of the city. */
 export function CityMap({ creditInset = 0, ...canvasProps }: Readonly<CityMapProps>): ReactElement {
   const colors = useColors();
-  const { source, hasFailed, retry } = useTileSource(useScheme());
+  const colorScheme = useScheme();
+  const { source, hasFailed, retry } = useTileSource(colorScheme);
   const windowSize = useWindowDimensions();
   const [size, setSize] = useState<ViewportSize>(windowSize);
   return (
     <View
       testID="city-map"
-      style={[StyleSheet.absoluteFill, { backgroundColor: colors.soft }]}
+      style={[StyleSheet.absoluteFill, { backgroundColor: mapColors[colorScheme].land }]}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
     >
       {source ? (

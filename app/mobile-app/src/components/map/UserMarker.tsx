@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { Coordinates } from '@rambla/core';
 import { useServices } from '@/hooks/useAppContext';
 import { mapStrings } from '@/i18n/map.strings';
@@ -8,7 +8,9 @@ import { toLatLng } from './camera';
 /** Below venue markers and pins, so that it never takes their taps. */
 const Z_INDEX = 0;
 
-export function UserMarker({ position }: Readonly<{ position: Coordinates }>): ReactElement {
+export const UserMarker = memo(function UserMarker({
+  position,
+}: Readonly<{ position: Coordinates }>): ReactElement {
   const { Marker } = useServices().map;
   return (
     <Marker
@@ -19,4 +21,4 @@ export function UserMarker({ position }: Readonly<{ position: Coordinates }>): R
       testID="user-marker"
     />
   );
-}
+});

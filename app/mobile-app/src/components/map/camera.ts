@@ -34,10 +34,6 @@ export function toLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };
 }
 
-export function getRegionZoom(region: MapRegion, { width }: ViewportSize): number {
-  return Math.log2((360 / region.longitudeDelta) * (width / WORLD_SIZE));
-}
-
 export function getTargetRegion(
   { points, maxZoom, padding }: CameraTarget,
   { width, height }: ViewportSize,

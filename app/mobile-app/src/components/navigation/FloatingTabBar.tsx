@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { motion, radii, sizes, spacing } from '@rambla/tokens';
 import { Icon, Text, Touchable, type IconName } from '@/components/ui';
-import { useColors } from '@/theme';
+import { useColors, useFloatingShadow } from '@/theme';
 
 const PADDING = 6;
 const SLIDE_TIMING = { duration: motion.revealDurationMs };
@@ -35,6 +35,7 @@ export function FloatingTabBar({
 }: Readonly<FloatingTabBarProps>): ReactElement {
   const colors = useColors();
   const bottom = useTabBarInset() - sizes.tabBar;
+  const boxShadow = `${useFloatingShadow()}, 0 8px 24px ${colors.shadow}`;
   const [tabWidth, setTabWidth] = useState(0);
   return (
     <View
@@ -43,10 +44,7 @@ export function FloatingTabBar({
       onLayout={({ nativeEvent }) =>
         setTabWidth((nativeEvent.layout.width - 2 * PADDING) / tabs.length)
       }
-      style={[
-        styles.bar,
-        { bottom, backgroundColor: colors.card, boxShadow: `0 6px 24px ${colors.shadow}` },
-      ]}
+      style={[styles.bar, { bottom, backgroundColor: colors.card, boxShadow }]}
     >
       {tabWidth > 0 && <SelectionPill width={tabWidth} index={selectedIndex} />}
       {tabs.map(({ label, icon }, index) => {

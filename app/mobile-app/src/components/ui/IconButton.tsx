@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes } from '@rambla/tokens';
-import { useColors, type ColorName } from '@/theme';
+import { useColors, useFloatingShadow, type ColorName } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -26,6 +26,7 @@ export function IconButton({
   ...touchableProps
 }: Readonly<IconButtonProps>): ReactElement {
   const colors = useColors();
+  const boxShadow = useFloatingShadow();
   return (
     <Touchable style={styles.target} onPress={() => onPress()} {...touchableProps}>
       <View
@@ -33,7 +34,7 @@ export function IconButton({
           styles.disc,
           { width: size, height: size },
           fill && { backgroundColor: colors[fill] },
-          isFloating && { boxShadow: `0 2px 8px ${colors.shadow}` },
+          isFloating && { boxShadow },
         ]}
       >
         <Icon name={icon} size={22} color={color} />

@@ -77,8 +77,8 @@ export function Screen({
           paddingHorizontal="$lg"
           paddingTop="$md"
           paddingBottom={Math.max(insets.bottom, spacing.md)}
-          borderTopLeftRadius="$card"
-          borderTopRightRadius="$card"
+          borderTopLeftRadius="$panel"
+          borderTopRightRadius="$panel"
           backgroundColor="$card"
         >
           {footer}

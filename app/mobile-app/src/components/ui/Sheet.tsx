@@ -19,6 +19,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** Gives `children` the full height and no padding, for a list that scrolls by itself. */
   hasOwnScrolling?: boolean;
+  /** `false` for rows that bring their own horizontal padding. */
+  isBodyInset?: boolean;
   children: ReactNode;
   testID?: string;
 }
@@ -30,6 +32,7 @@ export function Sheet({
   onClose,
   footer,
   hasOwnScrolling = false,
+  isBodyInset = true,
   children,
   testID,
 }: Readonly<SheetProps>): ReactElement | null {
@@ -77,7 +80,10 @@ export function Sheet({
           {hasOwnScrolling ? (
             <YStack flex={1}>{children}</YStack>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={isBodyInset && styles.body}
+            >
               {children}
             </ScrollView>
           )}

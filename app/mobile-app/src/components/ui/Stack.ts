@@ -6,7 +6,7 @@ export const XStack = styled(View, { flexDirection: 'row', alignItems: 'center' 
 
 export const Card = styled(YStack, {
   backgroundColor: '$card',
-  borderRadius: '$card',
+  borderRadius: '$panel',
   padding: '$lg',
 });
 

@@ -88,7 +88,7 @@ function NativeTileLayer({ source, maxZoom }: Readonly<NativeTileLayerProps>): R
     <UrlTile
       offlineMode
       shouldReplaceMapContent
-      urlTemplate={`${source}{z}/{x}/{y}`}
+      urlTemplate={`${source}/{z}/{x}/{y}`}
       tileCachePath={source}
       tileSize={TILE_SIZE}
       maximumNativeZ={maxZoom}

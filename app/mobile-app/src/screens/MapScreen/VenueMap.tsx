@@ -1,0 +1,81 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import type { Venue } from '@rambla/core';
+import { toLatLng, type CameraTarget } from '@/components/map/camera';
+import { CityMap } from '@/components/map/CityMap';
+import { useServices } from '@/hooks/useAppContext';
+import type { MapVenue } from '@/hooks/useMapVenues';
+import { mapStrings } from '@/i18n/map.strings';
+import type { MapClustering } from '@/services/map.types';
+import { useScheme } from '@/theme';
+import { ClusterMarker } from './ClusterMarker';
+import { MapOverlays } from './MapOverlays';
+import { markerImages } from './markerImages';
+
+const CLUSTER_RADIUS = 44;
+
+interface VenueMapProps {
+  mapVenues: readonly MapVenue[];
+  target: CameraTarget;
+  creditInset: number;
+  onVenuePress: (venueId: string) => void;
+  onClusterPress: (venues: Venue[]) => void;
+  onMapPress: () => void;
+}
+
+/** Every callback must be stable, or each render rebuilds the cluster index. */
+export const VenueMap = memo(function VenueMap({
+  mapVenues,
+  target,
+  creditInset,
+  onVenuePress,
+  onClusterPress,
+  onMapPress,
+}: Readonly<VenueMapProps>): ReactElement {
+  const { Marker } = useServices().map;
+  const images = markerImages[useScheme()];
+
+  const markers = useMemo(
+    () => [
+      <MapOverlays key="overlays" />,
+      ...mapVenues.map(({ venue, status }) => (
+        <Marker
+          key={`${venue.id}-${status}`}
+          identifier={venue.id}
+          coordinate={toLatLng(venue)}
+          image={images[status]}
+          accessibilityLabel={`${venue.name}, ${mapStrings.statuses[status]}`}
+          zIndex={1}
+          onPress={() => onVenuePress(venue.id)}
+          testID={`venue-marker-${venue.id}`}
+        />
+      )),
+    ],
+    [Marker, mapVenues, images, onVenuePress],
+  );
+
+  const clustering = useMemo<MapClustering>(() => {
+    const mapVenuesById = new Map(mapVenues.map((mapVenue) => [mapVenue.venue.id, mapVenue]));
+    return {
+      radius: CLUSTER_RADIUS,
+      renderCluster({ coordinate, markerIds }) {
+        const members = markerIds.flatMap((id) => mapVenuesById.get(id) ?? []);
+        const openCount = members.filter(({ status }) => status === 'open').length;
+        return (
+          <ClusterMarker
+            key={`${markerIds[0]}-${markerIds.length}-${openCount}`}
+            coordinate={coordinate}
+            venueCount={markerIds.length}
+            openCount={openCount}
+            onPress={() => onClusterPress(members.map(({ venue }) => venue))}
+          />
+        );
+      },
+    };
+  }, [mapVenues, onClusterPress]);
+
+  return (
+    <CityMap target={target} clustering={clustering} creditInset={creditInset} onPress={onMapPress}>
+      {markers}
+    </CityMap>
+  );
+});

@@ -1,0 +1,244 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import MapView, { Marker, UrlTile } from 'react-native-maps';
+import Supercluster from 'supercluster';
+import { CITY_CENTER, createVenue, moveNorth } from '@rambla/dev/src/testing/contentFixtures';
+import { createTestServices } from '../../../../test/createTestServices';
+import { finishMapLoading, flushAsyncWork, renderApp } from '../../../../test/renderApp';
+
+const MONDAY_HOURS = [{ day: 1, opens: '09:00', closes: '17:00' }];
+
+const venueA = createVenue({ openingHours: MONDAY_HOURS });
+const cafe = createVenue({
+  id: 'cafe',
+  name: 'Café',
+  category: 'food',
+  ...moveNorth(CITY_CENTER, 300),
+});
+
+function createVenuesAtOnePoint(count) {
+  return Array.from({ length: count }, (_, index) =>
+    createVenue({
+      id: `unit-${index}`,
+      name: `Unit ${index}`,
+      openingHours: index === 0 ? MONDAY_HOURS : [],
+    }),
+  );
+}
+
+async function renderMap(venues, options = {}) {
+  const app = await renderApp({ path: 'map', content: { venues }, ...options });
+  await finishMapLoading();
+  return app;
+}
+
+function getMarker(testID) {
+  return screen.UNSAFE_queryAllByType(Marker).find((marker) => marker.props.testID === testID);
+}
+
+function pressMarker(testID) {
+  return act(async () => getMarker(testID).props.onPress());
+}
+
+function getLastCameraMove() {
+  return jest.mocked(MapView.prototype.animateToRegion).mock.lastCall?.[0];
+}
+
+beforeEach(() => {
+  jest.spyOn(MapView.prototype, 'animateToRegion').mockImplementation();
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('markers', () => {
+  it('is green on Monday at 10:00', async () => {
+    await renderMap([venueA]);
+
+    expect(getMarker('venue-marker-venue-a').props.image).toMatch(/open-light\.png$/);
+  });
+
+  it('turns red at 17:00', async () => {
+    const app = await renderMap([venueA]);
+
+    await app.updatePhone({ clockInstant: '2027-01-11T17:00:00-03:00' });
+
+    expect(getMarker('venue-marker-venue-a').props.image).toMatch(/closed-light\.png$/);
+  });
+
+  it('is grey without opening hours', async () => {
+    await renderMap([cafe]);
+
+    expect(getMarker('venue-marker-cafe').props.image).toMatch(/unknown-light\.png$/);
+  });
+
+  it('is not rendered again by a minute tick that changes no status', async () => {
+    const app = await renderMap([venueA, cafe]);
+    const renderMarker = jest.spyOn(Marker.prototype, 'render');
+
+    await app.updatePhone({ clockInstant: '2027-01-11T10:01:00-03:00', position: null });
+
+    expect(renderMarker).not.toHaveBeenCalled();
+  });
+
+  it('opens a card that leads to the venue', async () => {
+    await renderMap([venueA]);
+
+    await pressMarker('venue-marker-venue-a');
+    fireEvent.press(
+      within(screen.getByTestId('map-venue-card')).getByRole('button', { name: 'Details' }),
+    );
+
+    expect(await screen.findByRole('heading', { name: 'Venue A' })).toBeOnTheScreen();
+  });
+
+  it('is selected by a link to the venue', async () => {
+    await renderMap([venueA, cafe], { path: 'map?venueId=cafe' });
+
+    expect(screen.getByTestId('map-venue-card')).toHaveTextContent(/Café/);
+  });
+});
+
+describe('clusters', () => {
+  it('states its count and how many are open', async () => {
+    await renderMap(createVenuesAtOnePoint(3));
+
+    expect(getMarker('cluster-marker').props.accessibilityLabel).toBe('3 places, 1 open');
+  });
+
+  it('lists all 32 venues at one coordinate', async () => {
+    await renderMap(createVenuesAtOnePoint(32));
+
+    await pressMarker('cluster-marker');
+
+    expect(within(screen.getByTestId('cluster-sheet')).getAllByTestId('venue-row')).toHaveLength(
+      32,
+    );
+  });
+
+  it('zooms in on venues that a higher zoom separates', async () => {
+    await renderMap([venueA, createVenue({ id: 'near', ...moveNorth(CITY_CENTER, 40) })]);
+
+    await pressMarker('cluster-marker');
+
+    const { initialRegion } = screen.UNSAFE_getByType(MapView).props;
+    expect(getLastCameraMove().longitudeDelta).toBeLessThan(initialRegion.longitudeDelta / 2);
+  });
+
+  it('is not rebuilt by a position fix', async () => {
+    const app = await renderMap([venueA, cafe]);
+    const loadIndex = jest.spyOn(Supercluster.prototype, 'load');
+    const position = moveNorth(CITY_CENTER, 50);
+
+    await app.updatePhone({ position });
+
+    expect(getMarker('user-marker').props.coordinate.latitude).toBe(position.lat);
+    expect(loadIndex).not.toHaveBeenCalled();
+  });
+});
+
+describe('filters', () => {
+  async function applyFilters(...names) {
+    fireEvent.press(screen.getByRole('button', { name: 'Filters' }));
+    for (const name of names) fireEvent.press(screen.getByRole('checkbox', { name }));
+    fireEvent.press(screen.getByRole('button', { name: /^Show \d/ }));
+    await flushAsyncWork();
+  }
+
+  function getVenueMarkerIds() {
+    return screen.UNSAFE_queryAllByType(Marker).flatMap((marker) => marker.props.identifier ?? []);
+  }
+
+  it('keeps one category', async () => {
+    await renderMap([venueA, cafe]);
+
+    await applyFilters('Food and drink');
+
+    expect(getVenueMarkerIds()).toEqual(['cafe']);
+  });
+
+  it('leaves unknown hours out of "Open now"', async () => {
+    await renderMap([venueA, cafe]);
+
+    await applyFilters('Open now');
+
+    expect(getVenueMarkerIds()).toEqual(['venue-a']);
+  });
+
+  it('says when no venue passes every filter', async () => {
+    await renderMap([venueA, cafe]);
+
+    await applyFilters('Open now', 'Food and drink');
+
+    expect(screen.getByText('No places match')).toBeOnTheScreen();
+  });
+});
+
+describe('location', () => {
+  it('centres on the city when permission is denied', async () => {
+    await renderMap([venueA], {
+      phone: { permission: 'denied', position: moveNorth(CITY_CENTER, 1500) },
+    });
+
+    expect(screen.UNSAFE_getByType(MapView).props.initialRegion.latitude).toBeCloseTo(
+      CITY_CENTER.lat,
+      3,
+    );
+  });
+
+  it('does not prompt when the map opens', async () => {
+    const app = await renderMap([venueA], { phone: { permission: 'undetermined' } });
+
+    expect(app.simulator.getState().events).toEqual([]);
+  });
+
+  it('moves to the user once the locate button gets permission', async () => {
+    const position = moveNorth(CITY_CENTER, 1500);
+    await renderMap([venueA], { phone: { permission: 'undetermined', position } });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Show my position' }));
+    await flushAsyncWork();
+
+    expect(getLastCameraMove().latitude).toBeCloseTo(position.lat, 3);
+  });
+});
+
+describe('camera', () => {
+  it('returns to the city after a drag out of it', async () => {
+    const app = await renderMap([venueA]);
+    const { initialRegion, onRegionChangeComplete } = screen.UNSAFE_getByType(MapView).props;
+
+    await act(async () => onRegionChangeComplete({ ...initialRegion, longitude: -57 }));
+
+    expect(getLastCameraMove().longitude).toBe(app.services.city.bounds.west);
+  });
+});
+
+describe('tiles', () => {
+  it('reads them from the unpacked directory, without the network', async () => {
+    await renderMap([venueA]);
+
+    expect(screen.UNSAFE_getByType(UrlTile).props).toMatchObject({
+      offlineMode: true,
+      tileCachePath: 'file:///tiles/light',
+    });
+  });
+
+  it('shows the map after Retry if unpacking failed', async () => {
+    const prepareTiles = jest
+      .fn()
+      .mockRejectedValueOnce(new Error('ENOSPC'))
+      .mockResolvedValue('file:///tiles');
+    const map = { ...createTestServices().services.map, prepareTiles };
+    await renderApp({ path: 'map', content: { venues: [venueA] }, services: { map } });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+    await finishMapLoading();
+
+    expect(getMarker('venue-marker-venue-a')).toBeDefined();
+  });
+
+  it('credits OpenStreetMap', async () => {
+    await renderMap([venueA]);
+
+    expect(screen.getByText('© OpenStreetMap contributors')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,90 @@
+import { useCallback, useEffect, useState } from 'react';
+import { getBounds, getDistanceMeters, type Venue } from '@rambla/core';
+import type { CameraTarget } from '@/components/map/camera';
+import { useLocation, type UserLocation } from '@/hooks/useLocation';
+import { useMapVenues, type MapFilters, type MapVenue } from '@/hooks/useMapVenues';
+import { NO_FILTERS } from './FilterSheet';
+import { BUILDING_ZOOM, STREET_ZOOM, useMapTarget } from './useMapTarget';
+
+/** Venues this close together can still be one cluster at the highest zoom. */
+const SAME_BUILDING_METERS = 30;
+
+function isInOneBuilding(venues: readonly Venue[]): boolean {
+  const { west, south, east, north } = getBounds(venues);
+  const diagonalMeters = getDistanceMeters({ lat: south, lng: west }, { lat: north, lng: east });
+  return diagonalMeters <= SAME_BUILDING_METERS;
+}
+
+interface MapScreenState {
+  location: UserLocation;
+  filters: MapFilters;
+  setFilters: (filters: MapFilters) => void;
+  mapVenues: MapVenue[];
+  selection: MapVenue | undefined;
+  listedVenues: Venue[];
+  target: CameraTarget;
+  isWaitingForUser: boolean;
+  selectVenue: (venueId: string) => void;
+  openCluster: (venues: Venue[]) => void;
+  clearSelection: () => void;
+  locateUser: () => void;
+}
+
+/** `linkedVenue` comes from "Show on map"; `onLinkHandled` lets the same link work again. */
+export function useMapScreen(
+  linkedVenue: Venue | undefined,
+  onLinkHandled: () => void,
+): MapScreenState {
+  const location = useLocation();
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [selectedVenueId, selectVenue] = useState<string>();
+  const [listedVenues, setListedVenues] = useState<Venue[]>([]);
+  const mapVenues = useMapVenues(filters);
+  const { target, showPoints, showUser, isWaitingForUser, stopWaitingForUser } = useMapTarget(
+    location.fix,
+  );
+
+  useEffect(() => {
+    if (!linkedVenue) return;
+    setFilters(NO_FILTERS);
+    selectVenue(linkedVenue.id);
+    showPoints([linkedVenue], STREET_ZOOM + 1);
+    onLinkHandled();
+  }, [linkedVenue, showPoints, onLinkHandled]);
+
+  const openCluster = useCallback(
+    (venues: Venue[]) => {
+      selectVenue(undefined);
+      if (isInOneBuilding(venues)) setListedVenues(venues);
+      else showPoints(venues, BUILDING_ZOOM);
+    },
+    [showPoints],
+  );
+
+  const clearSelection = useCallback(() => {
+    selectVenue(undefined);
+    setListedVenues([]);
+    stopWaitingForUser();
+  }, [stopWaitingForUser]);
+
+  const locateUser = (): void => {
+    selectVenue(undefined);
+    if (location.status === 'notAsked') location.requestAccess();
+    showUser();
+  };
+
+  return {
+    location,
+    filters,
+    setFilters,
+    mapVenues,
+    selection: mapVenues.find(({ venue }) => venue.id === selectedVenueId),
+    listedVenues,
+    target,
+    isWaitingForUser,
+    selectVenue,
+    openCluster,
+    clearSelection,
+    locateUser,
+  };
+}

@@ -1,0 +1,48 @@
+import { useCallback, useEffect, useState } from 'react';
+import type { Coordinates } from '@rambla/core';
+import type { CameraTarget } from '@/components/map/camera';
+import { useServices } from '@/hooks/useAppContext';
+
+const DISTRICT_ZOOM = 16;
+export const STREET_ZOOM = 17;
+export const BUILDING_ZOOM = 19;
+
+/** Keeps a target clear of the toolbar and the tab bar. */
+const PADDING = { top: 140, right: 48, bottom: 160, left: 48 };
+
+interface MapTarget {
+  target: CameraTarget;
+  showPoints: (points: readonly Coordinates[], maxZoom: number) => void;
+  /** Moves to the user's position as soon as there is one. */
+  showUser: () => void;
+  isWaitingForUser: boolean;
+  stopWaitingForUser: () => void;
+}
+
+/** The map opens on the user's position if it is already known, and otherwise on the city. */
+export function useMapTarget(userPosition: Coordinates | null): MapTarget {
+  const { city } = useServices();
+  const [target, setTarget] = useState<CameraTarget>({
+    points: [userPosition ?? city.center],
+    maxZoom: userPosition ? STREET_ZOOM : DISTRICT_ZOOM,
+    padding: PADDING,
+  });
+  const [isWaitingForUser, setIsWaitingForUser] = useState(false);
+
+  const showPoints = useCallback((points: readonly Coordinates[], maxZoom: number) => {
+    setIsWaitingForUser(false);
+    setTarget({ points, maxZoom, padding: PADDING });
+  }, []);
+
+  useEffect(() => {
+    if (isWaitingForUser && userPosition) showPoints([userPosition], STREET_ZOOM);
+  }, [isWaitingForUser, userPosition, showPoints]);
+
+  return {
+    target,
+    showPoints,
+    showUser: () => setIsWaitingForUser(true),
+    isWaitingForUser,
+    stopWaitingForUser: useCallback(() => setIsWaitingForUser(false), []),
+  };
+}

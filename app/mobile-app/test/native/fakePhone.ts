@@ -1,0 +1,96 @@
+import './mockSqlite';
+import { readFileSync } from 'node:fs';
+import { AppState, type AppStateStatus } from 'react-native';
+import { requireNativeModule } from 'expo';
+import { File, Paths } from 'expo-file-system';
+import type { Coordinates } from '@rambla/core';
+import { closeDatabases, createDatabaseFile, databaseFiles } from './fakeSqliteModule';
+
+jest.mock('expo-constants', () => ({
+  __esModule: true,
+  default: { expoConfig: { scheme: 'rambla', extra: { apiBaseUrl: 'https://api.test' } } },
+}));
+
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+
+jest.mock('expo-asset', () => ({
+  Asset: {
+    fromModule: (assetPath: string) => ({
+      downloadAsync: async () => ({ localUri: await mockInstallAsset(assetPath) }),
+    }),
+  },
+}));
+
+const ONE_TILE_DATABASE = `
+  CREATE TABLE tiles (zoom_level, tile_column, tile_row, tile_data);
+  INSERT INTO tiles VALUES (1, 0, 0, x'00')`;
+
+/** Copies a bundled asset to the simulated file system; the tiles are cut down to one. */
+async function mockInstallAsset(assetPath: string): Promise<string> {
+  const file = new File(Paths.cache, assetPath.split('/').at(-1));
+  const isTileAsset = assetPath.endsWith('.db');
+  file.write(
+    isTileAsset
+      ? await createDatabaseFile(ONE_TILE_DATABASE)
+      : new Uint8Array(readFileSync(assetPath)),
+  );
+  return file.uri;
+}
+
+/** Gives the native modules the behaviour of a phone with a new installation. */
+export async function installOnFakePhone() {
+  await closeDatabases();
+  databaseFiles.clear();
+
+  const keychain = new Map<string, string>();
+  Object.assign(requireNativeModule('ExpoSecureStore'), {
+    getValueWithKeyAsync: async (key) => keychain.get(key) ?? null,
+    setValueWithKeyAsync: async (value, key) => keychain.set(key, value),
+    deleteValueWithKeyAsync: async (key) => keychain.delete(key),
+  });
+  requireNativeModule('ExpoCrypto').randomUUID = require('node:crypto').randomUUID;
+
+  const watchIds = new Set<number>();
+  const locationListeners = [];
+  const location = { status: 'undetermined', promptCount: 0 };
+  Object.assign(requireNativeModule('ExpoLocation'), {
+    hasServicesEnabledAsync: async () => true,
+    getLastKnownPositionAsync: async () => null,
+    getForegroundPermissionsAsync: async () => ({ status: location.status }),
+    async requestForegroundPermissionsAsync() {
+      Object.assign(location, { status: 'granted', promptCount: location.promptCount + 1 });
+      return { status: location.status };
+    },
+    watchPositionImplAsync: async (watchId) => watchIds.add(watchId),
+    removeWatchAsync: async (watchId) => watchIds.delete(watchId),
+    addListener(eventName, listener) {
+      if (eventName === 'Expo.locationChanged') locationListeners.push(listener);
+      return { remove: () => locationListeners.splice(locationListeners.indexOf(listener), 1) };
+    },
+  });
+
+  const appStateListeners = new Set<(state: AppStateStatus) => void>();
+  AppState.currentState = 'active';
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+
+  return {
+    keychain,
+    location,
+    watchIds,
+    moveTo({ lat, lng }: Coordinates) {
+      const fix = { coords: { latitude: lat, longitude: lng, accuracy: 5 }, timestamp: Date.now() };
+      for (const watchId of watchIds) {
+        for (const listener of locationListeners) listener({ watchId, location: fix });
+      }
+    },
+    setAppState(state: AppStateStatus) {
+      AppState.currentState = state;
+      for (const listener of [...appStateListeners]) listener(state);
+    },
+  };
+}

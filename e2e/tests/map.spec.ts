@@ -1,0 +1,32 @@
+import { createVenue } from '@rambla/dev/src/testing/contentFixtures';
+import { expect, test } from '../support/fixtures';
+
+const content = {
+  venues: [createVenue({ openingHours: [{ day: 1, opens: '09:00', closes: '17:00' }] })],
+};
+
+test('a marker is green on Monday at 10:00 and red at 17:00', async ({ phone, page }) => {
+  await phone.launch({ path: 'map', content });
+  const markerImage = page.getByTestId('venue-marker-venue-a').locator('img');
+  await expect(markerImage).toHaveAttribute('src', /open-light/);
+
+  await phone.update({ clockInstant: '2027-01-11T17:00:00-03:00' });
+
+  await expect(markerImage).toHaveAttribute('src', /closed-light/);
+});
+
+test('in flight mode, a marker leads to a walking route on the bundled map', async ({
+  phone,
+  page,
+}) => {
+  await phone.launch({ content, settings: { position: { lat: -34.9075, lng: -56.2035 } } });
+  await page.getByText('Sarandí').first().waitFor();
+  await phone.update({ isOnline: false });
+  await phone.restart('map');
+
+  await page.getByTestId('venue-marker-venue-a').click();
+  await phone.pressButton('Directions');
+
+  await expect(page.getByText(/^\d+ min/).first()).toBeVisible();
+  await expect(page.locator('.leaflet-tile-loaded:visible').first()).toBeVisible();
+});
