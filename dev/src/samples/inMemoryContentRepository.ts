@@ -17,7 +17,7 @@ export function createInMemoryContentRepository(content: Content): ContentReposi
     async resolveCursor(cursor) {
       return { currentCursor, sinceVersion: cursor === currentCursor ? ONLY_VERSION : undefined };
     },
-    async readUpdateJson(sinceVersion) {
+    async writeUpdateJson(sinceVersion, writeChunk) {
       const isFullSnapshot = sinceVersion === undefined;
       const update: ContentUpdate = {
         ...(isFullSnapshot ? { ...content, offers } : NO_RECORDS),
@@ -25,7 +25,7 @@ export function createInMemoryContentRepository(content: Content): ContentReposi
         isFullSnapshot,
         deletedIds: NO_RECORDS,
       };
-      return JSON.stringify(update);
+      await writeChunk(JSON.stringify(update));
     },
   };
 }

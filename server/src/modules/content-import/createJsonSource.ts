@@ -4,6 +4,7 @@ import { getFieldChanges, RECORD_SCHEMAS } from '../content/recordData';
 import { assertRowCount, FileError } from './FileError';
 import { decodeText } from './files/decodeText';
 import type { ImportSource, PlannedRow } from './import.types';
+import { mapInBatches } from './mapInBatches';
 import { createDuplicateCheck, planRow, refuseRow, type Candidate } from './planRow';
 
 type JsonObject = Record<string, unknown>;
@@ -77,7 +78,7 @@ export function createJsonSource(bytes: Uint8Array): ImportSource {
       const recordsById = new Map(records.map((record) => [record.id, record]));
       const findDuplicate = createDuplicateCheck();
 
-      return items.map((item, index) => {
+      return mapInBatches(items, (item, index) => {
         const id = typeof item.id === 'string' ? item.id.trim() : '';
         const title = [item.name, item.title].find((text) => typeof text === 'string') ?? id;
         const data = Object.fromEntries(

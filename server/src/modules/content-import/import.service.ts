@@ -78,7 +78,8 @@ function summarizeRows(
 
 async function planImport(pool: Pool, request: ImportRequest): Promise<ImportPlan> {
   const { kind, isFromCityFiles, ignoredColumns, planRows } = await readSource(request);
-  const plannedRows = planRows(await listRecords(pool, kind, { includeDeleted: true }), request);
+  const records = await listRecords(pool, kind, { includeDeleted: true });
+  const plannedRows = await planRows(records, request);
   return {
     report: { kind, ignoredColumns, ...summarizeRows(plannedRows), isApplied: false },
     changes: plannedRows.flatMap(({ change }) => change ?? []),

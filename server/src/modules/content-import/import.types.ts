@@ -24,5 +24,5 @@ export interface ImportSource {
   kind: ContentKind;
   isFromCityFiles: boolean;
   ignoredColumns: string[];
-  planRows(records: ContentRecord[], context: PlanContext): PlannedRow[];
+  planRows(records: ContentRecord[], context: PlanContext): Promise<PlannedRow[]>;
 }

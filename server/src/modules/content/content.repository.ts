@@ -1,12 +1,48 @@
-import { CONTENT_KINDS, type ContentKind } from '@rambla/core';
+import { CONTENT_KINDS, type ContentKind, type ContentUpdate } from '@rambla/core';
 import * as z from 'zod';
-import type { Pool } from '../../database/pool';
+import type { Pool, Queryable } from '../../database/pool';
 import { runInTransaction } from '../../database/runInTransaction';
 import type { ContentRepository } from './content.types';
 
 const CURRENT_CURSOR = 'SELECT cursor FROM content_versions ORDER BY version DESC LIMIT 1';
 
+const FETCH_ROW_COUNT = 100;
+
 const cursorSchema = z.uuid();
+
+/** Yields the records' JSON, separated by commas, without holding all of it in memory. */
+async function* readRecordsJson(
+  client: Queryable,
+  kind: ContentKind,
+  sinceVersion: number,
+): AsyncGenerator<string> {
+  await client.query(
+    `DECLARE records CURSOR FOR SELECT data::text AS json FROM content_records
+     WHERE kind = $1 AND version > $2 AND is_delivered ORDER BY id`,
+    [kind, sinceVersion],
+  );
+  for (let separator = ''; ; separator = ',') {
+    const { rows } = await client.query(`FETCH ${FETCH_ROW_COUNT} FROM records`);
+    if (rows.length === 0) break;
+    yield separator + rows.map(({ json }) => json).join(',');
+  }
+  await client.query('CLOSE records');
+}
+
+async function readDeletedIds(
+  client: Queryable,
+  sinceVersion: number | undefined,
+): Promise<ContentUpdate['deletedIds']> {
+  const deletedIds: ContentUpdate['deletedIds'] = { venues: [], offers: [], trails: [], hunts: [] };
+  if (sinceVersion === undefined) return deletedIds;
+
+  const { rows } = await client.query<{ kind: ContentKind; id: string }>(
+    'SELECT kind, id FROM content_records WHERE version > $1 AND NOT is_delivered',
+    [sinceVersion],
+  );
+  for (const { kind, id } of rows) deletedIds[kind].push(id);
+  return deletedIds;
+}
 
 export function createContentRepository(pool: Pool): ContentRepository {
   return {
@@ -18,28 +54,23 @@ export function createContentRepository(pool: Pool): ContentRepository {
       return { currentCursor: rows[0].cursor, sinceVersion: rows[0].version ?? undefined };
     },
 
-    readUpdateJson(sinceVersion) {
+    writeUpdateJson(sinceVersion, writeChunk) {
       return runInTransaction(pool, async (client) => {
         // The cursor and the records must come from one snapshot of the database.
         await client.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
         const { cursor } = (await client.query(CURRENT_CURSOR)).rows[0];
-        const isFullSnapshot = sinceVersion === undefined;
-        const deletedIds: Partial<Record<ContentKind, string[]>> = {};
-        const members: string[] = [];
+        await writeChunk(`{"cursor":"${cursor}","isFullSnapshot":${sinceVersion === undefined}`);
 
         for (const kind of CONTENT_KINDS) {
-          const { rows } = await client.query(
-            `SELECT string_agg(data::text, ',' ORDER BY id) FILTER (WHERE is_delivered) AS records,
-                    array_agg(id ORDER BY id) FILTER (WHERE NOT is_delivered) AS deleted_ids
-             FROM content_records WHERE kind = $1 AND version > $2`,
-            [kind, sinceVersion ?? 0],
-          );
-          members.push(`"${kind}":[${rows[0].records ?? ''}]`);
-          deletedIds[kind] = isFullSnapshot ? [] : (rows[0].deleted_ids ?? []);
+          await writeChunk(`,"${kind}":[`);
+          for await (const chunk of readRecordsJson(client, kind, sinceVersion ?? 0)) {
+            await writeChunk(chunk);
+          }
+          await writeChunk(']');
         }
 
-        const header = JSON.stringify({ cursor, isFullSnapshot, deletedIds });
-        return `${header.slice(0, -1)},${members.join(',')}}`;
+        const deletedIds = await readDeletedIds(client, sinceVersion);
+        await writeChunk(`,"deletedIds":${JSON.stringify(deletedIds)}}`);
       });
     },
   };

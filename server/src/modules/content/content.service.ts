@@ -1,11 +1,10 @@
+import { buffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
-import { constants, gzip } from 'node:zlib';
+import { constants, createGzip } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
 import type { ContentRepository } from './content.types';
 
 const MAX_CACHED_UPDATE_COUNT = 16;
-
-const compress = promisify(gzip);
 
 export interface ContentService {
   /** Returns the gzipped `ContentUpdate` for a phone that holds `cursor`. */
@@ -17,8 +16,11 @@ export function createContentService(repository: ContentRepository): ContentServ
   const updates = new LRUCache<string, Promise<Buffer>>({ max: MAX_CACHED_UPDATE_COUNT });
 
   async function buildUpdate(sinceVersion: number | undefined): Promise<Buffer> {
-    const json = await repository.readUpdateJson(sinceVersion);
-    return compress(json, { level: constants.Z_BEST_COMPRESSION });
+    const gzip = createGzip({ level: constants.Z_BEST_COMPRESSION });
+    const compressedUpdate = buffer(gzip);
+    const writeChunk = promisify<string, void>(gzip.write.bind(gzip));
+    await repository.writeUpdateJson(sinceVersion, writeChunk).finally(() => gzip.end());
+    return compressedUpdate;
   }
 
   return {

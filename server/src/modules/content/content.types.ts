@@ -48,6 +48,9 @@ export interface CursorState {
 /** What `GET /content` reads. */
 export interface ContentRepository {
   resolveCursor(cursor: string | undefined): Promise<CursorState>;
-  /** Returns a `ContentUpdate` as JSON. Without `sinceVersion` it is a full snapshot. */
-  readUpdateJson(sinceVersion: number | undefined): Promise<string>;
+  /** Writes a `ContentUpdate` as JSON. Without `sinceVersion` it is a full snapshot. */
+  writeUpdateJson(
+    sinceVersion: number | undefined,
+    writeChunk: (chunk: string) => Promise<void>,
+  ): Promise<void>;
 }

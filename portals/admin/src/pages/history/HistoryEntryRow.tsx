@@ -13,7 +13,7 @@ export function HistoryEntryRow({ entry }: Readonly<{ entry: HistoryEntry }>): R
   const restore = useRestore(entry);
   return (
     <Stack direction={{ sm: 'row' }} sx={{ alignItems: 'flex-start', gap: '4px 12px' }}>
-      <Box sx={{ width: { sm: 84 }, flexShrink: 0 }}>
+      <Box sx={{ width: { sm: 104 }, flexShrink: 0 }}>
         <StatusChip {...ACTION_CHIPS[action]} />
       </Box>
       <Stack sx={{ flex: 1, minWidth: 0, gap: 0.75, pt: 0.125 }}>

@@ -40,7 +40,9 @@ function createColumns(outcome: ListedOutcome): GridColDef<ImportRowResult>[] {
       flex: 1,
       minWidth: 160,
       renderCell: ({ row }) => (
-        <Typography variant="subtitle2">{row.title || 'No name'}</Typography>
+        <Typography variant="subtitle2" sx={{ py: 1.5 }}>
+          {row.title || 'No name'}
+        </Typography>
       ),
     },
     {
@@ -48,7 +50,11 @@ function createColumns(outcome: ListedOutcome): GridColDef<ImportRowResult>[] {
       headerName: OUTCOME_LABELS[outcome].details,
       flex: 3,
       minWidth: 320,
-      renderCell: ({ row }) => <RowDetails {...row} />,
+      renderCell: ({ row }) => (
+        <Box sx={{ py: 1.5 }}>
+          <RowDetails {...row} />
+        </Box>
+      ),
     },
   ];
   return columns.map((column) => ({ ...column, display: 'flex', sortable: false }));
@@ -88,15 +94,13 @@ export function PreviewTable({ report }: Readonly<{ report: ImportReport }>): Re
   );
 
   return (
-    <Stack sx={{ flex: 1, '& .MuiDataGrid-cell': { py: 1.5 } }}>
-      <DataTable
-        label="Preview"
-        toolbar={toolbar}
-        rows={rows}
-        columns={createColumns(outcome)}
-        getRowId={({ row }) => row}
-        getRowHeight={() => 'auto'}
-      />
-    </Stack>
+    <DataTable
+      label="Preview"
+      toolbar={toolbar}
+      rows={rows}
+      columns={createColumns(outcome)}
+      getRowId={({ row }) => row}
+      getRowHeight={() => 'auto'}
+    />
   );
 }

@@ -46,10 +46,13 @@ function OverviewFigures({ overview }: Readonly<{ overview: Overview }>): ReactE
   }
   return (
     <>
-      <Section title="Needs attention" description="What visitors will soon miss.">
+      <Section
+        title="Needs attention"
+        description="Extend an offer before it ends, and mend a trail that has lost a stop."
+      >
         <FigureGrid figures={getUrgentFigures(overview)} />
       </Section>
-      <Section title="Details to fill in" description="A venue without hours never shows as open.">
+      <Section title="Venues to complete" description="A venue without hours never shows as open.">
         <FigureGrid figures={getVenueGapFigures(overview)} />
       </Section>
       <Section title="In the guide" description="What phones get at their next refresh.">

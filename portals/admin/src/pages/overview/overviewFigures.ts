@@ -20,6 +20,10 @@ function pluralize(count: number, noun: string): string {
   return count === 1 ? noun : `${noun}s`;
 }
 
+function formatDrafts(count: number): string {
+  return count > 0 ? ` (+${count} ${pluralize(count, 'draft')})` : '';
+}
+
 function getTone(count: number): FigureCardProps['tone'] {
   return count > 0 ? 'warning' : 'success';
 }
@@ -32,8 +36,8 @@ export function getVenueGapFigures({ venues }: Overview): FigureCardProps[] {
       path: `/venues?missing=${detail}`,
       Icon,
       count,
-      label: `${pluralize(count, 'venue')} with no ${name}`,
-      note: `${completedPercentage}% have ${pronoun}`,
+      label: `with no ${name}`,
+      note: `${completedPercentage}% of venues have ${pronoun}`,
       tone: getTone(count),
       completedPercentage,
     };
@@ -65,8 +69,6 @@ export function getPublishedFigures({
   trails,
   hunts,
 }: Overview): FigureCardProps[] {
-  const createLabel = (noun: string, { published, drafts }: Overview['hunts']): string =>
-    pluralize(published, noun) + (drafts > 0 ? `, and ${drafts} in draft` : '');
   return [
     {
       path: '/venues',
@@ -84,13 +86,13 @@ export function getPublishedFigures({
       path: '/trails',
       Icon: RouteIcon,
       count: trails.published,
-      label: createLabel('trail', trails),
+      label: pluralize(trails.published, 'trail') + formatDrafts(trails.drafts),
     },
     {
       path: '/hunts',
       Icon: ExploreIcon,
       count: hunts.published,
-      label: createLabel('hunt', hunts),
+      label: pluralize(hunts.published, 'hunt') + formatDrafts(hunts.drafts),
     },
   ];
 }

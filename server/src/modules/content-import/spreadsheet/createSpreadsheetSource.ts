@@ -3,6 +3,7 @@ import type { ImportProblem } from '@rambla/core';
 import type { ContentRecord } from '../../content/content.types';
 import { assertRowCount, FileError } from '../FileError';
 import type { ImportSource, PlanContext, PlannedRow, SheetRow } from '../import.types';
+import { mapInBatches } from '../mapInBatches';
 import { createDuplicateCheck, planRow, refuseRow } from '../planRow';
 import { findHeaderRow, readHeader, type Header } from './header';
 import { matchVenues } from './matchVenues';
@@ -35,7 +36,7 @@ function planVenueRows(
   header: Header,
   records: VenueRecord[],
   { city, author }: PlanContext,
-): PlannedRow[] {
+): Promise<PlannedRow[]> {
   const recordsById = new Map(records.map((record) => [record.id, record]));
   const matches = matchVenues(rows, header, recordsById);
   const listedVenues = records.filter(({ isDeleted }) => !isDeleted).map(({ data }) => data);
@@ -46,7 +47,7 @@ function planVenueRows(
   );
   const findDuplicate = createDuplicateCheck();
 
-  return rows.map((venueRow, index) => {
+  return mapInBatches(rows, (venueRow, index) => {
     const { id, isAmbiguous } = matches[index]!;
     const record = recordsById.get(id);
     const label = { row: venueRow.row, title: venueRow.texts.name || record?.data.name || '' };

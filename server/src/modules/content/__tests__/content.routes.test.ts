@@ -155,13 +155,13 @@ describe('a cursor', () => {
 describe('the cached snapshot', () => {
   it('is read once for concurrent and later requests', async () => {
     const repository = createContentRepository(database.pool);
-    const readUpdateJson = vi.spyOn(repository, 'readUpdateJson');
+    const writeUpdateJson = vi.spyOn(repository, 'writeUpdateJson');
     const app = createInstance(repository);
 
     await Promise.all([fetchUpdate(app), fetchUpdate(app), fetchUpdate(app, 'unknown')]);
     await fetchUpdate(app);
 
-    expect(readUpdateJson).toHaveBeenCalledTimes(1);
+    expect(writeUpdateJson).toHaveBeenCalledTimes(1);
   });
 
   it('is replaced on every instance after a write', async () => {
@@ -174,7 +174,7 @@ describe('the cached snapshot', () => {
 
   it('does not keep a failed read', async () => {
     const repository = createContentRepository(database.pool);
-    vi.spyOn(repository, 'readUpdateJson').mockRejectedValueOnce(
+    vi.spyOn(repository, 'writeUpdateJson').mockRejectedValueOnce(
       new Error('Connection terminated'),
     );
     const app = createInstance(repository);
