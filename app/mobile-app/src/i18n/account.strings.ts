@@ -50,7 +50,7 @@ export const syncStrings = {
   offlineHint: "We'll sync when you're back online",
   failed: "We couldn't sync just now",
   failedHint: "We'll keep trying",
-  rejected: (count: number) => `${formatChangeCount(count)} saved on this phone only`,
+  rejected: (count: number) => `${formatChangeCount(count)} not synced`,
   syncNow: 'Sync now',
   review: {
     open: 'Tap to see what you can do',
@@ -58,6 +58,9 @@ export const syncStrings = {
     message:
       "Your account couldn't take these changes, most likely because it's full. " +
       'Remove something you no longer need and try again, or discard them.',
+    favourite: 'Favourite',
+    progress: 'Trail and hunt progress',
+    moreChanges: (count: number) => `and ${count} more`,
     retry: 'Try again',
     discard: (count: number) => `Discard ${formatChangeCount(count)}`,
   },
@@ -80,7 +83,7 @@ export const favouriteStrings = {
 
 export const signInStrings = {
   headings: {
-    signIn: { title: 'Sign in', subtitle: 'Your places, on every phone' },
+    signIn: { title: 'Sign in', subtitle: 'Keep your places' },
     createAccount: { title: 'Create an account', subtitle: 'It takes a minute' },
     resetPassword: { title: 'Forgot your password?', subtitle: "Let's set a new one" },
   },
@@ -170,10 +173,6 @@ export const aboutStrings = {
   openStreetMap: {
     title: '© OpenStreetMap contributors',
     subtitle: 'Map, places and routes · Open Database Licence (ODbL)',
-  },
-  districts: {
-    title: 'Catálogo de Datos Abiertos de Uruguay',
-    subtitle: 'District boundaries · Uruguay Open Data Licence',
   },
   fluentEmoji: { title: 'Fluent Emoji, © Microsoft', subtitle: 'Artwork · MIT Licence' },
   quicksand: {

@@ -38,7 +38,10 @@ function deriveState(previous: AccountState, localState: LocalState): Partial<Ac
     signInRequest,
     hasSessionExpired: previous.hasSessionExpired && !session,
     pendingChangeCount: countChangedRecords(queue.filter(({ status }) => status !== 'rejected')),
-    rejectedChangeCount: countChangedRecords(queue.filter(({ status }) => status === 'rejected')),
+    rejectedEntries: reuseIfEqual(
+      previous.rejectedEntries,
+      queue.filter(({ status }) => status === 'rejected'),
+    ),
   };
 }
 
@@ -80,7 +83,7 @@ export function createAccountStore(services: AccountServices): AccountStore {
       hasSessionExpired: false,
       syncStatus: 'idle',
       pendingChangeCount: 0,
-      rejectedChangeCount: 0,
+      rejectedEntries: [],
       load,
       syncNow: scheduler.syncAll,
       start() {

@@ -9,6 +9,7 @@ import type {
 import type { AppServices, Unsubscribe } from '@/services/services.types';
 import type { SignInPurpose, SignInRequest } from '@/services/sync/accountStorage';
 import type { SyncStatus } from '@/services/sync/syncScheduler';
+import type { QueueEntry } from '@/services/sync/userRecords';
 
 export type AccountServices = Pick<
   AppServices,
@@ -62,7 +63,8 @@ export interface AccountState extends RecordActions, SessionActions {
   hasSessionExpired: boolean;
   syncStatus: SyncStatus;
   pendingChangeCount: number;
-  rejectedChangeCount: number;
+  /** The changes that the server refused, one per record. */
+  rejectedEntries: QueueEntry[];
   start(): Unsubscribe;
   /** Reads storage unless it has been read. Never rejects: the outcome is `loadStatus`. */
   load(): Promise<void>;

@@ -54,7 +54,7 @@ it.each<[string, Failure]>([
 
   await vi.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS + INITIAL_RETRY_DELAY_MS);
 
-  expect(phone.account).toMatchObject({ pendingChangeCount: 0, rejectedChangeCount: 0 });
+  expect(phone.account).toMatchObject({ pendingChangeCount: 0, rejectedEntries: [] });
 });
 
 it('doubles the delay up to five minutes', async () => {

@@ -187,7 +187,10 @@ describe('a change that the server refuses with a 4xx', () => {
 
   it('is reported and stays on the phone', async () => {
     const { first } = await createPhonesWithRejectedChange();
-    expect(first.account).toMatchObject({ rejectedChangeCount: 1, pendingChangeCount: 0 });
+    expect(first.account).toMatchObject({
+      rejectedEntries: [{ change: { venueId: 'refused' } }],
+      pendingChangeCount: 0,
+    });
     expect(getFavouriteIds(first)).toContain('refused');
   });
 

@@ -15,7 +15,7 @@ export function CodeField({ onChangeText, ...fieldProps }: Readonly<CodeFieldPro
   return (
     <TextField
       label={signInStrings.code}
-      placeholder={'•'.repeat(SIGN_IN_CODE_LENGTH)}
+      placeholder={'–'.repeat(SIGN_IN_CODE_LENGTH)}
       inputMode="numeric"
       autoComplete="one-time-code"
       maxFontSizeMultiplier={1.2}

@@ -19,7 +19,6 @@ import type { RootScreenProps } from '@/navigation/routes.types';
 
 const CREDITS = [
   { ...strings.openStreetMap, icon: 'map', url: 'https://www.openstreetmap.org/copyright' },
-  { ...strings.districts, icon: 'location-city', url: 'https://catalogodatos.gub.uy' },
   { ...strings.fluentEmoji, icon: 'palette', url: 'https://github.com/microsoft/fluentui-emoji' },
   { ...strings.quicksand, icon: 'text-fields', url: 'https://fonts.google.com/specimen/Quicksand' },
   { ...strings.materialIcons, icon: 'interests', url: 'https://fonts.google.com/icons' },

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { ListRow, RowGroup, Text } from '@/components/ui';
+import { ListRow, RowGroup, Text, YStack } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { deleteDataStrings as strings } from '@/i18n/account.strings';
 
-export function DataSummary(): ReactElement {
+export function DataSummary({ message }: Readonly<{ message: string }>): ReactElement {
   const favouriteCount = useAccount((state) => state.favourites.length);
   const itineraryCount = useAccount((state) => state.itineraries.length);
   const { trailProgress, huntProgress } = useAccount((state) => state.progress);
@@ -15,6 +15,12 @@ export function DataSummary(): ReactElement {
 
   return (
     <RowGroup>
+      <YStack gap="$xs" padding="$lg">
+        <Text variant="title" color="closed" role="heading" aria-level={2}>
+          {strings.heading}
+        </Text>
+        <Text color="muted">{message}</Text>
+      </YStack>
       {rows.map(({ icon, title, count }) => (
         <ListRow
           key={title}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Button, IconDisc, Screen, ScreenScrollView, Text, XStack, YStack } from '@/components/ui';
+import { Button, Screen, ScreenScrollView } from '@/components/ui';
 import { DeleteDataForm } from '@/forms/delete-data/delete-data.form';
 import { useAccount } from '@/hooks/useAccount';
 import { useExportData } from '@/hooks/useExportData';
@@ -41,18 +41,7 @@ export function DeleteDataScreen({
   return (
     <Screen title={strings.title} onBack={navigation.goBack} testID="delete-data-screen">
       <ScreenScrollView>
-        <YStack gap="$sm">
-          <XStack gap="$md">
-            <IconDisc name="delete-forever" tone="closed" />
-            <Text variant="section" role="heading" aria-level={2}>
-              {strings.heading}
-            </Text>
-          </XStack>
-          <Text color="muted">
-            {user ? strings.accountMessage(user.email) : strings.guestMessage}
-          </Text>
-        </YStack>
-        <DataSummary />
+        <DataSummary message={user ? strings.accountMessage(user.email) : strings.guestMessage} />
         <DeleteDataForm
           // A confirmation typed for an account must not carry over to the guest after a 401.
           key={user?.uid}

@@ -13,7 +13,7 @@ export function IdentityCard({ onSignIn }: Readonly<{ onSignIn: () => void }>): 
   if (loadStatus === 'loading') {
     return (
       <SkeletonGroup>
-        <Skeleton height={152} borderRadius="$card" />
+        <Skeleton height={152} borderRadius="$panel" />
       </SkeletonGroup>
     );
   }

@@ -8,7 +8,7 @@ import { RejectedChangesRow } from './RejectedChangesRow';
 import { SyncStatusRow } from './SyncStatusRow';
 
 export function ProfileCard({ user }: Readonly<{ user: UserProfile }>): ReactElement {
-  const rejectedChangeCount = useAccount((state) => state.rejectedChangeCount);
+  const rejectedEntries = useAccount((state) => state.rejectedEntries);
   const name = user.displayName || user.email;
   const [initial = ''] = name;
 
@@ -41,8 +41,8 @@ export function ProfileCard({ user }: Readonly<{ user: UserProfile }>): ReactEle
           </Text>
         </YStack>
       </XStack>
-      {rejectedChangeCount > 0 ? (
-        <RejectedChangesRow changeCount={rejectedChangeCount} />
+      {rejectedEntries.length > 0 ? (
+        <RejectedChangesRow entries={rejectedEntries} />
       ) : (
         <SyncStatusRow />
       )}

@@ -4,12 +4,14 @@ import { useStores } from '@/hooks/useAppContext';
 import { useToast } from '@/hooks/useToast';
 import { syncStrings } from '@/i18n/account.strings';
 import { commonStrings } from '@/i18n/common.strings';
+import type { QueueEntry } from '@/services/sync/userRecords';
+import { RejectedChangeList } from './RejectedChangeList';
 
 const strings = syncStrings.review;
 
 export function RejectedChangesRow({
-  changeCount,
-}: Readonly<{ changeCount: number }>): ReactElement {
+  entries,
+}: Readonly<{ entries: readonly QueueEntry[] }>): ReactElement {
   const { retryRejectedChanges, discardRejectedChanges } = useStores().account.getState();
   const showToast = useToast();
   const [isOpen, setIsOpen] = useState(false);
@@ -24,7 +26,7 @@ export function RejectedChangesRow({
       <ListRow
         icon="sync-problem"
         tone="closed"
-        title={syncStrings.rejected(changeCount)}
+        title={syncStrings.rejected(entries.length)}
         subtitle={strings.open}
         onPress={() => setIsOpen(true)}
       />
@@ -36,7 +38,7 @@ export function RejectedChangesRow({
           <>
             <Button label={strings.retry} onPress={() => runAction(retryRejectedChanges)} />
             <Button
-              label={strings.discard(changeCount)}
+              label={strings.discard(entries.length)}
               variant="destructiveGhost"
               onPress={() => runAction(discardRejectedChanges)}
             />
@@ -44,6 +46,7 @@ export function RejectedChangesRow({
         }
       >
         <Text color="muted">{strings.message}</Text>
+        <RejectedChangeList entries={entries} />
       </Sheet>
     </>
   );

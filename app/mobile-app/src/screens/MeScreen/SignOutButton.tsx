@@ -9,7 +9,9 @@ const warningStrings = meStrings.signOutWarning;
 
 export function SignOutButton(): ReactElement {
   const signOut = useAccount((state) => state.signOut);
-  const unsentCount = useAccount((state) => state.pendingChangeCount + state.rejectedChangeCount);
+  const unsentCount = useAccount(
+    (state) => state.pendingChangeCount + state.rejectedEntries.length,
+  );
   const showToast = useToast();
   // The count at the time of the tap, so that a sync doesn't change the open warning to zero.
   const [warningCount, setWarningCount] = useState(0);

@@ -27,7 +27,7 @@ export function MeScreen({ navigation }: Readonly<TabScreenProps<'Me'>>): ReactE
             label={strings.favourites}
             count={favouriteCount}
             illustration={illustrations.heart}
-            tint="rose"
+            tint="blue"
             onPress={() => navigation.navigate('Favourites')}
             testID="favourites-tile"
           />
@@ -35,7 +35,7 @@ export function MeScreen({ navigation }: Readonly<TabScreenProps<'Me'>>): ReactE
             label={strings.itineraries}
             count={itineraryCount}
             illustration={illustrations.calendar}
-            tint="blue"
+            tint="violet"
             onPress={() => navigation.navigate('Itineraries')}
             testID="itineraries-tile"
           />
