@@ -6,12 +6,19 @@ import { createPostgresStorage, type Storage } from '@rambla/server/src/storage'
 import { createInMemoryStorage } from './repositories/createInMemoryStorage';
 import { seedSampleContent } from './samples/seedSampleContent';
 import { seedTestEditor, seedTestUser } from './seedTestLogins';
+import { TEST_EDITOR } from './testLogins';
 
 export interface DevStorage {
   storage: Storage;
   pool?: Pool;
-  /** False for a database that holds other content: it gets no samples and no test logins. */
+  /** False for a database that holds other content or editors: it gets no samples and no test logins. */
   isSeeded: boolean;
+}
+
+/** A deployment's first editor can precede its content, and is never the test editor. */
+async function isDeployedDatabase(pool: Pool): Promise<boolean> {
+  const { rows } = await pool.query('SELECT email FROM editors ORDER BY created_at LIMIT 1');
+  return rows.some(({ email }) => email !== TEST_EDITOR.email);
 }
 
 export async function openDevStorage(
@@ -28,7 +35,7 @@ export async function openDevStorage(
   const pool = await connectToDatabase(databaseUrl, logger);
   await migrate(pool);
   const storage = createPostgresStorage(pool);
-  const isSeeded = await seedSampleContent(pool, content);
+  const isSeeded = !(await isDeployedDatabase(pool)) && (await seedSampleContent(pool, content));
   if (isSeeded) await Promise.all([seedTestUser(storage.authRepository), seedTestEditor(pool)]);
   return { storage, pool, isSeeded };
 }

@@ -47,7 +47,7 @@ export interface AppDependencies {
 }
 
 /** Everything under /admin/api. */
-export function createAdminApiRouter(
+function createAdminApiRouter(
   { storage, mailer, logger, city, publicUrl }: AppDependencies,
   { pool, cityDirectory }: BackOfficeDependencies,
 ): Router {

@@ -8,7 +8,7 @@ interface Addresses {
 
 function getNotice({ pool, isSeeded }: DevApi): string | undefined {
   if (!pool) return 'DATABASE_URL is not set: data is kept in memory, and there is no back office.';
-  if (!isSeeded) return 'The database has its own content, so it gets no samples or test logins.';
+  if (!isSeeded) return 'The database has its own data, so it gets no samples or test logins.';
   return undefined;
 }
 

@@ -1,0 +1,132 @@
+import { describe, expect, it } from 'vitest';
+import pg from 'pg';
+import { closeServer, getPort, listen } from '../http/listen';
+import {
+  createFavouriteChange,
+  createItinerary,
+  createItineraryChange,
+  createProgress,
+} from './support/accountFixtures';
+import { setUpPostgresApi } from './support/setUpPostgresApi';
+import { createEmail, PASSWORD, PostgresTestApi } from './support/TestApi';
+
+const getApi = setUpPostgresApi();
+
+/** Every row of every table, as text. */
+async function dumpDatabase(): Promise<string> {
+  const { rows } = await getApi().pool.query(
+    `SELECT schema_to_xml('public', true, false, '') AS xml`,
+  );
+  return rows[0].xml;
+}
+
+async function createAccountWithRecords() {
+  const api = getApi();
+  const session = await api.signIn(createEmail(), { password: PASSWORD });
+  await api.sendAs(session, 'put', '/me/favourites', { changes: [createFavouriteChange('a')] });
+  await api.sendAs(session, 'put', '/me/itineraries', {
+    changes: [createItineraryChange(createItinerary())],
+  });
+  await api.sendAs(session, 'put', '/me/progress', createProgress(['a']));
+  const code = await api.requestCode(session.user.email);
+  return { session, code };
+}
+
+describe('the database', () => {
+  it('holds no token, code or password in plain text', async () => {
+    const { session, code } = await createAccountWithRecords();
+
+    expect(await dumpDatabase()).not.toMatch(new RegExp(`${session.token}|>${code}<|${PASSWORD}`));
+  });
+
+  it('holds passwords as argon2id hashes', async () => {
+    const { user } = await getApi().signIn(createEmail(), { password: PASSWORD });
+
+    const storedUser = await getApi().storage.authRepository.findUser(user.email);
+    expect(storedUser?.passwordHash).toMatch(/^\$argon2id\$/);
+  });
+
+  it('holds nothing of a deleted account in any table', async () => {
+    const { session } = await createAccountWithRecords();
+    const accountPattern = new RegExp(`${session.user.uid}|${session.user.email}`);
+    expect(await dumpDatabase()).toMatch(accountPattern);
+
+    await getApi().sendAs(session, 'delete', '/me').expect(204);
+
+    expect(await dumpDatabase()).not.toMatch(accountPattern);
+  });
+
+  it.each(['sign_in_codes', 'sessions', 'applied_changes', 'rate_limits', 'editor_sessions'])(
+    'has the expired rows of %s purged',
+    async (table) => {
+      await createAccountWithRecords();
+      await getApi().signInEditor();
+      const countRows = async () => (await getApi().pool.query(`SELECT FROM ${table}`)).rowCount;
+      await getApi().storage.purgeExpired(new Date());
+      expect(await countRows()).toBeGreaterThan(0);
+
+      await getApi().storage.purgeExpired(new Date('2100-01-01'));
+
+      expect(await countRows()).toBe(0);
+    },
+  );
+});
+
+describe('the log', () => {
+  it('holds no token, code, password or address', async () => {
+    const { session, code } = await createAccountWithRecords();
+    const link = getApi().getLatestLink(session.user.email);
+    await getApi().send('get', link.pathname + link.search);
+    await getApi().send('get', `/${session.user.email}`);
+
+    const log = getApi().logLines.join('');
+    expect(log).toContain('/auth/link');
+    expect(log).not.toMatch(new RegExp(`${session.token}|\\b${code}\\b|${PASSWORD}|example\\.com`));
+  });
+
+  it('has addresses removed from errors', async () => {
+    const sendMail = (recipient: string) => Promise.reject(new Error(`No mailbox <${recipient}>`));
+    const api = new PostgresTestApi(getApi().pool, { mailer: { sendMail } });
+
+    await api.send('post', '/auth/email-link', { email: createEmail() });
+
+    expect(api.logLines.join('')).toContain('No mailbox <[address]>');
+  });
+});
+
+describe('an error response', () => {
+  it('is a 404 in JSON for an unknown path', async () => {
+    const { status, body } = await getApi().send('get', '/unknown');
+
+    expect([status, body.error.code]).toEqual([404, 'not_found']);
+  });
+
+  it('is a 413 for a body over 1 MB', async () => {
+    await getApi()
+      .send('post', '/auth/password', { email: 'x'.repeat(1024 * 1024) })
+      .expect(413);
+  });
+
+  it('names the invalid field', async () => {
+    const { body } = await getApi().send('post', '/auth/password', { email: 'x', password: 'y' });
+
+    expect(body.error).toMatchObject({ code: 'invalid_request', field: 'email' });
+  });
+});
+
+describe('GET /health', () => {
+  it('is a 200 while the database responds', async () => {
+    await getApi().send('get', '/health').expect(200, { status: 'ok' });
+  });
+
+  it('is a 503 while the database drops connections', async () => {
+    const server = await listen({ port: 0, host: '127.0.0.1', settingName: 'PORT' });
+    server.on('connection', (socket) => socket.destroy());
+    const api = new PostgresTestApi(new pg.Pool({ host: '127.0.0.1', port: getPort(server) }));
+
+    const { status, body } = await api.send('get', '/health');
+    await closeServer(server);
+
+    expect([status, body.error.code]).toEqual([503, 'database_unavailable']);
+  });
+});

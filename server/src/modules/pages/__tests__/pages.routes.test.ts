@@ -1,0 +1,75 @@
+import { describe, expect, it } from 'vitest';
+import { setUpPostgresApi } from '../../../__tests__/support/setUpPostgresApi';
+
+const getApi = setUpPostgresApi();
+
+function submitForm(path: string, fields: Record<string, string>) {
+  return getApi().send('post', path, String(new URLSearchParams(fields)));
+}
+
+async function requestDeletion() {
+  const session = await getApi().signIn();
+  const { email } = session.user;
+  await submitForm('/delete-account', { email }).expect(200);
+  const link = getApi().getLatestLink(email);
+  return { session, email, link, code: link.searchParams.get('code')! };
+}
+
+describe('the deletion page', () => {
+  it('deletes the account once the code is confirmed', async () => {
+    const { session, email, code } = await requestDeletion();
+
+    await submitForm('/delete-account/confirm', { email, code }).expect(200);
+
+    await getApi().sendAs(session, 'get', '/me').expect(401);
+  });
+
+  it('keeps the account when the e-mailed link is only opened', async () => {
+    const { session, link } = await requestDeletion();
+
+    await getApi()
+      .send('get', link.pathname + link.search)
+      .expect(200);
+
+    await getApi().sendAs(session, 'get', '/me').expect(200);
+  });
+
+  it('keeps the account when the code belongs to another address', async () => {
+    const { session, email } = await requestDeletion();
+    const { code } = await requestDeletion();
+
+    await submitForm('/delete-account/confirm', { email, code }).expect(400);
+
+    await getApi().sendAs(session, 'get', '/me').expect(200);
+  });
+
+  it('shows invalid input again as text', async () => {
+    const { text } = await submitForm('/delete-account', { email: '"><script>' });
+
+    expect(text).toContain('value="&quot;&gt;&lt;script&gt;"');
+  });
+});
+
+describe('the sign-in link page', () => {
+  it('explains a link without a code', async () => {
+    const { text } = await getApi().send('get', '/auth/link?email=a%40example.com').expect(400);
+
+    expect(text).toContain('This link is incomplete');
+  });
+});
+
+describe('the privacy page', () => {
+  it('gives the contact address', async () => {
+    const { text } = await getApi().send('get', '/privacy');
+
+    expect(text).toContain('mailto:privacy@example.com');
+  });
+
+  it('links to fonts that the server has', async () => {
+    const { text } = await getApi().send('get', '/privacy');
+
+    await getApi()
+      .send('get', text.match(/\/fonts\/[^)]+/)![0])
+      .expect(200);
+  });
+});
