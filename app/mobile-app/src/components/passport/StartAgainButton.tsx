@@ -5,11 +5,13 @@ import { passportStrings as strings } from '@/i18n/passport.strings';
 interface StartAgainButtonProps {
   /** `icon` is for a screen's header. */
   variant: 'icon' | 'labelled';
+  isFloating?: boolean;
   onConfirm: () => void;
 }
 
 export function StartAgainButton({
   variant,
+  isFloating,
   onConfirm,
 }: Readonly<StartAgainButtonProps>): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
@@ -17,7 +19,12 @@ export function StartAgainButton({
   return (
     <>
       {variant === 'icon' ? (
-        <IconButton icon="replay" accessibilityLabel={strings.startAgain} onPress={askToConfirm} />
+        <IconButton
+          icon="replay"
+          isFloating={isFloating}
+          accessibilityLabel={strings.startAgain}
+          onPress={askToConfirm}
+        />
       ) : (
         <Button
           label={strings.startAgain}

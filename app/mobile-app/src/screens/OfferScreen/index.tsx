@@ -90,4 +90,4 @@ export function OfferScreen({
   );
 }
 
-const styles = StyleSheet.create({ action: { flex: 1 } });
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1 } });

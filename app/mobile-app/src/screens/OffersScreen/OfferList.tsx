@@ -68,6 +68,8 @@ export function OfferList({
   return (
     <>
       <FlashList
+        // Recycled cells keep their old order in the view tree, which screen readers follow.
+        key={origin ? 'distance' : 'title'}
         ref={listRef}
         data={listings}
         keyExtractor={({ offer }) => offer.id}
@@ -91,6 +93,7 @@ export function OfferList({
         }
         // By default FlashList follows the first visible row to its new index after a sort.
         maintainVisibleContentPosition={{ disabled: true }}
+        onScroll={lockOrigin}
         refreshing={refreshing}
         onRefresh={() => {
           unlockOrigin();

@@ -28,10 +28,14 @@ export function TrailDetail({ trail, navigation }: Readonly<TrailDetailProps>): 
   const mapHeight = useWindowDimensions().height * MAP_HEIGHT_RATIO + topInset;
   const showToast = useToast();
   const scrollViewRef = useRef<ScrollView>(null);
-  const stopOffsets = useRef(new Map<string, number>());
+  const timelineRef = useRef<View>(null);
+  const stopViews = useRef(new Map<string, View | null>());
 
   function scrollToStop(stop: TrailStop): void {
-    scrollViewRef.current?.scrollTo({ y: (stopOffsets.current.get(stop.id) ?? 0) - spacing.lg });
+    if (!timelineRef.current) return;
+    stopViews.current
+      .get(stop.id)
+      ?.measureLayout(timelineRef.current, (_x, y) => scrollViewRef.current?.scrollTo({ y }));
   }
 
   const { summary, location, start, markStop, undoStop } = useTrailPlay(
@@ -85,7 +89,7 @@ export function TrailDetail({ trail, navigation }: Readonly<TrailDetailProps>): 
     <Screen
       isEdgeToEdge
       onBack={navigation.goBack}
-      headerActions={nextStop && <StartAgainButton variant="icon" onConfirm={start} />}
+      headerActions={nextStop && <StartAgainButton variant="icon" isFloating onConfirm={start} />}
       footer={footer}
       testID="trail-screen"
     >
@@ -106,26 +110,29 @@ export function TrailDetail({ trail, navigation }: Readonly<TrailDetailProps>): 
         borderTopRightRadius="$dialog"
         backgroundColor="$background"
       >
-        <ScreenScrollView ref={scrollViewRef} contentContainerStyle={styles.timeline}>
-          <TrailIntroduction trail={trail} summary={summary} location={location} />
-          {stops.map((stop, index) => (
-            <View
-              key={stop.id}
-              onLayout={({ nativeEvent }) => stopOffsets.current.set(stop.id, nativeEvent.layout.y)}
-            >
-              <TrailStopRow
-                stop={stop}
-                stopNumber={index + 1}
-                state={getStopState(stop)}
-                isLast={index === stops.length - 1}
-                isTracking={state !== 'notStarted'}
-                distance={distance}
-                onMark={markStop}
-                onUndo={undoStop}
-                onVenuePress={(venueId) => navigation.navigate('Venue', { venueId })}
-              />
-            </View>
-          ))}
+        <ScreenScrollView ref={scrollViewRef}>
+          <View ref={timelineRef} collapsable={false} style={styles.timeline}>
+            <TrailIntroduction trail={trail} summary={summary} location={location} />
+            {stops.map((stop, index) => (
+              <View
+                key={stop.id}
+                ref={(view) => void stopViews.current.set(stop.id, view)}
+                collapsable={false}
+              >
+                <TrailStopRow
+                  stop={stop}
+                  stopNumber={index + 1}
+                  state={getStopState(stop)}
+                  isLast={index === stops.length - 1}
+                  isTracking={state !== 'notStarted'}
+                  distance={distance}
+                  onMark={markStop}
+                  onUndo={undoStop}
+                  onVenuePress={(venueId) => navigation.navigate('Venue', { venueId })}
+                />
+              </View>
+            ))}
+          </View>
         </ScreenScrollView>
       </YStack>
     </Screen>
@@ -134,5 +141,5 @@ export function TrailDetail({ trail, navigation }: Readonly<TrailDetailProps>): 
 
 const styles = StyleSheet.create({
   start: { flex: 1 },
-  timeline: { gap: 0, paddingTop: spacing.xl },
+  timeline: { paddingTop: spacing.lg },
 });
