@@ -33,16 +33,19 @@ export function hasActiveCriteria(criteria: SearchCriteria): boolean {
   return normalizeQuery(query) !== '' || isOpenNow || Boolean(district ?? subcategory);
 }
 
-/** Without a query, lists every venue that passes the filters, nearest to `origin` first. */
+/** With filters and no query, lists every venue that passes the filters, nearest to `origin` first. */
 export function useVenueSearch(
-  { query, isOpenNow, district, subcategory }: SearchCriteria,
+  criteria: SearchCriteria,
   origin: Coordinates | null,
 ): SearchResults {
+  const { query, isOpenNow, district, subcategory } = criteria;
+  const isActive = hasActiveCriteria(criteria);
   const allVenues = useContent((state) => state.venues);
   const cityTime = useCityTime();
   const openAt = isOpenNow ? cityTime : undefined;
 
   return useMemo(() => {
+    if (!isActive) return { venues: [], order: 'relevance', isFilteredOut: false };
     const index = getSearchIndex(allVenues);
     const hasQuery = normalizeQuery(query) !== '';
     const matches = hasQuery ? searchVenues(index, query) : index.entries.map(({ venue }) => venue);
@@ -51,5 +54,5 @@ export function useVenueSearch(
     if (hasQuery) return { venues, order: 'relevance', isFilteredOut };
     if (!origin) return { venues, order: 'name', isFilteredOut };
     return { venues: sortVenuesByDistance(venues, origin), order: 'distance', isFilteredOut };
-  }, [allVenues, query, district, subcategory, openAt, origin]);
+  }, [allVenues, isActive, query, district, subcategory, openAt, origin]);
 }

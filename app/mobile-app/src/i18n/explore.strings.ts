@@ -14,6 +14,7 @@ export const exploreStrings = {
   getStreetCount: (count: number): string => (count === 1 ? '1 street' : `${count} streets`),
   letterIndex: 'Jump to streets by letter',
   orders: { relevance: 'Best match first', distance: 'Nearest first', name: 'A–Z' },
+  keepTyping: 'Keep typing to search.',
   noResultsTitle: 'No places found',
   getNoResultsMessage: (query: string): string =>
     `Nothing matches “${query}”. Try another name, street or district.`,

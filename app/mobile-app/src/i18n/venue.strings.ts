@@ -23,7 +23,7 @@ export const venueStrings = {
   getCallLabel: (phone: string): string => `Call ${phone}`,
   getDistanceAway: (distance: string): string => `${distance} away`,
   showOnMap: 'Show on map',
-  threeWordHint: 'Three-word address · tap to copy',
+  threeWordHint: 'Three-word address',
   threeWordCopied: 'Three-word address copied',
   copyFailed: "We couldn't copy that. Please try again.",
   hoursTitle: 'Opening hours',

@@ -34,37 +34,41 @@ const VenueRowContent = memo(function VenueRowContent({
   const statusText = useStatusText(venue);
   const typeLabel = getVenueTypeLabel(venue);
   const address = formatStreetAddress(venue);
+  const target = (
+    <Touchable
+      isCard
+      accessibilityLabel={formatVenueLabel(venue, statusText, distance, hasOffer)}
+      onPress={() => onPress(venue.id)}
+      style={[styles.target, isCompact && styles.compactTarget]}
+      testID="venue-row"
+    >
+      <View>
+        <VenueArtwork venue={venue} size={isCompact ? sizes.touchTarget : sizes.control} />
+        {hasOffer && <OfferBadge />}
+      </View>
+      <View style={styles.details}>
+        <View style={styles.titleLine}>
+          <Text weight="bold" numberOfLines={2}>
+            {venue.name}
+          </Text>
+          {distance !== undefined && (
+            <Text variant="meta" color="muted" style={styles.distance}>
+              {distance}
+            </Text>
+          )}
+        </View>
+        <Text variant="meta" color="muted" numberOfLines={1}>
+          {isCompact ? typeLabel : `${typeLabel} · ${address}`}
+        </Text>
+        <StatusLine {...statusText} />
+      </View>
+    </Touchable>
+  );
+  if (!trailing) return target;
   return (
     <View style={styles.row}>
-      <Touchable
-        isCard
-        accessibilityLabel={formatVenueLabel(venue, statusText, distance, hasOffer)}
-        onPress={() => onPress(venue.id)}
-        style={[styles.target, isCompact && styles.compactTarget]}
-        testID="venue-row"
-      >
-        <View>
-          <VenueArtwork venue={venue} size={isCompact ? sizes.touchTarget : sizes.control} />
-          {hasOffer && <OfferBadge />}
-        </View>
-        <View style={styles.details}>
-          <View style={styles.titleLine}>
-            <Text weight="bold" numberOfLines={2}>
-              {venue.name}
-            </Text>
-            {distance !== undefined && (
-              <Text variant="meta" color="muted" style={styles.distance}>
-                {distance}
-              </Text>
-            )}
-          </View>
-          <Text variant="meta" color="muted" numberOfLines={1}>
-            {isCompact ? typeLabel : `${typeLabel} · ${address}`}
-          </Text>
-          <StatusLine {...statusText} />
-        </View>
-      </Touchable>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      <View style={styles.fill}>{target}</View>
+      <View style={styles.trailing}>{trailing}</View>
     </View>
   );
 });
@@ -77,8 +81,8 @@ export function VenueRow({ distanceMeters, ...props }: Readonly<VenueRowProps>):
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
   target: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

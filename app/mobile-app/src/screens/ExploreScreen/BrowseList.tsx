@@ -22,6 +22,8 @@ import { StreetListRow } from './StreetListRow';
 
 const AnimatedFlashList = Animated.createAnimatedComponent(FlashList<StreetListItem>);
 
+const DRAW_DISTANCE = 250;
+
 /** Keeps the letter index out of view until the list header is measured. */
 const UNMEASURED_HEADER_HEIGHT = 10_000;
 
@@ -73,6 +75,7 @@ export const BrowseList = memo(function BrowseList({
         ref={listRef}
         data={items}
         renderItem={renderItem}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         stickyHeaderIndices={letterIndices}

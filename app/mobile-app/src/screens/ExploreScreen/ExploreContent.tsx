@@ -28,7 +28,7 @@ export function ExploreContent(listProps: Readonly<ExploreContentProps>): ReactE
   const [criteria, setCriteria] = useState(EMPTY_CRITERIA);
   const [headingHeight, setHeadingHeight] = useState<number>(DEFAULT_HEADING_HEIGHT);
   const scrollOffset = useSharedValue(0);
-  const isSearching = hasActiveCriteria(criteria);
+  const isSearching = criteria.query !== '' || hasActiveCriteria(criteria);
 
   const updateCriteria = useCallback(
     (changes: Partial<SearchCriteria>) => setCriteria((current) => ({ ...current, ...changes })),

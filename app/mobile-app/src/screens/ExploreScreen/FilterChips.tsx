@@ -3,8 +3,11 @@ import { SUBCATEGORIES } from '@rambla/core';
 import { Chip, ChipRow } from '@/components/ui';
 import { useContent } from '@/hooks/useContent';
 import type { SearchCriteria } from '@/hooks/useVenueSearch';
+import { useStagedItems } from '@/hooks/useStagedItems';
 import { exploreStrings } from '@/i18n/explore.strings';
 import { getFacets } from '@/stores/venueIndexes';
+
+const INITIAL_CHIP_COUNT = 4;
 
 interface FilterChipsProps extends Omit<SearchCriteria, 'query'> {
   onChange: (changes: Partial<SearchCriteria>) => void;
@@ -17,6 +20,7 @@ export const FilterChips = memo(function FilterChips({
   onChange,
 }: Readonly<FilterChipsProps>): ReactElement {
   const { districts } = useContent((state) => getFacets(state.venues));
+  const stagedDistricts = useStagedItems(districts, INITIAL_CHIP_COUNT);
   return (
     // The key scrolls the row back to its start, where the subcategory's chip appears.
     <ChipRow key={subcategory}>
@@ -34,7 +38,7 @@ export const FilterChips = memo(function FilterChips({
         isSelected={isOpenNow}
         onPress={() => onChange({ isOpenNow: !isOpenNow })}
       />
-      {districts.map((name) => (
+      {stagedDistricts.map((name) => (
         <Chip
           key={name}
           label={name}

@@ -14,10 +14,12 @@ import { useCityTime } from '@/hooks/useCityTime';
 import { useContent } from '@/hooks/useContent';
 import { useSortOrigin } from '@/hooks/useSortOrigin';
 import { useVenueIdsWithOffers } from '@/hooks/useVenueIdsWithOffers';
+import { useStagedItems } from '@/hooks/useStagedItems';
 import { exploreStrings } from '@/i18n/explore.strings';
 import { VenueCard } from './VenueCard';
 
 const CARD_COUNT = 6;
+const INITIAL_CARD_COUNT = 2;
 
 /** Leaves out offices and schools, which are open but take no casual visitors. */
 const FEATURED_CATEGORIES = ['food', 'attraction', 'shop', 'service'] as const;
@@ -43,6 +45,7 @@ export function OpenVenueRail({
     const openVenues = filterVenues(venues, { categories: FEATURED_CATEGORIES, openAt: cityTime });
     return sortVenuesByDistance(openVenues, origin).slice(0, CARD_COUNT);
   }, [venues, cityTime, origin]);
+  const stagedVenues = useStagedItems(nearestVenues, INITIAL_CARD_COUNT);
   if (nearestVenues.length === 0) return null;
 
   return (
@@ -67,7 +70,7 @@ export function OpenVenueRail({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.row}
       >
-        {nearestVenues.map((venue) => (
+        {stagedVenues.map((venue) => (
           <VenueCard
             key={venue.id}
             venue={venue}

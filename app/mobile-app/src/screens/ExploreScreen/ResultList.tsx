@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Venue } from '@rambla/core';
@@ -10,11 +10,18 @@ import { useContentRefresh } from '@/hooks/useContentRefresh';
 import { useLocation } from '@/hooks/useLocation';
 import { useSortOrigin } from '@/hooks/useSortOrigin';
 import { useVenueRowDetails } from '@/hooks/useVenueRowDetails';
-import { useVenueSearch, type SearchCriteria } from '@/hooks/useVenueSearch';
+import { hasActiveCriteria, useVenueSearch, type SearchCriteria } from '@/hooks/useVenueSearch';
+import { useStagedItems } from '@/hooks/useStagedItems';
 import { exploreStrings } from '@/i18n/explore.strings';
 import { formatVenueCount } from '@/i18n/venue.strings';
 import { NoResults } from './NoResults';
 import { SuggestionChips } from './SuggestionChips';
+
+/** The rows that fit above the keyboard. */
+const INITIAL_ROW_COUNT = 4;
+
+/** Short, because each keystroke renders every mounted row again. */
+const DRAW_DISTANCE = 100;
 
 interface ResultListProps {
   criteria: SearchCriteria;
@@ -31,17 +38,19 @@ export function ResultList({
 }: Readonly<ResultListProps>): ReactElement {
   const { fix } = useLocation();
   const { venues, order, isFilteredOut } = useVenueSearch(criteria, useSortOrigin(fix));
+  const stagedVenues = useStagedItems(venues, INITIAL_ROW_COUNT);
   const getRowDetails = useVenueRowDetails(fix);
   const paddingBottom = useBottomPadding();
   const refreshProps = useContentRefresh();
 
   const listRef = useRef<FlashListRef<Venue>>(null);
-  useLayoutEffect(() => listRef.current?.scrollToTop({ animated: false }), [criteria]);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [criteria]);
 
   return (
     <FlashList
       ref={listRef}
-      data={venues}
+      data={stagedVenues}
+      drawDistance={DRAW_DISTANCE}
       renderItem={({ item, index }) => (
         <GroupedRow isFirst={index === 0} isLast={index === venues.length - 1} style={styles.row}>
           <VenueRow venue={item} onPress={onVenuePress} {...getRowDetails(item)} />
@@ -68,11 +77,17 @@ export function ResultList({
         </>
       }
       ListEmptyComponent={
-        <NoResults
-          query={criteria.query}
-          isFilteredOut={isFilteredOut}
-          onCriteriaChange={onCriteriaChange}
-        />
+        hasActiveCriteria(criteria) ? (
+          <NoResults
+            query={criteria.query}
+            isFilteredOut={isFilteredOut}
+            onCriteriaChange={onCriteriaChange}
+          />
+        ) : (
+          <Text color="muted" align="center" style={styles.hint}>
+            {exploreStrings.keepTyping}
+          </Text>
+        )
       }
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -85,6 +100,7 @@ export function ResultList({
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: spacing.lg },
+  hint: { padding: spacing.xl },
   summary: {
     flexDirection: 'row',
     alignItems: 'baseline',

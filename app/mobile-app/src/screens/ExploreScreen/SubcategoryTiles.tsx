@@ -5,6 +5,7 @@ import { spacing } from '@rambla/tokens';
 import { Icon, XStack } from '@/components/ui';
 import { useContent } from '@/hooks/useContent';
 import type { SearchCriteria } from '@/hooks/useVenueSearch';
+import { useStagedItems } from '@/hooks/useStagedItems';
 import { exploreStrings } from '@/i18n/explore.strings';
 import { getFacets } from '@/stores/venueIndexes';
 import { SubcategorySheet } from './SubcategorySheet';
@@ -21,6 +22,8 @@ const FEATURED_SUBCATEGORIES: readonly Subcategory[] = [
   'theatre',
 ];
 
+const INITIAL_TILE_COUNT = 6;
+
 interface SubcategoryTilesProps {
   onCriteriaChange: (changes: Partial<SearchCriteria>) => void;
 }
@@ -30,6 +33,10 @@ export const SubcategoryTiles = memo(function SubcategoryTiles({
 }: Readonly<SubcategoryTilesProps>): ReactElement | null {
   const { subcategories } = useContent((state) => getFacets(state.venues));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const featuredSubcategories = useStagedItems(
+    FEATURED_SUBCATEGORIES.filter((key) => subcategories.includes(key)),
+    INITIAL_TILE_COUNT,
+  );
   if (subcategories.length === 0) return null;
   return (
     <>
@@ -39,7 +46,7 @@ export const SubcategoryTiles = memo(function SubcategoryTiles({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.row}
       >
-        {FEATURED_SUBCATEGORIES.filter((key) => subcategories.includes(key)).map((subcategory) => (
+        {featuredSubcategories.map((subcategory) => (
           <SubcategoryTile
             key={subcategory}
             subcategory={subcategory}

@@ -39,9 +39,9 @@ export function SuggestionChips({
           testID="subcategory-suggestion"
         />
       ))}
-      {streets.slice(0, MAX_CHIP_COUNT_PER_KIND).map(({ name }) => (
+      {streets.slice(0, MAX_CHIP_COUNT_PER_KIND).map(({ name }, index) => (
         <Chip
-          key={name}
+          key={index}
           label={name}
           icon="signpost"
           fill="soft"

@@ -86,10 +86,11 @@ describe('browsing', () => {
 });
 
 describe('searching', () => {
-  it('keeps the streets until the second character', async () => {
+  it('lists no results for one character', async () => {
     await renderApp({ content });
     await search('c');
-    expect(screen.getByText('Streets A–Z')).toBeOnTheScreen();
+    expect(getListedNames()).toEqual([]);
+    expect(screen.getByText('Keep typing to search.')).toBeOnTheScreen();
   });
 
   it('shows the name, type, status and distance of a result', async () => {
