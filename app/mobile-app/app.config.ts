@@ -5,10 +5,6 @@ import { version } from './package.json';
 import { readApiBaseUrl } from './plugins/readApiBaseUrl';
 import { withGoogleMapsKeyCheck } from './plugins/withGoogleMapsKeyCheck';
 
-const applicationId = process.env.APPLICATION_ID ?? 'app.rambla.guide';
-const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
-const buildNumber = process.env.BUILD_NUMBER ?? '1';
-
 const LOCATION_PURPOSE =
   'Rambla uses your location to show how far places are, to guide you there and to check you in ' +
   'on trails and treasure hunts. It never leaves your phone.';
@@ -30,75 +26,84 @@ const ACCESSED_API_REASONS = {
   SystemBootTime: '35F9.1',
 };
 
-const config: ExpoConfig = {
-  name: 'Rambla',
-  slug: 'rambla',
-  scheme: 'rambla',
-  version,
-  platforms: ['ios', 'android'],
-  orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
-  icon: './assets/brand/icon.png',
-  primaryColor: palettes.light.primary,
-  extra: { apiBaseUrl: readApiBaseUrl(process.env) },
-  ios: {
-    bundleIdentifier: applicationId,
-    buildNumber,
-    config: { usesNonExemptEncryption: false },
-    privacyManifests: {
-      NSPrivacyTracking: false,
-      NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((dataType) => ({
-        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
-        NSPrivacyCollectedDataTypeLinked: true,
-        NSPrivacyCollectedDataTypeTracking: false,
-        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
-      })),
-      NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(([category, reason]) => ({
-        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
-        NSPrivacyAccessedAPITypeReasons: [reason],
-      })),
-    },
-  },
-  android: {
-    package: applicationId,
-    versionCode: Number(buildNumber),
-    allowBackup: false,
-    adaptiveIcon: {
-      foregroundImage: './assets/brand/adaptive-icon.png',
-      monochromeImage: './assets/brand/adaptive-icon.png',
-      backgroundColor: palettes.light.primary,
-    },
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.USE_BIOMETRIC',
-      'android.permission.USE_FINGERPRINT',
-    ],
-  },
-  plugins: [
-    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
-    [
-      'expo-location',
-      {
-        locationWhenInUsePermission: LOCATION_PURPOSE,
-        locationAlwaysAndWhenInUsePermission: false,
-        locationAlwaysPermission: false,
-        motionUsagePermission: false,
-      },
-    ],
-    ['expo-secure-store', { faceIDPermission: false }],
-    [
-      'expo-splash-screen',
-      {
-        image: './assets/brand/logo.png',
-        imageWidth: 112,
-        backgroundColor: palettes.light.background,
-        dark: { image: './assets/brand/logo.png', backgroundColor: palettes.dark.background },
-      },
-    ],
-    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
-  ],
-};
+/** A function, because Expo loads this module before it sets NODE_ENV and reads `.env` files. */
+export default function createConfig(): ExpoConfig {
+  const applicationId = process.env.APPLICATION_ID ?? 'app.rambla.guide';
+  const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+  const buildNumber = process.env.BUILD_NUMBER ?? '1';
 
-export default withGoogleMapsKeyCheck(config, googleMapsApiKey);
+  const config: ExpoConfig = {
+    name: 'Rambla',
+    slug: 'rambla',
+    scheme: 'rambla',
+    version,
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: './assets/brand/icon.png',
+    primaryColor: palettes.light.primary,
+    extra: { apiBaseUrl: readApiBaseUrl(process.env) },
+    ios: {
+      bundleIdentifier: applicationId,
+      buildNumber,
+      config: { usesNonExemptEncryption: false },
+      privacyManifests: {
+        NSPrivacyTracking: false,
+        NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((dataType) => ({
+          NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+          NSPrivacyCollectedDataTypeLinked: true,
+          NSPrivacyCollectedDataTypeTracking: false,
+          NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+        })),
+        NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(
+          ([category, reason]) => ({
+            NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+            NSPrivacyAccessedAPITypeReasons: [reason],
+          }),
+        ),
+      },
+    },
+    android: {
+      package: applicationId,
+      versionCode: Number(buildNumber),
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: './assets/brand/adaptive-icon.png',
+        monochromeImage: './assets/brand/adaptive-icon.png',
+        backgroundColor: palettes.light.primary,
+      },
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.USE_BIOMETRIC',
+        'android.permission.USE_FINGERPRINT',
+      ],
+    },
+    plugins: [
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: LOCATION_PURPOSE,
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: './assets/brand/logo.png',
+          imageWidth: 112,
+          backgroundColor: palettes.light.background,
+          dark: { image: './assets/brand/logo.png', backgroundColor: palettes.dark.background },
+        },
+      ],
+      ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
+    ],
+  };
+
+  return withGoogleMapsKeyCheck(config, googleMapsApiKey);
+}

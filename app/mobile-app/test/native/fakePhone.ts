@@ -1,7 +1,7 @@
 import './mockSqlite';
 import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import { AppState, type AppStateStatus } from 'react-native';
-import { requireNativeModule } from 'expo';
 import { File, Paths } from 'expo-file-system';
 import type { Coordinates } from '@rambla/core';
 import { closeDatabases, createDatabaseFile, databaseFiles } from './fakeSqliteModule';
@@ -29,7 +29,7 @@ const ONE_TILE_DATABASE = `
 
 /** Copies a bundled asset to the simulated file system; the tiles are cut down to one. */
 async function mockInstallAsset(assetPath: string): Promise<string> {
-  const file = new File(Paths.cache, assetPath.split('/').at(-1));
+  const file = new File(Paths.cache, path.basename(assetPath));
   const isTileAsset = assetPath.endsWith('.db');
   file.write(
     isTileAsset
@@ -39,23 +39,28 @@ async function mockInstallAsset(assetPath: string): Promise<string> {
   return file.uri;
 }
 
+/** Returns the object that jest-expo puts in the place of a package's native module. */
+function getNativeModule(packageName: string, moduleName: string) {
+  return require(path.join(path.dirname(require.resolve(packageName)), moduleName)).default;
+}
+
 /** Gives the native modules the behaviour of a phone with a new installation. */
 export async function installOnFakePhone() {
   await closeDatabases();
   databaseFiles.clear();
 
   const keychain = new Map<string, string>();
-  Object.assign(requireNativeModule('ExpoSecureStore'), {
+  Object.assign(getNativeModule('expo-secure-store', 'ExpoSecureStore'), {
     getValueWithKeyAsync: async (key) => keychain.get(key) ?? null,
     setValueWithKeyAsync: async (value, key) => keychain.set(key, value),
     deleteValueWithKeyAsync: async (key) => keychain.delete(key),
   });
-  requireNativeModule('ExpoCrypto').randomUUID = require('node:crypto').randomUUID;
+  getNativeModule('expo-crypto', 'ExpoCrypto').randomUUID = require('node:crypto').randomUUID;
 
   const watchIds = new Set<number>();
   const locationListeners = [];
   const location = { status: 'undetermined', promptCount: 0 };
-  Object.assign(requireNativeModule('ExpoLocation'), {
+  Object.assign(getNativeModule('expo-location', 'ExpoLocation'), {
     hasServicesEnabledAsync: async () => true,
     getLastKnownPositionAsync: async () => null,
     getForegroundPermissionsAsync: async () => ({ status: location.status }),

@@ -1,0 +1,120 @@
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { APP_DIRECTORY, ROOT_DIRECTORY, runExpo } from '../runExpo';
+
+const TIMEOUT_MS = 240_000;
+const SETTINGS = { GOOGLE_MAPS_API_KEY: 'test-maps-key', APPLICATION_ID: 'org.example.guide' };
+const PREBUILD = ['prebuild', '--no-install'];
+
+const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'rambla-prebuild-'));
+
+/** Prebuild edits package.json, so it runs on a copy. */
+function copyProject(name) {
+  const directory = path.join(temporaryDirectory, name);
+  for (const entry of ['app.config.ts', 'package.json', 'plugins', 'assets/brand']) {
+    cpSync(path.join(APP_DIRECTORY, entry), path.join(directory, entry), { recursive: true });
+  }
+  symlinkSync(path.join(ROOT_DIRECTORY, 'node_modules'), path.join(directory, 'node_modules'));
+  return directory;
+}
+
+afterAll(() => rmSync(temporaryDirectory, { recursive: true }));
+
+describe('expo prebuild', () => {
+  const directory = copyProject('complete');
+  const readProjectFile = (filePath) => readFileSync(path.join(directory, filePath), 'utf8');
+  const readInfoPlist = () => readProjectFile('ios/Rambla/Info.plist').replace(/>\s+</g, '><');
+  const readManifest = () => readProjectFile('android/app/src/main/AndroidManifest.xml');
+
+  beforeAll(() => runExpo(directory, PREBUILD, SETTINGS), TIMEOUT_MS);
+
+  it('uses APPLICATION_ID on both platforms', () => {
+    expect(readProjectFile('ios/Rambla.xcodeproj/project.pbxproj')).toMatch(
+      /BUNDLE_IDENTIFIER = "?org\.example\.guide/,
+    );
+    expect(readProjectFile('android/app/build.gradle')).toContain(
+      "applicationId 'org.example.guide'",
+    );
+  });
+
+  it('registers the link scheme on both platforms', () => {
+    expect(readInfoPlist()).toContain(
+      '<key>CFBundleURLSchemes</key><array><string>rambla</string>',
+    );
+    expect(readManifest()).toContain('android:scheme="rambla"');
+  });
+
+  it.each([
+    'ios/Rambla/Images.xcassets/AppIcon.appiconset/App-Icon-1024x1024@1x.png',
+    'android/app/src/main/res/mipmap-xxxhdpi/ic_launcher_foreground.webp',
+  ])('writes the icon %s', (filePath) => {
+    expect(existsSync(path.join(directory, filePath))).toBe(true);
+  });
+
+  it('explains on iOS why it needs the location', () => {
+    expect(readInfoPlist()).toContain(
+      'NSLocationWhenInUseUsageDescription</key><string>Rambla uses your location to',
+    );
+  });
+
+  it('declares no iOS permission for background location, motion or Face ID', () => {
+    expect(readInfoPlist()).not.toMatch(
+      /NSLocationAlways|NSMotionUsage|NSFaceID|UIBackgroundModes/,
+    );
+  });
+
+  it('requests only the Android permissions that the app uses', () => {
+    const permissions = [
+      ...readManifest().matchAll(
+        /<uses-permission android:name="android\.permission\.(\w+)"([^>]*)>/g,
+      ),
+    ]
+      .filter(([, , attributes]) => !attributes.includes('tools:node="remove"'))
+      .map(([, name]) => name);
+
+    expect(permissions).toEqual([
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'INTERNET',
+      'VIBRATE',
+    ]);
+  });
+
+  it('allows no cleartext traffic to the internet in a release', () => {
+    expect(readInfoPlist()).toContain('<key>NSAllowsArbitraryLoads</key><false/>');
+    expect(readManifest()).not.toContain('usesCleartextTraffic');
+  });
+
+  it('writes the privacy manifest', () => {
+    expect(readProjectFile('ios/Rambla/PrivacyInfo.xcprivacy')).toContain(
+      'NSPrivacyCollectedDataTypeEmailAddress',
+    );
+  });
+
+  it('adopts the iOS scene life cycle', () => {
+    expect(readInfoPlist()).toContain('EXExpoAppSceneDelegate');
+  });
+
+  it('passes the Google Maps key to Android', () => {
+    expect(readManifest()).toContain('android:value="test-maps-key"');
+  });
+});
+
+describe('a build with a wrong setting', { timeout: TIMEOUT_MS }, () => {
+  it('stops on Android without the Google Maps key', async () => {
+    const prebuild = runExpo(copyProject('no-key'), [...PREBUILD, '--platform', 'android'], {});
+
+    await expect(prebuild).rejects.toThrow('GOOGLE_MAPS_API_KEY is not set');
+  });
+
+  it.each([
+    ['missing', {}],
+    ['cleartext', { EXPO_PUBLIC_API_URL: 'http://api.example.com' }],
+  ])('refuses to bundle a release with a %s API address', async (name, settings) => {
+    await expect(runExpo(copyProject(name), ['export'], settings)).rejects.toThrow(
+      'EXPO_PUBLIC_API_URL must be an https:// URL',
+    );
+  });
+});
