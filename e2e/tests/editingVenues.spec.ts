@@ -170,6 +170,7 @@ test('search and filters survive opening a venue and a reload', async ({ office,
 
   await office.page.getByRole('link', { name: cafe.name }).click();
   await office.page.getByRole('link', { name: 'Back to venues' }).click();
+  await office.page.getByRole('grid').waitFor();
   await office.page.reload();
 
   await expect(office.page.getByRole('searchbox')).toHaveValue('cafe nor');

@@ -1,43 +1,56 @@
-import { Link, Stack, Typography } from '@mui/material';
-import type { ReactElement, ReactNode } from 'react';
-import { Link as RouterLink, useLocation } from 'react-router';
+import { styled } from '@mui/material';
+import type { MouseEvent, ReactElement, ReactNode } from 'react';
+import { Link } from 'react-router';
 
 interface TextCellProps {
   text: string;
   detail?: string;
-  /** Makes `text` a link. */
+  /** Makes `text` a link to the page that a click on its row opens. */
   path?: string;
   leading?: ReactNode;
 }
 
+// Cells mount while the table scrolls, so they use one static style instead of `sx`.
+const CellRoot = styled('div')(({ theme }) => ({
+  ...theme.typography.body2,
+  display: 'flex',
+  alignItems: 'center',
+  gap: theme.spacing(1.5),
+  height: '100%',
+  '& > div:last-of-type': { minWidth: 0 },
+  '& p': { margin: 0, overflow: 'hidden', textOverflow: 'ellipsis' },
+  '& p + p': { color: theme.vars.palette.text.secondary },
+  '& a': {
+    ...theme.typography.subtitle1,
+    color: 'inherit',
+    textDecoration: 'none',
+    '&:hover, &:focus-visible': { textDecoration: 'underline' },
+  },
+}));
+
+/** Leaves a plain click to the row, and a click for a new tab or window to the browser. */
+function handleLinkClick(event: MouseEvent): void {
+  if (event.ctrlKey || event.metaKey || event.shiftKey) event.stopPropagation();
+  else event.preventDefault();
+}
+
 /** A table cell of two lines. */
 export function TextCell({ text, detail, path, leading }: Readonly<TextCellProps>): ReactElement {
-  const { search } = useLocation();
   return (
-    <Stack direction="row" sx={{ height: '100%', alignItems: 'center', gap: 1.5 }}>
+    <CellRoot>
       {leading}
-      <Stack sx={{ minWidth: 0 }}>
-        {path ? (
-          <Link
-            component={RouterLink}
-            to={path}
-            state={{ listSearch: search }}
-            variant="subtitle1"
-            color="textPrimary"
-            noWrap
-            onClick={(event) => event.stopPropagation()}
-          >
-            {text}
-          </Link>
-        ) : (
-          <Typography variant="body2" noWrap>
-            {text}
-          </Typography>
-        )}
-        <Typography variant="body2" color="textSecondary" noWrap>
-          {detail}
-        </Typography>
-      </Stack>
-    </Stack>
+      <div>
+        <p>
+          {path ? (
+            <Link to={path} onClick={handleLinkClick}>
+              {text}
+            </Link>
+          ) : (
+            text
+          )}
+        </p>
+        <p>{detail}</p>
+      </div>
+    </CellRoot>
   );
 }

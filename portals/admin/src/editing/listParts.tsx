@@ -4,7 +4,7 @@ import { Button } from '@mui/material';
 import type { GridColDef } from '@mui/x-data-grid';
 import type { ContentKind } from '@rambla/core';
 import type { ReactElement } from 'react';
-import { Link, useLocation, useNavigate } from 'react-router';
+import { Link, useNavigate } from 'react-router';
 import { getRecordPath, type RecordOf } from '../api/records';
 import { EmptyState } from '../components/EmptyState';
 import { TextCell } from '../components/TextCell';
@@ -51,6 +51,6 @@ export function createLastChangeColumn<Row extends RecordOf>(): GridColDef<Row> 
 /** Passes the list's filters along, so that the editor's back link returns to them. */
 export function useRowClickHandler(kind: ContentKind): (row: { id: string | number }) => void {
   const navigate = useNavigate();
-  const { search } = useLocation();
-  return ({ id }) => navigate(getRecordPath(kind, String(id)), { state: { listSearch: search } });
+  return ({ id }) =>
+    navigate(getRecordPath(kind, String(id)), { state: { listSearch: window.location.search } });
 }

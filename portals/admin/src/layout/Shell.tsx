@@ -1,10 +1,11 @@
 import MenuIcon from '@mui/icons-material/MenuRounded';
 import { Box, Button, Drawer, IconButton, Stack } from '@mui/material';
 import { radii } from '@rambla/tokens';
-import { Suspense, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Outlet, useLocation } from 'react-router';
+import { CityContext, useCityQuery } from '../api/city';
 import { Brand } from '../components/Brand';
-import { LoadingState } from '../components/LoadingState';
+import { QueryGate } from '../components/QueryGate';
 import { Sidebar } from './Sidebar';
 
 const panelStyle = {
@@ -24,6 +25,7 @@ export function Shell(): ReactElement {
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
   const mainRef = useRef<HTMLElement>(null);
   const { pathname } = useLocation();
+  const cityQuery = useCityQuery();
   const closeDrawer = (): void => setIsDrawerOpen(false);
 
   useEffect(() => {
@@ -63,9 +65,13 @@ export function Shell(): ReactElement {
       </Drawer>
       <Box component="main" id="main" ref={mainRef} tabIndex={-1} sx={panelStyle}>
         <Stack spacing={3} useFlexGap sx={{ minHeight: '100%', p: { xs: 2, md: 4 } }}>
-          <Suspense fallback={<LoadingState />}>
-            <Outlet />
-          </Suspense>
+          <QueryGate query={cityQuery}>
+            {(city) => (
+              <CityContext value={city}>
+                <Outlet />
+              </CityContext>
+            )}
+          </QueryGate>
         </Stack>
       </Box>
     </Stack>

@@ -2,7 +2,7 @@ import type { SvgIconComponent } from '@mui/icons-material';
 import PhotoIcon from '@mui/icons-material/ImageOutlined';
 import PlaceIcon from '@mui/icons-material/PlaceOutlined';
 import ClockIcon from '@mui/icons-material/ScheduleRounded';
-import { Stack } from '@mui/material';
+import { styled } from '@mui/material';
 import { isVenueDetailMissing, VENUE_DETAILS, type Venue, type VenueDetail } from '@rambla/core';
 import type { ReactElement } from 'react';
 
@@ -12,13 +12,19 @@ const DETAILS: Record<VenueDetail, { label: string; Icon: SvgIconComponent }> = 
   threeWordAddress: { label: 'three-word address', Icon: PlaceIcon },
 };
 
-const iconStyle = { width: 28, height: 28, p: '5px', borderRadius: '50%' };
-const presentStyle = { ...iconStyle, color: 'primary.main', bgcolor: 'action.selected' };
-const missingStyle = { ...iconStyle, color: 'outline', opacity: 0.55 };
+const IconRow = styled('div')(({ theme: { vars } }) => ({
+  display: 'flex',
+  alignItems: 'center',
+  gap: 4,
+  height: '100%',
+  '& svg': { width: 28, height: 28, padding: 5, borderRadius: '50%' },
+  '& .is-present': { color: vars.palette.primary.main, background: vars.palette.action.selected },
+  '& .is-missing': { color: vars.palette.outline, opacity: 0.55 },
+}));
 
 export function VenueDetailIcons({ venue }: Readonly<{ venue: Venue }>): ReactElement {
   return (
-    <Stack direction="row" sx={{ height: '100%', alignItems: 'center', gap: 0.5 }}>
+    <IconRow>
       {VENUE_DETAILS.map((detail) => {
         const { label, Icon } = DETAILS[detail];
         const isMissing = isVenueDetailMissing(venue, detail);
@@ -26,10 +32,10 @@ export function VenueDetailIcons({ venue }: Readonly<{ venue: Venue }>): ReactEl
           <Icon
             key={detail}
             titleAccess={`${isMissing ? 'No' : 'Has'} ${label}`}
-            sx={isMissing ? missingStyle : presentStyle}
+            className={isMissing ? 'is-missing' : 'is-present'}
           />
         );
       })}
-    </Stack>
+    </IconRow>
   );
 }
