@@ -60,7 +60,7 @@ export const itineraryStrings = {
     getMoveDown: (name: string): string => `Move down: ${name}`,
     getRemove: (name: string): string => `Remove ${name}`,
     getMoved: (position: number): string => `Moved to position ${position}`,
-    getClosedOn: (date: string): string => `Closed on ${date}`,
+    getClosedOn: (date: string): string => `Closed ${date}`,
     shortestOrder: 'Shortest order',
     getDistanceSaved: (distance: string): string => `Reordered: ${distance} less walking`,
     noShorterOrder: 'We found no shorter order from your first stop.',

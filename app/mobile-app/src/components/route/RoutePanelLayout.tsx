@@ -26,7 +26,7 @@ export function RoutePanelLayout({
   const boxShadow = useFloatingShadow();
   const { top } = useSafeAreaInsets();
   return (
-    <>
+    <YStack flex={1} overflow="hidden">
       <YStack flex={11} marginBottom={-PANEL_OVERLAP}>
         <RouteMap {...map} coveredInsets={{ top: top + HEADER_HEIGHT, bottom: PANEL_OVERLAP }} />
         <YStack
@@ -50,7 +50,7 @@ export function RoutePanelLayout({
           {children}
         </ScreenScrollView>
       </YStack>
-    </>
+    </YStack>
   );
 }
 

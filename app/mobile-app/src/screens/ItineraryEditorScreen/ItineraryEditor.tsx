@@ -63,14 +63,14 @@ export function ItineraryEditor({
               label={strings.viewOnMap}
               icon="map"
               variant="soft"
-              style={styles.action}
+              style={styles.mapAction}
               onPress={() => onViewMap(getValues('name'), venueIds)}
             />
           )}
           <Button
             label={strings.save}
             isBusy={formState.isSubmitting}
-            style={styles.action}
+            style={styles.saveAction}
             onPress={handleSubmit(saveItinerary)}
           />
         </>
@@ -95,4 +95,7 @@ export function ItineraryEditor({
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  mapAction: { flexGrow: 1, flexShrink: 1 },
+  saveAction: { flexGrow: 1 },
+});

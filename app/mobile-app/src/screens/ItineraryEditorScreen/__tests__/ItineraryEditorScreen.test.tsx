@@ -94,7 +94,7 @@ describe('the date', () => {
     venues[0]!.openingHours = [{ day: 1, opens: '09:00', closes: '17:00' }];
     venues[1]!.openingHours = [{ day: 0, opens: '09:00', closes: '17:00' }];
     await renderEditor({ date: '2027-01-17' }, venues);
-    expect(screen.getAllByText('Closed on Sun 17 Jan')).toHaveLength(1);
+    expect(screen.getAllByText('Closed Sun 17 Jan')).toHaveLength(1);
   });
 });
 
