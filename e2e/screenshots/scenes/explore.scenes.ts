@@ -6,8 +6,8 @@ import type { Scene, SceneContext } from '../scene';
 const { venues, offers } = createSampleContent(new Date(MONDAY_MORNING));
 
 const completeVenue = venues.find(
-  ({ id, websiteUrl, phone }) =>
-    websiteUrl && phone && offers.some(({ venueId }) => venueId === id),
+  ({ id, category, websiteUrl, phone }) =>
+    category === 'food' && websiteUrl && phone && offers.some(({ venueId }) => venueId === id),
 );
 const longestNameVenue = venues.reduce((a, b) => (b.name.length > a.name.length ? b : a));
 

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import type { Venue } from '@rambla/core';
-import { radii } from '@rambla/tokens';
+import { lineHeights, radii } from '@rambla/tokens';
 import { Text } from '@/components/ui';
 import { useStatusText } from '@/hooks/useStatusText';
 import type { StatusText } from '@/i18n/status.strings';
 import { useColors } from '@/theme';
+
+const DOT_SIZE = 8;
 
 /** A status dot and its words, for a caller that already has the text. */
 export function StatusLine({ status, headline, detail }: Readonly<StatusText>): ReactElement {
@@ -28,5 +30,10 @@ export function VenueStatusLabel({ venue }: Readonly<{ venue: Venue }>): ReactEl
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexShrink: 1, gap: 6 },
-  dot: { marginTop: 5, width: 8, height: 8, borderRadius: radii.pill },
+  dot: {
+    marginTop: (lineHeights.meta * PixelRatio.getFontScale() - DOT_SIZE) / 2,
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: radii.pill,
+  },
 });

@@ -12,6 +12,7 @@ import { spacing } from '@rambla/tokens';
 import { EmptyState, useBottomPadding } from '@/components/ui';
 import { useContent } from '@/hooks/useContent';
 import { useContentRefresh } from '@/hooks/useContentRefresh';
+import { useStagedItems } from '@/hooks/useStagedItems';
 import { exploreStrings } from '@/i18n/explore.strings';
 import { getStreetIndex } from '@/stores/venueIndexes';
 import { illustrations } from '@/theme/illustrations';
@@ -45,6 +46,7 @@ export const BrowseList = memo(function BrowseList({
     () => createStreetListModel(streets),
     [streets],
   );
+  const stagedLetters = useStagedItems(letters, 0);
   const paddingBottom = useBottomPadding();
   const refreshProps = useContentRefresh();
   const listRef = useRef<FlashListRef<StreetListItem>>(null);
@@ -105,9 +107,9 @@ export const BrowseList = memo(function BrowseList({
         testID="street-list"
         {...refreshProps}
       />
-      {letters.length > 1 && (
+      {stagedLetters.length > 1 && (
         <Animated.View style={[styles.index, { bottom: paddingBottom }, indexStyle]}>
-          <LetterIndex letters={letters} onSelect={scrollToLetter} />
+          <LetterIndex letters={stagedLetters} onSelect={scrollToLetter} />
         </Animated.View>
       )}
     </View>

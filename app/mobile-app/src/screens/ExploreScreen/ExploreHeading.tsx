@@ -1,22 +1,31 @@
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { lineHeights, spacing } from '@rambla/tokens';
 import { PageHeading } from '@/components/ui';
 import { useServices } from '@/hooks/useAppContext';
 import { exploreStrings } from '@/i18n/explore.strings';
 import { Skyline } from './Skyline';
 
-const MIN_WIDTH_FOR_SKYLINE = 375;
-
 /** The height at the default text size. */
 export const DEFAULT_HEADING_HEIGHT = spacing.md + 2 * lineHeights.heading + spacing.md;
 
+// On a narrow screen, or with enlarged text, the words would run into the skyline.
+const MIN_WIDTH_FOR_SKYLINE = 375;
+const MAX_HEIGHT_FOR_SKYLINE = DEFAULT_HEADING_HEIGHT + 2;
+
 export const ExploreHeading = memo(function ExploreHeading(): ReactElement {
   const { city } = useServices();
-  const { width, fontScale } = useWindowDimensions();
+  const [hasRoomForSkyline, setHasRoomForSkyline] = useState(true);
   return (
-    <View style={styles.heading}>
-      {width / fontScale >= MIN_WIDTH_FOR_SKYLINE && <Skyline style={styles.skyline} />}
+    <View
+      style={styles.heading}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setHasRoomForSkyline(
+          layout.width >= MIN_WIDTH_FOR_SKYLINE && layout.height <= MAX_HEIGHT_FOR_SKYLINE,
+        )
+      }
+    >
+      {hasRoomForSkyline && <Skyline style={styles.skyline} />}
       <PageHeading title={exploreStrings.getTitle(city.name)} subtitle={exploreStrings.subtitle} />
     </View>
   );

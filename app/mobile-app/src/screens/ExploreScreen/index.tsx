@@ -1,4 +1,5 @@
 import { useCallback, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { ContentGate } from '@/components/content/ContentGate';
 import { Screen, YStack } from '@/components/ui';
 import { useContent } from '@/hooks/useContent';
@@ -10,11 +11,17 @@ import { ExploreSkeleton } from './ExploreSkeleton';
 export function ExploreScreen({ navigation }: Readonly<TabScreenProps<'Explore'>>): ReactElement {
   const isContentReady = useContent((state) => state.status === 'ready');
   const openVenue = useCallback(
-    (venueId: string) => navigation.navigate('Venue', { venueId }),
+    (venueId: string) => {
+      Keyboard.dismiss();
+      navigation.navigate('Venue', { venueId });
+    },
     [navigation],
   );
   const openStreet = useCallback(
-    (street: string) => navigation.navigate('Street', { street }),
+    (street: string) => {
+      Keyboard.dismiss();
+      navigation.navigate('Street', { street });
+    },
     [navigation],
   );
   return (

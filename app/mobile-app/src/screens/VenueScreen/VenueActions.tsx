@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { sizes } from '@rambla/tokens';
 import { FavouriteButton } from '@/components/account/FavouriteButton';
 import { AddToItinerarySheet } from '@/components/itinerary/AddToItinerarySheet';
-import { Button, IconButton } from '@/components/ui';
+import { Button, IconButton, XStack } from '@/components/ui';
 import { venueStrings } from '@/i18n/venue.strings';
 
 const MIN_WIDTH_FOR_BOTH_LABELS = 385;
@@ -23,7 +23,7 @@ export function VenueActions({
   const { width, fontScale } = useWindowDimensions();
   const openSheet = (): void => setIsSheetOpen(true);
   return (
-    <>
+    <XStack flex={1} flexWrap="wrap" gap="$sm">
       <FavouriteButton venueId={venueId} />
       {width / fontScale < MIN_WIDTH_FOR_BOTH_LABELS ? (
         <IconButton
@@ -52,8 +52,8 @@ export function VenueActions({
           onCreateItinerary();
         }}
       />
-    </>
+    </XStack>
   );
 }
 
-const styles = StyleSheet.create({ directions: { flex: 1 } });
+const styles = StyleSheet.create({ directions: { flexGrow: 1 } });

@@ -6,6 +6,7 @@ import {
   getDistanceMeters,
   getOverrideStatus,
   getVenueTypeLabel,
+  isAllDayPeriod,
   CATEGORY_LABELS,
   type Venue,
 } from '@rambla/core';
@@ -53,7 +54,7 @@ export function VenueSummary({ venue }: Readonly<{ venue: Venue }>): ReactElemen
           tone={statusText.status}
           icon={STATUS_ICONS[statusText.status]}
         />
-        {todayPeriods.length > 0 && (
+        {todayPeriods.some((period) => !isAllDayPeriod(period)) && (
           <Text variant="meta" color="muted">
             {`${venueStrings.today} ${formatDayPeriods(todayPeriods).join(', ')}`}
           </Text>

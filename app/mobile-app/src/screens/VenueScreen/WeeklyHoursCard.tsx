@@ -21,8 +21,9 @@ function DayRow({ day, lines, isToday, isClosed }: Readonly<DayRowProps>): React
     <XStack
       accessible
       alignItems="flex-start"
+      flexWrap="wrap"
       justifyContent="space-between"
-      gap="$md"
+      columnGap="$md"
       paddingHorizontal="$md"
       paddingVertical={10}
       borderRadius="$tile"
