@@ -164,6 +164,30 @@ test('"Move pin" moves the stop to the next click and adds none', async ({ offic
   expect(stops.map(({ lng }) => lng > CITY_CENTER.lng)).toEqual([false, true, false]);
 });
 
+test('dragging a pin moves its stop', async ({ office, server }) => {
+  await office.launch(server, `trails/${trail.id}`);
+  const pin = office.page.getByRole('application').getByText('2', { exact: true });
+
+  await pin.hover();
+  const { x, y } = (await pin.boundingBox())!;
+  await office.page.mouse.down();
+  await office.page.mouse.move(x + 100, y, { steps: 5 });
+  await office.page.mouse.up();
+  await office.page.getByText('Unsaved changes').waitFor();
+  await office.save('Publish changes');
+
+  const { stops } = (await fetchContent(server)).trails[0]!;
+  expect(stops.map(({ lng }) => lng > CITY_CENTER.lng)).toEqual([false, true, false]);
+});
+
+test('Enter on the map adds a stop', async ({ office, server }) => {
+  await office.launch(server, 'trails/new');
+
+  await office.page.getByRole('application').press('Enter');
+
+  await expect(office.page.getByRole('listitem', { name: 'stop 1' })).toBeVisible();
+});
+
 for (const [number, remainingIndex] of [
   [1, 1],
   [2, 0],

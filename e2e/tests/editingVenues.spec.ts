@@ -196,4 +196,28 @@ test.describe('with more venues than one page holds', () => {
 
     await expect(office.page.getByRole('grid').getByRole('link').first()).toHaveText('Venue 50');
   });
+
+  test('a search shows its first match although the list was scrolled', async ({
+    office,
+    server,
+  }) => {
+    await office.launch(server, 'venues');
+    await office.page.getByRole('link', { name: 'Venue 3', exact: true }).hover();
+    await office.page.mouse.wheel(0, 2000);
+    await office.page.getByRole('link', { name: 'Venue 40', exact: true }).waitFor();
+
+    await office.page.getByRole('searchbox').fill('venue 1');
+
+    await expect(office.page.getByRole('link', { name: 'Venue 1', exact: true })).toBeInViewport();
+  });
+
+  test('clearing a search that had no matches brings the list back', async ({ office, server }) => {
+    await office.launch(server, 'venues');
+    await office.page.getByRole('searchbox').fill('zzz');
+    await office.page.getByText('No venues match').waitFor();
+
+    await office.page.getByRole('searchbox').clear();
+
+    await expect(office.page.getByText('1–100 of 150')).toBeVisible();
+  });
 });

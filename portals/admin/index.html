@@ -5,7 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="color-scheme" content="light dark" />
     <meta name="robots" content="noindex" />
-    <link rel="icon" href="../../app/mobile-app/assets/brand/logo.svg" />
+    <link rel="icon" href="data:," />
   </head>
   <body>
     <div id="root"></div>

@@ -64,6 +64,30 @@ export const scenes: Scene[] = [
   createScene('venues-narrow', 'venues', {
     act: ({ page }) => page.setViewportSize(PHONE_VIEWPORT),
   }),
+  createScene('venues-error', 'offers', {
+    async act({ page }) {
+      await page.route('**/api/venues?*', (route) => route.abort());
+      await page.getByRole('link', { name: 'Venues' }).click();
+      await page.getByRole('button', { name: 'Retry' }).waitFor();
+    },
+  }),
+  createScene('venue-not-found', 'venues/unknown'),
+  createScene('venue-deleted', venuePath, {
+    async act(office) {
+      await office.deleteRecord();
+      await office.open(venuePath);
+      await office.page.getByRole('button', { name: 'Restore' }).waitFor();
+    },
+  }),
+  createScene('venue-copy-hours', venuePath, {
+    act: ({ page }) => page.getByRole('button', { name: 'Copy to other days' }).first().click(),
+  }),
+  createScene('offer-new', 'offers/new', {
+    async act({ page }) {
+      await page.getByRole('combobox', { name: 'Venue' }).fill('cafe');
+      await page.getByRole('option', { name: 'Café' }).first().waitFor();
+    },
+  }),
   createScene('venue', venuePath),
   createScene('venue-hours', venuePath, {
     act: ({ page }) =>

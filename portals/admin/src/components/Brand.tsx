@@ -5,6 +5,7 @@ import logoUrl from '../../../../app/mobile-app/assets/brand/logo.svg';
 export function Brand(): ReactElement {
   return (
     <Stack direction="row" spacing={1.25} sx={{ alignItems: 'center' }}>
+      <link rel="icon" href={logoUrl} />
       <img src={logoUrl} alt="" width={40} height={40} />
       <div>
         <Typography variant="h3" component="p">

@@ -3,6 +3,7 @@ import { useCallback, useState, type ReactElement, type ReactNode } from 'react'
 import { SnackbarContext, type ShowSnackbar, type SnackbarAction } from '../hooks/useSnackbar';
 
 const DISPLAY_DURATION_MS = 6000;
+const SAVE_BAR_CLEARANCE = '64px';
 
 interface Notification {
   key: number;
@@ -30,7 +31,8 @@ export function SnackbarProvider({ children }: Readonly<{ children: ReactNode }>
           key={notification.key}
           open
           autoHideDuration={DISPLAY_DURATION_MS}
-          anchorOrigin={{ vertical: 'top', horizontal: 'center' }}
+          anchorOrigin={{ vertical: 'bottom', horizontal: 'center' }}
+          sx={{ mb: SAVE_BAR_CLEARANCE }}
           onClose={(_, reason) => reason !== 'clickaway' && setNotification(undefined)}
           message={notification.message}
           action={

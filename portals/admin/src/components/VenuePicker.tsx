@@ -16,13 +16,13 @@ type VenuePickerProps = Pick<TextFieldProps, 'error' | 'helperText' | 'inputRef'
 export function VenuePicker(props: Readonly<VenuePickerProps>): ReactElement {
   const { value, onChange, disabled, ...textFieldProps } = props;
   const [search, setSearch] = useState<string>();
-  const { data, error, isPending } = useVenuePage({ search });
+  const { data, error, isPending, isPlaceholderData } = useVenuePage({ search });
   const venues = data?.records.slice(0, MAX_OPTION_COUNT).map((record) => record.data) ?? [];
 
   return (
     <Autocomplete
       fullWidth
-      autoHighlight
+      autoHighlight={!isPlaceholderData}
       disabled={disabled}
       options={venues}
       value={value}

@@ -1,6 +1,7 @@
 import { Button, Stack, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
+import { hasStatus } from '../api/ApiError';
 
 interface SaveBarProps {
   hasDrafts: boolean;
@@ -34,7 +35,9 @@ export function SaveBar(props: Readonly<SaveBarProps>): ReactElement {
   const { hasDrafts, isDraft, isNew, isSaving, error, onSave } = props;
   const { isDirty, errors } = useFormState();
   const hasInvalidField = Object.keys(errors).length > 0;
-  const problem = hasInvalidField ? 'Check the marked fields.' : error?.message;
+  // The message outlasts the dialog in which the editor signs in again.
+  const requestProblem = hasStatus(error, 401) ? 'Once signed in, save again.' : error?.message;
+  const problem = hasInvalidField ? 'Check the marked fields.' : requestProblem;
   const cleanStatus = isNew ? 'Not saved yet' : 'All changes saved';
   const saveLabel = hasDrafts ? 'Publish changes' : 'Save';
 

@@ -12,14 +12,14 @@ const panelStyle = {
   flex: 1,
   minWidth: 0,
   minHeight: 0,
-  position: 'relative',
-  overflowY: 'auto',
-  outline: 'none',
+  overflow: 'hidden',
   m: { md: 1 },
   ml: { md: 0 },
   bgcolor: 'background.paper',
   borderRadius: { xs: `${radii.card}px ${radii.card}px 0 0`, md: `${radii.card}px` },
 };
+
+const mainStyle = { position: 'relative', height: '100%', overflowY: 'auto', outline: 'none' };
 
 export function Shell(): ReactElement {
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
@@ -63,16 +63,18 @@ export function Shell(): ReactElement {
       >
         <Sidebar onNavigate={closeDrawer} />
       </Drawer>
-      <Box component="main" id="main" ref={mainRef} tabIndex={-1} sx={panelStyle}>
-        <Stack spacing={3} useFlexGap sx={{ minHeight: '100%', p: { xs: 2, md: 4 } }}>
-          <QueryGate query={cityQuery}>
-            {(city) => (
-              <CityContext value={city}>
-                <Outlet />
-              </CityContext>
-            )}
-          </QueryGate>
-        </Stack>
+      <Box sx={panelStyle}>
+        <Box component="main" id="main" ref={mainRef} tabIndex={-1} sx={mainStyle}>
+          <Stack spacing={3} useFlexGap sx={{ minHeight: '100%', p: { xs: 2, md: 4 } }}>
+            <QueryGate query={cityQuery}>
+              {(city) => (
+                <CityContext value={city}>
+                  <Outlet />
+                </CityContext>
+              )}
+            </QueryGate>
+          </Stack>
+        </Box>
       </Box>
     </Stack>
   );

@@ -4,10 +4,15 @@ import { fontSizes, fontWeights, radii } from '@rambla/tokens';
 import { getTonalFill } from './palette';
 
 const CONTROL_HEIGHT = 40;
+const POPUP_STYLE = {
+  marginBlock: 4,
+  border: '1px solid var(--mui-palette-divider)',
+  boxShadow: 'var(--mui-shadows-6)',
+};
 
 const fieldComponents: Components<Theme> = {
   MuiTextField: { defaultProps: { size: 'small', fullWidth: true } },
-  MuiAutocomplete: { defaultProps: { size: 'small' } },
+  MuiAutocomplete: { defaultProps: { size: 'small' }, styleOverrides: { paper: POPUP_STYLE } },
   MuiInputLabel: {
     defaultProps: { shrink: true },
     styleOverrides: {
@@ -110,6 +115,7 @@ const controlComponents: Components<Theme> = {
 
 const surfaceComponents: Components<Theme> = {
   MuiPaper: { styleOverrides: { root: { backgroundImage: 'none' } } },
+  MuiPopover: { styleOverrides: { paper: POPUP_STYLE } },
   MuiDialog: { styleOverrides: { paper: { borderRadius: radii.dialog } } },
   MuiDialogTitle: {
     defaultProps: { variant: 'h2' },
@@ -128,6 +134,7 @@ const surfaceComponents: Components<Theme> = {
   },
   MuiAlert: {
     styleOverrides: {
+      action: { alignItems: 'center', paddingTop: 0 },
       root: ({ theme, ownerState: { severity = 'success' } }) => ({
         borderRadius: radii.tile,
         fontWeight: fontWeights.medium,

@@ -1,5 +1,6 @@
 import StorefrontIcon from '@mui/icons-material/StorefrontOutlined';
 import { Button } from '@mui/material';
+import { useGridApiRef } from '@mui/x-data-grid';
 import { venueQuerySchema, VENUE_PAGE_SIZE, type VenuePage } from '@rambla/core';
 import { useMemo, type ReactElement } from 'react';
 import { Link } from 'react-router';
@@ -48,6 +49,13 @@ export function VenuesPage(): ReactElement {
     [sort, direction],
   );
 
+  const gridRef = useGridApiRef();
+
+  function changeFilters(changes: Record<string, string | undefined>): void {
+    updateFilters({ ...changes, page: undefined });
+    gridRef.current?.scroll({ top: 0 });
+  }
+
   function renderEmptyState(): ReactElement {
     if (error) return <ErrorState error={error} onRetry={() => refetch()} />;
     return venuePage.totalCount === 0 ? <NoVenuesState /> : <NoMatchesState kind="venues" />;
@@ -62,12 +70,9 @@ export function VenuesPage(): ReactElement {
       />
       <DataTable
         label="Venues"
+        apiRef={gridRef}
         toolbar={
-          <VenueFilters
-            query={query}
-            districts={venuePage.districts}
-            onChange={(changes) => updateFilters({ ...changes, page: undefined })}
-          />
+          <VenueFilters query={query} districts={venuePage.districts} onChange={changeFilters} />
         }
         emptyState={renderEmptyState()}
         columns={venueColumns}
@@ -82,7 +87,7 @@ export function VenuesPage(): ReactElement {
         sortingMode="server"
         sortModel={sortModel}
         onSortModelChange={([item]) =>
-          updateFilters({ sort: item?.field, direction: item?.sort ?? undefined, page: undefined })
+          changeFilters({ sort: item?.field, direction: item?.sort ?? undefined })
         }
         onRowClick={handleRowClick}
       />
