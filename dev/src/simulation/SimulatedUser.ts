@@ -40,6 +40,10 @@ export class SimulatedUser {
     private readonly context: UserContext,
   ) {}
 
+  get isEditorOpen(): boolean {
+    return this.editor !== undefined;
+  }
+
   /** Passes through JSON, so that an undefined property equals an absent one. */
   getVisibleRecords(): VisibleRecords {
     const { favourites, itineraries, progress } = this.phone.account;
@@ -67,7 +71,9 @@ export class SimulatedUser {
 
   /** The editor stays open during later steps, so pulls and sign-outs happen behind it. */
   openEditor(): void {
-    const openedVersion = this.context.random.pickItem(this.phone.account.itineraries);
+    if (this.editor) return;
+    // All phones choose among the oldest itineraries, so that their edits collide.
+    const openedVersion = this.context.random.pickItem(this.phone.account.itineraries.slice(-2));
     this.editor = openedVersion && { openedVersion, oracle: this.getOracle() };
   }
 

@@ -19,6 +19,7 @@ export interface StepContext {
 type Step = (context: StepContext) => unknown;
 
 const editItinerary: Step = ({ user }) => {
+  if (user.isEditorOpen) return;
   user.openEditor();
   return user.saveItinerary();
 };
@@ -45,10 +46,10 @@ const signIn: Step = ({ user, random }) => {
 const WEIGHTED_STEPS: [weight: number, step: Step][] = [
   [16, ({ user }) => user.toggleFavourite()],
   [3, ({ user }) => user.solveHuntStep()],
-  [10, editItinerary],
-  [8, ({ user }) => user.openEditor()],
+  [16, editItinerary],
+  [4, ({ user }) => user.openEditor()],
   [5, ({ user }) => user.saveItinerary()],
-  [6, ({ user }) => user.deleteItinerary()],
+  [4, ({ user }) => user.deleteItinerary()],
   [12, signIn],
   [1, ({ user }) => user.signOut()],
   [1, ({ user, server }) => server.revokeToken(user.phone.token ?? '')],

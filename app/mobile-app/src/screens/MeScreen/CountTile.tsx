@@ -40,7 +40,7 @@ export function CountTile({
             {count}
           </Text>
         </XStack>
-        <Text weight="bold" maxFontSizeMultiplier={1.4}>
+        <Text weight="bold" maxFontSizeMultiplier={1.3}>
           {label}
         </Text>
       </Card>

@@ -28,7 +28,7 @@ export function ProfileCard({ user }: Readonly<{ user: UserProfile }>): ReactEle
           </Text>
         </XStack>
         <YStack flex={1}>
-          <Text variant="title" numberOfLines={2}>
+          <Text variant="title" maxFontSizeMultiplier={1.4}>
             {name}
           </Text>
           {name !== user.email && (

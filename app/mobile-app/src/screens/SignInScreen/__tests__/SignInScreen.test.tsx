@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   CODE,
   createAccountTestApi,
@@ -47,8 +47,6 @@ async function submitPassword(password: string) {
   fireEvent.changeText(getPasswordInput(), password);
   await submitForm();
 }
-
-afterEach(() => jest.useRealTimers());
 
 describe('with a password', () => {
   it('signs in and closes', async () => {
@@ -113,11 +111,15 @@ describe('with a code', () => {
 
   it('offers a new code only after the countdown', async () => {
     const { api } = await renderSignIn();
-    jest.useFakeTimers({ advanceTimers: true });
     await requestCode();
     expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
 
-    await act(async () => jest.advanceTimersByTime(RESEND_DELAY_SECONDS * 1000));
+    const getSystemTime = Date.now;
+    const dateNow = jest
+      .spyOn(Date, 'now')
+      .mockImplementation(() => getSystemTime() + RESEND_DELAY_SECONDS * 1000);
+    await screen.findByRole('button', { name: 'Send a new code' });
+    dateNow.mockRestore();
     await pressButton('Send a new code');
 
     expect(api.getRequestBodies('/auth/email-link')).toHaveLength(2);
