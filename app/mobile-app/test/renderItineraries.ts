@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
-import type { Itinerary } from '@rambla/core';
+import type { Itinerary, Venue } from '@rambla/core';
 import {
+  createItinerary,
   createNorthboundGraphAsset,
   createNumberedVenues,
 } from '@rambla/dev/src/testing/itineraryFixtures';
@@ -32,5 +33,15 @@ export async function renderItineraries(
 
 export async function pressButton(label: string | RegExp) {
   fireEvent.press(await screen.findByLabelText(label));
+  await flushAsyncWork();
+}
+
+export function renderEditor(overrides: Partial<Itinerary> = {}, venues?: Venue[]) {
+  const itinerary = createItinerary({ venueIds: ['shop-1', 'shop-3', 'shop-2'], ...overrides });
+  return renderItineraries(`itineraries/edit?itineraryId=${itinerary.id}`, [itinerary], venues);
+}
+
+export async function typeText(label: string | RegExp, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
   await flushAsyncWork();
 }

@@ -79,7 +79,7 @@ describe('with a route', () => {
       content: { trails: [createTrail()] },
       services: { loadWalkingGraph },
     });
-    expect(await screen.findByText('Arrive at Stop 1')).toBeOnTheScreen();
+    expect(await screen.findByTestId('step-list')).toHaveTextContent(/200 m.*Arrive at Stop 1/);
   });
 });
 
