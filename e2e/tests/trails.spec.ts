@@ -1,5 +1,6 @@
 import { getStepTarget } from '@rambla/core';
 import { moveNorth } from '@rambla/dev/src/testing/contentFixtures';
+import { signInWithPassword, waitUntilSynced } from '../support/accountFlows';
 import { expect, test } from '../support/fixtures';
 import { cityHunts, cityTrails, solveHuntStep } from '../support/walks';
 
@@ -68,4 +69,28 @@ test("the preview's panel walks to the current clue", async ({ page, phone }) =>
   await page.getByRole('button', { name: 'Walk to the current target' }).click();
 
   await expect(app.getByRole('button', { name: 'I’m here' })).toBeEnabled();
+});
+
+test('an undo on one phone reaches another', async ({ phone, secondPhone, apis }) => {
+  const api = await apis.startApi({ content });
+  const stopName = trail.stops[0]!.name;
+  await phone.launch({ api, path: 'me' });
+  await signInWithPassword(phone);
+  await phone.restart(`trails/${trail.id}`);
+  await phone.pressButton('Start');
+  await phone.pressButton(`Mark as visited: ${stopName}`);
+  await expect(phone.page.getByText('1 of 6 stops')).toBeVisible();
+  await phone.restart('me');
+  await waitUntilSynced(phone);
+  await secondPhone.launch({ api, path: 'me' });
+  await signInWithPassword(secondPhone);
+  await secondPhone.restart(`trails/${trail.id}`);
+
+  await secondPhone.pressButton(`Undo visit to ${stopName}`);
+  await expect(secondPhone.page.getByText('0 of 6 stops')).toBeVisible();
+  await secondPhone.restart('me');
+  await waitUntilSynced(secondPhone);
+  await phone.pressButton('Sync now');
+
+  await expect(phone.page.getByTestId('passport-progress')).toContainText('0 of 6 stops');
 });

@@ -24,7 +24,7 @@ export const locationStrings = {
   getApproximateMessage: (benefit: string): string =>
     `Switch on precise location in Settings to ${benefit}.`,
   searchingTitle: 'Finding you…',
-  searchingMessage: 'This is quicker outdoors, with a view of the sky.',
+  searchingMessage: 'This is quicker outdoors.',
   failedTitle: 'We can’t find you yet',
   failedMessage: 'Step outside and try again.',
   getOutsideCityTitle: (cityName: string): string => `You’re a long way from ${cityName}`,
