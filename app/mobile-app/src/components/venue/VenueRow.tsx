@@ -48,7 +48,7 @@ const VenueRowContent = memo(function VenueRowContent({
       </View>
       <View style={styles.details}>
         <View style={styles.titleLine}>
-          <Text weight="bold" numberOfLines={2}>
+          <Text weight="bold" numberOfLines={2} style={styles.name}>
             {venue.name}
           </Text>
           {distance !== undefined && (
@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
+  name: { minWidth: 0 },
   distance: { flexShrink: 0 },
   trailing: { flexDirection: 'row', marginLeft: -spacing.md, marginRight: spacing.sm },
 });

@@ -19,11 +19,12 @@ export const ExploreHeading = memo(function ExploreHeading(): ReactElement {
   return (
     <View
       style={styles.heading}
-      onLayout={({ nativeEvent: { layout } }) =>
+      onLayout={({ nativeEvent: { layout } }) => {
+        if (layout.width === 0) return;
         setHasRoomForSkyline(
           layout.width >= MIN_WIDTH_FOR_SKYLINE && layout.height <= MAX_HEIGHT_FOR_SKYLINE,
-        )
-      }
+        );
+      }}
     >
       {hasRoomForSkyline && <Skyline style={styles.skyline} />}
       <PageHeading title={exploreStrings.getTitle(city.name)} subtitle={exploreStrings.subtitle} />

@@ -19,7 +19,7 @@ export const RoadSegment = memo(function RoadSegment({
   isLast,
 }: Readonly<RoadSegmentProps>): ReactElement {
   const colors = useColors();
-  const laneMark = <View style={[styles.laneMark, { backgroundColor: colors.card }]} />;
+  const laneMark = <View style={[styles.laneMark, { backgroundColor: colors.outline }]} />;
   return (
     <View aria-hidden style={styles.segment}>
       <View
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
   road: { position: 'absolute', top: 0, bottom: 0, width: ROAD_WIDTH },
   roadStart: { borderTopLeftRadius: ROAD_WIDTH / 2, borderTopRightRadius: ROAD_WIDTH / 2 },
   roadEnd: { borderBottomLeftRadius: ROAD_WIDTH / 2, borderBottomRightRadius: ROAD_WIDTH / 2 },
-  laneMark: { flex: 1, width: 3, borderRadius: radii.pill },
+  laneMark: { flex: 1, width: 2, opacity: 0.6, borderRadius: radii.pill },
   plate: { alignSelf: 'stretch', paddingVertical: spacing.xs, borderRadius: spacing.sm },
   dot: { width: 10, height: 10, marginVertical: spacing.sm, borderRadius: radii.pill },
 });

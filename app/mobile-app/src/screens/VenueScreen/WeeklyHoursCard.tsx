@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { getOverrideStatus, getWeeklyHours, type Venue } from '@rambla/core';
 import { Banner, Card, SectionHeading, Text, XStack, YStack } from '@/components/ui';
 import { useCityTime } from '@/hooks/useCityTime';
@@ -33,7 +34,7 @@ function DayRow({ day, lines, isToday, isClosed }: Readonly<DayRowProps>): React
       <Text color={color} weight={weight}>
         {isToday ? `${dayName} · ${venueStrings.today}` : dayName}
       </Text>
-      <Text color={color} weight={weight} align="right">
+      <Text color={color} weight={weight} align="right" style={styles.periods}>
         {lines.join('\n')}
       </Text>
     </XStack>
@@ -75,3 +76,5 @@ export function WeeklyHoursCard({ venue }: Readonly<{ venue: Venue }>): ReactEle
     </YStack>
   );
 }
+
+const styles = StyleSheet.create({ periods: { flexGrow: 1 } });

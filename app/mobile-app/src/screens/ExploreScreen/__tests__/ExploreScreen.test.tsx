@@ -42,9 +42,13 @@ async function search(query: string) {
   await flushAsyncWork();
 }
 
-async function toggleChip(name: string) {
-  fireEvent.press(screen.getByRole('checkbox', { name }));
+async function press(element: Parameters<typeof fireEvent.press>[0]) {
+  fireEvent.press(element);
   await flushAsyncWork();
+}
+
+function toggleChip(name: string) {
+  return press(screen.getByRole('checkbox', { name }));
 }
 
 /** The first part of each label, which is the name. */
@@ -68,8 +72,8 @@ describe('browsing', () => {
 
   it('filters by a subcategory from the sheet of all types', async () => {
     await renderApp({ content });
-    fireEvent.press(screen.getByRole('button', { name: 'All types' }));
-    fireEvent.press(within(screen.getByTestId('subcategory-sheet')).getByText('Pharmacy'));
+    await press(screen.getByRole('button', { name: 'All types' }));
+    await press(within(screen.getByTestId('subcategory-sheet')).getByText('Pharmacy'));
     expect(getListedNames()).toEqual(['San Roque']);
   });
 
@@ -129,28 +133,28 @@ describe('searching', () => {
   it('offers a matching subcategory as a chip', async () => {
     await renderApp({ content });
     await search('pharm');
-    fireEvent.press(screen.getByRole('button', { name: 'Pharmacy' }));
+    await press(screen.getByRole('button', { name: 'Pharmacy' }));
     expect(getListedNames()).toEqual(['San Roque']);
   });
 
   it('offers to browse a matching subcategory when no venue matches', async () => {
     await renderApp({ content });
     await search('pharm');
-    fireEvent.press(screen.getByText('Browse “Pharmacy”'));
+    await press(screen.getByText('Browse “Pharmacy”'));
     expect(getListedNames()).toEqual(['San Roque']);
   });
 
   it('offers a matching street as a chip', async () => {
     await renderApp({ content });
     await search('saran');
-    fireEvent.press(screen.getByTestId('street-suggestion'));
+    await press(screen.getByTestId('street-suggestion'));
     expect(await screen.findByText('1 of 3 open now')).toBeOnTheScreen();
   });
 
   it('suggests the nearest spelling', async () => {
     await renderApp({ content });
     await search('brazilero');
-    fireEvent.press(screen.getByText('Did you mean “brasilero”?'));
+    await press(screen.getByText('Did you mean “brasilero”?'));
     expect(getListedNames()).toEqual(['Café Brasilero']);
   });
 
@@ -158,7 +162,7 @@ describe('searching', () => {
     await renderApp({ content });
     await toggleChip('Open now');
     await search('fun fun');
-    fireEvent.press(screen.getByText('Clear filters'));
+    await press(screen.getByText('Clear filters'));
     expect(getListedNames()).toEqual(['Bar Fun Fun']);
   });
 
@@ -167,7 +171,7 @@ describe('searching', () => {
     await renderApp({ content });
     await search('brasil');
     const [, handleBackPress] = addEventListener.mock.lastCall!;
-    act(() => void (handleBackPress as () => boolean)());
+    await act(async () => void (handleBackPress as () => boolean)());
     expect(screen.getByText('Streets A–Z')).toBeOnTheScreen();
   });
 });
