@@ -20,7 +20,7 @@ test('a spreadsheet of 2,000 venues reaches the app', async ({ page, apis, secon
   await expect(page.getByRole('alert')).toContainText('2,000 venues added');
 
   await secondPhone.launch({ api: server });
-  await secondPhone.page.getByPlaceholder(/search|name/i).fill('Tienda 1999');
+  await secondPhone.page.getByRole('searchbox').fill('Tienda 1999');
   await expect(secondPhone.page.getByRole('button', { name: /Tienda 1999.*Open/ })).toBeVisible();
 });
 

@@ -79,6 +79,12 @@ describe('a sheet with ids', () => {
     expect((await listVenues())[0]).not.toHaveProperty('phone');
   });
 
+  it('refuses a row with neither an id nor a name', async () => {
+    await importJson([createVenue()]);
+
+    expect((await importCsv('ID,Phone', ',2900 1234')).counts.refused).toBe(1);
+  });
+
   it('keeps leading zeros that a spreadsheet dropped', async () => {
     await importJson([createVenue({ postcode: '01100' })]);
 

@@ -31,7 +31,7 @@ function parseRows(text: string, options: Options): SheetRow[] {
       const cells = record.map((cell) => unescapeFormula(cell.trim()));
       if (cells.some(Boolean)) rows.push({ row: records + emptyLineCount, cells });
       assertRowCount(rows.length, HEADER_SEARCH_ROW_COUNT);
-      return record;
+      return null;
     },
   });
   return rows;

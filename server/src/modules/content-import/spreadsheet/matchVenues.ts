@@ -102,7 +102,7 @@ export function matchVenues(
   const exactMatches = rows.map(({ texts }, index) => {
     const derivedId = derivedIds[index]!;
     if (texts.id) return { id: texts.id };
-    if (recordsById.has(derivedId)) return { id: derivedId };
+    if (!texts.name || recordsById.has(derivedId)) return { id: derivedId };
     return chooseMatch(recordsByDerivedId.get(derivedId) ?? []);
   });
 

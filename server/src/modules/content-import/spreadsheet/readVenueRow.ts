@@ -11,6 +11,7 @@ export interface VenueRow {
   problems: ImportProblem[];
 }
 
+const MAX_CELL_LENGTH = 2000;
 const NO_VALUE = /^([-–—]+|n\/a|null)?$/i;
 const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|ERROR!|SPILL!|##+)$/;
 
@@ -63,6 +64,7 @@ function readValue(column: VenueColumn, text: string | undefined, stored?: Venue
     throw new CellError(text === undefined ? 'A new venue needs this column.' : 'Fill this in.');
   }
 
+  if (text.length > MAX_CELL_LENGTH) throw new CellError('This text is too long.');
   if (FORMULA_ERROR.test(text)) throw new CellError(describeFormulaError(text));
 
   const value = column.parse(text);
