@@ -75,6 +75,8 @@ export function createApp(dependencies: AppDependencies): Express {
   const accountService = createAccountService({ repository: storage.accountRepository, getNow });
 
   const app = express().set('trust proxy', dependencies.trustedProxyCount);
+  // Dynamic responses are either uncacheable or immutable, and static files have their own ETags.
+  app.disable('etag');
   app.use(logRequests(logger), setSecurityHeaders(publicUrl), compression(), parseJsonBody);
   app.use(['/me', '/auth', '/health'], preventCaching);
   app.use(

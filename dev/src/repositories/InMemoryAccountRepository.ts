@@ -22,7 +22,7 @@ export class InMemoryAccountRepository implements AccountRepository {
   ): Promise<DocumentSnapshot<Kind>> {
     const account = this.accounts.get(userId);
     const document = account?.documents[kind];
-    if (!account || !document) return { body: undefined, version: 0, appliedChangeIds: [] };
+    if (!account || !document) return { body: null, version: 0, appliedChangeIds: [] };
     return {
       body: JSON.parse(document.json),
       version: document.version,

@@ -8,6 +8,7 @@ import {
 import { listRoutes } from '@rambla/server/src/__tests__/support/listRoutes';
 import type { TestApi } from '@rambla/server/src/__tests__/support/TestApi';
 import { createAccountService } from '@rambla/server/src/modules/account/account.service';
+import { hashToken } from '@rambla/server/src/security/tokens';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { describeContract } from './describeContract';
 
@@ -96,6 +97,37 @@ describeContract((createApi) => {
 
       expect(response.ok).toBe(true);
       expect(await getAccountData(owner)).toEqual(expectedData);
+    });
+
+    it('gets its own session when several are read at once', async () => {
+      const tokens = [stranger.token, 'unknown', owner.token];
+
+      const sessions = await Promise.all(
+        tokens.map((token) => api.storage.authRepository.findSession(hashToken(token), api.now)),
+      );
+
+      expect(sessions.map((session) => session?.user)).toEqual([
+        stranger.user,
+        undefined,
+        owner.user,
+      ]);
+    });
+
+    it('gets its own document when several are read at once', async () => {
+      const snapshots = await Promise.all(
+        [stranger, owner, stranger].map(({ user }) =>
+          api.storage.accountRepository.readDocument(user.uid, 'favourites', [
+            favouriteChange.changeId,
+          ]),
+        ),
+      );
+
+      const emptySnapshot = { body: null, appliedChangeIds: [] };
+      expect(snapshots).toMatchObject([
+        emptySnapshot,
+        { body: [{ venueId: 'x' }], appliedChangeIds: [favouriteChange.changeId] },
+        emptySnapshot,
+      ]);
     });
 
     it('has change ids of its own', async () => {

@@ -1,14 +1,29 @@
 import pg from 'pg';
+import { batchReads } from '../../database/batchReads';
 import type { Pool } from '../../database/pool';
-import type { AccountRepository } from './account.types';
+import type { AccountRepository, DocumentKind } from './account.types';
+
+interface ReadRequest {
+  userId: string;
+  kind: DocumentKind;
+  changeIds: string[];
+}
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
-const READ_DOCUMENT = `
-  SELECT body, version, ARRAY(
-    SELECT change_id FROM applied_changes WHERE user_id = $1 AND change_id = ANY($3)
+// Correlated subqueries keep each lookup on the whole primary key, whatever the statistics say.
+const READ_DOCUMENTS = `
+  SELECT body, COALESCE(version, 0) AS version, ARRAY(
+    SELECT id FROM unnest(request."changeIds") AS id
+    WHERE (SELECT true FROM applied_changes WHERE user_id = request."userId" AND change_id = id)
   ) AS "appliedChangeIds"
-  FROM account_documents WHERE user_id = $1 AND kind = $2`;
+  FROM ROWS FROM (json_to_recordset($1) AS ("userId" uuid, kind text, "changeIds" text[]))
+    WITH ORDINALITY AS request
+  LEFT JOIN LATERAL (
+    SELECT body, version FROM account_documents
+    WHERE user_id = request."userId" AND kind = request.kind LIMIT 1
+  ) AS document ON true
+  ORDER BY ordinality`;
 
 const WRITE_DOCUMENT = `
   WITH written AS (
@@ -24,15 +39,17 @@ const WRITE_DOCUMENT = `
   SELECT FROM written`;
 
 export function createPostgresAccountRepository(pool: Pool): AccountRepository {
+  const readSnapshot = batchReads(async (requests: readonly ReadRequest[]) => {
+    const { rows } = await pool.query({
+      name: 'read-account-documents',
+      text: READ_DOCUMENTS,
+      values: [JSON.stringify(requests)],
+    });
+    return rows;
+  });
+
   return {
-    async readDocument(userId, kind, changeIds) {
-      const { rows } = await pool.query({
-        name: 'read-account-document',
-        text: READ_DOCUMENT,
-        values: [userId, kind, changeIds],
-      });
-      return rows[0] ?? { body: undefined, version: 0, appliedChangeIds: [] };
-    },
+    readDocument: (userId, kind, changeIds) => readSnapshot({ userId, kind, changeIds }),
 
     async writeDocument(userId, kind, { body, expectedVersion, changeIds, changeIdsExpireAt }) {
       try {

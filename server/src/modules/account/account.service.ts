@@ -15,8 +15,8 @@ import { HttpError } from '../../http/HttpError';
 import { createUnauthorizedError } from '../auth/auth.errors';
 import type { AccountDocuments, AccountRepository, DocumentKind } from './account.types';
 
-export const MAX_FAVOURITE_COUNT = 5000;
-export const MAX_ITINERARY_COUNT = 500;
+const MAX_FAVOURITE_COUNT = 5000;
+const MAX_ITINERARY_COUNT = 500;
 
 /** Twice a session's idle timeout, so that a phone that was away long can repeat a request. */
 export const CHANGE_ID_RETENTION_DAYS = 180;

@@ -9,8 +9,8 @@ export interface AccountDocuments {
 export type DocumentKind = keyof AccountDocuments;
 
 export interface DocumentSnapshot<Kind extends DocumentKind> {
-  /** `undefined`, with `version` 0, until the first write. */
-  body: AccountDocuments[Kind] | undefined;
+  /** `null`, with `version` 0, until the first write. */
+  body: AccountDocuments[Kind] | null;
   version: number;
   appliedChangeIds: string[];
 }

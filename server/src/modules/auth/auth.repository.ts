@@ -1,13 +1,13 @@
 import type { UserProfile } from '@rambla/core';
+import { batchReads } from '../../database/batchReads';
 import type { Pool } from '../../database/pool';
 import { runInTransaction } from '../../database/runInTransaction';
-import type { AuthRepository, CodeRedemption } from './auth.types';
+import type { ActiveSession, AuthRepository, CodeRedemption } from './auth.types';
 
 interface UserRow {
   id: string;
   email: string;
   display_name: string | null;
-  password_hash: string | null;
   created_at: Date;
 }
 
@@ -48,7 +48,27 @@ function redeemCode(pool: Pool, redemption: CodeRedemption): Promise<UserProfile
   });
 }
 
+async function readSessions(
+  pool: Pool,
+  tokenHashes: readonly string[],
+): Promise<(ActiveSession | undefined)[]> {
+  const { rows } = await pool.query<UserRow & { token_hash: string; expires_at: Date }>({
+    name: 'read-sessions',
+    text: `SELECT token_hash, expires_at, id, email, display_name, created_at
+           FROM sessions JOIN users ON users.id = user_id WHERE token_hash = ANY($1)`,
+    values: [tokenHashes],
+  });
+  return tokenHashes.map((tokenHash) => {
+    const row = rows.find(({ token_hash }) => token_hash === tokenHash);
+    return row && { tokenHash, expiresAt: row.expires_at, user: toProfile(row) };
+  });
+}
+
 export function createPostgresAuthRepository(pool: Pool): AuthRepository {
+  const readSession = batchReads((tokenHashes: readonly string[]) =>
+    readSessions(pool, tokenHashes),
+  );
+
   return {
     async saveCode({ email, codeHash, expiresAt }) {
       await pool.query(
@@ -71,7 +91,10 @@ export function createPostgresAuthRepository(pool: Pool): AuthRepository {
     redeemCode: (redemption) => redeemCode(pool, redemption),
 
     async findUser(email) {
-      const { rows } = await pool.query<UserRow>('SELECT * FROM users WHERE email = $1', [email]);
+      const { rows } = await pool.query<UserRow & { password_hash: string | null }>(
+        'SELECT * FROM users WHERE email = $1',
+        [email],
+      );
       return rows[0] && { profile: toProfile(rows[0]), passwordHash: rows[0].password_hash };
     },
 
@@ -92,14 +115,8 @@ export function createPostgresAuthRepository(pool: Pool): AuthRepository {
     },
 
     async findSession(tokenHash, now) {
-      const { rows } = await pool.query<UserRow & { expires_at: Date }>({
-        name: 'find-session',
-        text: `SELECT id, email, display_name, created_at, expires_at
-               FROM sessions JOIN users ON users.id = user_id
-               WHERE token_hash = $1 AND expires_at > $2`,
-        values: [tokenHash, now],
-      });
-      return rows[0] && { tokenHash, expiresAt: rows[0].expires_at, user: toProfile(rows[0]) };
+      const session = await readSession(tokenHash);
+      return session && session.expiresAt > now ? session : undefined;
     },
 
     async extendSession({ tokenHash, expiresAt }) {
