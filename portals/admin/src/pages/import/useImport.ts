@@ -65,8 +65,8 @@ export function useImport(): ImportFlow {
 
   function getErrorMessage(): string | undefined {
     if (check.isError) return `${check.variables.name}: ${check.error.message}`;
-    if (hasStatus(apply.error, 409)) return `${apply.error.message} Check the new preview.`;
-    return apply.error?.message;
+    const message = apply.error?.message;
+    return hasStatus(apply.error, 409) ? `${message} Check the new preview.` : message;
   }
 
   return {
