@@ -1,4 +1,10 @@
-import { EARTH_RADIUS_METERS, RADIANS_PER_DEGREE, type Bounds } from '@rambla/core';
+import {
+  EARTH_RADIUS_METERS,
+  projectToMercator,
+  RADIANS_PER_DEGREE,
+  unprojectFromMercator,
+  type Bounds,
+} from '@rambla/core';
 import type { Position } from 'geojson';
 
 /** A tile measures 256 points, and is drawn with two pixels per point. */
@@ -21,11 +27,7 @@ export interface Box {
 
 /** Projects to zoom 0. Multiply by `2 ** zoom` for other zoom levels. */
 export function projectPosition(position: Position): MapPoint {
-  const mercatorY = Math.asinh(Math.tan(position[1]! * RADIANS_PER_DEGREE));
-  return {
-    x: (position[0]! / 360 + 0.5) * TILE_SIZE,
-    y: (0.5 - mercatorY / (2 * Math.PI)) * TILE_SIZE,
-  };
+  return scalePoint(projectToMercator({ lng: position[0]!, lat: position[1]! }), TILE_SIZE);
 }
 
 export function projectBounds({ west, south, east, north }: Bounds): Box {
@@ -33,15 +35,9 @@ export function projectBounds({ west, south, east, north }: Bounds): Box {
 }
 
 export function unprojectBox({ minX, minY, maxX, maxY }: Box): Bounds {
-  const getLongitude = (x: number): number => (x / TILE_SIZE - 0.5) * 360;
-  const getLatitude = (y: number): number =>
-    Math.atan(Math.sinh((0.5 - y / TILE_SIZE) * 2 * Math.PI)) / RADIANS_PER_DEGREE;
-  return {
-    west: getLongitude(minX),
-    south: getLatitude(maxY),
-    east: getLongitude(maxX),
-    north: getLatitude(minY),
-  };
+  const northWest = unprojectFromMercator({ x: minX / TILE_SIZE, y: minY / TILE_SIZE });
+  const southEast = unprojectFromMercator({ x: maxX / TILE_SIZE, y: maxY / TILE_SIZE });
+  return { west: northWest.lng, south: southEast.lat, east: southEast.lng, north: northWest.lat };
 }
 
 /** Returns the scale at zoom 0. */

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { radii, sizes, spacing } from '@rambla/tokens';
 import { Reveal, Text, Touchable } from '@/components/ui';
@@ -17,6 +17,8 @@ export function ToastHost(): ReactElement | null {
 
   useEffect(() => {
     if (!toast) return;
+    // An open keyboard would cover the toast.
+    Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(dismissToast, toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
     return () => clearTimeout(timer);
@@ -62,7 +64,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     borderRadius: radii.tile,
   },
-  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  message: { flex: 1, minWidth: 0, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   action: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: spacing.lg },
   actionLabel: { textDecorationLine: 'underline' },
 });
