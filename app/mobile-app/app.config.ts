@@ -2,7 +2,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { palettes } from '@rambla/tokens';
 import { version } from './package.json';
-import { readApiBaseUrl } from './plugins/readApiBaseUrl';
+import { checkApiBaseUrl } from './plugins/checkApiBaseUrl';
 import { withGoogleMapsKeyCheck } from './plugins/withGoogleMapsKeyCheck';
 
 const LOCATION_PURPOSE =
@@ -28,6 +28,7 @@ const ACCESSED_API_REASONS = {
 
 /** A function, because Expo loads this module before it sets NODE_ENV and reads `.env` files. */
 export default function createConfig(): ExpoConfig {
+  checkApiBaseUrl(process.env);
   const applicationId = process.env.APPLICATION_ID ?? 'app.rambla.guide';
   const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
   const buildNumber = process.env.BUILD_NUMBER ?? '1';
@@ -42,7 +43,6 @@ export default function createConfig(): ExpoConfig {
     userInterfaceStyle: 'automatic',
     icon: './assets/brand/icon.png',
     primaryColor: palettes.light.primary,
-    extra: { apiBaseUrl: readApiBaseUrl(process.env) },
     ios: {
       bundleIdentifier: applicationId,
       buildNumber,

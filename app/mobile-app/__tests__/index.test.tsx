@@ -77,6 +77,15 @@ describe('the phone entry point', () => {
     expect(await screen.findByText('Sarandí')).toBeOnTheScreen();
   });
 
+  it('says so when the network is lost', async () => {
+    await launchApp();
+    await screen.findByText('Sarandí');
+
+    await act(async () => phone.disconnectNetwork());
+
+    expect(screen.getByTestId('last-updated')).toHaveTextContent(/Offline/);
+  });
+
   it('rebuilds a corrupt cache and keeps the favourites', async () => {
     await launchApp('venues/venue-a');
     await press('checkbox', 'Favourite');

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { TEST_EDITOR, TEST_USER } from '../testLogins';
 import { APP_DIRECTORY, runExpo } from './runExpo';
 
+const API_BASE_URL = 'https://api.example.com';
 const MAX_BYTECODE_BYTES = 6_000_000;
 const FORBIDDEN_SOURCE = /^\/?(dev|e2e|benchmarks|server|tools)\/|__tests__|\/opening_hours\//;
 const FORBIDDEN_STRINGS = [TEST_USER, TEST_EDITOR].flatMap(({ email, password }) => [
@@ -20,6 +21,7 @@ function readBundleFile(directory: string, extension: string): Buffer {
 function findProblems(bytecode: Buffer, sources: string[]): string[] {
   return [
     ...(bytecode.length > MAX_BYTECODE_BYTES ? [`exceeds ${MAX_BYTECODE_BYTES} bytes`] : []),
+    ...(bytecode.includes(API_BASE_URL) ? [] : [`lacks EXPO_PUBLIC_API_URL, ${API_BASE_URL}`]),
     // Proves that the paths have the form that FORBIDDEN_SOURCE expects.
     ...(sources.includes('/app/mobile-app/index.ts') ? [] : ['lacks /app/mobile-app/index.ts']),
     ...sources
@@ -33,7 +35,7 @@ function findProblems(bytecode: Buffer, sources: string[]): string[] {
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'rambla-bundles-'));
 await runExpo(APP_DIRECTORY, ['export', '--source-maps', '--output-dir', outputDirectory], {
-  EXPO_PUBLIC_API_URL: 'https://api.example.com',
+  EXPO_PUBLIC_API_URL: API_BASE_URL,
 });
 
 for (const platform of ['ios', 'android']) {

@@ -30,11 +30,16 @@ export interface MapClustering {
 export interface MapViewProps {
   ref?: Ref<MapViewHandle>;
   initialRegion: MapRegion;
+  /** In points. */
+  height: number;
+  /** The height, in points, that other content covers. The provider's logo stays above it. */
+  bottomInset: number;
   minZoom: number;
   maxZoom: number;
   isInteractive: boolean;
   /** Clusters the direct children that have a `coordinate` prop. */
   clustering?: MapClustering;
+  /** Android calls this again whenever the map's screen returns. */
   onReady(): void;
   onPress?(): void;
   onRegionChangeComplete(region: MapRegion): void;

@@ -1,19 +1,15 @@
 import './mockSqlite';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, DeviceEventEmitter, NativeModules, type AppStateStatus } from 'react-native';
 import { File, Paths } from 'expo-file-system';
 import type { Coordinates } from '@rambla/core';
 import { closeDatabases, createDatabaseFile, databaseFiles } from './fakeSqliteModule';
 
 jest.mock('expo-constants', () => ({
   __esModule: true,
-  default: { expoConfig: { scheme: 'rambla', extra: { apiBaseUrl: 'https://api.test' } } },
+  default: { expoConfig: { scheme: 'rambla' } },
 }));
-
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
-);
 
 jest.mock('expo-asset', () => ({
   Asset: {
@@ -46,6 +42,7 @@ function getNativeModule(packageName: string, moduleName: string) {
 
 /** Gives the native modules the behaviour of a phone with a new installation. */
 export async function installOnFakePhone() {
+  process.env.EXPO_PUBLIC_API_URL = 'https://api.test';
   await closeDatabases();
   databaseFiles.clear();
 
@@ -56,6 +53,8 @@ export async function installOnFakePhone() {
     deleteValueWithKeyAsync: async (key) => keychain.delete(key),
   });
   getNativeModule('expo-crypto', 'ExpoCrypto').randomUUID = require('node:crypto').randomUUID;
+
+  NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({ type: 'wifi', isConnected: true });
 
   const watchIds = new Set<number>();
   const locationListeners = [];
@@ -92,6 +91,12 @@ export async function installOnFakePhone() {
       for (const watchId of watchIds) {
         for (const listener of locationListeners) listener({ watchId, location: fix });
       }
+    },
+    disconnectNetwork() {
+      DeviceEventEmitter.emit('netInfo.networkStatusDidChange', {
+        type: 'none',
+        isConnected: false,
+      });
     },
     setAppState(state: AppStateStatus) {
       AppState.currentState = state;

@@ -9,37 +9,35 @@ import { mapStrings } from '@/i18n/map.strings';
 import type { MapClustering } from '@/services/map.types';
 import { useColors, useScheme } from '@/theme';
 import type { CameraTarget, ViewportSize } from './camera';
-import { useMapCamera } from './useMapCamera';
+import { useMapCamera, type MapCamera } from './useMapCamera';
 
 /** The camera zooms this many levels past the last tiles, which are then scaled up. */
-const OVERZOOM_LEVEL_COUNT = 2;
+const OVERZOOM_LEVEL_COUNT = 2.5;
 
-interface MapCanvasProps {
-  /** The camera moves when this changes identity. */
-  target: CameraTarget;
+interface MapContentProps {
   isInteractive?: boolean;
   clustering?: MapClustering;
   onPress?: () => void;
   children: ReactNode;
 }
 
-interface MapCanvasState {
+interface MapCanvasProps extends MapContentProps {
+  camera: MapCamera;
   tileSource: string;
-  size: ViewportSize;
+  height: number;
+  bottomInset: number;
 }
 
-/** Memoised: react-native-map-clustering rebuilds its index on each render. */
+/** Memoised: react-native-map-clustering rebuilds its index whenever its children change. */
 const MapCanvas = memo(function MapCanvas({
-  target,
-  isInteractive = true,
-  clustering,
-  onPress,
-  children,
+  camera: { mapRef, getRegion, handleReady, handleRegionChange },
   tileSource,
-  size,
-}: Readonly<MapCanvasProps & MapCanvasState>): ReactElement {
-  const { map, city } = useServices();
-  const camera = useMapCamera(target, size, city.bounds);
+  isInteractive = true,
+  children,
+  ...mapViewProps
+}: Readonly<MapCanvasProps>): ReactElement {
+  const { map } = useServices();
+  const [initialRegion] = useState(getRegion);
   // The clustering library finds markers by child index, so the other children come first.
   const layers = useMemo(
     () => [<map.TileLayer key="tiles" source={tileSource} />, Children.toArray(children)],
@@ -47,15 +45,14 @@ const MapCanvas = memo(function MapCanvas({
   );
   return (
     <map.MapView
-      ref={camera.mapRef}
-      initialRegion={camera.initialRegion}
+      {...mapViewProps}
+      ref={mapRef}
+      initialRegion={initialRegion}
       minZoom={map.tileSet.minZoom}
       maxZoom={map.tileSet.maxZoom + OVERZOOM_LEVEL_COUNT}
       isInteractive={isInteractive}
-      clustering={clustering}
-      onReady={camera.handleReady}
-      onPress={onPress}
-      onRegionChangeComplete={camera.handleRegionChange}
+      onReady={handleReady}
+      onRegionChangeComplete={handleRegionChange}
     >
       {layers}
     </map.MapView>
@@ -75,26 +72,40 @@ function MapPlaceholder({ onRetry }: Readonly<{ onRetry?: () => void }>): ReactE
   );
 }
 
-interface CityMapProps extends MapCanvasProps {
-  /** Lifts the credit above content that covers the bottom of the map. */
+interface CityMapProps extends MapContentProps {
+  /** The camera moves when this changes identity. */
+  target: CameraTarget;
+  /** Lifts the credit and the map provider's logo above content that covers the bottom of the map. */
   creditInset?: number;
 }
 
 /** Fills its parent with the bundled map of the city. */
-export function CityMap({ creditInset = 0, ...canvasProps }: Readonly<CityMapProps>): ReactElement {
+export function CityMap({
+  target,
+  creditInset = 0,
+  ...contentProps
+}: Readonly<CityMapProps>): ReactElement {
   const colors = useColors();
   const colorScheme = useScheme();
   const { source, hasFailed, retry } = useTileSource(colorScheme);
   const windowSize = useWindowDimensions();
-  const [size, setSize] = useState<ViewportSize>(windowSize);
+  const [size, setSize] = useState<ViewportSize>();
+  const camera = useMapCamera(target, size, useServices().city.bounds);
   return (
     <View
       testID="city-map"
       style={[StyleSheet.absoluteFill, { backgroundColor: mapColors[colorScheme].land }]}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}
     >
       {source ? (
-        <MapCanvas key={source} tileSource={source} size={size} {...canvasProps} />
+        <MapCanvas
+          key={source}
+          camera={camera}
+          tileSource={source}
+          height={(size ?? windowSize).height}
+          bottomInset={creditInset}
+          {...contentProps}
+        />
       ) : (
         <MapPlaceholder onRetry={hasFailed ? retry : undefined} />
       )}

@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, type RefObject } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Bounds } from '@rambla/core';
 import type { MapRegion, MapViewHandle } from '@/services/map.types';
@@ -6,36 +7,48 @@ import { constrainRegion, getTargetRegion, type CameraTarget, type ViewportSize 
 
 const MOVE_DURATION_MS = 350;
 
-interface MapCamera {
+export interface MapCamera {
   mapRef: RefObject<MapViewHandle | null>;
-  initialRegion: MapRegion;
+  /** Returns the region that the camera shows or is moving to. */
+  getRegion: () => MapRegion;
   handleReady: () => void;
   handleRegionChange: (region: MapRegion) => void;
 }
 
-/** Moves the camera whenever `target` changes identity, and keeps it within `bounds`. */
-export function useMapCamera(target: CameraTarget, size: ViewportSize, bounds: Bounds): MapCamera {
+/**
+ * Moves the camera whenever `target` changes identity, and keeps it within `bounds`. The region
+ * outlives the native map, which is recreated by a theme change and, on Android, by navigation.
+ * `size` is `undefined` until the map has been measured.
+ */
+export function useMapCamera(
+  target: CameraTarget,
+  size: ViewportSize | undefined,
+  bounds: Bounds,
+): MapCamera {
   const mapRef = useRef<MapViewHandle>(null);
-  // Android rejects a duration of 0.
-  const durationMs = useReducedMotion() ? 1 : MOVE_DURATION_MS;
-  const [initialRegion] = useState(() => getTargetRegion(target, size));
-  const [isReady, setIsReady] = useState(false);
-  const appliedTargetRef = useRef(target);
+  const durationMs = useReducedMotion() ? 0 : MOVE_DURATION_MS;
+  const windowSize = useWindowDimensions();
+  const targetRegion = getTargetRegion(target, size ?? windowSize);
+  const regionRef = useRef(targetRegion);
 
-  useEffect(() => {
-    if (!isReady || appliedTargetRef.current === target) return;
-    appliedTargetRef.current = target;
-    mapRef.current?.animateToRegion(getTargetRegion(target, size), durationMs);
-  }, [isReady, target, size, durationMs]);
+  const moveToTarget = useEffectEvent(() => {
+    regionRef.current = targetRegion;
+    mapRef.current?.animateToRegion(targetRegion, durationMs);
+  });
+  const isMeasured = size !== undefined;
+  useEffect(() => moveToTarget(), [target, isMeasured]);
 
-  const handleReady = useCallback(() => setIsReady(true), []);
-  const handleRegionChange = useCallback(
-    (region: MapRegion) => {
-      const constrainedRegion = constrainRegion(region, bounds);
-      if (constrainedRegion) mapRef.current?.animateToRegion(constrainedRegion, durationMs);
-    },
+  return useMemo(
+    () => ({
+      mapRef,
+      getRegion: () => regionRef.current,
+      handleReady: () => mapRef.current?.animateToRegion(regionRef.current, 0),
+      handleRegionChange(region) {
+        const constrainedRegion = constrainRegion(region, bounds);
+        regionRef.current = constrainedRegion ?? region;
+        if (constrainedRegion) mapRef.current?.animateToRegion(constrainedRegion, durationMs);
+      },
+    }),
     [bounds, durationMs],
   );
-
-  return { mapRef, initialRegion, handleReady, handleRegionChange };
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing } from '@rambla/tokens';
+import { useIsScreenFocused } from '@/hooks/useIsScreenFocused';
 import { commonStrings } from '@/i18n/common.strings';
 import { useColors } from '@/theme';
 import { IconButton } from './IconButton';
@@ -38,7 +39,9 @@ export function Sheet({
 }: Readonly<SheetProps>): ReactElement | null {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  if (!isOpen) return null;
+  // A modal has its own window, which would cover a screen that a link opens.
+  const isScreenFocused = useIsScreenFocused();
+  if (!isOpen || !isScreenFocused) return null;
   return (
     <Modal
       transparent

@@ -5,7 +5,8 @@ import { useServices } from '@/hooks/useAppContext';
 
 const DISTRICT_ZOOM = 16;
 export const STREET_ZOOM = 17;
-export const BUILDING_ZOOM = 19;
+/** Between two levels: clusters follow the rounded-down zoom, and a native camera is inexact. */
+export const BUILDING_ZOOM = 19.5;
 
 /** Keeps a target clear of the toolbar and the tab bar. */
 const PADDING = { top: 140, right: 48, bottom: 160, left: 48 };

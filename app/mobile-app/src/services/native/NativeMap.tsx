@@ -1,12 +1,16 @@
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import ClusteredMapView from 'react-native-map-clustering';
-import { Marker, Polyline, UrlTile, type default as MapView } from 'react-native-maps';
-import type { MapService, MapViewProps, MarkerProps, PolylineProps, TileSet } from '../map.types';
+import type MapView from 'react-native-maps';
+import type { MapService, MapViewProps, TileSet } from '../map.types';
+import { getCameraZoomRange, scaleRegionHeight } from './mapGeometry';
+import { NativeMarker, NativePolyline, NativeTileLayer } from './NativeMapLayers';
 
-const TILE_SIZE = 512;
-const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
-const DASH_PATTERN = [2, 10];
+/** The library clusters one zoom level below the camera, where a tile covers 512 points. */
+const CLUSTER_EXTENT = 512;
+
+/** iOS can report a marker's tap again as a map press, after it has ruled out a double tap. */
+const DOUBLE_TAP_TIMEOUT_MS = 500;
 
 /** The parts of supercluster's API and features that react-native-map-clustering exposes. */
 interface ClusterIndex {
@@ -20,6 +24,8 @@ interface ClusterFeature {
 function NativeMapView({
   ref,
   initialRegion,
+  height,
+  bottomInset,
   minZoom,
   maxZoom,
   isInteractive,
@@ -31,8 +37,13 @@ function NativeMapView({
 }: Readonly<MapViewProps>): ReactElement {
   const mapRef = useRef<MapView>(null);
   const clusterIndexRef = useRef<ClusterIndex>(null);
+  const markerPressTimeMsRef = useRef(0);
+
+  // The native maps exclude `mapPadding` from the regions that they take and report.
+  const uncoveredRatio = Math.max(1, height - bottomInset) / height;
   useImperativeHandle(ref, () => ({
-    animateToRegion: (region, durationMs) => mapRef.current?.animateToRegion(region, durationMs),
+    animateToRegion: (region, durationMs) =>
+      mapRef.current?.animateToRegion(scaleRegionHeight(region, uncoveredRatio), durationMs),
   }));
 
   const renderCluster = ({ id, geometry }: ClusterFeature): ReactElement | undefined => {
@@ -44,14 +55,18 @@ function NativeMapView({
     });
   };
 
+  const platformProps =
+    Platform.OS === 'android'
+      ? { mapType: 'none' as const, minZoomLevel: minZoom, maxZoomLevel: maxZoom }
+      : { cameraZoomRange: getCameraZoomRange({ initialRegion, height, minZoom, maxZoom }) };
+
   return (
     <ClusteredMapView
+      {...platformProps}
       ref={mapRef as never}
       style={StyleSheet.absoluteFill}
-      initialRegion={initialRegion}
-      mapType={Platform.OS === 'android' ? 'none' : 'standard'}
-      minZoomLevel={minZoom}
-      maxZoomLevel={maxZoom}
+      initialRegion={scaleRegionHeight(initialRegion, uncoveredRatio)}
+      mapPadding={{ top: 0, right: 0, bottom: bottomInset, left: 0 }}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}
@@ -61,71 +76,24 @@ function NativeMapView({
       showsPointsOfInterests={false}
       clusteringEnabled={clustering !== undefined}
       radius={clustering?.radius}
-      extent={TILE_SIZE / 2}
+      extent={CLUSTER_EXTENT}
       spiralEnabled={false}
       animationEnabled={false}
       superClusterRef={clusterIndexRef}
       renderCluster={renderCluster}
       onMapReady={onReady}
-      onPress={({ nativeEvent }) => {
-        if (nativeEvent.action !== 'marker-press') onPress?.();
+      onMarkerPress={() => {
+        markerPressTimeMsRef.current = Date.now();
       }}
-      onRegionChangeComplete={(region) => onRegionChangeComplete(region)}
+      onPress={() => {
+        if (Date.now() - markerPressTimeMsRef.current > DOUBLE_TAP_TIMEOUT_MS) onPress?.();
+      }}
+      onRegionChangeComplete={(region) =>
+        onRegionChangeComplete(scaleRegionHeight(region, 1 / uncoveredRatio))
+      }
     >
       {children}
     </ClusteredMapView>
-  );
-}
-
-interface NativeTileLayerProps {
-  /** The `file://` URL of a directory of `{z}/{x}/{y}` files. */
-  source: string;
-  maxZoom: number;
-}
-
-function NativeTileLayer({ source, maxZoom }: Readonly<NativeTileLayerProps>): ReactElement {
-  return (
-    <UrlTile
-      offlineMode
-      shouldReplaceMapContent
-      urlTemplate={`${source}/{z}/{x}/{y}`}
-      tileCachePath={source}
-      tileSize={TILE_SIZE}
-      maximumNativeZ={maxZoom}
-      zIndex={0}
-    />
-  );
-}
-
-function NativeMarker({ onPress, ...markerProps }: Readonly<MarkerProps>): ReactElement {
-  return (
-    <Marker
-      anchor={CENTER_ANCHOR}
-      tracksViewChanges={false}
-      stopPropagation
-      onPress={() => onPress?.()}
-      {...markerProps}
-    />
-  );
-}
-
-function NativePolyline({
-  coordinates,
-  color,
-  width,
-  isDashed,
-  zIndex,
-}: Readonly<PolylineProps>): ReactElement {
-  return (
-    <Polyline
-      coordinates={coordinates}
-      strokeColor={color}
-      strokeWidth={width}
-      lineCap="round"
-      lineJoin="round"
-      lineDashPattern={isDashed ? DASH_PATTERN : undefined}
-      zIndex={zIndex}
-    />
   );
 }
 

@@ -1,17 +1,15 @@
-import { Appearance } from 'react-native';
-import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { bundledCity } from '../bundledCity';
 import type { MapService } from '../map.types';
 import type { AppServices } from '../services.types';
 import { systemClock } from '../systemClock';
 import {
+  createNetworkService,
   disabledPushService,
   hapticsService,
   keepScreenAwake,
   lifecycleService,
   linkingService,
-  networkService,
   sharingService,
   tokenStore,
 } from './deviceServices';
@@ -22,12 +20,10 @@ import { readAsset } from './readAsset';
 import { createSqliteStorage } from './sqliteStorage';
 import { createTileUnpacker } from './tileUnpacker';
 
-/** Long enough for the first screen to be drawn. */
-const TILE_UNPACK_DELAY_MS = 2000;
-
+/** Expo inlines the value when it bundles, which is also when `app.config.ts` checks it. */
 function getApiBaseUrl(): string {
-  const apiBaseUrl: unknown = Constants.expoConfig?.extra?.apiBaseUrl;
-  if (typeof apiBaseUrl !== 'string') {
+  const apiBaseUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiBaseUrl) {
     throw new Error('EXPO_PUBLIC_API_URL is not set; start Metro with `npm run dev`');
   }
   return apiBaseUrl;
@@ -36,10 +32,6 @@ function getApiBaseUrl(): string {
 function createMapService(): MapService {
   const { tileAssets, tileSet } = bundledCity;
   const prepareTiles = createTileUnpacker(tileAssets, tileSet.version);
-  setTimeout(() => {
-    // After a failure, the first map that opens tries again and shows the error.
-    prepareTiles(Appearance.getColorScheme() === 'dark' ? 'dark' : 'light').catch(() => undefined);
-  }, TILE_UNPACK_DELAY_MS);
   return { tileSet, prepareTiles, ...createNativeMapComponents(tileSet) };
 }
 
@@ -53,7 +45,7 @@ export function createNativeServices(): AppServices {
     userStorage: createSqliteStorage('user.db'),
     tokenStore,
     location: locationService,
-    network: networkService,
+    network: createNetworkService(),
     clock: systemClock,
     lifecycle: lifecycleService,
     haptics: hapticsService,

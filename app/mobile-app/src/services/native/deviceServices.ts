@@ -30,13 +30,15 @@ export const tokenStore: TokenStore = {
   deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, TOKEN_OPTIONS),
 };
 
-export const networkService: NetworkService = {
-  subscribe(listener) {
-    // NetInfo's reachability test would send requests to a third party.
-    NetInfo.configure({ reachabilityShouldRun: () => false });
-    return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
-  },
-};
+/** Call this once: `NetInfo.configure` removes every existing listener. */
+export function createNetworkService(): NetworkService {
+  // NetInfo's reachability test would send requests to a third party.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return {
+    subscribe: (listener) =>
+      NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+  };
+}
 
 /** iOS is `inactive` under a system prompt, which still counts as the foreground. */
 export const lifecycleService: LifecycleService = {

@@ -35,6 +35,11 @@ function getMarker(testID) {
   return screen.UNSAFE_queryAllByType(Marker).find((marker) => marker.props.testID === testID);
 }
 
+function getMarkerImage(testID) {
+  const { image, children } = getMarker(testID).props;
+  return image ?? children.props.source;
+}
+
 function pressMarker(testID) {
   return act(async () => getMarker(testID).props.onPress());
 }
@@ -53,7 +58,7 @@ describe('markers', () => {
   it('is green on Monday at 10:00', async () => {
     await renderMap([venueA]);
 
-    expect(getMarker('venue-marker-venue-a').props.image).toMatch(/open-light\.png$/);
+    expect(getMarkerImage('venue-marker-venue-a')).toMatch(/open-light\.png$/);
   });
 
   it('turns red at 17:00', async () => {
@@ -61,13 +66,13 @@ describe('markers', () => {
 
     await app.updatePhone({ clockInstant: '2027-01-11T17:00:00-03:00' });
 
-    expect(getMarker('venue-marker-venue-a').props.image).toMatch(/closed-light\.png$/);
+    expect(getMarkerImage('venue-marker-venue-a')).toMatch(/closed-light\.png$/);
   });
 
   it('is grey without opening hours', async () => {
     await renderMap([cafe]);
 
-    expect(getMarker('venue-marker-cafe').props.image).toMatch(/unknown-light\.png$/);
+    expect(getMarkerImage('venue-marker-cafe')).toMatch(/unknown-light\.png$/);
   });
 
   it('is not rendered again by a minute tick that changes no status', async () => {
