@@ -28,13 +28,21 @@ export function createAttempt(
   };
 }
 
+/** `completedAt` is absent if a merge, or an editor's deletion, completed the attempt. */
+function getCompletionInstant(attempt: Attempt): string {
+  return attempt.completedAt ?? attempt.lastProgressAt ?? attempt.startedAt;
+}
+
+export function recordCompletion<Item extends Attempt>(attempt: Item): Item {
+  return { ...attempt, completedAt: getCompletionInstant(attempt) };
+}
+
 export function summarizeAttempt(
   attempt: Attempt | undefined,
   isCompleted: boolean,
 ): Pick<ProgressSummary, 'state' | 'stampedAt'> {
   if (!attempt) return { state: 'notStarted', stampedAt: undefined };
   if (!isCompleted) return { state: 'inProgress', stampedAt: attempt.previouslyCompletedAt };
-  // `completedAt` is absent if a merge, or an editor's deletion, completed the attempt.
-  const stampedAt = attempt.previouslyCompletedAt ?? attempt.completedAt ?? attempt.startedAt;
+  const stampedAt = attempt.previouslyCompletedAt ?? getCompletionInstant(attempt);
   return { state: 'completed', stampedAt };
 }

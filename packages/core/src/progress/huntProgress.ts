@@ -1,6 +1,12 @@
 import type { Hunt, HuntStep } from '../content';
 import type { Coordinates } from '../geo';
-import { createAttempt, sortByOrder, summarizeAttempt, type ProgressSummary } from './attempt';
+import {
+  createAttempt,
+  recordCompletion,
+  sortByOrder,
+  summarizeAttempt,
+  type ProgressSummary,
+} from './attempt';
 import type { HuntProgress } from './progress.schema';
 
 export interface HuntSummary extends ProgressSummary {
@@ -32,12 +38,13 @@ export function summarizeHunt(hunt: Hunt, progress: HuntProgress | undefined): H
   };
 }
 
-/** Serves the first attempt and, with `previous`, "Start again". */
+/** Creates the first attempt, or the attempt after `previous`. */
 export function startHunt(hunt: Hunt, previous: HuntProgress | undefined, now: Date): HuntProgress {
   const { stampedAt } = summarizeHunt(hunt, previous);
   return {
     ...createAttempt(previous, stampedAt, now),
     huntId: hunt.id,
+    title: hunt.title,
     solvedStepIds: [],
     hintedStepIds: [],
   };
@@ -54,7 +61,8 @@ export function solveStep(
   now: Date,
 ): HuntProgress {
   const solvedStepIds = [...new Set([...progress.solvedStepIds, stepId])];
+  const updatedProgress = { ...progress, solvedStepIds, lastProgressAt: now.toISOString() };
   return hunt.steps.every((step) => solvedStepIds.includes(step.id))
-    ? { ...progress, solvedStepIds, completedAt: progress.completedAt ?? now.toISOString() }
-    : { ...progress, solvedStepIds };
+    ? recordCompletion(updatedProgress)
+    : updatedProgress;
 }

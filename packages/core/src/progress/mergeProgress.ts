@@ -1,8 +1,21 @@
 import type { Attempt, HuntProgress, Progress, TrailProgress } from './progress.schema';
 
-function getEarliestInstant(...instants: (string | undefined)[]): string | undefined {
+function sortInstants(instants: (string | undefined)[]): string[] {
   const definedInstants = instants.filter((instant) => instant !== undefined);
-  return definedInstants.sort((a, b) => Date.parse(a) - Date.parse(b))[0];
+  return definedInstants.sort((a, b) => Date.parse(a) - Date.parse(b));
+}
+
+function getEarliestInstant(...instants: (string | undefined)[]): string | undefined {
+  return sortInstants(instants)[0];
+}
+
+function getLatestInstant(...instants: (string | undefined)[]): string | undefined {
+  return sortInstants(instants).pop();
+}
+
+/** Selects one of two equally valid values, regardless of the order of the arguments. */
+function selectEither<Value extends string>(a?: Value, b?: Value): Value | undefined {
+  return [a, b].sort()[0];
 }
 
 function uniteIds(a: readonly string[], b: readonly string[]): string[] {
@@ -23,8 +36,8 @@ function mergeByKey<Item>(
   return [...itemsByKey.values()].sort((a, b) => (getKey(a) < getKey(b) ? -1 : 1));
 }
 
-/** The higher attempt wins. Within one attempt, `idLists` replaces the lists of `a`. */
-function mergeAttempts<Item extends Attempt>(a: Item, b: Item, idLists: Partial<Item>): Item {
+/** The higher attempt wins. Within one attempt, `mergedFields` replaces those of `a`. */
+function mergeAttempts<Item extends Attempt>(a: Item, b: Item, mergedFields: Partial<Item>): Item {
   if (a.attemptNumber !== b.attemptNumber) {
     const [older, newer] = a.attemptNumber < b.attemptNumber ? [a, b] : [b, a];
     const previouslyCompletedAt = getEarliestInstant(
@@ -36,8 +49,10 @@ function mergeAttempts<Item extends Attempt>(a: Item, b: Item, idLists: Partial<
   }
   return {
     ...a,
-    ...idLists,
+    ...mergedFields,
+    title: selectEither(a.title, b.title),
     startedAt: getEarliestInstant(a.startedAt, b.startedAt),
+    lastProgressAt: getLatestInstant(a.lastProgressAt, b.lastProgressAt),
     completedAt: getEarliestInstant(a.completedAt, b.completedAt),
     previouslyCompletedAt: getEarliestInstant(a.previouslyCompletedAt, b.previouslyCompletedAt),
   };
@@ -50,6 +65,7 @@ function mergeTrailProgress(a: TrailProgress, b: TrailProgress): TrailProgress {
     (first, second) => (first.count >= second.count ? first : second),
   );
   return mergeAttempts(a, b, {
+    theme: selectEither(a.theme, b.theme),
     visitedStopIds: uniteIds(a.visitedStopIds, b.visitedStopIds),
     stopToggles: stopToggles.length > 0 ? stopToggles : undefined,
   });

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idSchema, instantSchema } from '../content';
+import { idSchema, instantSchema, trailSchema } from '../content';
 
 const MAX_ID_COUNT = 500;
 const idListSchema = z.array(idSchema).max(MAX_ID_COUNT);
@@ -8,14 +8,20 @@ const attemptSchema = z.object({
   /** Raised by "Start again". */
   attemptNumber: z.int32().min(1),
   startedAt: instantSchema,
+  /** The time of the latest visit or correct answer in this attempt. */
+  lastProgressAt: instantSchema.optional(),
   completedAt: instantSchema.optional(),
   /** The earliest completion of any earlier attempt, so that a restart keeps the stamp. */
   previouslyCompletedAt: instantSchema.optional(),
+  /** Copied at the start, so that the stamp survives the deletion of its trail or hunt. */
+  title: trailSchema.shape.title.optional(),
 });
 export type Attempt = z.infer<typeof attemptSchema>;
 
 export const trailProgressSchema = attemptSchema.extend({
   trailId: idSchema,
+  /** Copied at the start, like `title`. */
+  theme: trailSchema.shape.theme.optional(),
   /** Every stop marked in this attempt. The list only grows, so that it merges by union. */
   visitedStopIds: idListSchema,
   /** Undo and redo operations per stop. An odd `count` means that the mark is undone. */

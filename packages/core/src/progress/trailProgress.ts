@@ -1,5 +1,11 @@
 import type { Trail, TrailStop } from '../content';
-import { createAttempt, sortByOrder, summarizeAttempt, type ProgressSummary } from './attempt';
+import {
+  createAttempt,
+  recordCompletion,
+  sortByOrder,
+  summarizeAttempt,
+  type ProgressSummary,
+} from './attempt';
 import type { TrailProgress } from './progress.schema';
 
 export interface TrailSummary extends ProgressSummary {
@@ -15,7 +21,7 @@ function getToggleCount(progress: TrailProgress | undefined, stopId: string): nu
   return progress?.stopToggles?.find((toggle) => toggle.stopId === stopId)?.count ?? 0;
 }
 
-function isStopUndone(progress: TrailProgress | undefined, stopId: string): boolean {
+export function isStopUndone(progress: TrailProgress | undefined, stopId: string): boolean {
   return getToggleCount(progress, stopId) % 2 === 1;
 }
 
@@ -41,14 +47,20 @@ export function summarizeTrail(trail: Trail, progress: TrailProgress | undefined
   };
 }
 
-/** Serves "Start" and, with `previous`, "Start again". */
+/** Creates the first attempt, or the attempt after `previous`. */
 export function startTrail(
   trail: Trail,
   previous: TrailProgress | undefined,
   now: Date,
 ): TrailProgress {
   const { stampedAt } = summarizeTrail(trail, previous);
-  return { ...createAttempt(previous, stampedAt, now), trailId: trail.id, visitedStopIds: [] };
+  return {
+    ...createAttempt(previous, stampedAt, now),
+    trailId: trail.id,
+    title: trail.title,
+    theme: trail.theme,
+    visitedStopIds: [],
+  };
 }
 
 function toggleStop(progress: TrailProgress, stopId: string): TrailProgress {
@@ -66,12 +78,12 @@ export function markStopsVisited(
   stopIds: readonly string[],
   now: Date,
 ): TrailProgress {
-  const updatedProgress = stopIds.reduce(
+  const updatedProgress = stopIds.reduce<TrailProgress>(
     (result, stopId) => (isStopVisited(result, stopId) ? result : toggleStop(result, stopId)),
-    progress,
+    { ...progress, lastProgressAt: now.toISOString() },
   );
   return trail.stops.every((stop) => isStopVisited(updatedProgress, stop.id))
-    ? { ...updatedProgress, completedAt: progress.completedAt ?? now.toISOString() }
+    ? recordCompletion(updatedProgress)
     : updatedProgress;
 }
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import type { StampRecord } from '@rambla/core';
 import { Button, Card, RowGroup, SectionHeading, Text, XStack, YStack } from '@/components/ui';
-import { useHuntEntries, useTrailEntries } from '@/hooks/useProgress';
+import { usePassport } from '@/hooks/usePassport';
 import { passportStrings as strings } from '@/i18n/passport.strings';
-import { PassportPage, type PassportEntry } from './PassportPage';
+import { PassportPage } from './PassportPage';
 import { PassportProgressRow } from './PassportProgressRow';
 import { Stamp } from './Stamp';
 
@@ -18,35 +19,22 @@ export function Passport({
   onHuntPress,
   onBrowsePress,
 }: Readonly<PassportProps>): ReactElement {
-  const huntEntries = useHuntEntries().map<PassportEntry>(({ hunt, summary }) => ({
-    key: `hunt-${hunt.id}`,
-    kind: 'hunt',
-    title: hunt.title,
-    summary,
-    onPress: () => onHuntPress(hunt.id),
-  }));
-  const trailEntries = useTrailEntries().map<PassportEntry>(({ trail, summary }) => ({
-    key: `trail-${trail.id}`,
-    kind: trail.theme,
-    title: trail.title,
-    summary,
-    onPress: () => onTrailPress(trail.id),
-  }));
-  const entries = [...huntEntries, ...trailEntries];
-  const stampCount = entries.filter(({ summary }) => summary.stampedAt).length;
-  const activeEntries = entries.filter(({ summary }) => summary.state === 'inProgress');
+  const { stamps, totalCount, activeEntries } = usePassport();
+
+  function openEntry({ id, kind }: Pick<StampRecord, 'id' | 'kind'>): void {
+    if (kind === 'hunt') onHuntPress(id);
+    else onTrailPress(id);
+  }
 
   return (
     <YStack gap="$md" testID="passport">
       <SectionHeading
         title={strings.title}
-        subtitle={
-          entries.length > 0 ? strings.getStampCount(stampCount, entries.length) : undefined
-        }
+        subtitle={totalCount > 0 ? strings.getStampCount(stamps.length, totalCount) : undefined}
       />
-      {stampCount > 0 ? (
+      {stamps.length > 0 ? (
         <Card>
-          <PassportPage entries={entries} />
+          <PassportPage stamps={stamps} onPress={openEntry} />
         </Card>
       ) : (
         <Card gap="$md" alignItems="center">
@@ -64,7 +52,11 @@ export function Passport({
       {activeEntries.length > 0 && (
         <RowGroup>
           {activeEntries.map((entry) => (
-            <PassportProgressRow key={entry.key} entry={entry} />
+            <PassportProgressRow
+              key={`${entry.kind}-${entry.id}`}
+              entry={entry}
+              onPress={() => openEntry(entry)}
+            />
           ))}
         </RowGroup>
       )}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
-import type { ProgressSummary } from '@rambla/core';
-import { spacing, type StampKind } from '@rambla/tokens';
+import type { StampRecord } from '@rambla/core';
+import { spacing } from '@rambla/tokens';
 import { Text, Touchable, XStack } from '@/components/ui';
 import { useServices } from '@/hooks/useAppContext';
 import { passportStrings } from '@/i18n/passport.strings';
@@ -10,45 +10,33 @@ import { Stamp } from './Stamp';
 
 const TILT_DEGREES = [-8, 6, 4, -5, -3];
 
-export interface PassportEntry {
-  key: string;
-  kind: StampKind;
-  title: string;
-  summary: ProgressSummary;
-  onPress: () => void;
+interface PassportPageProps {
+  stamps: readonly StampRecord[];
+  onPress: (stamp: StampRecord) => void;
 }
 
-/** The stamps that the user has earned, oldest first. */
-export function PassportPage({
-  entries,
-}: Readonly<{ entries: readonly PassportEntry[] }>): ReactElement {
+export function PassportPage({ stamps, onPress }: Readonly<PassportPageProps>): ReactElement {
   const { timeZone } = useServices().city;
-  const stamps = entries
-    .flatMap((entry) =>
-      entry.summary.stampedAt ? [{ ...entry, stampedAt: entry.summary.stampedAt }] : [],
-    )
-    .sort((a, b) => Date.parse(a.stampedAt) - Date.parse(b.stampedAt));
-
   return (
     <XStack flexWrap="wrap" alignItems="flex-start" justifyContent="center" rowGap="$lg">
-      {stamps.map(({ key, kind, title, stampedAt, onPress }, index) => (
+      {stamps.map((stamp, index) => (
         <Touchable
-          key={key}
+          key={`${stamp.kind}-${stamp.id}`}
           accessibilityLabel={passportStrings.getStampLabel(
-            title,
-            formatInTimeZone(stampedAt, timeZone, 'd MMMM yyyy'),
+            stamp.title,
+            formatInTimeZone(stamp.stampedAt, timeZone, 'd MMMM yyyy'),
           )}
-          onPress={onPress}
+          onPress={() => onPress(stamp)}
           style={styles.slot}
           testID="passport-stamp"
         >
           <View
             style={{ transform: [{ rotate: `${TILT_DEGREES[index % TILT_DEGREES.length]}deg` }] }}
           >
-            <Stamp kind={kind} size={120} stampedAt={stampedAt} />
+            <Stamp kind={stamp.kind} size={120} stampedAt={stamp.stampedAt} />
           </View>
           <Text variant="meta" weight="bold" align="center">
-            {title}
+            {stamp.title}
           </Text>
         </Touchable>
       ))}

@@ -1,11 +1,19 @@
 import type { ReactElement } from 'react';
 import { Icon, ProgressBar, Text, Touchable, XStack, YStack } from '@/components/ui';
+import type { PassportEntry } from '@/hooks/usePassport';
 import { passportStrings as strings } from '@/i18n/passport.strings';
-import type { PassportEntry } from './PassportPage';
 import { Stamp } from './Stamp';
 
-export function PassportProgressRow({ entry }: Readonly<{ entry: PassportEntry }>): ReactElement {
-  const { kind, title, summary, onPress } = entry;
+interface PassportProgressRowProps {
+  entry: PassportEntry;
+  onPress: () => void;
+}
+
+export function PassportProgressRow({
+  entry,
+  onPress,
+}: Readonly<PassportProgressRowProps>): ReactElement {
+  const { kind, title, summary } = entry;
   const formatProgress = kind === 'hunt' ? strings.getClueProgress : strings.getStopProgress;
   const progress = formatProgress(summary.doneCount, summary.totalCount);
   return (

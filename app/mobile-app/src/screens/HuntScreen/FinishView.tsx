@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { CompletionActions } from '@/components/passport/CompletionActions';
-import { StampCeremony } from '@/components/passport/StampCeremony';
+import { CompletionStamp } from '@/components/passport/CompletionStamp';
 import { Button, Card, Screen, ScreenScrollView, Text, XStack, YStack } from '@/components/ui';
 import type { HuntPlay } from '@/hooks/useHuntPlay';
 import { huntsStrings as strings } from '@/i18n/hunts.strings';
@@ -45,7 +45,7 @@ export function FinishView({
     >
       <ScreenScrollView>
         <YStack flexGrow={1} justifyContent="center" gap="$xl">
-          <StampCeremony
+          <CompletionStamp
             kind="hunt"
             stampedAt={stampedAt}
             size={196}

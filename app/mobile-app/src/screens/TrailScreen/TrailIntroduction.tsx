@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { formatDistance, type Trail, type TrailSummary } from '@rambla/core';
 import { LocationNotice } from '@/components/location/LocationNotice';
-import { StampCeremony } from '@/components/passport/StampCeremony';
+import { CompletionStamp } from '@/components/passport/CompletionStamp';
 import { ThemeLabel } from '@/components/trail/ThemeLabel';
 import { TrailFacts } from '@/components/trail/TrailFacts';
 import { TrailProgressLine } from '@/components/trail/TrailProgressLine';
@@ -39,7 +39,7 @@ export function TrailIntroduction({
       )}
       {state === 'completed' && (
         <Card>
-          <StampCeremony
+          <CompletionStamp
             kind={trail.theme}
             stampedAt={stampedAt}
             size={128}

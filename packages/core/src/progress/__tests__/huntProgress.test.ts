@@ -82,6 +82,11 @@ describe("after an editor's change", () => {
     expect(summarizeHunt(createHunt('a', 'b'), solveSteps('a', 'b')).state).toBe('completed');
   });
 
+  it('is stamped with the time of the last answer when a deletion completes it', () => {
+    const summary = summarizeHunt(createHunt('a', 'b'), solveSteps('a', 'b'));
+    expect(summary.stampedAt).toBe(finishTime.toISOString());
+  });
+
   it('stays completed when a step is added', () => {
     const summary = summarizeHunt(createHunt('a', 'b', 'c', 'd'), solveSteps('a', 'b', 'c'));
     expect(summary.state).toBe('completed');

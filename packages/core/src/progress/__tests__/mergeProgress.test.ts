@@ -10,6 +10,8 @@ const ids = fc.subarray(['a', 'b', 'c']);
 const attempt = {
   attemptNumber: fc.integer({ min: 1, max: 3 }),
   startedAt: instant,
+  title: fc.constantFrom('A', 'B', undefined),
+  lastProgressAt: optionalInstant,
   completedAt: optionalInstant,
   previouslyCompletedAt: optionalInstant,
 };
@@ -17,6 +19,7 @@ const stopToggle = fc.record({ stopId: fc.constant('a'), count: fc.integer({ min
 const trailRecord = fc.record({
   ...attempt,
   trailId: fc.constant('trail'),
+  theme: fc.constantFrom('art', 'architecture', undefined),
   visitedStopIds: ids,
   stopToggles: fc.option(fc.tuple(stopToggle), { nil: undefined }),
 });

@@ -54,6 +54,12 @@ describe('trail progress', () => {
     });
   });
 
+  it('is stamped with the time of the last visit when a merge completes it', () => {
+    const otherRecord = markStopsVisited(trail, visitStops(), ['c'], laterTime);
+    const merged = mergeRecords(visitStops('a', 'b'), otherRecord);
+    expect(summarizeTrail(trail, merged).stampedAt).toBe(laterTime.toISOString());
+  });
+
   it('ignores a second mark of a visited stop', () => {
     expect(visitStops('a', 'a')).toEqual(visitStops('a'));
   });

@@ -40,7 +40,7 @@ function Confetti(): ReactElement {
   );
 }
 
-interface StampCeremonyProps {
+interface CompletionStampProps {
   kind: StampKind;
   stampedAt: string | undefined;
   size: number;
@@ -48,37 +48,42 @@ interface StampCeremonyProps {
   message: string;
 }
 
-/** Presses a stamp onto the page, and scatters confetti from under it. */
-export function StampCeremony({
+/** The completion animation: the stamp scales down, then confetti scales up behind it. */
+export function CompletionStamp({
   kind,
   stampedAt,
   size,
   title,
   message,
-}: Readonly<StampCeremonyProps>): ReactElement {
-  const press = useSharedValue(0);
-  const burst = useSharedValue(0);
+}: Readonly<CompletionStampProps>): ReactElement {
+  const stampProgress = useSharedValue(0);
+  const confettiProgress = useSharedValue(0);
   useEffect(() => {
-    press.set(withSpring(1, { duration: 450, dampingRatio: 0.6 }));
-    burst.set(withDelay(180, withSpring(1, { duration: 600, dampingRatio: 0.7 })));
-  }, [press, burst]);
+    stampProgress.set(withSpring(1, { duration: 450, dampingRatio: 0.6 }));
+    confettiProgress.set(withDelay(180, withSpring(1, { duration: 600, dampingRatio: 0.7 })));
+  }, [stampProgress, confettiProgress]);
 
   const stampStyle = useAnimatedStyle(() => ({
-    opacity: Math.min(1, press.get()),
+    opacity: Math.min(1, stampProgress.get()),
     transform: [
-      { scale: interpolate(press.get(), [0, 1], [2, 1]) },
-      { rotate: `${interpolate(press.get(), [0, 1], [14, -8])}deg` },
+      { scale: interpolate(stampProgress.get(), [0, 1], [2, 1]) },
+      { rotate: `${interpolate(stampProgress.get(), [0, 1], [14, -8])}deg` },
     ],
   }));
   const confettiStyle = useAnimatedStyle(() => ({
-    opacity: Math.min(1, burst.get()),
-    transform: [{ scale: interpolate(burst.get(), [0, 1], [0.6, 1]) }],
+    opacity: Math.min(1, confettiProgress.get()),
+    transform: [{ scale: interpolate(confettiProgress.get(), [0, 1], [0.6, 1]) }],
   }));
 
-  const stageSize = size * CONFETTI_SCALE;
+  const containerSize = size * CONFETTI_SCALE;
   return (
-    <YStack gap="$sm" alignItems="center" testID="stamp-ceremony">
-      <YStack width={stageSize} height={stageSize} alignItems="center" justifyContent="center">
+    <YStack gap="$sm" alignItems="center" testID="completion-stamp">
+      <YStack
+        width={containerSize}
+        height={containerSize}
+        alignItems="center"
+        justifyContent="center"
+      >
         <Animated.View aria-hidden style={[StyleSheet.absoluteFill, confettiStyle]}>
           <Confetti />
         </Animated.View>
