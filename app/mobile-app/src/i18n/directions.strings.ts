@@ -1,21 +1,5 @@
-import {
-  getCompassPoint,
-  type CompassPoint,
-  type Maneuver,
-  type RouteStep,
-  type WayKind,
-} from '@rambla/core';
-
-const COMPASS_WORDS: Record<CompassPoint, string> = {
-  N: 'north',
-  NE: 'north-east',
-  E: 'east',
-  SE: 'south-east',
-  S: 'south',
-  SW: 'south-west',
-  W: 'west',
-  NW: 'north-west',
-};
+import { getCompassPoint, type Maneuver, type RouteStep, type WayKind } from '@rambla/core';
+import { compassPointNames } from './compass.strings';
 
 const TURN_PHRASES: Record<Exclude<Maneuver, 'depart'>, string> = {
   straight: 'Continue',
@@ -36,7 +20,7 @@ const UNNAMED_WAYS: Record<Exclude<WayKind, 'steps'>, string> = {
 export function formatInstruction({ maneuver, name, kind, bearingDegrees }: RouteStep): string {
   const action =
     maneuver === 'depart'
-      ? `Head ${COMPASS_WORDS[getCompassPoint(bearingDegrees)]}`
+      ? `Head ${compassPointNames[getCompassPoint(bearingDegrees)]}`
       : TURN_PHRASES[maneuver];
   if (kind === 'steps') return `${action} and take the steps`;
   const isTurn = maneuver !== 'depart' && maneuver !== 'straight';

@@ -1,15 +1,5 @@
 import type { CompassPoint } from '@rambla/core';
-
-const directions: Record<CompassPoint, string> = {
-  N: 'north',
-  NE: 'north-east',
-  E: 'east',
-  SE: 'south-east',
-  S: 'south',
-  SW: 'south-west',
-  W: 'west',
-  NW: 'north-west',
-};
+import { compassPointNames } from './compass.strings';
 
 export const huntsStrings = {
   title: 'Treasure hunts',
@@ -24,9 +14,8 @@ export const huntsStrings = {
   correct: 'Right answer!',
   hint: 'Hint',
   arrive: 'I’m here',
-  directions,
   getCompassLabel: (point: CompassPoint, bearing: string): string =>
-    `Head ${directions[point]}, ${bearing}`,
+    `Head ${compassPointNames[point]}, ${bearing}`,
   noCompass: 'No compass on this phone, so go by the bearing.',
   proximity: {
     far: 'Follow the arrow',

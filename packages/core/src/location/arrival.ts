@@ -35,9 +35,15 @@ export function isWithinRadius(
   return getDistanceMeters(position, target) <= radiusMeters + RADIUS_TOLERANCE_METERS;
 }
 
+/** Rounds up, so that a position outside the radius never displays as the radius itself. */
+export function formatHuntDistance(distanceMeters: number): string {
+  const wholeMeters = Math.max(0, Math.ceil(distanceMeters - RADIUS_TOLERANCE_METERS));
+  return `${wholeMeters.toLocaleString('en-GB')} m`;
+}
+
 const APPROACH_START_METERS = 600;
 
-/** Rises from 0 to 1 on the way to a hunt target. It is logarithmic: the last metres count most. */
+/** Maps `distanceMeters` logarithmically from 0, at 600 m or more, to 1, at the arrival radius. */
 export function getApproachRatio(distanceMeters: number): number {
   const remainingRatio =
     Math.log(distanceMeters / HUNT_ARRIVAL_RADIUS_METERS) /

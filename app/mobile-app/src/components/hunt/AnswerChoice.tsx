@@ -28,7 +28,7 @@ export function AnswerChoice({
   const offset = useSharedValue(0);
   const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
-  function choose(): void {
+  function submitChoice(): void {
     if (onChoose()) return;
     setIsWrong(true);
     offset.set(
@@ -41,7 +41,7 @@ export function AnswerChoice({
       <Touchable
         isCard
         accessibilityLabel={isWrong ? huntsStrings.getWrongChoiceLabel(label) : label}
-        onPress={choose}
+        onPress={submitChoice}
       >
         <XStack
           minHeight="$row"

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { formatDistance, getApproachRatio, getCompassPoint } from '@rambla/core';
+import { formatHuntDistance, getApproachRatio, getCompassPoint } from '@rambla/core';
 import { Text, YStack } from '@/components/ui';
 import { useCompassAngles } from '@/hooks/useCompassAngles';
+import { compassPointNames } from '@/i18n/compass.strings';
 import { huntsStrings as strings } from '@/i18n/hunts.strings';
 import { locationStrings } from '@/i18n/location.strings';
 import { ApproachRing } from './ApproachRing';
@@ -74,14 +75,14 @@ export function Compass(props: Readonly<CompassProps>): ReactElement {
               {bearing}
             </Text>
             <Text variant="title" color="muted" align="center" maxFontSizeMultiplier={1.2}>
-              {strings.directions[point]}
+              {compassPointNames[point]}
             </Text>
           </View>
         )}
       </DialFrame>
       <YStack alignItems="center">
         <Text variant="display" maxFontSizeMultiplier={1.2} testID="hunt-distance">
-          {formatDistance(distanceMeters)}
+          {formatHuntDistance(distanceMeters)}
         </Text>
         <Text weight="bold" align="center" color={isInRange ? 'open' : 'muted'} aria-live="polite">
           {getCaption(props, hasCompass)}

@@ -39,7 +39,7 @@ function HowToPlay(): ReactElement {
 }
 
 interface HuntListProps {
-  /** Scrolls with the list. It brings its own gutter. */
+  /** Scrolls with the list, and must include its horizontal padding. */
   heading?: ReactElement;
   onHuntPress: (huntId: string) => void;
 }

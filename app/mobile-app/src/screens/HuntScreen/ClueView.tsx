@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   getBearingDegrees,
@@ -41,8 +41,12 @@ export function ClueView({ title, step, play, onBack }: Readonly<ClueViewProps>)
     cityName: city.name,
   });
 
+  // GPS noise crosses the radius repeatedly, so the haptic plays once per step.
+  const hasPlayedHaptic = useRef(false);
   useEffect(() => {
-    if (isInRange) haptics.playFeedback('success');
+    if (!isInRange || hasPlayedHaptic.current) return;
+    hasPlayedHaptic.current = true;
+    haptics.playFeedback('success');
   }, [haptics, isInRange]);
 
   const footer = (

@@ -29,7 +29,7 @@ export function QuestionView({
   const { doneCount, totalCount } = play.summary;
   const prompt = doneCount + 1 === totalCount ? strings.lastAnswerPrompt : strings.answerPrompt;
 
-  function choose(choiceIndex: number): boolean {
+  function submitChoice(choiceIndex: number): boolean {
     const isCorrect = play.submitAnswer(step, choiceIndex);
     if (!isCorrect) setHasAnsweredWrongly(true);
     AccessibilityInfo.announceForAccessibility(isCorrect ? strings.correct : strings.wrongAnswer);
@@ -60,7 +60,7 @@ export function QuestionView({
               key={index}
               letter={CHOICE_LETTERS.charAt(index)}
               label={choice}
-              onChoose={() => choose(index)}
+              onChoose={() => submitChoice(index)}
             />
           ))}
         </Reveal>

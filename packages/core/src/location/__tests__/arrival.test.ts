@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { EARTH_RADIUS_METERS, RADIANS_PER_DEGREE } from '../../geo';
 import {
+  formatHuntDistance,
   getApproachRatio,
   HUNT_ARRIVAL_RADIUS_METERS,
   isFarOutsideCity,
@@ -72,5 +73,16 @@ describe('isFarOutsideCity', () => {
     ['Buenos Aires', { lat: -34.6037, lng: -58.3816 }, true],
   ])('for %s', (_name, position, expected) => {
     expect(isFarOutsideCity(position, bounds)).toBe(expected);
+  });
+});
+
+describe('formatHuntDistance', () => {
+  it.each([
+    [0, '0 m'],
+    [25, '25 m'],
+    [25.4, '26 m'],
+    [1240, '1,240 m'],
+  ])('formats %d as "%s"', (distanceMeters, expectedText) => {
+    expect(formatHuntDistance(distanceMeters)).toBe(expectedText);
   });
 });

@@ -72,12 +72,24 @@ describe('"I’m here"', () => {
     await app.updatePhone({ position: firstTarget });
     expect(app.simulator.getState().events).toEqual([{ type: 'haptic', value: 'success' }]);
   });
+
+  it('is not announced again when the position crosses the radius', async () => {
+    const app = await renderHunt({ position: moveNorth(firstTarget, 24) });
+    await app.updatePhone({ position: moveNorth(firstTarget, 27) });
+    await app.updatePhone({ position: moveNorth(firstTarget, 23) });
+    expect(app.simulator.getState().events).toHaveLength(1);
+  });
 });
 
 describe('the compass', () => {
   it('shows the distance', async () => {
     await renderHunt();
     expect(screen.getByTestId('hunt-distance')).toHaveTextContent('200 m');
+  });
+
+  it('shows metres beyond 1 km', async () => {
+    await renderHunt({ position: moveNorth(firstTarget, 1240) });
+    expect(screen.getByTestId('hunt-distance')).toHaveTextContent('1,240 m');
   });
 
   it('turns its arrow towards the target', async () => {
