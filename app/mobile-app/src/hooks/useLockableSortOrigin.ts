@@ -1,5 +1,9 @@
-import { useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 import { getDistanceMeters, type Coordinates } from '@rambla/core';
+import { isAccessUsable } from '@/stores/locationStatus';
+import { useServices } from './useAppContext';
+import type { UserLocation } from './useLocation';
 import { useSortOrigin } from './useSortOrigin';
 
 const OUTDATED_DISTANCE_METERS = 100;
@@ -12,10 +16,21 @@ export interface LockableSortOrigin {
   unlockOrigin(): void;
 }
 
-/** A sort origin that a list locks when it is touched, so that rows do not jump under a thumb. */
-export function useLockableSortOrigin(position: Coordinates | null): LockableSortOrigin {
+/**
+ * A sort origin that a list locks when it is touched, so that a fix does not reorder its rows.
+ * The lock ends when the user leaves the screen or the app, or changes location access.
+ */
+export function useLockableSortOrigin({ fix: position, access }: UserLocation): LockableSortOrigin {
+  const { lifecycle } = useServices();
+  const isFocused = useIsFocused();
+  const hasAccess = isAccessUsable(access);
   const currentOrigin = useSortOrigin(position);
   const [lock, setLock] = useState<{ origin: Coordinates | null }>();
+  const unlockOrigin = useCallback(() => setLock(undefined), []);
+
+  useEffect(() => unlockOrigin, [isFocused, hasAccess, unlockOrigin]);
+  useEffect(() => lifecycle.subscribe(unlockOrigin), [lifecycle, unlockOrigin]);
+
   const origin = lock && position ? lock.origin : currentOrigin;
   const isOutdated =
     lock !== undefined &&
@@ -25,6 +40,6 @@ export function useLockableSortOrigin(position: Coordinates | null): LockableSor
     origin,
     isOutdated,
     lockOrigin: () => setLock(lock ?? { origin }),
-    unlockOrigin: () => setLock(undefined),
+    unlockOrigin,
   };
 }

@@ -64,14 +64,17 @@ export function useTrailPlay(
   });
 
   const { trustedFix } = location;
+  const attemptNumber = progress?.attemptNumber;
   useEffect(() => {
     if (isInProgress && trustedFix) void checkIn(trustedFix);
-  }, [isInProgress, trustedFix]);
+  }, [isInProgress, attemptNumber, trustedFix]);
 
   return {
     summary,
     location,
     start: () => {
+      // A new attempt checks in at once at the first stop, but not where the previous one ended.
+      stopIdsInRange.current = stopIdsInRange.current.filter((id) => id !== summary.stops[0]?.id);
       void saveProgress({ trailProgress: [startTrail(trail, progress, clock.getNow())] });
       if (location.status === 'notAsked') location.requestAccess();
     },

@@ -37,7 +37,9 @@ export function startLocationWatch(
       const isLive = fix.timestampMs >= startedAtMs || fix.timestampMs > firstTimestampMs;
       (isLive ? onLiveFix : onCachedFix)(fix);
     },
-    onError,
+    () => {
+      if (!isStopped) onError();
+    },
   );
 
   return () => {

@@ -17,7 +17,7 @@ interface LocationContext {
   cityName: string;
 }
 
-/** Explains what stands between the user and a precise position. `undefined` if nothing does. */
+/** Describes why there is no precise position. Returns `undefined` if `status` is `ready` or `checking`. */
 export function describeLocation(
   location: UserLocation,
   { title, benefit, cityName }: LocationContext,

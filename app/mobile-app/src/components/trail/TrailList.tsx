@@ -12,7 +12,7 @@ import { illustrations } from '@/theme/illustrations';
 import { TrailCard } from './TrailCard';
 
 interface TrailListProps {
-  /** Scrolls with the list. It brings its own gutter. */
+  /** Scrolls with the list, and must include its horizontal padding. */
   heading: ReactElement;
   onTrailPress: (trailId: string) => void;
 }

@@ -36,14 +36,14 @@ export function OfferList({
   const { refreshing, onRefresh } = useContentRefresh();
   const location = useLocation();
   const { fix } = location;
-  const { origin, isOutdated, lockOrigin, unlockOrigin } = useLockableSortOrigin(fix);
+  const { origin, isOutdated, lockOrigin, unlockOrigin } = useLockableSortOrigin(location);
   const unsortedListings = useOfferListings();
   const listings = useMemo(
     () => sortOfferListings(unsortedListings, origin),
     [unsortedListings, origin],
   );
 
-  function sortAgain(): void {
+  function resetSortOrigin(): void {
     unlockOrigin();
     listRef.current?.scrollToOffset({ offset: 0 });
   }
@@ -104,7 +104,12 @@ export function OfferList({
       />
       {isOutdated && (
         <Reveal style={[styles.sortAgain, { bottom: paddingBottom }]}>
-          <Button label={strings.sortAgain} icon="near-me" size="medium" onPress={sortAgain} />
+          <Button
+            label={strings.sortAgain}
+            icon="near-me"
+            size="medium"
+            onPress={resetSortOrigin}
+          />
         </Reveal>
       )}
     </>

@@ -75,6 +75,13 @@ describe('the status', () => {
   });
 });
 
+it('ignores an error from a watch that has stopped', async () => {
+  const { emitError, updatePhone, store } = await startManualWatch();
+  await updatePhone({ isInForeground: false });
+  emitError(new Error('Provider unavailable'));
+  expect(store.getState().hasFailed).toBe(false);
+});
+
 describe('access', () => {
   it('is not requested by the launch or by a watch', async () => {
     const { acquirePosition, simulator } = await startStore({ permission: 'undetermined' });

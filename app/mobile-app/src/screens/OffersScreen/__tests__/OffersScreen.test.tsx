@@ -8,7 +8,7 @@ import {
   moveNorth,
 } from '@rambla/dev/src/testing/contentFixtures';
 import type { PhoneSettings } from '@rambla/preview/src/simulator/simulator';
-import { renderApp } from '../../../../test/renderApp';
+import { flushAsyncWork, renderApp } from '../../../../test/renderApp';
 
 const nearVenue = createVenue({
   id: 'near',
@@ -61,6 +61,31 @@ describe('with location', () => {
     await app.updatePhone({ position: farVenue });
     fireEvent.press(screen.getByRole('button', { name: 'Sort from where I am now' }));
     expect(getListedTitles()).toEqual(['Far offer', 'Near offer']);
+  });
+
+  it('sorts a touched list again on return from another tab', async () => {
+    const app = await renderOffers();
+    fireEvent(getCard('Near offer'), 'touchStart');
+    await app.openLink('trails');
+    await app.updatePhone({ position: farVenue });
+    await app.openLink('offers');
+    expect(getListedTitles()).toEqual(['Far offer', 'Near offer']);
+  });
+
+  it('sorts a touched list again on return to the app', async () => {
+    const app = await renderOffers();
+    fireEvent(getCard('Near offer'), 'touchStart');
+    await app.updatePhone({ isInForeground: false, position: farVenue });
+    await app.updatePhone({ isInForeground: true });
+    expect(getListedTitles()).toEqual(['Far offer', 'Near offer']);
+  });
+
+  it('sorts a touched list by distance once access is granted', async () => {
+    await renderOffers(undefined, { permission: 'undetermined' });
+    fireEvent(getCard('Near offer'), 'touchStart');
+    fireEvent.press(screen.getByRole('button', { name: 'Use my location' }));
+    await flushAsyncWork();
+    expect(getListedTitles()).toEqual(['Near offer', 'Far offer']);
   });
 
   it('stops watching the position when another tab opens', async () => {

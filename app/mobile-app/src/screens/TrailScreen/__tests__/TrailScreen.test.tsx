@@ -26,6 +26,14 @@ async function markAllStops() {
   for (const { name } of trail.stops) await pressButton(`Mark as visited: ${name}`);
 }
 
+async function startAgain() {
+  await pressButton('Start again');
+  fireEvent.press(
+    within(screen.getByTestId('confirm-dialog')).getByRole('button', { name: 'Start again' }),
+  );
+  await flushAsyncWork();
+}
+
 describe('before the start', () => {
   it('has a pin for each stop', async () => {
     await renderTrail();
@@ -71,6 +79,19 @@ describe('automatic check-in', () => {
     const app = await startWalk({ position: firstStop });
     await pressButton('Undo visit to Stop 1');
     await app.updatePhone({ position: moveNorth(firstStop, 5) });
+    expect(screen.getByText('0 of 3 stops')).toBeOnTheScreen();
+  });
+
+  it('marks the first stop when the user starts again there', async () => {
+    await startWalk({ position: firstStop });
+    await pressButton('Mark as visited: Stop 2');
+    await startAgain();
+    expect(await screen.findByText('1 of 3 stops')).toBeOnTheScreen();
+  });
+
+  it('does not mark a later stop when the user starts again there', async () => {
+    await startWalk({ position: createTrailStop(3) });
+    await startAgain();
     expect(screen.getByText('0 of 3 stops')).toBeOnTheScreen();
   });
 
@@ -126,10 +147,7 @@ it('is walked offline, with a restart half-way', async () => {
 it('keeps the stamp in the passport after "Start again"', async () => {
   const app = await startWalk();
   await markAllStops();
-  await pressButton('Start again');
-  fireEvent.press(
-    within(screen.getByTestId('confirm-dialog')).getByRole('button', { name: 'Start again' }),
-  );
+  await startAgain();
   await screen.findByText('0 of 3 stops');
   await app.openLink('me');
   expect(
