@@ -1,7 +1,5 @@
-import { EARTH_RADIUS_METERS, RADIANS_PER_DEGREE, type Coordinates } from '@rambla/core';
+import { METERS_PER_LATITUDE_DEGREE, RADIANS_PER_DEGREE, type Coordinates } from '@rambla/core';
 import Flatbush from 'flatbush';
-
-const METERS_PER_DEGREE = EARTH_RADIUS_METERS * RADIANS_PER_DEGREE;
 
 export type NearestFinder<Item> = (
   point: Coordinates,
@@ -14,15 +12,17 @@ export function createNearestFinder<Item extends Coordinates>(
   items: readonly Item[],
 ): NearestFinder<Item> {
   if (!items[0]) return () => undefined;
-  const metersPerLongitude = METERS_PER_DEGREE * Math.cos(items[0].lat * RADIANS_PER_DEGREE);
+  const metersPerLongitude =
+    METERS_PER_LATITUDE_DEGREE * Math.cos(items[0].lat * RADIANS_PER_DEGREE);
   const index = new Flatbush(items.length);
-  for (const { lat, lng } of items) index.add(lng * metersPerLongitude, lat * METERS_PER_DEGREE);
+  for (const { lat, lng } of items)
+    index.add(lng * metersPerLongitude, lat * METERS_PER_LATITUDE_DEGREE);
   index.finish();
 
   return ({ lat, lng }, maxDistanceMeters = Infinity, isMatch = () => true) => {
     const [nearestIndex] = index.neighbors(
       lng * metersPerLongitude,
-      lat * METERS_PER_DEGREE,
+      lat * METERS_PER_LATITUDE_DEGREE,
       1,
       maxDistanceMeters,
       (itemIndex) => isMatch(items[itemIndex]!),

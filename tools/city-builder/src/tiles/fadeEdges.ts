@@ -22,7 +22,7 @@ function eraseTowards(view: TileView, from: MapPoint, to: MapPoint): void {
 }
 
 /**
- * Dissolves the map outside the city into plain land and sea. The shore is blurred there,
+ * Fades the map outside the city into plain land and sea. The shore is blurred there,
  * because it is extrapolated beyond the extract.
  */
 export function fadeEdges(view: TileView, { sea, detailBox, fadeBox }: Scene): void {

@@ -46,7 +46,7 @@ function isExcluded(tags: OsmTags): boolean {
   );
 }
 
-/** A building or a green is an attraction only if an encyclopaedia has an entry for it. */
+/** A building or recreation ground is an attraction only with a `wikipedia` or `wikidata` tag. */
 function classifyNotablePlace(tags: OsmTags): VenueType | undefined {
   if (!tags.wikipedia && !tags.wikidata) return undefined;
   if (tags.building) return { category: 'attraction', subcategory: 'landmark' };

@@ -37,9 +37,9 @@ export function findCandidates(features: readonly OsmFeature[], bounds: Bounds):
     ({ properties }) => cleanText(properties.name) && classifyVenue(properties),
   );
   return [...groupBy(venueFeatures, getElementId)]
-    .map(([id, pieces]) => {
-      const tags = pieces[0]!.properties;
-      const geometries = pieces.map(({ geometry }) => geometry);
+    .map(([id, elementFeatures]) => {
+      const tags = elementFeatures[0]!.properties;
+      const geometries = elementFeatures.map(({ geometry }) => geometry);
       const point = getRepresentativePoint(geometries);
       return {
         id,
@@ -79,13 +79,15 @@ function isSameVenue(a: Candidate, b: Candidate): boolean {
  * keeps its id and tags, and gains the tags that it lacks.
  */
 export function mergeDuplicates(candidates: readonly Candidate[]): Candidate[] {
-  return [...groupBy(candidates, ({ name }) => getNameKey(name)).values()].flatMap((namesakes) => {
-    const merged: Candidate[] = [];
-    for (const candidate of namesakes) {
-      const original = merged.find((other) => isSameVenue(other, candidate));
-      if (original) original.tags = { ...candidate.tags, ...original.tags };
-      else merged.push({ ...candidate });
-    }
-    return merged;
-  });
+  return [...groupBy(candidates, ({ name }) => getNameKey(name)).values()].flatMap(
+    (sameNameCandidates) => {
+      const merged: Candidate[] = [];
+      for (const candidate of sameNameCandidates) {
+        const original = merged.find((other) => isSameVenue(other, candidate));
+        if (original) original.tags = { ...candidate.tags, ...original.tags };
+        else merged.push({ ...candidate });
+      }
+      return merged;
+    },
+  );
 }

@@ -95,7 +95,7 @@ function evaluateWeek(value: string): OpeningHoursResult {
   return periods.length > 0 ? { outcome: 'weekly', periods } : { outcome: 'irregular' };
 }
 
-/** Converts an OSM `opening_hours` value to periods, if it describes every week alike. */
+/** Converts an OSM `opening_hours` value to periods, if it is identical for every week. */
 export function parseOpeningHours(value: string | undefined): OpeningHoursResult {
   if (!value) return { outcome: 'missing' };
   if (HOLIDAY_SELECTOR.test(value)) return { outcome: 'holidays' };

@@ -42,8 +42,8 @@ function getName({ properties }: OsmFeature): string {
 }
 
 /** Prefers the centre of an area, unless that lies outside it. */
-function getAnchor(pieces: readonly OsmFeature[]): MapPoint {
-  const geometries = pieces.map(({ geometry }) => geometry);
+function getAnchor(elementFeatures: readonly OsmFeature[]): MapPoint {
+  const geometries = elementFeatures.map(({ geometry }) => geometry);
   const { west, south, east, north } = getBounds(
     geometries.flatMap(getPositions).map(toCoordinates),
   );
@@ -75,12 +75,17 @@ function collectAreas(features: readonly OsmFeature[]): LabelSources['areas'] {
     ({ properties }) => `${properties['@type']}${properties['@id']}`,
   );
   return [...elements.values()]
-    .flatMap((pieces) => {
-      const color = getAreaLabelColor(pieces[0]!.properties);
-      const polygons = pieces.flatMap(({ geometry }) => getPolygons(geometry));
+    .flatMap((elementFeatures) => {
+      const color = getAreaLabelColor(elementFeatures[0]!.properties);
+      const polygons = elementFeatures.flatMap(({ geometry }) => getPolygons(geometry));
       if (!color || polygons.length === 0) return [];
       const squareMeters = polygons.reduce((sum, rings) => sum + getAreaSquareMeters(rings), 0);
-      return { text: getName(pieces[0]!), point: getAnchor(pieces), color, squareMeters };
+      return {
+        text: getName(elementFeatures[0]!),
+        point: getAnchor(elementFeatures),
+        color,
+        squareMeters,
+      };
     })
     .sort((a, b) => b.squareMeters - a.squareMeters);
 }
