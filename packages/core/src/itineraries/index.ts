@@ -1,3 +1,4 @@
 export * from './itinerary.schema';
 export * from './itineraryStops';
 export * from './itineraryPlan';
+export * from './sortItinerariesByDate';

@@ -1,7 +1,7 @@
 import type { Venue } from '../content';
 import { createDistanceMatrix, type WalkingGraph } from '../routing';
 import { MAX_ITINERARY_VENUE_COUNT } from './itinerary.schema';
-import { optimizeVisitOrder } from './optimizeVisitOrder';
+import { getOrderLength, optimizeVisitOrder } from './optimizeVisitOrder';
 
 export type AddStopRefusal = 'duplicate' | 'full';
 
@@ -33,14 +33,24 @@ export function getListedVenues(
   return venueIds.flatMap((venueId) => venuesById.get(venueId) ?? []);
 }
 
+export interface ShortestOrder {
+  venueIds: string[];
+  /** The length of the given order minus the length of `venueIds`. */
+  savedMeters: number;
+}
+
 /** Keeps the first listed venue first, and moves venues that are no longer listed to the end. */
 export function findShortestOrder(
   graph: WalkingGraph,
   venueIds: readonly string[],
   venuesById: ReadonlyMap<string, Venue>,
-): string[] {
+): ShortestOrder {
   const venues = getListedVenues(venueIds, venuesById);
-  const order = optimizeVisitOrder(createDistanceMatrix(graph, venues));
+  const distances = createDistanceMatrix(graph, venues);
+  const order = optimizeVisitOrder(distances);
   const unlistedIds = venueIds.filter((venueId) => !venuesById.has(venueId));
-  return [...order.map((index) => venues[index]!.id), ...unlistedIds];
+  return {
+    venueIds: [...order.map((index) => venues[index]!.id), ...unlistedIds],
+    savedMeters: getOrderLength([...venues.keys()], distances) - getOrderLength(order, distances),
+  };
 }

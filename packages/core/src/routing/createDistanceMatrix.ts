@@ -17,6 +17,9 @@ export function createDistanceMatrix(
     const graphPosition = snapToGraph(graph, stop);
     return graphPosition ? [{ ...graphPosition, stopIndex }] : [];
   });
+  // A search ends at its furthest target, so removing outlying stops first shortens the others.
+  const totalDistances = distances.map((row) => row.reduce((total, meters) => total + meters, 0));
+  snappedStops.sort((a, b) => totalDistances[b.stopIndex]! - totalDistances[a.stopIndex]!);
 
   snappedStops.forEach((source, index) => {
     const targets = snappedStops.slice(index + 1);

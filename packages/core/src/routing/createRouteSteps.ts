@@ -42,13 +42,16 @@ function isContinuation(previous: WaySection, next: WaySection): boolean {
 
 interface PositionedSection extends WaySection {
   startDistanceMeters: number;
+  lengthMeters: number;
 }
 
 function mergeContinuations(sections: readonly PositionedSection[]): PositionedSection[] {
   const mergedSections: PositionedSection[] = [];
   sections.forEach((section, index) => {
     if (index > 0 && isContinuation(sections[index - 1]!, section)) {
-      mergedSections[mergedSections.length - 1]!.points.push(...section.points.slice(1));
+      const mergedSection = mergedSections[mergedSections.length - 1]!;
+      mergedSection.points.push(...section.points.slice(1));
+      mergedSection.lengthMeters += section.lengthMeters;
     } else {
       mergedSections.push({ ...section, points: [...section.points] });
     }
@@ -56,8 +59,8 @@ function mergeContinuations(sections: readonly PositionedSection[]): PositionedS
   return mergedSections;
 }
 
-function needsInstruction({ kind, points }: WaySection): boolean {
-  return kind === 'steps' || getLineLengthMeters(points) >= MIN_STEP_LENGTH_METERS;
+function needsInstruction({ kind, lengthMeters }: PositionedSection): boolean {
+  return kind === 'steps' || lengthMeters >= MIN_STEP_LENGTH_METERS;
 }
 
 /**
@@ -70,10 +73,11 @@ export function createRouteSteps(
   routeLengthMeters: number,
 ): RouteStep[] {
   let distanceMeters = startOffsetMeters;
-  const positionedSections = sections.map((section) => {
+  const positionedSections = sections.map(({ name, kind, points }) => {
     const startDistanceMeters = distanceMeters;
-    distanceMeters += getLineLengthMeters(section.points);
-    return { ...section, startDistanceMeters };
+    const lengthMeters = getLineLengthMeters(points);
+    distanceMeters += lengthMeters;
+    return { name, kind, points, startDistanceMeters, lengthMeters };
   });
 
   // The second merge joins the two sides of a section that the filter removed.

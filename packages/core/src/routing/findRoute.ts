@@ -31,13 +31,15 @@ function getPathSections(
   source: GraphPosition,
   target: GraphPosition,
 ): WaySection[] {
-  return arcs
-    .map((arc, index) => {
-      const entry = index === 0 ? source : undefined;
-      const exit = index === arcs.length - 1 ? target : undefined;
-      return createWaySection(graph, arc >> 1, getArcPoints(graph, arc, entry, exit));
-    })
-    .filter((section) => getLineLengthMeters(section.points) >= MIN_SECTION_LENGTH_METERS);
+  const sections: WaySection[] = [];
+  arcs.forEach((arc, index) => {
+    const entry = index === 0 ? source : undefined;
+    const exit = index === arcs.length - 1 ? target : undefined;
+    const points = getArcPoints(graph, arc, entry, exit);
+    if ((entry || exit) && getLineLengthMeters(points) < MIN_SECTION_LENGTH_METERS) return;
+    sections.push(createWaySection(graph, arc >> 1, points));
+  });
+  return sections;
 }
 
 /** Two shops in one arcade are nearer to each other than to the street. */
@@ -75,7 +77,8 @@ export function findRoute(
   if (!path) return null;
 
   const sections = getPathSections(graph, path.arcs, source, target);
-  const onGraphPoints = [source.point, ...sections.flatMap(({ points }) => points.slice(1))];
+  const onGraphPoints = [source.point];
+  for (const { points } of sections) onGraphPoints.push(...points.slice(1));
   const distanceMeters = source.offsetMeters + path.lengthMeters + target.offsetMeters;
   return {
     points: [from, ...onGraphPoints, to],

@@ -103,15 +103,17 @@ export function findShortestPaths(
   const isSettled = new Uint8Array(nodeCount);
   const queue = new FlatQueue<number>();
 
-  function relaxArc(arc: number, distanceMeters: number): void {
-    const node = arcSources[arc ^ 1]!;
-    if (distanceMeters >= distancesMeters[node]!) return;
+  function enqueueNode(node: number, arc: number, distanceMeters: number): void {
     distancesMeters[node] = distanceMeters;
     incomingArcs[node] = arc;
     queue.push(node, distanceMeters + estimateRemainingMeters(node));
   }
 
-  for (const arc of getArcs(source)) relaxArc(arc, getDistanceAlongArc(graph, arc ^ 1, source));
+  for (const arc of getArcs(source)) {
+    const node = arcSources[arc ^ 1]!;
+    const distanceMeters = getDistanceAlongArc(graph, arc ^ 1, source);
+    if (distanceMeters < distancesMeters[node]!) enqueueNode(node, arc, distanceMeters);
+  }
 
   const targetNodes = targets.map((target) => getArcs(target).map((arc) => arcSources[arc]!));
   const isTargetNode = new Uint8Array(nodeCount);
@@ -134,7 +136,10 @@ export function findShortestPaths(
     const endOffset = nodeArcOffsets[node + 1]!;
     for (let offset = nodeArcOffsets[node]!; offset < endOffset; offset++) {
       const arc = outgoingArcs[offset]!;
-      relaxArc(arc, distanceMeters + edgeLengthsMeters[arc >> 1]!);
+      const nextNode = arcSources[arc ^ 1]!;
+      if (isSettled[nextNode]) continue;
+      const nextMeters = distanceMeters + edgeLengthsMeters[arc >> 1]!;
+      if (nextMeters < distancesMeters[nextNode]!) enqueueNode(nextNode, arc, nextMeters);
     }
   }
   return paths;

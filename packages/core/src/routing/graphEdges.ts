@@ -6,6 +6,8 @@ import {
   type WaySection,
 } from './walkingGraph.types';
 
+const nameDecoder = new TextDecoder();
+
 export function getEdgePoints(graph: WalkingGraph, edge: number): Coordinates[] {
   const { edgePointOffsets, pointCoordinates } = graph;
   const points: Coordinates[] = [];
@@ -28,7 +30,7 @@ export function createWaySection(
   const nameIndex = graph.edgeNameIndices[edge]!;
   const encodedName = nameBytes.subarray(nameOffsets[nameIndex], nameOffsets[nameIndex + 1]);
   return {
-    name: new TextDecoder().decode(encodedName),
+    name: nameDecoder.decode(encodedName),
     kind: WAY_KINDS[graph.edgeKindIndices[edge]!]!,
     points,
   };

@@ -1,11 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import {
-  findRouteThrough,
-  findShortestOrder,
-  formatDistance,
-  getListedVenues,
-  type WalkingGraph,
-} from '@rambla/core';
+import { findShortestOrder, formatDistance, type WalkingGraph } from '@rambla/core';
 import { Button, type ButtonProps } from '@/components/ui';
 import { useContent } from '@/hooks/useContent';
 import { useToast } from '@/hooks/useToast';
@@ -30,13 +24,8 @@ export function ShortestOrderButton({
   const venuesById = useContent((state) => state.venuesById);
   const [isBusy, setIsBusy] = useState(false);
 
-  function measureWalk(ids: readonly string[]): number {
-    return findRouteThrough(graph, getListedVenues(ids, venuesById)).distanceMeters;
-  }
-
   const applyShortestOrder = useEffectEvent(() => {
-    const orderedIds = findShortestOrder(graph, venueIds, venuesById);
-    const savedMeters = measureWalk(venueIds) - measureWalk(orderedIds);
+    const { venueIds: orderedIds, savedMeters } = findShortestOrder(graph, venueIds, venuesById);
     setIsBusy(false);
     if (savedMeters < 1) return showToast({ message: strings.noShorterOrder });
     onChange(orderedIds);

@@ -45,16 +45,26 @@ describe('findShortestOrder', () => {
 
   it('orders by walking distance rather than straight-line distance', () => {
     const order = findShortestOrder(hairpinGraph, ['start', 'opposite', 'bend'], venuesById);
-    expect(order).toEqual(['start', 'bend', 'opposite']);
+    expect(order.venueIds).toEqual(['start', 'bend', 'opposite']);
+  });
+
+  it('reports the distance that the new order saves', () => {
+    const order = findShortestOrder(hairpinGraph, ['start', 'opposite', 'bend'], venuesById);
+    expect(order.savedMeters).toBeCloseTo(530, 0);
+  });
+
+  it('reports a saving when a venue without a route moves to the end', () => {
+    const order = findShortestOrder(hairpinGraph, ['start', 'offshore', 'bend'], venuesById);
+    expect(order.savedMeters).toBeGreaterThan(0);
   });
 
   it('moves venues that are no longer listed to the end', () => {
     const order = findShortestOrder(hairpinGraph, ['deleted', 'start', 'bend'], venuesById);
-    expect(order).toEqual(['start', 'bend', 'deleted']);
+    expect(order.venueIds).toEqual(['start', 'bend', 'deleted']);
   });
 
   it('keeps a venue that has no route', () => {
     const order = findShortestOrder(hairpinGraph, ['start', 'offshore', 'bend'], venuesById);
-    expect(order).toEqual(['start', 'bend', 'offshore']);
+    expect(order.venueIds).toEqual(['start', 'bend', 'offshore']);
   });
 });
