@@ -26,11 +26,14 @@ export async function emulateFontScale(page: Page, fontScale: number): Promise<v
     }
 
     new MutationObserver(() => {
-      const selector = ':is([dir="auto"], input):not([data-scaled])';
-      for (const element of document.querySelectorAll<HTMLElement>(selector)) {
+      const selector = ':is([dir="auto"], [dir="auto"] span, input):not([data-scaled])';
+      // Nested text first, so that an inherited size is read before it is scaled.
+      for (const element of [...document.querySelectorAll<HTMLElement>(selector)].reverse()) {
         const factor = Math.min(scale, getScaleLimit(element));
+        const { fontSize, lineHeight } = getComputedStyle(element);
         element.dataset.scaled = 'true';
-        element.style.zoom = String(factor);
+        element.style.fontSize = `calc(${fontSize} * ${factor})`;
+        element.style.lineHeight = `calc(${lineHeight} * ${factor})`;
       }
     }).observe(document, { childList: true, subtree: true });
   }, fontScale);

@@ -11,10 +11,10 @@ export interface SceneContext {
   apis: ApiPool;
 }
 
-/** One state of one screen. Each is photographed, and checked for accessibility. */
+/** One state of one screen. Each is captured, and checked for accessibility. */
 export interface Scene {
   name: string;
-  /** A page of the back office, in a desktop window. */
+  /** Uses a desktop window, for the back office and the workbench. */
   isDesktop?: boolean;
   /** Leads to the state, and waits until it is visible. */
   prepare(context: SceneContext): Promise<unknown>;
