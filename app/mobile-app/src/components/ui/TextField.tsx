@@ -1,5 +1,11 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  AccessibilityInfo,
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+} from 'react-native';
 import { fontSizes, sizes } from '@rambla/tokens';
 import { fontFamilies, useColors, useScheme } from '@/theme';
 import { XStack, YStack } from './Stack';
@@ -42,6 +48,13 @@ export function TextField({
 }: Readonly<TextFieldProps>): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? '$accent' : '$outline';
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (errorMessage && Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibility(errorMessage);
+  }, [errorMessage]);
+
   return (
     <YStack gap={6}>
       <Text variant="meta" weight="bold" aria-hidden>
