@@ -28,7 +28,7 @@ export interface ExpoServer {
 
 const READY_LINE_PREFIX = 'Waiting on';
 const ROUTINE_LINE =
-  /^(\s*$|Starting |Waiting on|Logs for|Networking has been|Skipping dependency)/;
+  /^(\s*$|Expo Autolinking|Starting |Waiting on|Logs for|Networking has been|Skipping dependency)/;
 
 export async function startExpo(options: ExpoOptions): Promise<ExpoServer> {
   const { name, projectDirectory, flag, preferredPort, environment } = options;
