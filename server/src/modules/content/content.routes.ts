@@ -18,7 +18,6 @@ export function createContentRouter(repository: ContentRepository): Router {
     if (acceptsGzip) response.set('Content-Encoding', 'gzip');
     response.type('json').vary('Accept-Encoding');
     response.set({ 'Cache-Control': 'no-store', 'Content-Length': String(body.length) });
-    // `send` would hash the body for an ETag on every request.
     response.end(body);
   });
 }
