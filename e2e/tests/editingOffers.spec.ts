@@ -72,6 +72,15 @@ test('an offer that ends before it starts is refused beside the date', async ({
   );
 });
 
+test('text that is not a time is refused beside the field', async ({ office, server }) => {
+  await office.launch(server, 'offers/new');
+
+  await fillOffer(office, { 'Until (optional)': '25:00' });
+  await office.pressButton('Publish');
+
+  await expect(office.getField('Until (optional)')).toHaveAccessibleDescription(/Use HH:mm/);
+});
+
 test('Enter in a field saves a draft without publishing it', async ({ office, server }) => {
   await office.launch(server, 'offers/new');
   await fillOffer(office);

@@ -161,7 +161,9 @@ test('a period without a closing time is refused', async ({ office, server }) =>
   await getDay(office, 'Friday').getByLabel('Closes').clear();
   await office.pressButton('Save');
 
-  await expect(office.page.getByText('Enter both an opening and a closing time.')).toBeVisible();
+  await expect(
+    office.page.getByText('Enter each opening and closing time as HH:mm, such as 18:30.'),
+  ).toBeVisible();
 });
 
 test('search and filters survive opening a venue and a reload', async ({ office, server }) => {

@@ -11,6 +11,6 @@ export class ApiError extends Error {
   }
 }
 
-export function hasStatus(error: unknown, status: number): boolean {
+export function hasStatus(error: unknown, status: number): error is ApiError {
   return error instanceof ApiError && error.status === status;
 }

@@ -39,7 +39,7 @@ export function DeleteButton(props: Readonly<DeleteButtonProps>): ReactElement {
     },
   });
   const conflictError =
-    hasStatus(error, 409) && new Error(`${error?.message} Reload the page to see it first.`);
+    hasStatus(error, 409) && new Error(`${error.message} Reload the page to see it first.`);
 
   return (
     <>

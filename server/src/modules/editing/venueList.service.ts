@@ -10,29 +10,27 @@ import {
   type VenueQuery,
 } from '@rambla/core';
 import type { Pool } from '../../database/pool';
-import { createContentRepository } from '../content/content.repository';
-import type { ContentRecord } from '../content/content.types';
-import { listRecords } from '../content/records.repository';
+import { createRecordCache, type RecordsById } from '../content/recordCache';
 
 export type ListVenues = (query: VenueQuery) => Promise<VenuePage>;
 
 interface VenueSnapshot {
   /** Ordered by name. */
   venues: Venue[];
-  recordsById: Map<string, ContentRecord<'venues'>>;
-  searchIndex: ReturnType<typeof createSearchIndex>;
+  recordsById: RecordsById<'venues'>;
+  /** Built for the first search. */
+  searchIndex?: ReturnType<typeof createSearchIndex>;
   districts: string[];
 }
 
 const compareText = new Intl.Collator('en', { numeric: true, ignorePunctuation: true }).compare;
 
-async function loadSnapshot(pool: Pool): Promise<VenueSnapshot> {
-  const records = await listRecords(pool, 'venues');
-  const venues = records.map(({ data }) => data).sort((a, b) => compareText(a.name, b.name));
+function createSnapshot(recordsById: RecordsById<'venues'>): VenueSnapshot {
+  const venues = Array.from(recordsById.values(), ({ data }) => data);
+  venues.sort((a, b) => compareText(a.name, b.name) || compareText(a.id, b.id));
   return {
     venues,
-    recordsById: new Map(records.map((record) => [record.id, record])),
-    searchIndex: createSearchIndex(venues),
+    recordsById,
     districts: [...new Set(venues.map(({ district }) => district))].sort(compareText),
   };
 }
@@ -49,10 +47,12 @@ function sortVenues(venues: Venue[], { sort, direction }: VenueQuery): Venue[] {
 }
 
 function selectPage(snapshot: VenueSnapshot, query: VenueQuery): VenuePage {
-  const { venues, recordsById, searchIndex, districts } = snapshot;
+  const { venues, recordsById, districts } = snapshot;
   const { search, category, district, missing, page } = query;
-  const isSearching = normalizeQuery(search) !== '';
-  const matches = (isSearching ? searchVenues(searchIndex, search) : venues).filter(
+  const candidates = normalizeQuery(search)
+    ? searchVenues((snapshot.searchIndex ??= createSearchIndex(venues)), search)
+    : venues;
+  const matches = candidates.filter(
     (venue) =>
       (!category || venue.category === category) &&
       (!district || venue.district === district) &&
@@ -68,20 +68,14 @@ function selectPage(snapshot: VenueSnapshot, query: VenueQuery): VenuePage {
   };
 }
 
-/**
- * Searches with the app's own ranking, in memory. The snapshot is reloaded when the content cursor
- * changes, so a write by another instance or by a command shows at once.
- */
+/** Searches with the app's own ranking, in memory. A write by any instance shows at once. */
 export function createVenueLister(pool: Pool): ListVenues {
-  const contentRepository = createContentRepository(pool);
-  let cache: { cursor: string; snapshot: Promise<VenueSnapshot> } | undefined;
+  const readVenues = createRecordCache(pool, 'venues');
+  let snapshot: VenueSnapshot | undefined;
 
   return async (query) => {
-    const { currentCursor } = await contentRepository.resolveCursor(undefined);
-    if (cache?.cursor !== currentCursor) {
-      cache = { cursor: currentCursor, snapshot: loadSnapshot(pool) };
-      cache.snapshot.catch(() => (cache = undefined));
-    }
-    return selectPage(await cache.snapshot, query);
+    const recordsById = await readVenues();
+    if (snapshot?.recordsById !== recordsById) snapshot = createSnapshot(recordsById);
+    return selectPage(snapshot, query);
   };
 }

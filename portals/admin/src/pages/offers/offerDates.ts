@@ -1,5 +1,6 @@
 import { toCityTime } from '@rambla/core';
 import { fromZonedTime } from 'date-fns-tz';
+import { parseTime } from '../../components/parseTime';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 /** A date input reports the years 0002, 0020 and 0202 while 2027 is being typed. */
@@ -13,14 +14,14 @@ export interface CityDateTime {
 
 export type Boundary = 'start' | 'end';
 
-/** Returns '' if `date` is incomplete. An end without a time is the midnight that ends `date`. */
+/** Returns '' for incomplete input. An end without a time is the midnight that ends `date`. */
 export function toInstant(
   { date, time }: CityDateTime,
   boundary: Boundary,
   timeZone: string,
 ): string {
-  if (!COMPLETE_DATE.test(date)) return '';
-  const wallClockTime = time || '00:00';
+  const wallClockTime = parseTime(time || '00:00');
+  if (!COMPLETE_DATE.test(date) || !wallClockTime) return '';
   const dayOffset = boundary === 'end' && wallClockTime === '00:00' ? 1 : 0;
   const wallClock = new Date(Date.parse(`${date}T${wallClockTime}Z`) + dayOffset * DAY_MS);
   return fromZonedTime(wallClock.toISOString().slice(0, -1), timeZone).toISOString();

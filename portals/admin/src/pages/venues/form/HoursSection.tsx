@@ -37,7 +37,8 @@ export function HoursSection(): ReactElement {
       </Stack>
       {fieldState.invalid && (
         <FormHelperText error>
-          {fieldState.error?.message ?? 'Enter both an opening and a closing time.'}
+          {fieldState.error?.message ??
+            'Enter each opening and closing time as HH:mm, such as 18:30.'}
         </FormHelperText>
       )}
     </Section>

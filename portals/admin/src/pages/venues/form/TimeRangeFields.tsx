@@ -1,7 +1,9 @@
 import CloseIcon from '@mui/icons-material/CloseRounded';
-import { IconButton, OutlinedInput, Stack, Tooltip, Typography } from '@mui/material';
+import { IconButton, Stack, Tooltip, Typography } from '@mui/material';
 import { useState, type ReactElement } from 'react';
+import { parseTime } from '../../../components/parseTime';
 import { StatusChip } from '../../../components/StatusChip';
+import { TimeField } from '../../../components/TimeField';
 import { ALL_DAY_RANGE, isOvernight, type TimeRange } from './weeklyHoursEdits';
 
 interface TimeRangeFieldsProps {
@@ -11,11 +13,7 @@ interface TimeRangeFieldsProps {
   onRemove: () => void;
 }
 
-const inputStyle = {
-  width: 100,
-  '& input': { px: 1, textAlign: 'center' },
-  '& ::-webkit-calendar-picker-indicator': { display: 'none' },
-};
+const inputStyle = { width: 84, '& input': { px: 1, textAlign: 'center' } };
 
 export function TimeRangeFields(props: Readonly<TimeRangeFieldsProps>): ReactElement {
   const { range, isInvalid, onChange, onRemove } = props;
@@ -25,15 +23,13 @@ export function TimeRangeFields(props: Readonly<TimeRangeFieldsProps>): ReactEle
 
   function renderInput(name: keyof TimeRange, label: string): ReactElement {
     return (
-      <OutlinedInput
-        type="time"
-        size="small"
+      <TimeField
         value={range[name]}
-        error={isInvalid && !range[name]}
-        onChange={({ target }) => onChange({ ...range, [name]: target.value })}
+        error={isInvalid && !parseTime(range[name])}
+        onChange={(time) => onChange({ ...range, [name]: time })}
         onFocus={() => setHasFocus(true)}
         onBlur={() => setHasFocus(false)}
-        inputProps={{ 'aria-label': label }}
+        slotProps={{ htmlInput: { 'aria-label': label, inputMode: 'numeric' } }}
         sx={inputStyle}
       />
     );

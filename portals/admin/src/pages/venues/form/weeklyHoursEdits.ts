@@ -1,4 +1,5 @@
 import { MINUTES_PER_DAY, toMinuteOfDay, type OpeningPeriod } from '@rambla/core';
+import { parseTime } from '../../../components/parseTime';
 
 export type TimeRange = Pick<OpeningPeriod, 'opens' | 'closes'>;
 
@@ -23,12 +24,13 @@ function addHours(time: string, hourCount: number): string {
 }
 
 export function suggestNextRange(ranges: readonly TimeRange[]): TimeRange {
-  const lastClosingTime = ranges.at(-1)?.closes;
+  const lastClosingTime = parseTime(ranges.at(-1)?.closes ?? '');
   return lastClosingTime
     ? { opens: addHours(lastClosingTime, 1), closes: addHours(lastClosingTime, 4) }
     : FIRST_RANGE;
 }
 
 export function isOvernight({ opens, closes }: TimeRange): boolean {
-  return closes > '00:00' && closes <= opens;
+  const areValid = [opens, closes].every(parseTime);
+  return areValid && closes !== '00:00' && closes <= opens;
 }
