@@ -22,6 +22,7 @@ function waitForever(): Promise<never> {
 export class VirtualPhone {
   storage = createInMemoryStorage();
   token: string | null = null;
+  hasSharedFiles = false;
   lastFault: WriteFault | undefined;
   readonly environment = createStore(() => ({ isOnline: true, isInForeground: true }));
 
@@ -108,6 +109,7 @@ export class VirtualPhone {
         writeToken: (token) => runWrite(() => (this.token = token)),
         deleteToken: () => runWrite(() => (this.token = null)),
       },
+      sharing: { deleteSharedFiles: async () => void (this.hasSharedFiles = false) },
       network: {
         subscribe(listener) {
           listener(environment.getState().isOnline);

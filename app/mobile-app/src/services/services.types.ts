@@ -44,6 +44,8 @@ export interface SharingService {
   copyText(text: string): Promise<void>;
   shareText(text: string): Promise<void>;
   shareJsonFile(fileName: string, json: string): Promise<void>;
+  /** Deletes the copies that `shareJsonFile` has left on the phone. */
+  deleteSharedFiles(): Promise<void>;
 }
 
 export interface PushMessage {

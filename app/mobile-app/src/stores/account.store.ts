@@ -6,6 +6,7 @@ import { hasSameJson } from '@/services/sync/accountStorage';
 import { createLocalAccount, type LocalState } from '@/services/sync/localAccount';
 import { syncRecords } from '@/services/sync/syncRecords';
 import { createSyncScheduler } from '@/services/sync/syncScheduler';
+import { createTokenRevoker } from '@/services/sync/tokenRevoker';
 import {
   countChangedRecords,
   EMPTY_RECORDS,
@@ -52,6 +53,7 @@ export function createAccountStore(services: AccountServices): AccountStore {
       set((previous) => deriveState(previous, localState)),
     );
     const scheduler = createSyncScheduler(services, syncKind, (syncStatus) => set({ syncStatus }));
+    const tokenRevoker = createTokenRevoker(services, api);
 
     async function load(): Promise<void> {
       await localAccount.load().catch(() => set({ loadStatus: 'failed' }));
@@ -88,7 +90,8 @@ export function createAccountStore(services: AccountServices): AccountStore {
       syncNow: scheduler.syncAll,
       start() {
         void load();
-        return scheduler.start();
+        const subscriptions = [scheduler.start(), tokenRevoker.start()];
+        return () => subscriptions.forEach((unsubscribe) => unsubscribe());
       },
       ...createRecordActions(services, localAccount, scheduler),
       ...createSessionActions({
@@ -96,6 +99,7 @@ export function createAccountStore(services: AccountServices): AccountStore {
         api,
         localAccount,
         scheduler,
+        tokenRevoker,
         handleRequestError,
         onDataDeleted: () => set({ hasSessionExpired: false }),
       }),

@@ -8,20 +8,12 @@ import type {
 } from '@rambla/core';
 import type { AppServices, Unsubscribe } from '@/services/services.types';
 import type { SignInPurpose, SignInRequest } from '@/services/sync/accountStorage';
+import type { LocalAccountServices } from '@/services/sync/localAccount';
 import type { SyncStatus } from '@/services/sync/syncScheduler';
 import type { QueueEntry } from '@/services/sync/userRecords';
 
-export type AccountServices = Pick<
-  AppServices,
-  | 'apiBaseUrl'
-  | 'fetch'
-  | 'createUuid'
-  | 'userStorage'
-  | 'tokenStore'
-  | 'network'
-  | 'lifecycle'
-  | 'clock'
->;
+export type AccountServices = LocalAccountServices &
+  Pick<AppServices, 'apiBaseUrl' | 'fetch' | 'createUuid' | 'network' | 'lifecycle' | 'clock'>;
 
 /** Each action resolves once the change is in storage. If it rejects, nothing has changed. */
 export interface RecordActions {
@@ -46,7 +38,7 @@ export interface SessionActions {
   signOut(): Promise<void>;
   /** Returns the user's data as JSON. For an account, this needs the server. */
   exportData(): Promise<string>;
-  /** Deletes local records only after the server has deleted the account. */
+  /** For `user`, deletes local records only after the server has deleted the account. */
   deleteData(): Promise<void>;
 }
 

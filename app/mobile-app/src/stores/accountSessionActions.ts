@@ -2,6 +2,7 @@ import type { Session } from '@rambla/core';
 import type { AccountApi } from '@/services/sync/accountApi';
 import type { LocalAccount } from '@/services/sync/localAccount';
 import type { SyncScheduler } from '@/services/sync/syncScheduler';
+import type { TokenRevoker } from '@/services/sync/tokenRevoker';
 import { selectFavourites, selectItineraries, selectProgress } from '@/services/sync/userRecords';
 import type { AccountServices, SessionActions } from './account.types';
 
@@ -10,23 +11,20 @@ interface SessionDependencies {
   api: AccountApi;
   localAccount: LocalAccount;
   scheduler: SyncScheduler;
+  tokenRevoker: TokenRevoker;
   /** Ends `session` if `error` is a 401. */
   handleRequestError(session: Session, error: unknown): Promise<void>;
   onDataDeleted(): void;
 }
 
 export function createSessionActions(dependencies: SessionDependencies): SessionActions {
-  const { clock, api, localAccount, scheduler, handleRequestError, onDataDeleted } = dependencies;
-
-  /** The phone has already deleted the token; one that the server still holds expires when idle. */
-  function revokeInBackground({ token }: Session): void {
-    api.revokeToken(token).catch(() => undefined);
-  }
+  const { clock, api, localAccount, scheduler, tokenRevoker, handleRequestError, onDataDeleted } =
+    dependencies;
 
   async function startSession(session: Session): Promise<void> {
     const previousSession = localAccount.getState().session;
     await localAccount.startSession(session);
-    if (previousSession) revokeInBackground(previousSession);
+    if (previousSession) tokenRevoker.revokeInBackground(previousSession.token);
     void scheduler.syncAll();
   }
 
@@ -68,14 +66,15 @@ export function createSessionActions(dependencies: SessionDependencies): Session
 
     async signOut() {
       const { session } = localAccount.getState();
-      if (session && (await localAccount.endSession(session))) revokeInBackground(session);
+      if (session && (await localAccount.endSession(session))) {
+        tokenRevoker.revokeInBackground(session.token);
+      }
     },
 
     exportData: async () => JSON.stringify(await collectData(), null, 2),
 
     async deleteData() {
-      // An unreadable database has no session, and deleting it is the user's way to recover.
-      await localAccount.load().catch(() => undefined);
+      // No load here: it could find a session after the user confirmed only a local deletion.
       const { session } = localAccount.getState();
       if (session) {
         await requestWithToken(session, api.deleteAccount);

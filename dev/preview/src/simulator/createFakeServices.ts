@@ -68,6 +68,7 @@ export function createFakeServices(simulator: Simulator, onlineFetch: typeof fet
       copyText: async (text) => recordEvent(simulator, 'copy', text),
       shareText: async (text) => recordEvent(simulator, 'share', text),
       shareJsonFile: async (_fileName, json) => recordEvent(simulator, 'shareFile', json),
+      deleteSharedFiles: async () => undefined,
     },
     keepScreenAwake: () => holdCounter(simulator, 'keepAwakeCount'),
   };

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createErrorResponse } from '../SimulatedServer';
 import type { VirtualPhone } from '../VirtualPhone';
 import {
@@ -188,6 +188,19 @@ describe('signing in and out', () => {
     expect(await phone.storage.readCollection(collection)).toEqual([]);
   });
 
+  it('revokes the token of an offline sign-out on reconnect', async () => {
+    const phone = await signIn(createPhone(), createEmail());
+    const headers = { Authorization: `Bearer ${phone.token}` };
+    const getStatus = async () => (await fetch(`${getApi().url}/me`, { headers })).status;
+    phone.setOnline(false);
+    await phone.account.signOut();
+    expect(await getStatus()).toBe(200);
+
+    phone.setOnline(true);
+
+    await vi.waitFor(async () => expect(await getStatus()).toBe(401), { timeout: 20_000 });
+  });
+
   it('is signed out after a reinstall that kept the keychain', async () => {
     const phone = await signIn(createPhone(), createEmail());
     await phone.storage.reset();
@@ -209,7 +222,47 @@ describe('signing in and out', () => {
   });
 });
 
+describe('an exported file', () => {
+  it.each([
+    ['sign-out', (phone: VirtualPhone) => phone.account.signOut()],
+    ['a 401', expireSession],
+    ['account deletion', (phone: VirtualPhone) => phone.account.deleteData()],
+  ])('is deleted on %s', async (_name, endSession) => {
+    const phone = await signIn(createPhone(), createEmail());
+    phone.hasSharedFiles = true;
+
+    await endSession(phone);
+
+    expect(phone.hasSharedFiles).toBe(false);
+  });
+
+  it("is deleted with a guest's data", async () => {
+    const phone = createPhone();
+    phone.hasSharedFiles = true;
+
+    await phone.account.deleteData();
+
+    expect(phone.hasSharedFiles).toBe(false);
+  });
+});
+
 describe('deleting data', () => {
+  it('keeps the account when the user confirmed as a guest, after a failed load', async () => {
+    const [phone, otherPhone] = await createSignedInPhones();
+    phone.setOnline(false);
+    const readCollection = vi.spyOn(phone.storage, 'readCollection');
+    readCollection.mockRejectedValue(new Error('SQLITE_BUSY'));
+    phone.restart();
+    await syncPhones(phone);
+    expect(phone.account).toMatchObject({ loadStatus: 'failed', user: null });
+    readCollection.mockRestore();
+
+    await phone.account.deleteData();
+    await syncPhones(otherPhone);
+
+    expect(otherPhone.account.user).not.toBeNull();
+  });
+
   it('keeps everything while offline', async () => {
     const phone = await signIn(createPhone(), createEmail());
     phone.setOnline(false);

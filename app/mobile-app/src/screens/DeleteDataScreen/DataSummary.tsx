@@ -4,6 +4,8 @@ import { useAccount } from '@/hooks/useAccount';
 import { deleteDataStrings as strings } from '@/i18n/account.strings';
 
 export function DataSummary({ message }: Readonly<{ message: string }>): ReactElement {
+  // Unreadable storage may still hold records, so counts of zero would mislead.
+  const hasCounts = useAccount((state) => state.loadStatus === 'ready');
   const favouriteCount = useAccount((state) => state.favourites.length);
   const itineraryCount = useAccount((state) => state.itineraries.length);
   const { trailProgress, huntProgress } = useAccount((state) => state.progress);
@@ -21,14 +23,15 @@ export function DataSummary({ message }: Readonly<{ message: string }>): ReactEl
         </Text>
         <Text color="muted">{message}</Text>
       </YStack>
-      {rows.map(({ icon, title, count }) => (
-        <ListRow
-          key={title}
-          icon={icon}
-          title={title}
-          trailing={<Text variant="title">{count}</Text>}
-        />
-      ))}
+      {hasCounts &&
+        rows.map(({ icon, title, count }) => (
+          <ListRow
+            key={title}
+            icon={icon}
+            title={title}
+            trailing={<Text variant="title">{count}</Text>}
+          />
+        ))}
     </RowGroup>
   );
 }

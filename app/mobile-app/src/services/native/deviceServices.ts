@@ -2,7 +2,7 @@ import { AppState, Share } from 'react-native';
 import NetInfo from '@react-native-community/netinfo';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
@@ -71,13 +71,23 @@ export const linkingService: LinkingService = {
   },
 };
 
+/** A shared file outlives the share sheet, because the receiving app may read it later. */
+function getSharedFilesDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared');
+}
+
 export const sharingService: SharingService = {
   copyText: async (text) => void (await setStringAsync(text)),
   shareText: async (message) => void (await Share.share({ message })),
   async shareJsonFile(fileName, json) {
-    const file = new File(Paths.cache, fileName);
+    const file = new File(getSharedFilesDirectory(), fileName);
+    file.create({ intermediates: true, overwrite: true });
     file.write(json);
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  },
+  async deleteSharedFiles() {
+    const directory = getSharedFilesDirectory();
+    if (directory.exists) directory.delete();
   },
 };
 

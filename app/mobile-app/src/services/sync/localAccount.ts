@@ -1,5 +1,5 @@
 import type { Session, UserProfile } from '@rambla/core';
-import type { AppServices } from '../services.types';
+import type { AppServices, SharingService } from '../services.types';
 import {
   createClearOperation,
   createDeviceOperation,
@@ -38,10 +38,14 @@ export interface LocalAccount {
   deleteDatabase(): Promise<void>;
 }
 
+export interface LocalAccountServices extends Pick<AppServices, 'userStorage' | 'tokenStore'> {
+  sharing: Pick<SharingService, 'deleteSharedFiles'>;
+}
+
 const EMPTY_STATE: LocalState = { session: null, records: EMPTY_RECORDS, signInRequest: null };
 
 export function createLocalAccount(
-  { userStorage, tokenStore }: Pick<AppServices, 'userStorage' | 'tokenStore'>,
+  { userStorage, tokenStore, sharing }: LocalAccountServices,
   onChange: (state: LocalState) => void,
 ): LocalAccount {
   const signedOutAccounts = new SignedOutAccounts();
@@ -75,6 +79,12 @@ export function createLocalAccount(
     await tokenStore.deleteToken().catch(() => undefined);
   }
 
+  /** Runs after the commit that removed the user, so a failure must not reject that operation. */
+  async function deleteTokenAndExports(): Promise<void> {
+    await deleteUnusedToken();
+    await sharing.deleteSharedFiles().catch(() => undefined);
+  }
+
   async function loadState(): Promise<void> {
     const { user, signInRequest } = await readDeviceRecords(userStorage);
     const token = user && (await tokenStore.readToken());
@@ -92,7 +102,7 @@ export function createLocalAccount(
   async function removeUser(user: UserProfile, { queue }: UserRecords): Promise<void> {
     const operations = queue.length === 0 ? [createClearOperation(user)] : [];
     await userStorage.write([...operations, createDeviceOperation('user', null)]);
-    await deleteUnusedToken();
+    await deleteTokenAndExports();
   }
 
   /** The guest has no records, because sign-in moved them into the account. */
@@ -179,7 +189,7 @@ export function createLocalAccount(
     deleteDatabase: () =>
       runExclusively(async () => {
         await userStorage.reset();
-        await deleteUnusedToken();
+        await deleteTokenAndExports();
         signedOutAccounts.removeAll();
         setState(EMPTY_STATE);
       }),

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { createInMemoryStorage } from '@rambla/dev/src/testing/inMemoryStorage';
 import {
   addFavourites,
   createAccountTestApi,
@@ -36,6 +37,14 @@ describe('Delete my data', () => {
     await app.restart();
     expect(getAccount(app).favourites).toEqual([]);
     expect(api.getRequestBodies('/me')).toEqual([]);
+  });
+
+  it('shows no counts while storage cannot be read', async () => {
+    const userStorage = createInMemoryStorage();
+    jest.spyOn(userStorage, 'readCollection').mockRejectedValue(new Error('SQLITE_IOERR'));
+    await renderApp({ path: 'delete-data', services: { userStorage } });
+    expect(screen.getByText("This can't be undone")).toBeOnTheScreen();
+    expect(screen.queryByText('Trails and hunts started')).toBeNull();
   });
 
   it('deletes the account and signs out', async () => {
