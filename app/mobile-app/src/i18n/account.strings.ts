@@ -3,6 +3,10 @@ import { MIN_PASSWORD_LENGTH, SIGN_IN_CODE_LENGTH } from '@rambla/core';
 const formatChangeCount = (count: number): string =>
   count === 1 ? '1 change' : `${count} changes`;
 
+const describeUnsentChanges = (count: number): string =>
+  `Your account is still missing ${formatChangeCount(count)} from this phone. ` +
+  "We'll keep your work here, out of sight, and send it when you next sign in on this phone.";
+
 export const requestErrorStrings = {
   unreachable: "We can't reach Rambla. Check your connection and try again.",
 } as const;
@@ -34,9 +38,7 @@ export const meStrings = {
   signedOut: "You're signed out.",
   signOutWarning: {
     title: 'Sign out before syncing?',
-    message: (count: number) =>
-      `Your account is still missing ${formatChangeCount(count)} from this phone. ` +
-      "We'll keep your work here, out of sight, and send it when you next sign in on this phone.",
+    message: describeUnsentChanges,
     confirm: 'Sign out anyway',
     cancel: 'Stay signed in',
   },
@@ -129,6 +131,7 @@ export const signInStrings = {
       'what you have saved here will join that account.',
     switchMessage: (email: string) =>
       `You'll be signed out of ${email}. Only continue if the new address is yours.`,
+    unsentChanges: describeUnsentChanges,
     confirm: 'Yes, sign in',
     cancel: 'Not me',
   },

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Button, ConfirmDialog } from '@/components/ui';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount, useUnsentChangeCount } from '@/hooks/useAccount';
 import { useToast } from '@/hooks/useToast';
 import { meStrings } from '@/i18n/account.strings';
 import { commonStrings } from '@/i18n/common.strings';
@@ -9,9 +9,7 @@ const warningStrings = meStrings.signOutWarning;
 
 export function SignOutButton(): ReactElement {
   const signOut = useAccount((state) => state.signOut);
-  const unsentCount = useAccount(
-    (state) => state.pendingChangeCount + state.rejectedEntries.length,
-  );
+  const unsentCount = useUnsentChangeCount();
   const showToast = useToast();
   // The count at the time of the tap, so that a sync doesn't change the open warning to zero.
   const [warningCount, setWarningCount] = useState(0);

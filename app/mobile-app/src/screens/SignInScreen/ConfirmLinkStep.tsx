@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { FormError } from '@/components/account/FormError';
 import { Button, Card, IconDisc, Text, YStack } from '@/components/ui';
+import { useUnsentChangeCount } from '@/hooks/useAccount';
 import { signInStrings } from '@/i18n/account.strings';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
 
@@ -21,6 +22,7 @@ export function ConfirmLinkStep({
   onConfirm,
   onCancel,
 }: Readonly<ConfirmLinkStepProps>): ReactElement {
+  const unsentCount = useUnsentChangeCount();
   const [isBusy, setIsBusy] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -41,6 +43,7 @@ export function ConfirmLinkStep({
         <Text color="muted">
           {currentEmail ? strings.switchMessage(currentEmail) : strings.message}
         </Text>
+        {unsentCount > 0 && <Text color="reward">{strings.unsentChanges(unsentCount)}</Text>}
       </YStack>
       <FormError message={errorMessage} />
       <YStack gap="$sm">

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
+  addFavourites,
   CODE,
   createAccountTestApi,
   createRefusal,
@@ -197,6 +198,15 @@ describe('with a link', () => {
     await signIn(app);
     await app.openLink(`sign-in?email=other@example.com&code=${CODE}`);
     expect(await screen.findByText(/signed out of visitor@example.com/)).toBeOnTheScreen();
+  });
+
+  it('warns of the unsent changes of the account that it replaces', async () => {
+    const { api, app } = await renderSignIn('me');
+    await signIn(app);
+    api.overrides.set('/me/favourites', () => createRefusal(503, 'database_unavailable'));
+    await addFavourites(app, 'a');
+    await app.openLink(`sign-in?email=other@example.com&code=${CODE}`);
+    expect(await screen.findByText(/still missing 1 change/)).toBeOnTheScreen();
   });
 
   it('says when the link is cut off', async () => {
