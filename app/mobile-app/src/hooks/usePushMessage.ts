@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import type { PushMessage } from '@/services/services.types';
 import { useServices } from './useAppContext';
 
-const PUSH_MESSAGE_DURATION_MS = 10_000;
+export const PUSH_MESSAGE_DURATION_MS = 10_000;
 
 /** Registers for push, and returns the latest message until it is dismissed or times out. */
 export function usePushMessage(): { message: PushMessage | null; dismissMessage(): void } {
