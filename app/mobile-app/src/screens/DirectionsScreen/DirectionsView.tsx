@@ -3,11 +3,12 @@ import { StyleSheet } from 'react-native';
 import { getRouteLines } from '@/components/route/getRouteLines';
 import { RoutePanelLayout } from '@/components/route/RoutePanelLayout';
 import { Button, Screen } from '@/components/ui';
+import { useServices } from '@/hooks/useAppContext';
 import { useLocation } from '@/hooks/useLocation';
-import { useOpenUrl } from '@/hooks/useOpenUrl';
+import { useToast } from '@/hooks/useToast';
 import { commonStrings } from '@/i18n/common.strings';
 import { directionsStrings } from '@/i18n/directions.strings';
-import { createMapsAppUrl } from '@/services/createMapsAppUrl';
+import { openMapsApp } from '@/services/openMapsApp';
 import { DestinationCard } from './DestinationCard';
 import { DirectionsStatus } from './DirectionsStatus';
 import { DESTINATION_ICON } from './getStepIcon';
@@ -26,13 +27,20 @@ export function DirectionsView({
   onBack,
 }: Readonly<DirectionsViewProps>): ReactElement {
   const { name, position, venue } = destination;
-  const openUrl = useOpenUrl();
+  const { linking } = useServices();
+  const showToast = useToast();
   const location = useLocation({ accuracy: 'high' });
   const directions = useDirections(location, position);
   const walk = directions.status === 'walking' ? directions : undefined;
   const route = walk?.route;
   const lines = useMemo(() => (route ? getRouteLines(route) : []), [route]);
   const hasArrived = directions.status === 'arrived';
+
+  function handleMapsAppPress(): void {
+    openMapsApp(linking, position, name).catch(() =>
+      showToast({ message: commonStrings.linkFailed }),
+    );
+  }
 
   return (
     <Screen
@@ -48,7 +56,7 @@ export function DirectionsView({
             icon="open-in-new"
             variant={walk ? 'soft' : 'solid'}
             style={styles.action}
-            onPress={() => openUrl(createMapsAppUrl(position, name))}
+            onPress={handleMapsAppPress}
           />
         )
       }

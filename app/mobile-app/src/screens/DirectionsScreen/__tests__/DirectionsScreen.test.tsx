@@ -11,6 +11,7 @@ import {
 import { createNorthboundGraphAsset } from '@rambla/dev/src/testing/itineraryFixtures';
 import { createTrail } from '@rambla/dev/src/testing/walkFixtures';
 import type { PhoneSettings } from '@rambla/preview/src/simulator/simulator';
+import { commonStrings } from '@/i18n/common.strings';
 import { finishMapLoading, flushAsyncWork, renderApp } from '../../../../test/renderApp';
 
 const GRAPH_ASSET = createNorthboundGraphAsset([
@@ -194,9 +195,28 @@ describe('actions', () => {
     const app = await renderDirections(venue, { permission: 'denied' });
     fireEvent.press(screen.getByLabelText('Open in maps app'));
     const expectedUrl = Platform.select({
-      ios: 'https://maps.apple.com/?daddr=-34.9,-56.2&dirflg=w',
+      ios: 'geo-navigation:///directions?destination=-34.9,-56.2',
       android: 'geo:-34.9,-56.2?q=-34.9,-56.2(Caf%C3%A9%20A%26B)',
     });
     expect(app.simulator.getState().events).toEqual([{ type: 'openUrl', value: expectedUrl }]);
+  });
+
+  it('says so if no app can show the destination', async () => {
+    const app = await renderDirections();
+    jest.spyOn(app.services.linking, 'openUrl').mockRejectedValue(new Error('No handler'));
+    fireEvent.press(screen.getByLabelText('Open in maps app'));
+    expect(await screen.findByTestId('toast')).toHaveTextContent(commonStrings.linkFailed);
+  });
+
+  it('opens Apple Maps on an iPhone without a default navigation app', async () => {
+    const app = await renderDirections({ lat: -34.9, lng: -56.2 });
+    const platform = jest.replaceProperty(Platform, 'OS', 'ios');
+    jest.spyOn(app.services.linking, 'openUrl').mockRejectedValueOnce(new Error('No handler'));
+    fireEvent.press(screen.getByLabelText('Open in maps app'));
+    platform.restore();
+    await flushAsyncWork();
+    expect(app.simulator.getState().events).toEqual([
+      { type: 'openUrl', value: 'https://maps.apple.com/?daddr=-34.9,-56.2&dirflg=w' },
+    ]);
   });
 });
