@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { sortItinerariesByDate } from '@rambla/core';
 import { spacing } from '@rambla/tokens';
 import { FormError } from '@/components/account/FormError';
 import { Button, EmptyState, Icon, ListRow, Sheet, YStack } from '@/components/ui';
@@ -49,7 +50,7 @@ function OpenSheet({
           />
         )}
         <YStack marginHorizontal={-spacing.lg}>
-          {itineraries.map((itinerary) => {
+          {sortItinerariesByDate(itineraries, today).map((itinerary) => {
             const { id, name, date, venueIds } = itinerary;
             const isAdded = venueIds.includes(venueId);
             const details = [

@@ -82,5 +82,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.control - 2 * BORDER_WIDTH,
     paddingLeft: spacing.lg,
+    paddingVertical: spacing.sm,
   },
 });

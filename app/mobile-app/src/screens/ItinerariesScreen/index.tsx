@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
+import { sortItinerariesByDate } from '@rambla/core';
 import { spacing } from '@rambla/tokens';
 import { ItineraryCard } from '@/components/itinerary/ItineraryCard';
 import { ItineraryGate } from '@/components/itinerary/ItineraryGate';
 import { Button, EmptyState, Screen, YStack } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
+import { useCityTimeSelector } from '@/hooks/useCityTime';
 import { itineraryStrings } from '@/i18n/itinerary.strings';
 import type { RootScreenProps } from '@/navigation/routes.types';
 import { illustrations } from '@/theme/illustrations';
@@ -16,6 +18,7 @@ export function ItinerariesScreen({
   navigation,
 }: Readonly<RootScreenProps<'Itineraries'>>): ReactElement {
   const itineraries = useAccount((state) => state.itineraries);
+  const today = useCityTimeSelector((cityTime) => cityTime.date);
   const isEmpty = itineraries.length === 0;
   const createAction = {
     label: itineraryStrings.create,
@@ -40,7 +43,7 @@ export function ItinerariesScreen({
           />
         ) : (
           <FlashList
-            data={itineraries}
+            data={sortItinerariesByDate(itineraries, today)}
             keyExtractor={(itinerary) => itinerary.id}
             contentContainerStyle={styles.list}
             maintainVisibleContentPosition={{ disabled: true }}

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createItinerary } from '@rambla/dev/src/testing/itineraryFixtures';
 import { pressButton, renderItineraries } from '../../../../test/renderItineraries';
@@ -19,6 +20,14 @@ it.each([
 ])('labels the date %s as "%s"', async (date, expectedLabel) => {
   await renderItineraries('itineraries', [createItinerary({ date })]);
   expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+});
+
+it("lists today's itinerary above a newer one without a date", async () => {
+  await renderItineraries('itineraries', [
+    createItinerary({ name: 'Museums', date: '2027-01-11', createdAt: '2027-01-01T12:00:00Z' }),
+    createItinerary({ id: randomUUID(), name: 'Parks', createdAt: '2027-01-02T12:00:00Z' }),
+  ]);
+  expect(screen.getAllByTestId('itinerary-card')[0]).toHaveTextContent(/Museums/);
 });
 
 it('shows a new itinerary on return from the editor', async () => {
