@@ -3,8 +3,8 @@ import type { City } from '@rambla/core';
 import { Router } from 'express';
 import type { Pool } from '../../database/pool';
 import { createImportRouter } from '../content-import/import.routes';
+import type { ImportService } from '../content-import/import.types';
 import { createEditingRouter } from '../editing/editing.routes';
-import { createVenueLister } from '../editing/venueList.service';
 import { createHistoryRouter } from '../history/history.routes';
 import { createOverviewRouter } from '../overview/overview.routes';
 import { createPhotoUploadRouter } from '../photos/photos.routes';
@@ -15,6 +15,7 @@ import { readWalkingGraph } from '../walks/walks.service';
 
 export interface AdminDependencies {
   pool: Pool;
+  importService: ImportService;
   city: City;
   cityDirectory: string;
   publicUrl: string;
@@ -22,16 +23,15 @@ export interface AdminDependencies {
 
 /** Must be mounted behind the editor session guard, which sets `response.locals.editor`. */
 export function createAdminRouter(dependencies: AdminDependencies): Router {
-  const { pool, city, cityDirectory, publicUrl } = dependencies;
+  const { pool, importService, city, cityDirectory, publicUrl } = dependencies;
   const generatedDirectory = path.join(cityDirectory, 'generated');
   const graph = readWalkingGraph(generatedDirectory);
-  const listVenues = createVenueLister(pool);
 
   return Router().use(
-    createOverviewRouter({ pool, listVenues }),
+    createOverviewRouter(pool),
     createHistoryRouter({ pool }),
-    createImportRouter({ pool, city }),
-    createEditingRouter({ pool, bounds: city.bounds, graph }, listVenues),
+    createImportRouter(importService, city),
+    createEditingRouter({ pool, bounds: city.bounds, graph }),
     createPhotoUploadRouter(pool, publicUrl),
     createTileRouter(city, createTileRepository(generatedDirectory)),
     createWalkRouter(graph),

@@ -8,13 +8,15 @@ import {
 } from '../../../__tests__/support/createTestDatabase';
 import { readCity } from '../../../config/readCity';
 import { DEFAULT_CITY_DIRECTORY } from '../../../paths';
+import { createImportService } from '../../content-import/createImportService';
 import { createContentRepository } from '../../content/content.repository';
+import { createContentRouter } from '../../content/content.routes';
 import { createPhotoRouter } from '../../photos/photos.routes';
 import { createAdminRouter } from '../admin.routes';
 
 export const PUBLIC_URL = 'https://guide.example.com';
 
-/** Gives each test of the file the admin routes and the photo route on a new database. */
+/** Gives each test of the file the admin, photo and content routes on a new database. */
 export function setUpAdminApi() {
   let database: TestDatabase;
   let app: ReturnType<typeof createRouterApp>;
@@ -24,8 +26,16 @@ export function setUpAdminApi() {
     const { pool } = database;
     const cityDirectory = DEFAULT_CITY_DIRECTORY;
     const city = readCity(cityDirectory);
-    const router = createAdminRouter({ pool, city, cityDirectory, publicUrl: PUBLIC_URL });
-    app = createRouterApp(router.use(createPhotoRouter(pool)));
+    const router = createAdminRouter({
+      pool,
+      importService: createImportService(pool),
+      city,
+      cityDirectory,
+      publicUrl: PUBLIC_URL,
+    });
+    app = createRouterApp(
+      router.use(createPhotoRouter(pool), createContentRouter(createContentRepository(pool))),
+    );
   });
   afterEach(() => database.drop());
 
@@ -40,6 +50,6 @@ export function setUpAdminApi() {
     remove: (kind: ContentKind, id: string, baseRevision = 1) =>
       request(app).delete(`/${kind}/${id}`).send({ baseRevision }),
     readDeliveredContent: async (): Promise<ContentUpdate> =>
-      JSON.parse(await createContentRepository(database.pool).writeUpdateJson(undefined)),
+      (await request(app).get('/content').expect(200)).body,
   };
 }
