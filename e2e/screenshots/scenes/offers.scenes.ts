@@ -1,5 +1,6 @@
+import { CITY_CENTER, moveNorth } from '@rambla/dev/src/testing/contentFixtures';
 import type { PhoneSettings } from '@rambla/preview/src/simulator/simulator';
-import type { Scene } from '../scene';
+import { waitUntilSettled, type Scene } from '../scene';
 
 const LOCATION_STATES: Record<string, Partial<PhoneSettings>> = {
   on: {},
@@ -15,6 +16,16 @@ export const scenes: Scene[] = [
     async prepare({ page, phone }) {
       await phone.launch({ path: 'offers' });
       await page.getByTestId('offer-card').first().waitFor();
+    },
+  },
+  {
+    name: 'offers-after-moving',
+    async prepare({ page, phone }) {
+      await phone.launch({ path: 'offers' });
+      await page.getByTestId('offer-card').nth(3).scrollIntoViewIfNeeded();
+      await waitUntilSettled(page);
+      await phone.update({ position: moveNorth(CITY_CENTER, 500) });
+      await page.getByRole('button', { name: 'Sort from where I am now' }).waitFor();
     },
   },
   {

@@ -46,6 +46,20 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'trails-empty',
+    async prepare({ page, phone }) {
+      await phone.launch({ path: 'trails', content: {} });
+      await page.getByText('No trails yet').waitFor();
+    },
+  },
+  {
+    name: 'trail-missing',
+    async prepare({ page, phone }) {
+      await phone.launch({ path: 'trails/deleted', content: {} });
+      await page.getByText('This trail is no longer listed').waitFor();
+    },
+  },
+  {
     name: 'trail',
     async prepare({ page, phone }) {
       await phone.launch({ path: `trails/${architectureTrail.id}` });
@@ -91,6 +105,7 @@ export const scenes: Scene[] = [
     },
   },
   createHuntScene('hunt', { headingDegrees: 230 }, 'Getting warmer'),
+  createHuntScene('hunt-far', { position: moveNorth(firstTarget, 1240) }, '1,240 m'),
   createHuntScene('hunt-arrived', { position: moveNorth(firstTarget, 12) }, 'You’ve found it!'),
   createHuntScene(
     'hunt-no-compass',
@@ -108,6 +123,15 @@ export const scenes: Scene[] = [
       await phone.launch({ path: huntPath });
       await solveHuntStep(phone, hunt.steps[0]!);
       await phone.pressButton('Hint');
+    },
+  },
+  {
+    name: 'hunt-start-again',
+    async prepare({ page, phone }) {
+      await phone.launch({ path: huntPath });
+      await solveHuntStep(phone, hunt.steps[0]!);
+      await phone.pressButton('Start again');
+      await page.getByText('Start again?').waitFor();
     },
   },
   {

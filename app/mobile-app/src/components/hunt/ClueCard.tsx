@@ -8,12 +8,19 @@ interface ClueCardProps {
   step: HuntStep;
   summary: HuntSummary;
   hasJustSolved: boolean;
+  /** Receives the hint's offset from the top of the card. */
+  onHintLayout: (offsetY: number) => void;
 }
 
-export function ClueCard({ step, summary, hasJustSolved }: Readonly<ClueCardProps>): ReactElement {
+export function ClueCard({
+  step,
+  summary,
+  hasJustSolved,
+  onHintLayout,
+}: Readonly<ClueCardProps>): ReactElement {
   return (
     <Card gap="$md" aria-live="polite" testID="clue-card">
-      <XStack gap="$sm" justifyContent="space-between">
+      <XStack gap="$sm" justifyContent="space-between" flexWrap="wrap">
         <Text variant="meta" weight="bold" color="accent" role="heading" aria-level={2}>
           {strings.getCluePosition(summary.doneCount + 1, summary.totalCount)}
         </Text>
@@ -31,7 +38,7 @@ export function ClueCard({ step, summary, hasJustSolved }: Readonly<ClueCardProp
         {step.clue}
       </Text>
       {summary.isHintRevealed && (
-        <Reveal testID="hint">
+        <Reveal testID="hint" onLayout={({ nativeEvent }) => onHintLayout(nativeEvent.layout.y)}>
           <XStack
             gap="$sm"
             alignItems="flex-start"

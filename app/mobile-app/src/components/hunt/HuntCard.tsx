@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Stamp } from '@/components/passport/Stamp';
 import { Badge, Card, Text, Touchable, XStack, YStack } from '@/components/ui';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { HuntEntry } from '@/hooks/useProgress';
 import { huntsStrings } from '@/i18n/hunts.strings';
 import { passportStrings } from '@/i18n/passport.strings';
@@ -18,6 +19,7 @@ interface HuntCardProps extends HuntEntry {
 }
 
 export function HuntCard({ hunt, summary, onPress }: Readonly<HuntCardProps>): ReactElement {
+  const isCompact = useIsCompactLayout();
   const { state, doneCount, totalCount, currentStep, stampedAt } = summary;
   const stateLabel = passportStrings.states[state];
   const clueLabel =
@@ -32,11 +34,11 @@ export function HuntCard({ hunt, summary, onPress }: Readonly<HuntCardProps>): R
       testID="hunt-card"
     >
       <Card gap="$md">
-        <XStack gap="$lg">
+        <XStack gap="$lg" flexWrap="wrap">
           <View style={stampedAt ? styles.tilted : undefined}>
             <Stamp kind="hunt" size={stampedAt ? 96 : 76} stampedAt={stampedAt} />
           </View>
-          <YStack flex={1} gap="$sm">
+          <YStack flex={1} minWidth={isCompact ? '100%' : 0} gap="$sm">
             <Text variant="section">{hunt.title}</Text>
             <XStack gap="$sm" flexWrap="wrap">
               <Badge label={stateLabel} {...STATE_BADGES[state]} />

@@ -3,6 +3,7 @@ import type { OfferListing } from '@rambla/core';
 import { Icon, Text, Touchable, XStack, YStack } from '@/components/ui';
 import { VenueArtwork } from '@/components/venue/VenueArtwork';
 import { StatusLine } from '@/components/venue/VenueStatusLabel';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useOfferExpiry } from '@/hooks/useOfferExpiry';
 import { useStatusText } from '@/hooks/useStatusText';
 import { offersStrings } from '@/i18n/offers.strings';
@@ -25,13 +26,14 @@ export const OfferCard = memo(function OfferCard({
   isVenueHidden = false,
   onPress,
 }: Readonly<OfferCardProps>): ReactElement {
+  const isCompact = useIsCompactLayout();
   const expiry = useOfferExpiry(offer);
   const statusText = useStatusText(venue);
   const venueLabels = isVenueHidden ? [] : [venue.name, joinStatusText(statusText), distance];
   const labels = [offer.title, ...venueLabels, offersStrings.getExpiry(expiry)];
 
   const stub = (
-    <XStack gap="$sm" justifyContent="space-between">
+    <XStack gap="$sm" justifyContent="space-between" flexWrap="wrap">
       <ExpiryBadge expiry={expiry} />
       {distance === undefined ? (
         <Icon name="chevron-right" color="muted" />
@@ -66,7 +68,7 @@ export const OfferCard = memo(function OfferCard({
               </YStack>
             )}
           </YStack>
-          {!isVenueHidden && <VenueArtwork venue={venue} size={68} />}
+          {!isVenueHidden && !isCompact && <VenueArtwork venue={venue} size={68} />}
         </XStack>
         <Text variant="meta" color="muted" numberOfLines={2}>
           {offer.terms.replace(/\s+/g, ' ')}

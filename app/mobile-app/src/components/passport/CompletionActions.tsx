@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { passportStrings } from '@/i18n/passport.strings';
 import { StartAgainButton } from './StartAgainButton';
 
@@ -13,9 +14,10 @@ export function CompletionActions({
   onStartAgain,
   onPassportPress,
 }: Readonly<CompletionActionsProps>): ReactElement {
+  const isCompact = useIsCompactLayout();
   return (
     <>
-      <StartAgainButton variant="labelled" onConfirm={onStartAgain} />
+      <StartAgainButton variant={isCompact ? 'icon' : 'labelled'} onConfirm={onStartAgain} />
       <Button label={passportStrings.open} style={{ flex: 1 }} onPress={onPassportPress} />
     </>
   );

@@ -3,7 +3,7 @@ import { Button, ConfirmDialog, IconButton } from '@/components/ui';
 import { passportStrings as strings } from '@/i18n/passport.strings';
 
 interface StartAgainButtonProps {
-  /** `icon` is for a screen's header. */
+  /** `icon` is for a screen's header and a compact action bar. */
   variant: 'icon' | 'labelled';
   isFloating?: boolean;
   onConfirm: () => void;

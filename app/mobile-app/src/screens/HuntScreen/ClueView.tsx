@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, type ScrollView } from 'react-native';
 import {
   getBearingDegrees,
   getDistanceMeters,
@@ -16,6 +16,7 @@ import { StartAgainButton } from '@/components/passport/StartAgainButton';
 import { Button, Reveal, Screen, ScreenScrollView, YStack } from '@/components/ui';
 import { useServices } from '@/hooks/useAppContext';
 import type { HuntPlay } from '@/hooks/useHuntPlay';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useLocation } from '@/hooks/useLocation';
 import { huntsStrings as strings } from '@/i18n/hunts.strings';
 import { locationStrings } from '@/i18n/location.strings';
@@ -30,6 +31,9 @@ interface ClueViewProps {
 export function ClueView({ title, step, play, onBack }: Readonly<ClueViewProps>): ReactElement {
   const { city, haptics } = useServices();
   const location = useLocation({ accuracy: 'high' });
+  const isCompact = useIsCompactLayout();
+  const windowHeight = useWindowDimensions().height;
+  const scrollViewRef = useRef<ScrollView>(null);
   const { summary } = play;
   const { trustedFix, fix } = location;
   const position = trustedFix ?? fix;
@@ -49,11 +53,16 @@ export function ClueView({ title, step, play, onBack }: Readonly<ClueViewProps>)
     haptics.playFeedback('success');
   }, [haptics, isInRange]);
 
+  // With large text, or below a long clue, the hint appears outside the viewport.
+  function scrollToHint(offsetY: number): void {
+    scrollViewRef.current?.scrollTo({ y: Math.max(0, offsetY - windowHeight / 3) });
+  }
+
   const footer = (
     <>
       <Button
         label={strings.hint}
-        icon="lightbulb-outline"
+        icon={isCompact ? undefined : 'lightbulb-outline'}
         variant="soft"
         isDisabled={summary.isHintRevealed}
         style={styles.hint}
@@ -61,7 +70,7 @@ export function ClueView({ title, step, play, onBack }: Readonly<ClueViewProps>)
       />
       <Button
         label={strings.arrive}
-        icon="flag"
+        icon={isCompact ? undefined : 'flag'}
         isDisabled={!isInRange}
         style={styles.arrive}
         onPress={() => play.confirmArrival(step)}
@@ -80,9 +89,14 @@ export function ClueView({ title, step, play, onBack }: Readonly<ClueViewProps>)
       footer={footer}
       testID="hunt-screen"
     >
-      <ScreenScrollView tabIndex={0}>
+      <ScreenScrollView ref={scrollViewRef} tabIndex={0}>
         <Reveal>
-          <ClueCard step={step} summary={summary} hasJustSolved={play.hasJustSolved} />
+          <ClueCard
+            step={step}
+            summary={summary}
+            hasJustSolved={play.hasJustSolved}
+            onHintLayout={scrollToHint}
+          />
         </Reveal>
         <YStack flexGrow={1} justifyContent="center">
           {problem && <LocationExplanation {...problem} />}

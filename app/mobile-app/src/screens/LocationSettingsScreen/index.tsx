@@ -12,6 +12,7 @@ import {
   YStack,
 } from '@/components/ui';
 import { useServices } from '@/hooks/useAppContext';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useLocation } from '@/hooks/useLocation';
 import { locationStrings } from '@/i18n/location.strings';
 import type { RootScreenProps } from '@/navigation/routes.types';
@@ -29,6 +30,9 @@ function AccessRow({
   isOn,
   value = isOn ? strings.on : strings.off,
 }: Readonly<AccessRowProps>): ReactElement {
+  const isCompact = useIsCompactLayout();
+  if (isCompact) return <ListRow title={title} subtitle={value} />;
+
   const badge = (
     <Badge label={value} tone={isOn ? 'accent' : 'unknown'} icon={isOn ? 'check' : undefined} />
   );

@@ -7,12 +7,14 @@ import { Ticket } from '@/components/offer/Ticket';
 import { Text, XStack, YStack } from '@/components/ui';
 import { VenueArtwork } from '@/components/venue/VenueArtwork';
 import { useServices } from '@/hooks/useAppContext';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useOfferExpiry } from '@/hooks/useOfferExpiry';
 import { offersStrings } from '@/i18n/offers.strings';
 
 function ValidityDate({ label, date }: Readonly<{ label: string; date: string }>): ReactElement {
+  const isCompact = useIsCompactLayout();
   return (
-    <YStack flex={1}>
+    <YStack flex={1} minWidth={isCompact ? '100%' : 0}>
       <Text variant="meta" color="muted">
         {label}
       </Text>
@@ -25,7 +27,7 @@ export function OfferTicket({ offer, venue }: Readonly<OfferListing>): ReactElem
   const expiry = useOfferExpiry(offer);
   const { from, until } = formatOfferValidity(offer, useServices().city.timeZone);
   const stub = (
-    <XStack gap="$md" alignItems="flex-start" paddingBottom="$xs">
+    <XStack gap="$md" alignItems="flex-start" flexWrap="wrap" paddingBottom="$xs">
       <ValidityDate label={offersStrings.validFrom} date={from} />
       <ValidityDate label={offersStrings.validUntil} date={until} />
     </XStack>

@@ -15,6 +15,7 @@ import {
   Text,
 } from '@/components/ui';
 import { VenueRow } from '@/components/venue/VenueRow';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useLocation } from '@/hooks/useLocation';
 import { useOfferListings } from '@/hooks/useOfferListings';
 import { offersStrings as strings } from '@/i18n/offers.strings';
@@ -28,6 +29,7 @@ export function OfferScreen({
 }: Readonly<RootScreenProps<'Offer'>>): ReactElement {
   const listing = useOfferListings().find(({ offer }) => offer.id === route.params.offerId);
   const { fix } = useLocation();
+  const isCompact = useIsCompactLayout();
 
   if (!listing) {
     return (
@@ -53,7 +55,14 @@ export function OfferScreen({
   const openVenue = (): void => navigation.navigate('Venue', { venueId: venue.id });
   const footer = (
     <>
-      <Button label={strings.viewVenue} variant="soft" style={styles.action} onPress={openVenue} />
+      {!isCompact && (
+        <Button
+          label={strings.viewVenue}
+          variant="soft"
+          style={styles.action}
+          onPress={openVenue}
+        />
+      )}
       <Button
         label={strings.directions}
         icon="directions-walk"

@@ -118,5 +118,5 @@ export function OfferList({
 
 const styles = StyleSheet.create({
   item: { paddingBottom: spacing.md },
-  sortAgain: { position: 'absolute', alignSelf: 'center' },
+  sortAgain: { position: 'absolute', alignSelf: 'center', maxWidth: '90%' },
 });

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import type { TrailStop } from '@rambla/core';
-import { Button, Text, YStack } from '@/components/ui';
+import { sizes } from '@rambla/tokens';
+import { Button, IconButton, Text, YStack } from '@/components/ui';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { trailsStrings as strings } from '@/i18n/trails.strings';
 
 interface NextStopBarProps {
@@ -17,6 +19,12 @@ export function NextStopBar({
   isSignalWeak,
   onDirectionsPress,
 }: Readonly<NextStopBarProps>): ReactElement {
+  const isCompact = useIsCompactLayout();
+  const directionsProps = {
+    accessibilityLabel: strings.getDirectionsLabel(stop.name),
+    icon: 'directions-walk',
+    onPress: onDirectionsPress,
+  } as const;
   const detail = isSignalWeak ? strings.weakSignal : distance;
   return (
     <>
@@ -28,12 +36,11 @@ export function NextStopBar({
           {stop.name}
         </Text>
       </YStack>
-      <Button
-        label={strings.directions}
-        accessibilityLabel={strings.getDirectionsLabel(stop.name)}
-        icon="directions-walk"
-        onPress={onDirectionsPress}
-      />
+      {isCompact ? (
+        <IconButton {...directionsProps} color="onPrimary" fill="primary" size={sizes.control} />
+      ) : (
+        <Button {...directionsProps} label={strings.directions} />
+      )}
     </>
   );
 }
