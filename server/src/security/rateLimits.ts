@@ -16,22 +16,32 @@ export interface Requester {
 export interface RateLimit {
   /** Counts one request. Throws a 429 if the client or the address is over its limit. */
   consume(requester: Requester): Promise<void>;
-  /** Reverses `consume` for the address. */
+  /** Reverses `consume`, except for the client's total. */
   refund(requester: Requester): Promise<void>;
-  /** Clears the address's count. */
+  /** Clears the address's total, and its count for this client. */
   reset(requester: Requester): Promise<void>;
 }
 
 export const RATE_LIMIT_WINDOW_MINUTES = 15;
 
-/** Requests per window. App limits per client are high: one carrier address has many phones. */
+/**
+ * Requests per window. `perAddressAndClient` is a third of `perAddress`, so that one client cannot
+ * exhaust another user's limit. `perClient` is high, because one carrier address has many phones.
+ */
 const LIMITS = {
-  codeRequest: { perAddress: 5, perClient: 1000 },
-  codeAttempt: { perAddress: 30, perClient: 3000 },
-  passwordAttempt: { perAddress: 10, perClient: 3000 },
-  editorPasswordAttempt: { perAddress: 10, perClient: 500 },
-  editorPasswordReset: { perAddress: 5, perClient: 100 },
+  codeRequest: { perAddressAndClient: 5, perAddress: 15, perClient: 1000 },
+  codeAttempt: { perAddressAndClient: 10, perAddress: 30, perClient: 3000 },
+  passwordAttempt: { perAddressAndClient: 10, perAddress: 30, perClient: 3000 },
+  editorPasswordAttempt: { perAddressAndClient: 10, perAddress: 30, perClient: 500 },
+  editorPasswordReset: { perAddressAndClient: 5, perAddress: 15, perClient: 100 },
 };
+
+type LimitName = keyof typeof LIMITS;
+type LimitScope = keyof (typeof LIMITS)[LimitName];
+
+function getPairKey({ email, clientKey }: Requester): string {
+  return `${email} ${clientKey}`;
+}
 
 async function consumePoint(limiter: RateLimiterAbstract, key: string): Promise<void> {
   try {
@@ -44,29 +54,31 @@ async function consumePoint(limiter: RateLimiterAbstract, key: string): Promise<
   }
 }
 
-export function createRateLimit(
-  createRateLimiter: CreateRateLimiter,
-  name: keyof typeof LIMITS,
-): RateLimit {
-  const createLimiter = (scope: 'perAddress' | 'perClient'): RateLimiterAbstract =>
+export function createRateLimit(createRateLimiter: CreateRateLimiter, name: LimitName): RateLimit {
+  const createLimiter = (scope: LimitScope): RateLimiterAbstract =>
     createRateLimiter({
       keyPrefix: `${name}:${scope}`,
       points: LIMITS[name][scope],
       duration: RATE_LIMIT_WINDOW_MINUTES * 60,
     });
-  const addressLimiter = createLimiter('perAddress');
   const clientLimiter = createLimiter('perClient');
+  const pairLimiter = createLimiter('perAddressAndClient');
+  const addressLimiter = createLimiter('perAddress');
 
   return {
-    async consume({ email, clientKey }) {
-      await consumePoint(clientLimiter, clientKey);
-      await consumePoint(addressLimiter, email);
+    async consume(requester) {
+      // The address comes last, so that a refused request doesn't count against its owner.
+      await consumePoint(clientLimiter, requester.clientKey);
+      await consumePoint(pairLimiter, getPairKey(requester));
+      await consumePoint(addressLimiter, requester.email);
     },
-    async refund({ email }) {
-      await addressLimiter.reward(hashToken(email));
+    async refund(requester) {
+      await pairLimiter.reward(hashToken(getPairKey(requester)));
+      await addressLimiter.reward(hashToken(requester.email));
     },
-    async reset({ email }) {
-      await addressLimiter.delete(hashToken(email));
+    async reset(requester) {
+      await pairLimiter.delete(hashToken(getPairKey(requester)));
+      await addressLimiter.delete(hashToken(requester.email));
     },
   };
 }

@@ -27,8 +27,8 @@ export function createPrivacyPage(contactEmail: string): Page {
       <section class="card">
         <h2>As a guest</h2>
         <p>
-          Your favourites, itineraries and progress are stored on your phone and nowhere else. The
-          app asks our server for the latest venues, offers, trails and hunts.
+          Your favourites, itineraries and progress are stored on your phone and never sent to us.
+          The app asks our server for the latest venues, offers, trails and hunts.
         </p>
       </section>
       <section class="card">
@@ -75,7 +75,8 @@ export function createPrivacyPage(contactEmail: string): Page {
           <li>
             <b>Erase everything</b> with Delete my data, or
             <a href="/delete-account">delete your account on the web</a>. It takes effect at once.
-            Copies in our backups go when those backups are replaced.
+            Only the count of sign-in attempts stays until it expires. Copies in our backups go when
+            those backups are replaced.
           </li>
           <li><b>Ask us anything</b> at <a href="mailto:${contactEmail}">${contactEmail}</a>.</li>
         </ul>

@@ -1,9 +1,15 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { setUpPostgresApi } from '../../__tests__/support/setUpPostgresApi';
-import { createEmail, PostgresTestApi } from '../../__tests__/support/TestApi';
+import { createEmail, PASSWORD, PostgresTestApi } from '../../__tests__/support/TestApi';
 import { HttpError } from '../../http/HttpError';
+import { RATE_LIMIT_WINDOW_MINUTES } from '../rateLimits';
 
 const getApi = setUpPostgresApi();
+
+function createProxiedApi() {
+  return new PostgresTestApi(getApi().pool, { trustedProxyCount: 1 });
+}
 
 function requestCode(api: PostgresTestApi, forwardedFor: string, email = createEmail()) {
   return api.send('post', '/auth/email-link', { email }, { 'X-Forwarded-For': forwardedFor });
@@ -34,9 +40,63 @@ describe('the limit per address', () => {
   });
 });
 
-describe('the limit per client', () => {
-  const createProxiedApi = () => new PostgresTestApi(getApi().pool, { trustedProxyCount: 1 });
+describe('requests for another user’s address', () => {
+  /** Sends more requests than the address's total limit. */
+  async function repeatAsOtherClient(api: PostgresTestApi, path: string, body: object) {
+    for (let count = 0; count < 31; count++) {
+      await api.send('post', path, body, { 'X-Forwarded-For': '192.0.2.1' });
+    }
+  }
 
+  it('leave the owner able to request a code', async () => {
+    const [api, email] = [createProxiedApi(), createEmail()];
+    await repeatAsOtherClient(api, '/auth/email-link', { email });
+
+    await requestCode(api, '192.0.2.2', email).expect(202);
+  });
+
+  it('leave the owner able to submit a new code', async () => {
+    const [api, email] = [createProxiedApi(), createEmail()];
+    await repeatAsOtherClient(api, '/auth/verify', { email, code: '00000000' });
+
+    const code = await api.requestCode(email);
+
+    await api.send('post', '/auth/verify', { email, code }).expect(200);
+  });
+
+  it.each(['/auth/password', '/admin/api/session'])(
+    'leave the owner able to use %s',
+    async (path) => {
+      const api = createProxiedApi();
+      const { email } = await api.signInEditor();
+      await api.signIn(email, { password: PASSWORD });
+      await repeatAsOtherClient(api, path, { email, password: 'wrong' });
+
+      await api.send('post', path, { email, password: PASSWORD }).expect(200);
+    },
+  );
+
+  it('are limited in total across clients', async () => {
+    const [api, email] = [createProxiedApi(), createEmail()];
+    for (let index = 1; index <= 15; index++)
+      await requestCode(api, `192.0.2.${index}`, email).expect(202);
+
+    await requestCode(api, '192.0.2.16', email).expect(429);
+  });
+});
+
+describe('the counts of a deleted account', () => {
+  it('are purged once their window has ended', async () => {
+    const api = getApi();
+    await api.sendAs(await api.signIn(), 'delete', '/me').expect(204);
+
+    await api.storage.purgeExpired(addMinutes(new Date(), RATE_LIMIT_WINDOW_MINUTES));
+
+    expect((await api.pool.query('SELECT key FROM rate_limits')).rows).toEqual([]);
+  });
+});
+
+describe('the limit per client', () => {
   it('admits many users behind one carrier address', async () => {
     const requests = Array.from({ length: 60 }, () => requestCode(getApi(), '192.0.2.1'));
 
