@@ -3,10 +3,6 @@ import { MIN_PASSWORD_LENGTH, SIGN_IN_CODE_LENGTH } from '@rambla/core';
 const formatChangeCount = (count: number): string =>
   count === 1 ? '1 change' : `${count} changes`;
 
-const describeUnsentChanges = (count: number): string =>
-  `Your account is still missing ${formatChangeCount(count)} from this phone. ` +
-  "We'll keep your work here, out of sight, and send it when you next sign in on this phone.";
-
 export const requestErrorStrings = {
   unreachable: "We can't reach Rambla. Check your connection and try again.",
 } as const;
@@ -38,7 +34,9 @@ export const meStrings = {
   signedOut: "You're signed out.",
   signOutWarning: {
     title: 'Sign out before syncing?',
-    message: describeUnsentChanges,
+    message: (count: number) =>
+      `Your account is still missing ${formatChangeCount(count)} from this phone. ` +
+      "We'll keep your work here, out of sight, and send it when you next sign in on this phone.",
     confirm: 'Sign out anyway',
     cancel: 'Stay signed in',
   },
@@ -127,11 +125,13 @@ export const signInStrings = {
   confirmLink: {
     title: (email: string) => `Sign in as ${email}?`,
     message:
-      "This phone didn't ask for that link. Only continue if the address is yours: " +
+      "That link isn't one this phone just asked for. Only continue if the address is yours: " +
       'what you have saved here will join that account.',
     switchMessage: (email: string) =>
       `You'll be signed out of ${email}. Only continue if the new address is yours.`,
-    unsentChanges: describeUnsentChanges,
+    unsentChanges: (count: number) =>
+      `Your current account is still missing ${formatChangeCount(count)}. ` +
+      "We'll keep your work here until you sign back in to it.",
     confirm: 'Yes, sign in',
     cancel: 'Not me',
   },

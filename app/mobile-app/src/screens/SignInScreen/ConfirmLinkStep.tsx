@@ -4,6 +4,7 @@ import { Button, Card, IconDisc, Text, YStack } from '@/components/ui';
 import { useUnsentChangeCount } from '@/hooks/useAccount';
 import { signInStrings } from '@/i18n/account.strings';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
+import { ApiError } from '@/services/api/apiClient';
 
 const strings = signInStrings.confirmLink;
 
@@ -12,6 +13,8 @@ interface ConfirmLinkStepProps {
   /** The address that is signed in now, if any. */
   currentEmail?: string;
   onConfirm: () => Promise<void>;
+  /** Offered in place of `onConfirm` once the server has refused the link's code. */
+  onResend?: () => Promise<void>;
   onCancel: () => void;
 }
 
@@ -20,16 +23,25 @@ export function ConfirmLinkStep({
   email,
   currentEmail,
   onConfirm,
+  onResend,
   onCancel,
 }: Readonly<ConfirmLinkStepProps>): ReactElement {
   const unsentCount = useUnsentChangeCount();
   const [isBusy, setIsBusy] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
+  const [isCodeRefused, setIsCodeRefused] = useState(false);
+  const action =
+    isCodeRefused && onResend
+      ? { label: signInStrings.resend, run: onResend }
+      : { label: strings.confirm, run: onConfirm };
 
-  async function confirmSignIn(): Promise<void> {
+  async function runAction(): Promise<void> {
     setIsBusy(true);
     setErrorMessage(undefined);
-    await onConfirm().catch((error: unknown) => setErrorMessage(getErrorMessage(error)));
+    await action.run().catch((error: unknown) => {
+      if (error instanceof ApiError && error.code === 'invalid_code') setIsCodeRefused(true);
+      setErrorMessage(getErrorMessage(error));
+    });
     setIsBusy(false);
   }
 
@@ -47,7 +59,7 @@ export function ConfirmLinkStep({
       </YStack>
       <FormError message={errorMessage} />
       <YStack gap="$sm">
-        <Button label={strings.confirm} isBusy={isBusy} onPress={confirmSignIn} />
+        <Button label={action.label} isBusy={isBusy} onPress={runAction} />
         <Button label={strings.cancel} variant="ghost" isDisabled={isBusy} onPress={onCancel} />
       </YStack>
     </Card>

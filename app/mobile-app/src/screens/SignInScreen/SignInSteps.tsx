@@ -44,7 +44,7 @@ export function SignInSteps({
     onSignedIn(verifyRequest.email);
   }
 
-  const step = getSignInStep({ params, user, request, isAwaitingCode });
+  const step = getSignInStep({ params, user, request, isAwaitingCode, now: clock.getNow() });
   switch (step.name) {
     case 'start':
       return (
@@ -78,16 +78,19 @@ export function SignInSteps({
         />
       );
     }
-    case 'confirmLink':
+    case 'confirmLink': {
+      const purpose = request?.email === step.email ? request.purpose : 'signIn';
       return (
         <ConfirmLinkStep
           key={step.code}
           email={step.email}
           currentEmail={user?.email}
           onConfirm={() => submitCode({ email: step.email, code: step.code })}
+          onResend={user ? undefined : () => requestCode(step.email, purpose)}
           onCancel={onClose}
         />
       );
+    }
     case 'signedIn':
       return (
         <EmptyState

@@ -16,6 +16,7 @@ interface SignInContext {
   user: UserProfile | null;
   request: SignInRequest | null;
   isAwaitingCode: boolean;
+  now: Date;
 }
 
 export function isCodeStillValid(request: SignInRequest | null, now: Date): boolean {
@@ -27,11 +28,13 @@ export function getSignInStep({
   user,
   request,
   isAwaitingCode,
+  now,
 }: SignInContext): SignInStep {
   const link = linkSchema.safeParse(params).data;
   if (user && (!link || link.email === user.email)) return { name: 'signedIn', email: user.email };
   if (link) {
-    return !user && request?.email === link.email
+    // An expired `request` can't be the source of a valid link.
+    return !user && request?.email === link.email && isCodeStillValid(request, now)
       ? { name: 'code', request, linkCode: link.code }
       : { name: 'confirmLink', ...link };
   }

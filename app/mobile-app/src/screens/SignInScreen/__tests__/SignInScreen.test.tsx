@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { addMinutes } from 'date-fns/addMinutes';
+import { MONDAY_MORNING } from '@rambla/dev/src/testing/contentFixtures';
 import {
   addFavourites,
   CODE,
@@ -178,6 +180,23 @@ describe('with a link', () => {
     await app.openLink(LINK_PATH);
     expect(await screen.findByText(`Sign in as ${EMAIL}?`)).toBeOnTheScreen();
     expect(api.getRequestBodies('/auth/verify')).toEqual([]);
+  });
+
+  it("asks first if this phone's request has expired", async () => {
+    const { api, app } = await renderSignIn();
+    await requestCode();
+    await app.updatePhone({ clockInstant: addMinutes(MONDAY_MORNING, 10).toISOString() });
+    await app.openLink(LINK_PATH);
+    expect(await screen.findByText(`Sign in as ${EMAIL}?`)).toBeOnTheScreen();
+    expect(api.getRequestBodies('/auth/verify')).toEqual([]);
+  });
+
+  it('offers a new code if the link has expired', async () => {
+    const { api } = await renderSignIn(`sign-in?email=${EMAIL}&code=00000000`);
+    await pressButton('Yes, sign in');
+    await pressButton('Send a new code');
+    expect(await screen.findByText('Check your e-mail')).toBeOnTheScreen();
+    expect(api.getRequestBodies('/auth/email-link')).toEqual([{ email: EMAIL }]);
   });
 
   it('signs in once an unrequested link is confirmed', async () => {
