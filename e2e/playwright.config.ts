@@ -7,6 +7,7 @@ export default defineConfig({
   globalSetup: './support/globalSetup.ts',
   outputDir: process.env.TEST_OUTPUT_DIRECTORY ?? '../test-results',
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 180_000,

@@ -1,7 +1,12 @@
 import type { Pool } from '@rambla/server/src/database/pool';
 import { createVenue } from '@rambla/dev/src/testing/contentFixtures';
 import { TEST_USER } from '@rambla/dev/src/testLogins';
-import { requestCode, signInWithPassword, waitUntilSynced } from '../support/accountFlows';
+import {
+  requestCode,
+  signInWithPassword,
+  submitPassword,
+  waitUntilSynced,
+} from '../support/accountFlows';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 
@@ -46,7 +51,7 @@ async function readAllTables(pool: Pool) {
   return rowsByTable;
 }
 
-test("acceptance check 9: a guest's favourite survives a restart", async ({ phone, apis }) => {
+test("a guest's favourite survives a restart", async ({ phone, apis }) => {
   await phone.launch({ path: 'me', api: await apis.startServer({ content }) });
   await addFavourite(phone, 'venue-a');
 
@@ -56,11 +61,7 @@ test("acceptance check 9: a guest's favourite survives a restart", async ({ phon
   await expect(getFavouriteRows(phone)).toHaveText([/Venue A/]);
 });
 
-test('acceptance check 10: sign-in merges 2 favourites with 1 of them into 2', async ({
-  phone,
-  secondPhone,
-  apis,
-}) => {
+test('sign-in merges 2 favourites with 1 of them into 2', async ({ phone, secondPhone, apis }) => {
   const api = await apis.startServer({ content });
   await secondPhone.launch({ path: 'me', api });
   await addFavourite(secondPhone, 'venue-a');
@@ -77,11 +78,7 @@ test('acceptance check 10: sign-in merges 2 favourites with 1 of them into 2', a
   await expect(secondPhone.page.getByRole('button', { name: 'Favourites, 2' })).toBeVisible();
 });
 
-test('acceptance check 12: deletion signs out and leaves nothing in any table', async ({
-  phone,
-  page,
-  apis,
-}) => {
+test('deletion signs out and leaves nothing in any table', async ({ phone, page, apis }) => {
   const api = await apis.startServer({ content });
   const { rate_limits: _, ...tablesBefore } = await readAllTables(api.database.pool);
   await phone.launch({ path: 'me', api });
@@ -150,6 +147,34 @@ test('the e-mailed link signs in an app that was closed meanwhile', async ({
   await phone.openTab('Me');
 
   await expect(page.getByTestId('profile-card')).toContainText(NEW_USER.email);
+});
+
+test('double taps sign in with one e-mail', async ({ phone, page, apis }) => {
+  const api = await apis.startApi({ content });
+  await phone.launch({ path: 'me', api });
+  await phone.pressButton('Sign in');
+  await page.getByLabel('E-mail address').fill(NEW_USER.email);
+  await page.getByTestId('sign-in-submit').dblclick();
+  await page.getByText('Check your e-mail').waitFor();
+  await page.getByLabel('8-digit code').fill(api.inbox.messages[0]!.subject.slice(0, 8));
+  await page.getByTestId('sign-in-submit').dblclick();
+
+  await waitUntilSynced(phone);
+
+  expect(api.inbox.messages).toHaveLength(1);
+});
+
+test('a sign-in finishes after the user has left its screen', async ({ phone, page }) => {
+  await phone.launch({ path: 'me', content });
+  await phone.pressButton('Sign in');
+  await page.route('**/auth/password', async (route) => {
+    await phone.pressButton('Back');
+    await route.continue();
+  });
+
+  await submitPassword(phone);
+
+  await expect(page.getByTestId('profile-card')).toContainText(TEST_USER.email);
 });
 
 test('a forgotten password is replaced with a code', async ({ phone, page, apis }) => {

@@ -5,7 +5,7 @@ import { openItinerary } from '../support/itineraryActions';
 const venues = createNumberedVenues(31);
 const threeStopItinerary = createItinerary({ venueIds: ['shop-1', 'shop-2', 'shop-3'] });
 
-test.describe('acceptance check 8: itinerary limits', () => {
+test.describe('itinerary limits', () => {
   test('saving an empty name shows an error', async ({ phone, page, apis }) => {
     await phone.launch({
       path: 'itineraries',

@@ -13,10 +13,7 @@ const venues = [
 const nearOffer = createOffer({ id: 'near', venueId: 'near', title: 'Near offer' });
 const farOffer = createOffer({ id: 'far', venueId: 'far', title: 'Far offer' });
 
-test('acceptance check 6: the offer 200 m away comes before the one 1.5 km away', async ({
-  page,
-  phone,
-}) => {
+test('the offer 200 m away comes before the one 1.5 km away', async ({ page, phone }) => {
   await phone.launch({ content: { venues, offers: [farOffer, nearOffer] } });
   await phone.openTab('Offers');
   await expect(page.getByTestId('offer-card')).toHaveText([
@@ -25,10 +22,7 @@ test('acceptance check 6: the offer 200 m away comes before the one 1.5 km away'
   ]);
 });
 
-test('acceptance check 7: an offer whose endsAt has passed is not listed', async ({
-  page,
-  phone,
-}) => {
+test('an offer whose endsAt has passed is not listed', async ({ page, phone }) => {
   const endedOffer = { ...nearOffer, endsAt: '2027-01-11T09:00:00-03:00' };
   await phone.launch({ path: 'offers', content: { venues, offers: [farOffer, endedOffer] } });
   await expect(page.getByTestId('offer-card')).toHaveText([/Far offer/]);

@@ -9,10 +9,7 @@ const hunt = cityHunts[0]!;
 const content = { trails: [trail], hunts: [hunt] };
 const firstTarget = getStepTarget(hunt.steps[0]!);
 
-test('acceptance check 11: "I’m here" is enabled at 24 m and disabled at 40 m', async ({
-  page,
-  phone,
-}) => {
+test('"I’m here" is enabled at 24 m and disabled at 40 m', async ({ page, phone }) => {
   await phone.launch({ path: `hunts/${hunt.id}`, content });
   const arrivalButton = page.getByRole('button', { name: 'I’m here' });
 

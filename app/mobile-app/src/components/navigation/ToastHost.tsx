@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { radii, sizes, spacing } from '@rambla/tokens';
 import { Reveal, Text, Touchable } from '@/components/ui';
 import { useStores } from '@/hooks/useAppContext';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useColors } from '@/theme';
 import { useTabBarInset } from './FloatingTabBar';
 
@@ -13,6 +14,7 @@ const ACTION_DURATION_MS = 8000;
 export function ToastHost(): ReactElement | null {
   const colors = useColors();
   const bottom = useTabBarInset() + spacing.md;
+  const flexDirection = useIsCompactLayout() ? 'column' : 'row';
   const { toast, dismissToast } = useStore(useStores().toast);
 
   useEffect(() => {
@@ -31,7 +33,7 @@ export function ToastHost(): ReactElement | null {
       key={message}
       role="status"
       testID="toast"
-      style={[styles.toast, { bottom, backgroundColor: colors.text }]}
+      style={[styles.toast, { bottom, flexDirection, backgroundColor: colors.text }]}
     >
       <Text color="background" weight="medium" style={styles.message}>
         {message}
@@ -59,12 +61,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: sizes.control,
     borderRadius: radii.tile,
   },
-  message: { flex: 1, minWidth: 0, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  action: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: spacing.lg },
+  message: { flexGrow: 1, minWidth: 0, padding: spacing.lg },
+  action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.lg },
   actionLabel: { textDecorationLine: 'underline' },
 });
