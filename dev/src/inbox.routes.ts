@@ -1,6 +1,7 @@
 import { html, Html } from '@rambla/server/src/html/html';
 import { renderPage } from '@rambla/server/src/modules/pages/pageLayout';
-import { Router } from 'express';
+import { Router, type RequestHandler } from 'express';
+import { isLocalRequest } from './isLocalRequest';
 import type { InboxMessage, SmtpInbox } from './startSmtpInbox';
 
 function renderSummary({ id, to, subject, receivedAt }: InboxMessage): string {
@@ -9,6 +10,11 @@ function renderSummary({ id, to, subject, receivedAt }: InboxMessage): string {
     <p>To <b>${to}</b> at ${new Date(receivedAt).toLocaleTimeString('en-GB')}</p>
   </section>`.markup;
 }
+
+export const requireLocalRequest: RequestHandler = ({ socket, headers }, response, next) => {
+  if (isLocalRequest(socket.remoteAddress, headers.origin)) next();
+  else response.status(403).type('text').send('The inbox is served only to localhost.');
+};
 
 /** Serves the inbox as JSON at /dev/inbox, and as pages at /dev/mail. */
 export function createInboxRouter({ messages }: SmtpInbox): Router {

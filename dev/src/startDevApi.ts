@@ -5,10 +5,11 @@ import { readCity } from '@rambla/server/src/config/readCity';
 import { closeServer, getPort, listen } from '@rambla/server/src/http/listen';
 import { createLogger, type Logger } from '@rambla/server/src/logger';
 import { createSmtpMailer } from '@rambla/server/src/mail/mailer';
+import { createImportService } from '@rambla/server/src/modules/content-import/createImportService';
 import { DEFAULT_CITY_DIRECTORY, PORTAL_BUILD_DIRECTORY } from '@rambla/server/src/paths';
 import cors from 'cors';
 import express, { type RequestHandler } from 'express';
-import { createInboxRouter } from './inbox.routes';
+import { createInboxRouter, requireLocalRequest } from './inbox.routes';
 import { openDevStorage, type DevStorage } from './openDevStorage';
 import { createSampleContent } from './samples/createSampleContent';
 import { startSmtpInbox, type SmtpInbox } from './startSmtpInbox';
@@ -56,7 +57,10 @@ export async function startDevApi(options: DevApiOptions = {}): Promise<DevApi> 
   const { storage, pool } = devStorage;
   const inbox = await startSmtpInbox();
 
-  const devApp = express().use(cors({ exposedHeaders: 'Retry-After' }), createInboxRouter(inbox));
+  const devApp = express().use(cors({ exposedHeaders: 'Retry-After' }));
+  // A database with its own data has real accounts, and the inbox receives their sign-in codes.
+  if (!devStorage.isSeeded) devApp.use('/dev', requireLocalRequest);
+  devApp.use(createInboxRouter(inbox));
   const host = networkAddress ? undefined : LOOPBACK_ADDRESS;
   const server = await listen({ port, host, settingName: 'API_PORT' }, devApp);
   const publicUrl = `http://${networkAddress ?? LOOPBACK_ADDRESS}:${getPort(server)}`;
@@ -70,7 +74,12 @@ export async function startDevApi(options: DevApiOptions = {}): Promise<DevApi> 
     publicUrl,
     contactEmail: SENDER_EMAIL,
     trustedProxyCount: 0,
-    backOffice: pool && { pool, cityDirectory: DEFAULT_CITY_DIRECTORY, portalDirectory },
+    backOffice: pool && {
+      pool,
+      importService: createImportService(pool),
+      cityDirectory: DEFAULT_CITY_DIRECTORY,
+      portalDirectory,
+    },
   });
   if (options.createPortalMiddleware) devApp.use(await options.createPortalMiddleware(server));
   devApp.use(app);

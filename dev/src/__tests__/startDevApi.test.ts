@@ -61,6 +61,22 @@ describe('startDevApi', () => {
     );
   });
 
+  it.each([
+    ['http://localhost:8082', 200],
+    ['https://example.com', 403],
+  ])(
+    'answers %s with a %i for the inbox of a deployed database',
+    async (origin, expectedStatus) => {
+      const { url, pool } = await createDatabase();
+      await pool.query(`INSERT INTO editors (email) VALUES ('someone@example.com')`);
+      const api = await startApi(url);
+
+      const response = await fetch(`${api.url}/dev/inbox`, { headers: { Origin: origin } });
+
+      expect(response.status).toBe(expectedStatus);
+    },
+  );
+
   it('adds no test login to a database that has an editor of its own', async () => {
     const { url, pool } = await createDatabase();
     await pool.query(`INSERT INTO editors (email) VALUES ('someone@example.com')`);
