@@ -8,6 +8,7 @@ import type { Scene, SceneContext } from '../scene';
 type AppWindow = Window & { appContext: AppContextValue };
 
 const EMAIL = 'visitor@example.com';
+const LONG_EMAIL = 'a.visitor.with.a.very.long.address@students.example.com';
 
 function getSampleVenueIds(): string[] {
   const { venues } = createSampleContent(new Date(MONDAY_MORNING));
@@ -65,6 +66,25 @@ function createPathScene(name: string, path: string, expectedText: string): Scen
 export const scenes: Scene[] = [
   createPathScene('me-guest', 'me', 'Take your places with you'),
   { name: 'me-signed-in', prepare: launchSignedIn },
+  {
+    name: 'me-long-address',
+    async prepare({ phone, page, apis }) {
+      const api = await apis.startApi();
+      await phone.launch({ path: 'sign-in', api });
+      await page.getByLabel('8-digit code').fill(await requestCode(phone, api, LONG_EMAIL));
+      await page.getByTestId('sign-in-submit').click();
+      await phone.openTab('Me');
+      await page.getByTestId('profile-card').waitFor();
+      await dismissToast(phone);
+    },
+  },
+  {
+    name: 'me-sync-failed',
+    async prepare(context) {
+      await launchWithRefusal(context, 503);
+      await context.page.getByText("We'll keep trying").waitFor();
+    },
+  },
   {
     name: 'me-settings',
     async prepare(context) {
@@ -144,6 +164,15 @@ export const scenes: Scene[] = [
     },
   },
   createPathScene('sign-in-unrequested-link', `sign-in?email=${EMAIL}&code=12345678`, 'Not me'),
+  {
+    name: 'sign-in-switch-account',
+    async prepare(context) {
+      await launchWithUnsentChanges(context);
+      await context.phone.restart(`sign-in?email=${LONG_EMAIL}&code=12345678`);
+      await context.page.getByText('Not me').waitFor();
+    },
+  },
+  createPathScene('sign-in-incomplete-link', `sign-in?email=${EMAIL}&code=12`, "isn't complete"),
   createPathScene('delete-data-guest', 'delete-data', 'Delete from this phone'),
   {
     name: 'delete-data-offline',

@@ -4,30 +4,36 @@ import type { UserProfile } from '@rambla/core';
 import { RowGroup, Text, XStack, YStack } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { meStrings } from '@/i18n/account.strings';
+import { IdentityHeader } from './IdentityHeader';
 import { RejectedChangesRow } from './RejectedChangesRow';
 import { SyncStatusRow } from './SyncStatusRow';
+
+function Avatar({ name }: Readonly<{ name: string }>): ReactElement {
+  const [initial = ''] = name;
+  return (
+    <XStack
+      aria-hidden
+      width="$row"
+      height="$row"
+      justifyContent="center"
+      borderRadius="$pill"
+      backgroundColor="$primary"
+    >
+      <Text variant="heading" color="onPrimary" maxFontSizeMultiplier={1}>
+        {initial.toUpperCase()}
+      </Text>
+    </XStack>
+  );
+}
 
 export function ProfileCard({ user }: Readonly<{ user: UserProfile }>): ReactElement {
   const rejectedEntries = useAccount((state) => state.rejectedEntries);
   const name = user.displayName || user.email;
-  const [initial = ''] = name;
 
   return (
     <RowGroup>
-      <XStack gap="$lg" padding="$lg" testID="profile-card">
-        <XStack
-          aria-hidden
-          width="$row"
-          height="$row"
-          justifyContent="center"
-          borderRadius="$pill"
-          backgroundColor="$primary"
-        >
-          <Text variant="heading" color="onPrimary" maxFontSizeMultiplier={1}>
-            {initial.toUpperCase()}
-          </Text>
-        </XStack>
-        <YStack flex={1}>
+      <YStack padding="$lg" testID="profile-card">
+        <IdentityHeader avatar={<Avatar name={name} />}>
           <Text variant="title" maxFontSizeMultiplier={1.4}>
             {name}
           </Text>
@@ -39,8 +45,8 @@ export function ProfileCard({ user }: Readonly<{ user: UserProfile }>): ReactEle
           <Text variant="meta" color="muted">
             {meStrings.memberSince(format(user.createdAt, 'MMMM yyyy'))}
           </Text>
-        </YStack>
-      </XStack>
+        </IdentityHeader>
+      </YStack>
       {rejectedEntries.length > 0 ? (
         <RejectedChangesRow entries={rejectedEntries} />
       ) : (

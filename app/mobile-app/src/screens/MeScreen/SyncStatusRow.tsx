@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { IconButton, ListRow, type IconName } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { syncStrings as strings } from '@/i18n/account.strings';
 import type { SyncStatus } from '@/services/sync/syncScheduler';
@@ -36,9 +37,12 @@ export function SyncStatusRow(): ReactElement {
   const pendingChangeCount = useAccount((state) => state.pendingChangeCount);
   const syncNow = useAccount((state) => state.syncNow);
   const isOnline = useIsOnline();
+  const isCompact = useIsCompactLayout();
+  const { icon, ...description } = describeSync(syncStatus, pendingChangeCount, isOnline);
   return (
     <ListRow
-      {...describeSync(syncStatus, pendingChangeCount, isOnline)}
+      {...description}
+      icon={isCompact ? undefined : icon}
       testID="sync-status"
       trailing={
         <IconButton
