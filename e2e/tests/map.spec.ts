@@ -1,4 +1,5 @@
 import { createVenue } from '@rambla/dev/src/testing/contentFixtures';
+import { emulateFontScale } from '../screenshots/emulation';
 import { expect, test } from '../support/fixtures';
 
 const content = {
@@ -29,4 +30,21 @@ test('in flight mode, a marker leads to a walking route on the bundled map', asy
 
   await expect(page.getByText(/^\d+ min/).first()).toBeVisible();
   await expect(page.locator('.leaflet-tile-loaded:visible').first()).toBeVisible();
+});
+
+test('a notice in enlarged text stays above the tab bar of a small phone', async ({
+  phone,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await emulateFontScale(page, 2);
+  await phone.launch({ path: 'map', content, settings: { permission: 'denied' } });
+  await phone.pressButton('Show my position');
+  const settingsButton = page.getByRole('button', { name: 'Open settings' });
+
+  await settingsButton.scrollIntoViewIfNeeded();
+
+  const buttonBox = (await settingsButton.boundingBox())!;
+  const tabBarBox = (await page.getByTestId('tab-bar').boundingBox())!;
+  expect(buttonBox.y + buttonBox.height).toBeLessThan(tabBarBox.y);
 });

@@ -31,6 +31,14 @@ async function selectVisibleVenue(page: Page): Promise<void> {
 export const scenes: Scene[] = [
   { name: 'map', prepare: ({ phone }) => openMap(phone) },
   {
+    name: 'map-whole-city',
+    async prepare({ phone, page }) {
+      await openMap(phone);
+      await page.mouse.move(160, 400);
+      await page.mouse.wheel(0, 5000);
+    },
+  },
+  {
     name: 'map-venue-card',
     async prepare({ phone, page }) {
       await openMap(phone);

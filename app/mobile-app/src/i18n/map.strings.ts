@@ -3,10 +3,10 @@ import { formatVenueCount } from './venue.strings';
 export const mapStrings = {
   credit: '© OpenStreetMap contributors',
   preparing: 'Unfolding the map…',
-  failed: "We couldn't unpack the map. Free up some space on your phone.",
+  failed: 'We couldn’t unpack the map. Free up some space on your phone.',
   loadingPlaces: 'Finding places…',
   placesUnavailable: {
-    title: "We couldn't load the places",
+    title: 'We couldn’t load the places',
     message: 'Connect to the internet once, and they will be on the map offline too.',
   },
   youAreHere: 'Your position',

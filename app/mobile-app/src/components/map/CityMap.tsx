@@ -16,6 +16,8 @@ const OVERZOOM_LEVEL_COUNT = 2.5;
 
 interface MapContentProps {
   isInteractive?: boolean;
+  /** Applies only where it is above the lowest zoom of the tiles. */
+  minZoom?: number;
   clustering?: MapClustering;
   onPress?: () => void;
   children: ReactNode;
@@ -33,6 +35,7 @@ const MapCanvas = memo(function MapCanvas({
   camera: { mapRef, getRegion, handleReady, handleRegionChange },
   tileSource,
   isInteractive = true,
+  minZoom = 0,
   children,
   ...mapViewProps
 }: Readonly<MapCanvasProps>): ReactElement {
@@ -48,7 +51,7 @@ const MapCanvas = memo(function MapCanvas({
       {...mapViewProps}
       ref={mapRef}
       initialRegion={initialRegion}
-      minZoom={map.tileSet.minZoom}
+      minZoom={Math.max(minZoom, map.tileSet.minZoom)}
       maxZoom={map.tileSet.maxZoom + OVERZOOM_LEVEL_COUNT}
       isInteractive={isInteractive}
       onReady={handleReady}

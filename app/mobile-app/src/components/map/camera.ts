@@ -4,6 +4,7 @@ import {
   unprojectFromMercator,
   type Bounds,
   type Coordinates,
+  type MercatorPoint,
 } from '@rambla/core';
 import type { LatLng, MapRegion } from '@/services/map.types';
 
@@ -28,24 +29,32 @@ export interface CameraTarget {
   points: readonly Coordinates[];
   maxZoom: number;
   padding: MapPadding;
+  /** Keeps the current zoom, and moves only if `padding.bottom` covers one of `points`. */
+  isPanOnly?: boolean;
 }
 
 export function toLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };
 }
 
+function projectCorners({ west, south, east, north }: Bounds): [MercatorPoint, MercatorPoint] {
+  return [
+    projectToMercator({ lat: north, lng: west }),
+    projectToMercator({ lat: south, lng: east }),
+  ];
+}
+
 export function getTargetRegion(
   { points, maxZoom, padding }: CameraTarget,
   { width, height }: ViewportSize,
 ): MapRegion {
-  const { west, south, east, north } = getBounds(points);
-  const topLeft = projectToMercator({ lat: north, lng: west });
-  const bottomRight = projectToMercator({ lat: south, lng: east });
-  const worldSize = Math.min(
-    WORLD_SIZE * 2 ** maxZoom,
-    Math.max(1, width - padding.left - padding.right) / (bottomRight.x - topLeft.x),
-    Math.max(1, height - padding.top - padding.bottom) / (bottomRight.y - topLeft.y),
-  );
+  const bounds = getBounds(points);
+  const fitZoom = getZoomToFit(bounds, {
+    width: Math.max(1, width - padding.left - padding.right),
+    height: Math.max(1, height - padding.top - padding.bottom),
+  });
+  const worldSize = WORLD_SIZE * 2 ** Math.min(maxZoom, fitZoom);
+  const [topLeft, bottomRight] = projectCorners(bounds);
   const x = (topLeft.x + bottomRight.x + (padding.right - padding.left) / worldSize) / 2;
   const y = (topLeft.y + bottomRight.y + (padding.bottom - padding.top) / worldSize) / 2;
   const northEdge = unprojectFromMercator({ x, y: y - height / worldSize / 2 });
@@ -55,6 +64,27 @@ export function getTargetRegion(
     latitudeDelta: northEdge.lat - southEdge.lat,
     longitudeDelta: (width / worldSize) * 360,
   };
+}
+
+/** Returns the zoom at which `bounds` just fit into a viewport of `size`. */
+export function getZoomToFit(bounds: Bounds, size: ViewportSize): number {
+  const [topLeft, bottomRight] = projectCorners(bounds);
+  const worldSize = Math.min(
+    size.width / (bottomRight.x - topLeft.x),
+    size.height / (bottomRight.y - topLeft.y),
+  );
+  return Math.log2(worldSize / WORLD_SIZE);
+}
+
+/** Returns `region` moved until `points` are above `padding.bottom`, or `undefined` if they are. */
+export function panToUncover(
+  region: MapRegion,
+  { points, padding }: CameraTarget,
+  { height }: ViewportSize,
+): MapRegion | undefined {
+  const lowestLatitude = region.latitude - region.latitudeDelta * (0.5 - padding.bottom / height);
+  const latitudeOffset = getBounds(points).south - lowestLatitude;
+  return latitudeOffset < 0 ? { ...region, latitude: region.latitude + latitudeOffset } : undefined;
 }
 
 /**

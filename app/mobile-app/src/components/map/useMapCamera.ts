@@ -3,7 +3,13 @@ import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Bounds } from '@rambla/core';
 import type { MapRegion, MapViewHandle } from '@/services/map.types';
-import { constrainRegion, getTargetRegion, type CameraTarget, type ViewportSize } from './camera';
+import {
+  constrainRegion,
+  getTargetRegion,
+  panToUncover,
+  type CameraTarget,
+  type ViewportSize,
+} from './camera';
 
 const MOVE_DURATION_MS = 350;
 
@@ -32,8 +38,12 @@ export function useMapCamera(
   const regionRef = useRef(targetRegion);
 
   const moveToTarget = useEffectEvent(() => {
-    regionRef.current = targetRegion;
-    mapRef.current?.animateToRegion(targetRegion, durationMs);
+    const region = target.isPanOnly
+      ? panToUncover(regionRef.current, target, size ?? windowSize)
+      : targetRegion;
+    if (!region) return;
+    regionRef.current = region;
+    mapRef.current?.animateToRegion(region, durationMs);
   });
   const isMeasured = size !== undefined;
   useEffect(() => moveToTarget(), [target, isMeasured]);

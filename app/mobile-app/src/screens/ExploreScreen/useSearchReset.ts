@@ -1,23 +1,16 @@
 import { useCallback } from 'react';
-import { BackHandler } from 'react-native';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useBackPress } from '@/hooks/useBackPress';
 import type { TabScreenProps } from '@/navigation/routes.types';
 
 /** While results are shown, Android's back button and a tap on the Explore tab call `onReset`. */
 export function useSearchReset(isSearching: boolean, onReset: () => void): void {
   const navigation = useNavigation<TabScreenProps<'Explore'>['navigation']>();
+  useBackPress(isSearching, onReset);
   useFocusEffect(
-    useCallback(() => {
-      if (!isSearching) return undefined;
-      const unsubscribeFromTabPress = navigation.addListener('tabPress', onReset);
-      const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onReset();
-        return true;
-      });
-      return () => {
-        unsubscribeFromTabPress();
-        backSubscription.remove();
-      };
-    }, [navigation, isSearching, onReset]),
+    useCallback(
+      () => (isSearching ? navigation.addListener('tabPress', onReset) : undefined),
+      [navigation, isSearching, onReset],
+    ),
   );
 }

@@ -4,12 +4,14 @@ import { sizes, spacing } from '@rambla/tokens';
 import { LastUpdatedLabel } from '@/components/content/LastUpdatedLabel';
 import { LocationNotice } from '@/components/location/LocationNotice';
 import { IconButton, Screen, useBottomPadding, XStack, YStack } from '@/components/ui';
+import { useBackPress } from '@/hooks/useBackPress';
 import { useVenue } from '@/hooks/useContent';
 import { mapStrings } from '@/i18n/map.strings';
 import type { TabScreenProps } from '@/navigation/routes.types';
 import { ClusterSheet } from './ClusterSheet';
 import { FilterSheet, NO_FILTERS } from './FilterSheet';
 import { MapOverlayContext } from './MapOverlays';
+import { MapPanel } from './MapPanel';
 import { MapToolbar } from './MapToolbar';
 import { useMapScreen } from './useMapScreen';
 import { VenueCard } from './VenueCard';
@@ -21,6 +23,8 @@ export function MapScreen({ navigation, route }: Readonly<TabScreenProps<'Map'>>
   const { location, filters, mapVenues, selection } = map;
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const bottomPadding = useBottomPadding();
+  const hasLocationNotice = map.isWaitingForUser && !location.fix && location.status !== 'checking';
+  useBackPress(selection !== undefined || hasLocationNotice, map.clearSelection);
 
   const openVenue = (venueId: string): void => navigation.navigate('Venue', { venueId });
 
@@ -61,16 +65,21 @@ export function MapScreen({ navigation, route }: Readonly<TabScreenProps<'Map'>>
             onPress={map.locateUser}
           />
         </XStack>
-        {map.isWaitingForUser && !selection && <LocationNotice location={location} purpose="map" />}
+        {hasLocationNotice && !selection && (
+          <MapPanel>
+            <LocationNotice location={location} purpose="map" />
+          </MapPanel>
+        )}
         {selection && (
-          <VenueCard
-            key={selection.venue.id}
-            venue={selection.venue}
-            userPosition={location.fix}
-            onDetailsPress={openVenue}
-            onDirectionsPress={(venueId) => navigation.navigate('Directions', { venueId })}
-            onClose={map.clearSelection}
-          />
+          <MapPanel key={selection.venue.id}>
+            <VenueCard
+              venue={selection.venue}
+              userPosition={location.fix}
+              onDetailsPress={openVenue}
+              onDirectionsPress={(venueId) => navigation.navigate('Directions', { venueId })}
+              onClose={map.clearSelection}
+            />
+          </MapPanel>
         )}
       </YStack>
       <FilterSheet

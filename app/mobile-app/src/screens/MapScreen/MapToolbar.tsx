@@ -7,6 +7,7 @@ import { commonStrings } from '@/i18n/common.strings';
 import { mapStrings } from '@/i18n/map.strings';
 import { formatVenueCount } from '@/i18n/venue.strings';
 import { useFloatingShadow } from '@/theme';
+import { MapPanel } from './MapPanel';
 
 interface MapToolbarProps {
   mapVenues: readonly MapVenue[];
@@ -27,10 +28,20 @@ export function MapToolbar({
   const contentStatus = useContent((state) => state.status);
   const refreshContent = useContent((state) => state.refresh);
 
-  if (contentStatus === 'loading') return <Banner icon="sync" title={mapStrings.loadingPlaces} />;
+  if (contentStatus === 'loading') {
+    return (
+      <MapPanel>
+        <Banner icon="sync" title={mapStrings.loadingPlaces} />
+      </MapPanel>
+    );
+  }
   if (contentStatus === 'unavailable') {
     const action = { label: commonStrings.retry, onPress: refreshContent };
-    return <Banner icon="cloud-off" {...mapStrings.placesUnavailable} action={action} />;
+    return (
+      <MapPanel>
+        <Banner icon="cloud-off" {...mapStrings.placesUnavailable} action={action} />
+      </MapPanel>
+    );
   }
   return (
     <>
@@ -67,11 +78,13 @@ export function MapToolbar({
         />
       </XStack>
       {filterCount > 0 && mapVenues.length === 0 && (
-        <Banner
-          icon="filter-alt-off"
-          {...mapStrings.noMatches}
-          action={{ label: mapStrings.clearFilters, onPress: onFiltersClear }}
-        />
+        <MapPanel>
+          <Banner
+            icon="filter-alt-off"
+            {...mapStrings.noMatches}
+            action={{ label: mapStrings.clearFilters, onPress: onFiltersClear }}
+          />
+        </MapPanel>
       )}
     </>
   );

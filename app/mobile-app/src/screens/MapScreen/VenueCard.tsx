@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { getDistanceMeters, type Coordinates, type Venue } from '@rambla/core';
-import { radii, spacing } from '@rambla/tokens';
-import { Button, IconButton, Reveal, XStack } from '@/components/ui';
+import { Button, IconButton, XStack, YStack } from '@/components/ui';
 import { VenueRow } from '@/components/venue/VenueRow';
 import { useVenueIdsWithOffers } from '@/hooks/useVenueIdsWithOffers';
 import { commonStrings } from '@/i18n/common.strings';
 import { mapStrings } from '@/i18n/map.strings';
 import { venueStrings } from '@/i18n/venue.strings';
-import { useColors, useFloatingShadow } from '@/theme';
 
 interface VenueCardProps {
   venue: Venue;
@@ -25,13 +23,8 @@ export function VenueCard({
   onDirectionsPress,
   onClose,
 }: Readonly<VenueCardProps>): ReactElement {
-  const colors = useColors();
   return (
-    <Reveal
-      distance={spacing.xxl}
-      testID="map-venue-card"
-      style={[styles.card, { backgroundColor: colors.card, boxShadow: useFloatingShadow() }]}
-    >
+    <YStack paddingTop="$xs" paddingBottom="$lg" testID="map-venue-card">
       <VenueRow
         venue={venue}
         distanceMeters={userPosition ? getDistanceMeters(userPosition, venue) : undefined}
@@ -60,11 +53,8 @@ export function VenueCard({
           onPress={onClose}
         />
       </XStack>
-    </Reveal>
+    </YStack>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { paddingTop: spacing.xs, paddingBottom: spacing.lg, borderRadius: radii.card },
-  action: { flexGrow: 1 },
-});
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

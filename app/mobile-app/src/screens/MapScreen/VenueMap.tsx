@@ -1,6 +1,7 @@
 import { memo, useMemo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { Venue } from '@rambla/core';
-import { toLatLng, type CameraTarget } from '@/components/map/camera';
+import { getZoomToFit, toLatLng, type CameraTarget } from '@/components/map/camera';
 import { CityMap } from '@/components/map/CityMap';
 import { useServices } from '@/hooks/useAppContext';
 import type { MapVenue } from '@/hooks/useMapVenues';
@@ -17,7 +18,7 @@ interface VenueMapProps {
   mapVenues: readonly MapVenue[];
   target: CameraTarget;
   creditInset: number;
-  onVenuePress: (venueId: string) => void;
+  onVenuePress: (venue: Venue) => void;
   onClusterPress: (venues: Venue[]) => void;
   onMapPress: () => void;
 }
@@ -31,7 +32,9 @@ export const VenueMap = memo(function VenueMap({
   onClusterPress,
   onMapPress,
 }: Readonly<VenueMapProps>): ReactElement {
-  const { Marker } = useServices().map;
+  const { city, map } = useServices();
+  const { Marker } = map;
+  const minZoom = getZoomToFit(city.bounds, useWindowDimensions());
   const images = markerImages[useScheme()];
 
   const markers = useMemo(
@@ -45,7 +48,7 @@ export const VenueMap = memo(function VenueMap({
           image={images[status]}
           accessibilityLabel={`${venue.name}, ${mapStrings.statuses[status]}`}
           zIndex={1}
-          onPress={() => onVenuePress(venue.id)}
+          onPress={() => onVenuePress(venue)}
           testID={`venue-marker-${venue.id}`}
         />
       )),
@@ -74,7 +77,13 @@ export const VenueMap = memo(function VenueMap({
   }, [mapVenues, onClusterPress]);
 
   return (
-    <CityMap target={target} clustering={clustering} creditInset={creditInset} onPress={onMapPress}>
+    <CityMap
+      target={target}
+      minZoom={minZoom}
+      clustering={clustering}
+      creditInset={creditInset}
+      onPress={onMapPress}
+    >
       {markers}
     </CityMap>
   );

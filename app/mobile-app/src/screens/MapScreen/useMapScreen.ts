@@ -24,7 +24,7 @@ interface MapScreenState {
   listedVenues: Venue[];
   target: CameraTarget;
   isWaitingForUser: boolean;
-  selectVenue: (venueId: string) => void;
+  selectVenue: (venue: Venue) => void;
   openCluster: (venues: Venue[]) => void;
   clearSelection: () => void;
   locateUser: () => void;
@@ -37,24 +37,31 @@ export function useMapScreen(
 ): MapScreenState {
   const location = useLocation();
   const [filters, setFilters] = useState(NO_FILTERS);
-  const [selectedVenueId, selectVenue] = useState<string>();
+  const [selectedVenueId, setSelectedVenueId] = useState<string>();
   const [listedVenues, setListedVenues] = useState<Venue[]>([]);
   const mapVenues = useMapVenues(filters);
-  const { target, showPoints, showUser, isWaitingForUser, stopWaitingForUser } = useMapTarget(
-    location.fix,
-  );
+  const { target, showPoints, uncoverPoint, showUser, isWaitingForUser, stopWaitingForUser } =
+    useMapTarget(location.fix);
 
   useEffect(() => {
     if (!linkedVenue) return;
     setFilters(NO_FILTERS);
-    selectVenue(linkedVenue.id);
+    setSelectedVenueId(linkedVenue.id);
     showPoints([linkedVenue], STREET_ZOOM + 1);
     onLinkHandled();
   }, [linkedVenue, showPoints, onLinkHandled]);
 
+  const selectVenue = useCallback(
+    (venue: Venue) => {
+      setSelectedVenueId(venue.id);
+      uncoverPoint(venue);
+    },
+    [uncoverPoint],
+  );
+
   const openCluster = useCallback(
     (venues: Venue[]) => {
-      selectVenue(undefined);
+      setSelectedVenueId(undefined);
       if (isInOneBuilding(venues)) setListedVenues(venues);
       else showPoints(venues, BUILDING_ZOOM);
     },
@@ -62,13 +69,13 @@ export function useMapScreen(
   );
 
   const clearSelection = useCallback(() => {
-    selectVenue(undefined);
+    setSelectedVenueId(undefined);
     setListedVenues([]);
     stopWaitingForUser();
   }, [stopWaitingForUser]);
 
   const locateUser = (): void => {
-    selectVenue(undefined);
+    setSelectedVenueId(undefined);
     if (location.status === 'notAsked') location.requestAccess();
     showUser();
   };

@@ -10,10 +10,13 @@ export const BUILDING_ZOOM = 19.5;
 
 /** Keeps a target clear of the toolbar and the tab bar. */
 const PADDING = { top: 140, right: 48, bottom: 160, left: 48 };
+const PADDING_WITH_VENUE_CARD = { ...PADDING, bottom: 340 };
 
 interface MapTarget {
   target: CameraTarget;
   showPoints: (points: readonly Coordinates[], maxZoom: number) => void;
+  /** Pans only if the venue card would cover `point`. */
+  uncoverPoint: (point: Coordinates) => void;
   /** Moves to the user's position as soon as there is one. */
   showUser: () => void;
   isWaitingForUser: boolean;
@@ -35,6 +38,16 @@ export function useMapTarget(userPosition: Coordinates | null): MapTarget {
     setTarget({ points, maxZoom, padding: PADDING });
   }, []);
 
+  const uncoverPoint = useCallback((point: Coordinates) => {
+    setIsWaitingForUser(false);
+    setTarget((previousTarget) => ({
+      ...previousTarget,
+      points: [point],
+      padding: PADDING_WITH_VENUE_CARD,
+      isPanOnly: true,
+    }));
+  }, []);
+
   useEffect(() => {
     if (isWaitingForUser && userPosition) showPoints([userPosition], STREET_ZOOM);
   }, [isWaitingForUser, userPosition, showPoints]);
@@ -42,6 +55,7 @@ export function useMapTarget(userPosition: Coordinates | null): MapTarget {
   return {
     target,
     showPoints,
+    uncoverPoint,
     showUser: () => setIsWaitingForUser(true),
     isWaitingForUser,
     stopWaitingForUser: useCallback(() => setIsWaitingForUser(false), []),

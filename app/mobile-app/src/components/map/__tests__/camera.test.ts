@@ -1,4 +1,4 @@
-import { constrainRegion, getTargetRegion } from '../camera';
+import { constrainRegion, getTargetRegion, getZoomToFit } from '../camera';
 
 const SIZE = { width: 400, height: 800 };
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -25,6 +25,14 @@ describe('getTargetRegion', () => {
     const region = getTargetRegion({ points: [POINT], maxZoom: 16, padding }, SIZE);
 
     expect(region.latitude + region.latitudeDelta / 4).toBeCloseTo(POINT.lat, 5);
+  });
+});
+
+describe('getZoomToFit', () => {
+  it('fits the width of the world into 512 points at zoom 1', () => {
+    const bounds = { west: -180, south: -1, east: 180, north: 1 };
+
+    expect(getZoomToFit(bounds, { width: 512, height: 800 })).toBeCloseTo(1);
   });
 });
 

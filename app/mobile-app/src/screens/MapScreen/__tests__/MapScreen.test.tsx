@@ -1,9 +1,10 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import MapView, { Marker, UrlTile } from 'react-native-maps';
+import { BackHandler } from 'react-native';
+import MapView, { Marker } from 'react-native-maps';
 import Supercluster from 'supercluster';
 import { CITY_CENTER, createVenue, moveNorth } from '@rambla/dev/src/testing/contentFixtures';
-import { createTestServices } from '../../../../test/createTestServices';
-import { finishMapLoading, flushAsyncWork, renderApp } from '../../../../test/renderApp';
+import { flushAsyncWork } from '../../../../test/renderApp';
+import { getLastCameraMove, getMarker, pressMarker, renderMap } from '../../../../test/renderMap';
 
 const MONDAY_HOURS = [{ day: 1, opens: '09:00', closes: '17:00' }];
 
@@ -25,27 +26,9 @@ function createVenuesAtOnePoint(count) {
   );
 }
 
-async function renderMap(venues, options = {}) {
-  const app = await renderApp({ path: 'map', content: { venues }, ...options });
-  await finishMapLoading();
-  return app;
-}
-
-function getMarker(testID) {
-  return screen.UNSAFE_queryAllByType(Marker).find((marker) => marker.props.testID === testID);
-}
-
 function getMarkerImage(testID) {
   const { image, children } = getMarker(testID).props;
   return image ?? children.props.source;
-}
-
-function pressMarker(testID) {
-  return act(async () => getMarker(testID).props.onPress());
-}
-
-function getLastCameraMove() {
-  return jest.mocked(MapView.prototype.animateToRegion).mock.lastCall?.[0];
 }
 
 beforeEach(() => {
@@ -99,6 +82,37 @@ describe('markers', () => {
     await renderMap([venueA, cafe], { path: 'map?venueId=cafe' });
 
     expect(screen.getByTestId('map-venue-card')).toHaveTextContent(/Café/);
+  });
+});
+
+describe("Android's back button", () => {
+  function pressBackButton() {
+    const [, handleBackPress] = jest.mocked(BackHandler.addEventListener).mock.lastCall!;
+    return act(async () => void handleBackPress({} as never));
+  }
+
+  beforeEach(() => {
+    jest.spyOn(BackHandler, 'addEventListener');
+  });
+
+  it('closes the venue card and stays on the map', async () => {
+    await renderMap([venueA]);
+    await pressMarker('venue-marker-venue-a');
+
+    await pressBackButton();
+
+    expect(screen.queryByTestId('map-venue-card', { includeHiddenElements: true })).toBeNull();
+    expect(screen.getByTestId('map-screen')).toBeOnTheScreen();
+  });
+
+  it('closes the location notice', async () => {
+    await renderMap([venueA], { phone: { permission: 'denied' } });
+    fireEvent.press(screen.getByRole('button', { name: 'Show my position' }));
+    await screen.findByTestId('location-notice');
+
+    await pressBackButton();
+
+    expect(screen.queryByTestId('location-notice', { includeHiddenElements: true })).toBeNull();
   });
 });
 
@@ -174,76 +188,5 @@ describe('filters', () => {
     await applyFilters('Open now', 'Food and drink');
 
     expect(screen.getByText('No places match')).toBeOnTheScreen();
-  });
-});
-
-describe('location', () => {
-  it('centres on the city when permission is denied', async () => {
-    await renderMap([venueA], {
-      phone: { permission: 'denied', position: moveNorth(CITY_CENTER, 1500) },
-    });
-
-    expect(screen.UNSAFE_getByType(MapView).props.initialRegion.latitude).toBeCloseTo(
-      CITY_CENTER.lat,
-      3,
-    );
-  });
-
-  it('does not prompt when the map opens', async () => {
-    const app = await renderMap([venueA], { phone: { permission: 'undetermined' } });
-
-    expect(app.simulator.getState().events).toEqual([]);
-  });
-
-  it('moves to the user once the locate button gets permission', async () => {
-    const position = moveNorth(CITY_CENTER, 1500);
-    await renderMap([venueA], { phone: { permission: 'undetermined', position } });
-
-    fireEvent.press(screen.getByRole('button', { name: 'Show my position' }));
-    await flushAsyncWork();
-
-    expect(getLastCameraMove().latitude).toBeCloseTo(position.lat, 3);
-  });
-});
-
-describe('camera', () => {
-  it('returns to the city after a drag out of it', async () => {
-    const app = await renderMap([venueA]);
-    const { initialRegion, onRegionChangeComplete } = screen.UNSAFE_getByType(MapView).props;
-
-    await act(async () => onRegionChangeComplete({ ...initialRegion, longitude: -57 }));
-
-    expect(getLastCameraMove().longitude).toBe(app.services.city.bounds.west);
-  });
-});
-
-describe('tiles', () => {
-  it('reads them from the unpacked directory, without the network', async () => {
-    await renderMap([venueA]);
-
-    expect(screen.UNSAFE_getByType(UrlTile).props).toMatchObject({
-      offlineMode: true,
-      tileCachePath: 'file:///tiles/light',
-    });
-  });
-
-  it('shows the map after Retry if unpacking failed', async () => {
-    const prepareTiles = jest
-      .fn()
-      .mockRejectedValueOnce(new Error('ENOSPC'))
-      .mockResolvedValue('file:///tiles');
-    const map = { ...createTestServices().services.map, prepareTiles };
-    await renderApp({ path: 'map', content: { venues: [venueA] }, services: { map } });
-
-    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
-    await finishMapLoading();
-
-    expect(getMarker('venue-marker-venue-a')).toBeDefined();
-  });
-
-  it('credits OpenStreetMap', async () => {
-    await renderMap([venueA]);
-
-    expect(screen.getByText('© OpenStreetMap contributors')).toBeOnTheScreen();
   });
 });
