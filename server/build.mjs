@@ -3,7 +3,7 @@ import { build } from 'esbuild';
 
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/taskWorker.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -5,8 +5,8 @@ import { readCity } from '@rambla/server/src/config/readCity';
 import { closeServer, getPort, listen } from '@rambla/server/src/http/listen';
 import { createLogger, type Logger } from '@rambla/server/src/logger';
 import { createSmtpMailer } from '@rambla/server/src/mail/mailer';
-import { createImportService } from '@rambla/server/src/modules/content-import/createImportService';
 import { DEFAULT_CITY_DIRECTORY, PORTAL_BUILD_DIRECTORY } from '@rambla/server/src/paths';
+import { createTasks } from '@rambla/server/src/tasks/createTasks';
 import cors from 'cors';
 import express, { type RequestHandler } from 'express';
 import { createInboxRouter, requireLocalRequest } from './inbox.routes';
@@ -76,7 +76,7 @@ export async function startDevApi(options: DevApiOptions = {}): Promise<DevApi> 
     trustedProxyCount: 0,
     backOffice: pool && {
       pool,
-      importService: createImportService(pool),
+      tasks: createTasks(pool),
       cityDirectory: DEFAULT_CITY_DIRECTORY,
       portalDirectory,
     },

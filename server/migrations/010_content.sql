@@ -39,3 +39,20 @@ CREATE TABLE content_history (
   PRIMARY KEY (version, position)
 );
 CREATE INDEX ON content_history (kind, record_id);
+
+-- What the back office filters, searches and sorts venues by. The write path derives each row from
+-- a venue that is not deleted, so that no server instance holds the venues in memory.
+CREATE TABLE venue_index (
+  id text PRIMARY KEY,
+  category text NOT NULL,
+  district text NOT NULL,
+  missing_details text[] NOT NULL,
+  updated_at timestamptz NOT NULL,
+  name_key text COLLATE "C" NOT NULL,
+  street_key text COLLATE "C" NOT NULL,
+  building_number_key text COLLATE "C",
+  search_name text NOT NULL,
+  search_street text NOT NULL,
+  search_district text NOT NULL,
+  search_text text NOT NULL
+);

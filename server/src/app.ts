@@ -23,9 +23,11 @@ import { createHealthRouter } from './modules/health/health.routes';
 import { createPagesRouter } from './modules/pages/pages.routes';
 import { createPhotoRouter } from './modules/photos/photos.routes';
 import type { Storage } from './storage';
+import type { Tasks } from './tasks/tasks.types';
 
 interface BackOfficeDependencies {
   pool: Pool;
+  tasks: Tasks;
   cityDirectory: string;
   /** The back office's build output. */
   portalDirectory: string;
@@ -49,7 +51,7 @@ export interface AppDependencies {
 /** Everything under /admin/api. */
 function createAdminApiRouter(
   { storage, mailer, logger, city, publicUrl }: AppDependencies,
-  { pool, cityDirectory }: BackOfficeDependencies,
+  { pool, tasks, cityDirectory }: BackOfficeDependencies,
 ): Router {
   const { createRateLimiter } = storage;
   const editorsDependencies = { pool, createRateLimiter, mailer, logger, publicUrl, city };
@@ -58,7 +60,7 @@ function createAdminApiRouter(
     createEditorAuthRouter(editorsDependencies),
     requireEditor(pool),
     createEditorsRouter(editorsDependencies),
-    createAdminRouter({ pool, city, cityDirectory, publicUrl }),
+    createAdminRouter({ pool, tasks, city, cityDirectory, publicUrl }),
     rejectUnknownRoute,
   );
 }

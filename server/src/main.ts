@@ -8,9 +8,10 @@ import { connectToDatabase } from './database/pool';
 import { closeServer, getPort, listen } from './http/listen';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/mailer';
-import { PORTAL_BUILD_DIRECTORY } from './paths';
+import { PORTAL_BUILD_DIRECTORY, TASK_WORKER_PATH } from './paths';
 import { schedulePurge } from './schedulePurge';
 import { createPostgresStorage } from './storage';
+import { createWorkerTasks } from './tasks/createWorkerTasks';
 
 await runCommand(async () => {
   const settings = readSettings(serverSettingsSchema);
@@ -31,6 +32,7 @@ await runCommand(async () => {
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     backOffice: {
       pool,
+      tasks: createWorkerTasks(TASK_WORKER_PATH, settings.DATABASE_URL),
       cityDirectory: settings.CITY_DIRECTORY,
       portalDirectory: PORTAL_BUILD_DIRECTORY,
     },

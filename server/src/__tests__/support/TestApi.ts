@@ -10,6 +10,7 @@ import type { Mail } from '../../mail/mailer';
 import { DEFAULT_CITY_DIRECTORY, PORTAL_BUILD_DIRECTORY } from '../../paths';
 import { hashSecret } from '../../security/secrets';
 import { createPostgresStorage, type Storage } from '../../storage';
+import { createTasks } from '../../tasks/createTasks';
 
 export const PASSWORD = 'harbour lantern meadow';
 
@@ -80,6 +81,7 @@ export class PostgresTestApi extends TestApi {
     super(createPostgresStorage(pool), {
       backOffice: {
         pool,
+        tasks: createTasks(pool),
         cityDirectory: DEFAULT_CITY_DIRECTORY,
         portalDirectory: PORTAL_BUILD_DIRECTORY,
       },

@@ -3,11 +3,11 @@ import type { City } from '@rambla/core';
 import { Router } from 'express';
 import type { Pool } from '../../database/pool';
 import { createImportRouter } from '../content-import/import.routes';
-import type { ImportService } from '../content-import/import.types';
 import { createEditingRouter } from '../editing/editing.routes';
 import { createHistoryRouter } from '../history/history.routes';
 import { createOverviewRouter } from '../overview/overview.routes';
 import { createPhotoUploadRouter } from '../photos/photos.routes';
+import type { Tasks } from '../../tasks/tasks.types';
 import { createTileRepository } from '../tiles/tiles.repository';
 import { createTileRouter } from '../tiles/tiles.routes';
 import { createWalkRouter } from '../walks/walks.routes';
@@ -15,7 +15,7 @@ import { readWalkingGraph } from '../walks/walks.service';
 
 export interface AdminDependencies {
   pool: Pool;
-  importService: ImportService;
+  tasks: Tasks;
   city: City;
   cityDirectory: string;
   publicUrl: string;
@@ -23,16 +23,16 @@ export interface AdminDependencies {
 
 /** Must be mounted behind the editor session guard, which sets `response.locals.editor`. */
 export function createAdminRouter(dependencies: AdminDependencies): Router {
-  const { pool, importService, city, cityDirectory, publicUrl } = dependencies;
+  const { pool, tasks, city, cityDirectory, publicUrl } = dependencies;
   const generatedDirectory = path.join(cityDirectory, 'generated');
   const graph = readWalkingGraph(generatedDirectory);
 
   return Router().use(
     createOverviewRouter(pool),
     createHistoryRouter({ pool }),
-    createImportRouter(importService, city),
+    createImportRouter(tasks, city),
     createEditingRouter({ pool, bounds: city.bounds, graph }),
-    createPhotoUploadRouter(pool, publicUrl),
+    createPhotoUploadRouter(tasks, publicUrl),
     createTileRouter(city, createTileRepository(generatedDirectory)),
     createWalkRouter(graph),
   );

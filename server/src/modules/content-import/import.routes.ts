@@ -6,11 +6,8 @@ import {
 } from '@rambla/core';
 import express, { Router, type RequestHandler } from 'express';
 import * as z from 'zod';
-import type { Pool } from '../../database/pool';
 import { parseInput } from '../../http/parseInput';
-import { listRecords } from '../content/records.repository';
-import { exportTemplate, exportVenues } from './export.service';
-import { importFile } from './import.service';
+import type { Tasks } from '../../tasks/tasks.types';
 
 const previewQuerySchema = z.object({ fileName: createRequiredTextSchema(255) });
 const importQuerySchema = previewQuerySchema.extend({ fingerprint: z.hash('sha256') });
@@ -19,14 +16,14 @@ const fileSchema = z.instanceof(Uint8Array, { error: 'Send the file as the reque
 
 const parseFileBody = express.raw({ limit: MAX_IMPORT_FILE_BYTES });
 
-export function createImportRouter({ pool, city }: { pool: Pool; city: City }): Router {
+export function createImportRouter(tasks: Tasks, city: City): Router {
   function createImportHandler(isDryRun: boolean): RequestHandler {
     return async (request, response) => {
       const { fileName, fingerprint } = parseInput<{ fileName: string; fingerprint?: string }>(
         isDryRun ? previewQuerySchema : importQuerySchema,
         request.query,
       );
-      const report = await importFile(pool, {
+      const report = await tasks.importFile({
         fileName,
         bytes: parseInput(fileSchema, request.body),
         city,
@@ -43,12 +40,12 @@ export function createImportRouter({ pool, city }: { pool: Pool; city: City }): 
     .post('/import', parseFileBody, createImportHandler(false))
     .get('/import/template', async (request, response) => {
       const { format } = parseInput(exportQuerySchema, request.query);
-      const file = await exportTemplate(format);
+      const file = await tasks.exportTemplate(format);
       response.attachment(`venues-template.${format}`).send(file);
     })
     .get('/export', async (request, response) => {
       const { format } = parseInput(exportQuerySchema, request.query);
-      const file = await exportVenues(format, await listRecords(pool, 'venues'));
+      const file = await tasks.exportVenues(format);
       response.attachment(`venues.${format}`).send(file);
     });
 }

@@ -3,7 +3,6 @@ import path from 'node:path';
 import {
   IMPORT_FILE_TOO_LARGE_MESSAGE,
   MAX_IMPORT_FILE_BYTES,
-  type City,
   type ImportReport,
   type ImportRowResult,
 } from '@rambla/core';
@@ -16,18 +15,8 @@ import { createJsonSource } from './createJsonSource';
 import { FileError } from './FileError';
 import { readCsv } from './files/csv';
 import { readXlsx } from './files/xlsx';
-import type { ImportSource, PlannedRow } from './import.types';
+import type { ImportRequest, ImportSource, PlannedRow } from './import.types';
 import { createSpreadsheetSource } from './spreadsheet/createSpreadsheetSource';
-
-export interface ImportRequest {
-  fileName: string;
-  bytes: Uint8Array;
-  city: City;
-  author: string;
-  isDryRun: boolean;
-  /** The fingerprint of the preview that the editor confirmed. */
-  expectedFingerprint?: string;
-}
 
 interface ImportPlan {
   report: ImportReport;

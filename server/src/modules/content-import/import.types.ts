@@ -1,6 +1,16 @@
 import type { City, ContentKind, ImportRowResult } from '@rambla/core';
 import type { ContentChange, ContentRecord } from '../content/content.types';
 
+export interface ImportRequest {
+  fileName: string;
+  bytes: Uint8Array;
+  city: City;
+  author: string;
+  isDryRun: boolean;
+  /** The fingerprint of the preview that the editor confirmed. */
+  expectedFingerprint?: string;
+}
+
 /** A date stands apart because no column takes one: the spreadsheet has converted what was typed. */
 export type Cell = string | Date;
 

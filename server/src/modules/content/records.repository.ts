@@ -45,16 +45,3 @@ export async function findRecord<Kind extends ContentKind>(
   const [record] = await findRecords(database, kind, [id]);
   return record;
 }
-
-/** Returns the ids of the records written after `sinceVersion`, deleted ones included. */
-export async function listChangedIds(
-  database: Queryable,
-  kind: ContentKind,
-  sinceVersion: number,
-): Promise<string[]> {
-  const { rows } = await database.query(
-    'SELECT id FROM content_records WHERE kind = $1 AND version > $2',
-    [kind, sinceVersion],
-  );
-  return rows.map(({ id }) => id);
-}

@@ -4,6 +4,7 @@ import { runInTransaction } from '../../database/runInTransaction';
 import { applyChange, type AppliedChange, type WriteContext } from './applyChange';
 import type { ContentChange, ContentRecord, ContentWrite } from './content.types';
 import { findRecord, findRecords } from './records.repository';
+import { updateVenueIndex } from './venueIndex.repository';
 import { insertVersion, lockContent, storeChanges } from './versions.repository';
 
 /** Bounds the memory that a large import takes, and lets other requests run between batches. */
@@ -41,6 +42,10 @@ async function writeChanges(client: Queryable, write: ContentWrite): Promise<voi
     if (appliedChanges.length === 0) continue;
     version ??= await insertVersion(client, { author, fileName, timestamp });
     await storeChanges(client, version, offset, appliedChanges);
+    await updateVenueIndex(
+      client,
+      appliedChanges.map(({ record }) => record),
+    );
   }
 }
 

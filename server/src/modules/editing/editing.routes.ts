@@ -7,7 +7,7 @@ import { findRecord, listRecords } from '../content/records.repository';
 import { writeRecord } from '../content/writeContent';
 import { listAuthors } from './editing.repository';
 import { listOffers, listTrails, saveRecord, type EditingContext } from './editing.service';
-import type { ListVenues } from './venueList.service';
+import { listVenues } from './venueList.service';
 
 const revisionSchema = z.int32().min(0);
 const deleteRequestSchema = z.object({ baseRevision: revisionSchema });
@@ -46,12 +46,12 @@ function addRecordRoutes(router: Router, kind: ContentKind, context: EditingCont
   });
 }
 
-export function createEditingRouter(context: EditingContext, listVenues: ListVenues): Router {
+export function createEditingRouter(context: EditingContext): Router {
   const { pool } = context;
   const router = Router();
 
   router.get('/venues', async (request, response) => {
-    response.json(await listVenues(venueQuerySchema.parse(request.query)));
+    response.json(await listVenues(pool, venueQuerySchema.parse(request.query)));
   });
   router.get('/offers', async (_request, response) => {
     response.json(await listOffers(pool));

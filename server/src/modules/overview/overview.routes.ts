@@ -1,8 +1,9 @@
 import { Router } from 'express';
-import { getOverview, type OverviewDependencies } from './overview.service';
+import type { Pool } from '../../database/pool';
+import { getOverview } from './overview.service';
 
-export function createOverviewRouter(dependencies: OverviewDependencies): Router {
+export function createOverviewRouter(pool: Pool): Router {
   return Router().get('/overview', async (_request, response) => {
-    response.json(await getOverview(dependencies, new Date()));
+    response.json(await getOverview(pool, new Date()));
   });
 }

@@ -4,17 +4,11 @@ import {
   venueQuerySchema,
   type Overview,
   type VenueDetail,
-  type VenuePage,
-  type VenueQuery,
 } from '@rambla/core';
 import type { Pool } from '../../database/pool';
 import { listRecords } from '../content/records.repository';
 import { listOffers, listTrails } from '../editing/editing.service';
-
-export interface OverviewDependencies {
-  pool: Pool;
-  listVenues: (query: VenueQuery) => Promise<VenuePage>;
-}
+import { countMatchingVenues } from '../editing/venueList.repository';
 
 function countByState(records: { isDraft: boolean }[]): { published: number; drafts: number } {
   const drafts = records.filter(({ isDraft }) => isDraft).length;
@@ -22,12 +16,9 @@ function countByState(records: { isDraft: boolean }[]): { published: number; dra
 }
 
 /** Counts the lists that the figures link to, so that a figure and its list can't disagree. */
-export async function getOverview(
-  { pool, listVenues }: OverviewDependencies,
-  now: Date,
-): Promise<Overview> {
-  const countVenues = async (missing?: VenueDetail): Promise<number> =>
-    (await listVenues(venueQuerySchema.parse({ missing }))).matchCount;
+export async function getOverview(pool: Pool, now: Date): Promise<Overview> {
+  const countVenues = (missing?: VenueDetail): Promise<number> =>
+    countMatchingVenues(pool, venueQuerySchema.parse({ missing }));
   const [offers, trails, hunts] = await Promise.all([
     listOffers(pool),
     listTrails(pool),
@@ -44,8 +35,8 @@ export async function getOverview(
       },
     },
     offers: {
-      live: offers.filter(({ data }) => getOfferState(data, now) === 'live').length,
-      endingSoon: offers.filter(({ data }) => isOfferEndingSoon(data, now)).length,
+      live: offers.filter((offer) => getOfferState(offer, now) === 'live').length,
+      endingSoon: offers.filter((offer) => isOfferEndingSoon(offer, now)).length,
     },
     trails: {
       ...countByState(trails),

@@ -1,15 +1,15 @@
 import { MAX_PHOTO_MEGABYTES } from '@rambla/core';
 import express, { Router } from 'express';
 import type { Pool } from '../../database/pool';
+import type { Tasks } from '../../tasks/tasks.types';
 import { findPhoto } from './photos.repository';
-import { storePhoto } from './photos.service';
 
 const PHOTO_ID_PATTERN = /^[0-9a-f]{64}$/;
 
-export function createPhotoUploadRouter(pool: Pool, publicUrl: string): Router {
+export function createPhotoUploadRouter(tasks: Tasks, publicUrl: string): Router {
   const parseUpload = express.raw({ limit: `${MAX_PHOTO_MEGABYTES}mb` });
   return Router().post('/photos', parseUpload, async (request, response) => {
-    const id = await storePhoto(pool, request.body);
+    const id = await tasks.storePhoto(request.body);
     response.status(201).json({ url: `${publicUrl}/photos/${id}.webp` });
   });
 }

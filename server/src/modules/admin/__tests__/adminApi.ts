@@ -8,11 +8,11 @@ import {
 } from '../../../__tests__/support/createTestDatabase';
 import { readCity } from '../../../config/readCity';
 import { DEFAULT_CITY_DIRECTORY } from '../../../paths';
-import { createImportService } from '../../content-import/createImportService';
 import { createContentRepository } from '../../content/content.repository';
 import { createContentRouter } from '../../content/content.routes';
 import { createPhotoRouter } from '../../photos/photos.routes';
 import { createAdminRouter } from '../admin.routes';
+import { createTasks } from '../../../tasks/createTasks';
 
 export const PUBLIC_URL = 'https://guide.example.com';
 
@@ -28,7 +28,7 @@ export function setUpAdminApi() {
     const city = readCity(cityDirectory);
     const router = createAdminRouter({
       pool,
-      importService: createImportService(pool),
+      tasks: createTasks(pool),
       city,
       cityDirectory,
       publicUrl: PUBLIC_URL,

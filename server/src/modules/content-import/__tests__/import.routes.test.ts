@@ -6,6 +6,7 @@ import request from 'supertest';
 import { describe, expect, it } from 'vitest';
 import { createRouterApp } from '../../../__tests__/support/createRouterApp';
 import { createImportRouter } from '../import.routes';
+import { createTasks } from '../../../tasks/createTasks';
 import { CAFE_ROW, CITY, CLEAN_CSV, HEADER, setUpImport } from './importHarness';
 
 const { database, importAs, importCsv, importJson, listVenues } = setUpImport();
@@ -26,7 +27,7 @@ const AWKWARD_NAMES = [
 ];
 
 function createClient() {
-  return request(createRouterApp(createImportRouter({ pool: database.pool, city: CITY })));
+  return request(createRouterApp(createImportRouter(createTasks(database.pool), CITY)));
 }
 
 function upload(path: string, csv: string, fingerprint?: string) {

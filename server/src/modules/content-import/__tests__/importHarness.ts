@@ -2,7 +2,8 @@ import { readCity } from '../../../config/readCity';
 import { DEFAULT_CITY_DIRECTORY } from '../../../paths';
 import { ANA, setUpContentDatabase } from '../../content/__tests__/contentHarness';
 import { listRecords } from '../../content/records.repository';
-import { importFile, type ImportRequest } from '../import.service';
+import { importFile } from '../import.service';
+import type { ImportRequest } from '../import.types';
 
 export const CITY = readCity(DEFAULT_CITY_DIRECTORY);
 

@@ -20,7 +20,7 @@ export function setUpContentDatabase() {
   afterAll(() => database.drop());
   beforeEach(async () => {
     await database.pool.query(
-      `DELETE FROM content_history; DELETE FROM content_records;
+      `DELETE FROM content_history; DELETE FROM content_records; DELETE FROM venue_index;
        DELETE FROM content_versions WHERE version > 0`,
     );
   });

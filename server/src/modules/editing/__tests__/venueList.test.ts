@@ -1,4 +1,4 @@
-import type { Venue, VenuePage } from '@rambla/core';
+import { createSearchIndex, searchVenues, type Venue, type VenuePage } from '@rambla/core';
 import { createDailyHours, createVenue } from '@rambla/dev/src/testing/contentFixtures';
 import { beforeEach, expect, it } from 'vitest';
 import { setUpAdminApi } from '../../admin/__tests__/adminApi';
@@ -41,10 +41,28 @@ it.each([
   ['missing=hours&district=Ciudad+Vieja', ['Zapatería']],
   ['sort=street', ['Zapatería', 'Peñarol', 'Óptica']],
   ['sort=name&direction=desc', ['Zapatería', 'Peñarol', 'Óptica']],
+  ['search=%25%25+__', []],
+  ['search=pe%00&district=Ciudad+Vieja%00', ['Peñarol']],
   ['page=x&category=y&sort=z', ['Óptica', 'Peñarol', 'Zapatería']],
 ])('lists the query "%s" as %j', async (query, expectedNames) => {
   expect(await listNames(query)).toEqual(expectedNames);
 });
+
+it.each(['sol', 'SOL 12', 'bar cordon', 'luna so'])(
+  'ranks "%s" as the app does',
+  async (search) => {
+    const venues = [
+      { name: 'Bar Luna', district: 'Cordón', street: 'Solís', buildingNumber: '12' },
+      { name: 'Azul', district: 'El Sol' },
+      { name: 'Girasol' },
+      { name: 'Sol 12' },
+    ];
+    await addVenues(venues);
+    const matches = searchVenues(createSearchIndex(venues.map(createVenue)), search);
+
+    expect(await listNames(`search=${search}`)).toEqual(matches.map(({ name }) => name));
+  },
+);
 
 it('continues on the second page after 100 venues', async () => {
   await addVenues(Array.from({ length: 99 }, (_, index) => ({ name: `Bar ${index}` })));

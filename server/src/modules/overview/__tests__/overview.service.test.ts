@@ -11,14 +11,13 @@ import {
   saveRecord,
   setUpContentDatabase,
 } from '../../content/__tests__/contentHarness';
-import { createVenueLister } from '../../editing/venueList.service';
 import { getOverview } from '../overview.service';
 
 const database = setUpContentDatabase();
 
 function readOverview() {
   const { pool } = database;
-  return getOverview({ pool, listVenues: createVenueLister(pool) }, new Date(MONDAY_MORNING));
+  return getOverview(pool, new Date(MONDAY_MORNING));
 }
 
 it('counts the venues that lack each detail', async () => {
@@ -37,6 +36,7 @@ it('counts the venues that lack each detail', async () => {
 });
 
 it('counts the live offers that end within a week', async () => {
+  await saveRecord(database.pool, 'venues', createVenue());
   await saveRecord(
     database.pool,
     'offers',

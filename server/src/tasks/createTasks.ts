@@ -1,0 +1,16 @@
+import type { Pool } from '../database/pool';
+import { exportTemplate, exportVenues } from '../modules/content-import/export.service';
+import { importFile } from '../modules/content-import/import.service';
+import { listRecords } from '../modules/content/records.repository';
+import { storePhoto } from '../modules/photos/photos.service';
+import type { Tasks } from './tasks.types';
+
+/** Runs each task in the calling process. The server uses `createWorkerTasks` instead. */
+export function createTasks(pool: Pool): Tasks {
+  return {
+    importFile: (request) => importFile(pool, request),
+    exportVenues: async (format) => exportVenues(format, await listRecords(pool, 'venues')),
+    exportTemplate,
+    storePhoto: (upload) => storePhoto(pool, upload),
+  };
+}

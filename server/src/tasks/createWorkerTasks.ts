@@ -1,0 +1,41 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import pLimit from 'p-limit';
+import { HttpError } from '../http/HttpError';
+import type { Tasks, WorkerRequest, WorkerResponse } from './tasks.types';
+
+async function runWorker(workerPath: string, request: WorkerRequest): Promise<unknown> {
+  const worker = fork(workerPath, { serialization: 'advanced' });
+  let response: WorkerResponse | undefined;
+  worker.once('message', (message: WorkerResponse) => {
+    response = message;
+    worker.disconnect();
+  });
+  worker.send(request);
+  const [exitCode, signal] = await once(worker, 'exit');
+
+  if (!response) throw new Error(`The task worker exited with ${signal ?? exitCode}`);
+  if ('result' in response) return response.result;
+  const { status, code, message, details } = response.error;
+  throw new HttpError(status, code, message, details);
+}
+
+/**
+ * Runs each task in a process of its own, one at a time. A large file takes seconds of CPU time and
+ * hundreds of megabytes, which in the server's process would delay requests and not be released.
+ */
+export function createWorkerTasks(workerPath: string, databaseUrl: string): Tasks {
+  const runExclusively = pLimit(1);
+
+  function callWorker<Result>(taskName: keyof Tasks, argument: unknown): Promise<Result> {
+    const request = { databaseUrl, taskName, argument };
+    return runExclusively(runWorker, workerPath, request) as Promise<Result>;
+  }
+
+  return {
+    importFile: (request) => callWorker('importFile', request),
+    exportVenues: (format) => callWorker('exportVenues', format),
+    exportTemplate: (format) => callWorker('exportTemplate', format),
+    storePhoto: (upload) => callWorker('storePhoto', upload),
+  };
+}
