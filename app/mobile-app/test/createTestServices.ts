@@ -8,6 +8,7 @@ import type { Content } from '@rambla/core';
 import { bundledCity } from '@/services/bundledCity';
 import { NativeDatePicker } from '@/services/native/NativeDatePicker';
 import { createNativeMapComponents } from '@/services/native/NativeMap';
+import { subscribeToBackPress } from '@/services/native/subscribeToBackPress';
 import type { AppServices } from '@/services/services.types';
 
 export interface TestServiceOptions {
@@ -61,6 +62,7 @@ export function createTestServices({
     },
     loadWalkingGraph: async () =>
       new Uint8Array(readFileSync(String(bundledCity.walkingGraphAsset))).buffer,
+    subscribeToBackPress,
     DatePicker: NativeDatePicker,
     ...services,
   };

@@ -1,17 +1,14 @@
 import { useCallback } from 'react';
-import { BackHandler } from 'react-native';
 import { useFocusEffect } from '@react-navigation/native';
+import { useServices } from './useAppContext';
 
 /** While `isEnabled` and the screen is focused, Android's back button only calls `onBackPress`. */
 export function useBackPress(isEnabled: boolean, onBackPress: () => void): void {
+  const { subscribeToBackPress } = useServices();
   useFocusEffect(
-    useCallback(() => {
-      if (!isEnabled) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBackPress();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isEnabled, onBackPress]),
+    useCallback(
+      () => (isEnabled ? subscribeToBackPress(onBackPress) : undefined),
+      [isEnabled, subscribeToBackPress, onBackPress],
+    ),
   );
 }

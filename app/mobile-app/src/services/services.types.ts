@@ -90,6 +90,8 @@ export interface AppServices {
   loadWalkingGraph(): Promise<ArrayBuffer>;
   /** Prevents the screen from locking until the returned function is called. */
   keepScreenAwake(): Unsubscribe;
+  /** Android's back button calls `listener` instead of navigating. */
+  subscribeToBackPress(listener: () => void): Unsubscribe;
   /** The platform's date picker. It is open while mounted. */
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -25,6 +25,8 @@ export function createBrowserServices(): AppServices {
     },
     map: browserMapService,
     loadWalkingGraph: () => fetchAsset(bundledCity.walkingGraphAsset),
+    // The browser's back button goes through its history instead.
+    subscribeToBackPress: () => () => undefined,
     DatePicker: BrowserDatePicker,
   };
 }

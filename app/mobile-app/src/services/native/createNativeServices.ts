@@ -18,6 +18,7 @@ import { NativeDatePicker } from './NativeDatePicker';
 import { createNativeMapComponents } from './NativeMap';
 import { readAsset } from './readAsset';
 import { createSqliteStorage } from './sqliteStorage';
+import { subscribeToBackPress } from './subscribeToBackPress';
 import { createTileUnpacker } from './tileUnpacker';
 
 /** Expo inlines the value when it bundles, which is also when `app.config.ts` checks it. */
@@ -55,6 +56,7 @@ export function createNativeServices(): AppServices {
     map: createMapService(),
     loadWalkingGraph: async () => (await readAsset(bundledCity.walkingGraphAsset)).buffer,
     keepScreenAwake,
+    subscribeToBackPress,
     DatePicker: NativeDatePicker,
   };
 }
