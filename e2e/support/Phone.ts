@@ -45,7 +45,8 @@ export class Phone {
   /** Launches the app again at `path`, with its storage and the phone's settings kept. */
   async restart(path = ''): Promise<void> {
     await this.page.goto(`${process.env.PREVIEW_URL}/${path}`, { timeout: 150_000 });
-    await this.page.waitForFunction(() => 'appContext' in window);
+    // In a desktop window the app runs in the workbench's frame.
+    await this.page.waitForFunction(() => 'appContext' in (window.frames[0] ?? window));
   }
 
   async update(changes: Partial<SimulatorState>): Promise<void> {

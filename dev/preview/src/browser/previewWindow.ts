@@ -20,11 +20,25 @@ function createPersistentSimulator(): Simulator {
   simulator.subscribe((state) => {
     const { position, accuracyMeters, headingDegrees, isOnline, clockInstant } = state;
     const { permission, promptAnswer, isServiceEnabled, isPrecise } = state;
-    const surroundings = { position, accuracyMeters, headingDegrees, isOnline, clockInstant };
+    const environment = { position, accuracyMeters, headingDegrees, isOnline, clockInstant };
     const access = { permission, promptAnswer, isServiceEnabled, isPrecise };
-    sessionStorage.setItem(SETTINGS_KEY, JSON.stringify({ ...surroundings, ...access }));
+    sessionStorage.setItem(SETTINGS_KEY, JSON.stringify({ ...environment, ...access }));
   });
   return simulator;
 }
 
-export const simulator: Simulator = (window.parent.simulator ??= createPersistentSimulator());
+/** Removes the frame's listeners when it unloads, because `workbenchSimulator` outlives it. */
+function connectFrame(workbenchSimulator: Simulator): Simulator {
+  return {
+    ...workbenchSimulator,
+    subscribe(listener) {
+      const unsubscribe = workbenchSimulator.subscribe(listener);
+      window.addEventListener('pagehide', unsubscribe);
+      return unsubscribe;
+    },
+  };
+}
+
+const sharedSimulator = (window.parent.simulator ??= createPersistentSimulator());
+
+export const simulator = window.frameElement ? connectFrame(sharedSimulator) : sharedSimulator;

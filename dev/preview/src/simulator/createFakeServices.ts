@@ -4,7 +4,7 @@ import { createFakeLocationService } from './fakeLocationService';
 import { createFakePushService } from './fakePushService';
 import {
   getSimulatedNow,
-  holdCounter,
+  acquireCounter,
   recordEvent,
   subscribeToKeys,
   type Simulator,
@@ -70,6 +70,6 @@ export function createFakeServices(simulator: Simulator, onlineFetch: typeof fet
       shareJsonFile: async (_fileName, json) => recordEvent(simulator, 'shareFile', json),
       deleteSharedFiles: async () => undefined,
     },
-    keepScreenAwake: () => holdCounter(simulator, 'keepAwakeCount'),
+    keepScreenAwake: () => acquireCounter(simulator, 'keepAwakeCount'),
   };
 }

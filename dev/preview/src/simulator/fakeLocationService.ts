@@ -2,7 +2,7 @@ import type { LocationAccess, LocationFix, LocationService } from '@/services/lo
 import type { Unsubscribe } from '@/services/services.types';
 import {
   getSimulatedNow,
-  holdCounter,
+  acquireCounter,
   recordEvent,
   subscribeToKeys,
   type Simulator,
@@ -30,7 +30,7 @@ export function createFakeLocationService(simulator: Simulator): LocationService
   ): Unsubscribe {
     let isWatching = true;
     void Promise.resolve().then(() => isWatching && emitReading());
-    const releaseCounter = holdCounter(simulator, counter);
+    const releaseCounter = acquireCounter(simulator, counter);
     const unsubscribe = subscribeToKeys(simulator, keys, emitReading);
     return () => {
       isWatching = false;

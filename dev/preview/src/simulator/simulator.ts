@@ -3,7 +3,7 @@ import type { City, Coordinates } from '@rambla/core';
 import type { LocationAccess } from '@/services/location.types';
 import type { PushMessage } from '@/services/services.types';
 
-/** The simulated phone's surroundings and system settings. */
+/** The simulated phone's environment and system settings. */
 export interface PhoneSettings extends LocationAccess {
   /** `null` simulates a phone without a fix. */
   position: Coordinates | null;
@@ -14,7 +14,7 @@ export interface PhoneSettings extends LocationAccess {
   promptAnswer: 'granted' | 'denied';
   isOnline: boolean;
   isInForeground: boolean;
-  /** An ISO instant at which the clock stands still. `null` follows the real clock. */
+  /** An ISO instant at which the clock is frozen. `null` follows the real clock. */
   clockInstant: string | null;
 }
 
@@ -80,7 +80,7 @@ export function subscribeToKeys(
 }
 
 /** Increments `counter` until the returned function is called. */
-export function holdCounter(
+export function acquireCounter(
   simulator: Simulator,
   counter: 'positionWatchCount' | 'headingWatchCount' | 'keepAwakeCount',
 ): () => void {

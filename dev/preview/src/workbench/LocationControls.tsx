@@ -8,9 +8,9 @@ import { NumberField, Toggle } from './fields';
 import { WalkToTarget } from './WalkToTarget';
 
 const { center, bounds } = bundledCity.city;
-const FAR_AWAY: Coordinates = { lat: bounds.north + 1, lng: center.lng };
+const OUTSIDE_CITY: Coordinates = { lat: bounds.north + 1, lng: center.lng };
 
-/** A phone's user changes these in the system settings, so the app comes back to the front. */
+/** A user changes these in the system settings, so the app then returns to the foreground. */
 function changeSystemSetting(setting: Partial<PhoneSettings>): void {
   simulator.setState({ isInForeground: false });
   simulator.setState({ ...setting, isInForeground: true });
@@ -23,6 +23,12 @@ export function LocationControls({
     useStore(simulator);
   const moveTo = (newPosition: Coordinates | null): void =>
     simulator.setState({ position: newPosition });
+
+  // A running app never sees a phone gain or lose its compass, so the app is launched again.
+  function setHasCompass(hasCompass: boolean): void {
+    simulator.setState({ headingDegrees: hasCompass ? 0 : null });
+    appWindow?.location.reload();
+  }
 
   return (
     <section>
@@ -77,11 +83,7 @@ export function LocationControls({
           />
         </>
       )}
-      <Toggle
-        label="Compass"
-        isOn={headingDegrees !== null}
-        onChange={(isOn) => simulator.setState({ headingDegrees: isOn ? 0 : null })}
-      />
+      <Toggle label="Compass" isOn={headingDegrees !== null} onChange={setHasCompass} />
       {headingDegrees !== null && (
         <label>
           Heading {Math.round(headingDegrees)}°
@@ -95,7 +97,7 @@ export function LocationControls({
       )}
       <WalkToTarget appWindow={appWindow} />
       <button onClick={() => moveTo(center)}>Go to the city centre</button>
-      <button onClick={() => moveTo(FAR_AWAY)}>Leave the city</button>
+      <button onClick={() => moveTo(OUTSIDE_CITY)}>Leave the city</button>
     </section>
   );
 }

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { useFonts } from 'expo-font';
 import { fontAssets } from '@/theme';
+import { apiBaseUrl } from '../browser/previewWindow';
 import { ControlPanel } from './ControlPanel';
 import { Inbox } from './Inbox';
 import { createWorkbenchStyles } from './workbenchStyles';
@@ -23,6 +24,7 @@ export function Workbench(): ReactElement {
             The places are real, from OpenStreetMap. Most opening hours, all three-word addresses
             and all offers are samples.
           </p>
+          <button onClick={() => window.open(`${apiBaseUrl}/admin`)}>Open the back office</button>
         </section>
         <Inbox appWindow={appWindow} />
       </aside>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 interface ToggleProps {
   label: string;
@@ -28,16 +28,20 @@ export function NumberField({
   step,
   onChange,
 }: Readonly<NumberFieldProps>): ReactElement {
+  // Holds text that is not a number yet, such as an empty field or a minus sign.
+  const [draft, setDraft] = useState<string>();
   return (
     <label>
       {label}
       <input
         type="number"
         step={step}
-        value={Number(value.toFixed(6))}
-        onChange={({ target }) =>
-          Number.isFinite(target.valueAsNumber) && onChange(target.valueAsNumber)
-        }
+        value={draft ?? Number(value.toFixed(6))}
+        onChange={({ target }) => {
+          setDraft(target.value);
+          if (Number.isFinite(target.valueAsNumber)) onChange(target.valueAsNumber);
+        }}
+        onBlur={() => setDraft(undefined)}
       />
     </label>
   );
