@@ -1,5 +1,33 @@
 export * from './applyFavouriteChanges';
 export * from './applyItineraryChanges';
-export * from './auth.schema';
-export * from './editor.schema';
-export * from './sync.schema';
+export {
+  displayNameSchema,
+  emailLinkRequestSchema,
+  emailSchema,
+  errorResponseSchema,
+  MAX_PASSWORD_LENGTH,
+  MIN_PASSWORD_LENGTH,
+  newPasswordSchema,
+  passwordRequestSchema,
+  sessionSchema,
+  SIGN_IN_CODE_LENGTH,
+  signInCodeSchema,
+  userProfileSchema,
+  verifyRequestSchema,
+} from './auth.schema';
+export type * from './auth.schema';
+export { editorPasswordRequestSchema } from './editor.schema';
+export type * from './editor.schema';
+export {
+  accountDataSchema,
+  favouriteChangeSchema,
+  favouriteSchema,
+  favouritesRequestSchema,
+  favouritesResponseSchema,
+  itinerariesRequestSchema,
+  itinerariesResponseSchema,
+  itineraryChangeSchema,
+  MAX_CHANGES_PER_REQUEST,
+  syncedItinerarySchema,
+} from './sync.schema';
+export type * from './sync.schema';

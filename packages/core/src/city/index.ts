@@ -1,1 +1,2 @@
-export * from './city.schema';
+export { citySchema } from './city.schema';
+export type * from './city.schema';

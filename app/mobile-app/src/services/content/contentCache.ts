@@ -1,6 +1,5 @@
-import * as z from 'zod';
 import { CONTENT_KINDS, type Content } from '@rambla/core';
-import type { RecordStorage, StorageOperation } from '../storage.types';
+import type { RecordStorage, StorageOperation, StoredRecord } from '../storage.types';
 
 /** Increment when a content schema changes: a cache of another version is downloaded again. */
 export const CACHE_FORMAT_VERSION = 1;
@@ -21,22 +20,21 @@ export interface ContentCache {
   writeSnapshot(snapshot: ContentSnapshot): Promise<void>;
 }
 
-/** Records were validated when downloaded; validating them again would dominate launch time. */
-function createListSchema<Kind extends keyof Content>(): z.ZodType<Content[Kind]> {
-  return z.custom<Content[Kind]>(Array.isArray);
+/** Checks only the outline: records were validated when downloaded, and this runs at launch. */
+function parseSnapshot(records: readonly StoredRecord[]): ContentSnapshot {
+  const { metadata, venues, offers, trails, hunts } = Object.fromEntries(
+    records.map(({ key, value }) => [key, JSON.parse(value)]),
+  );
+  const { formatVersion, cursor, refreshedAtMs } = metadata;
+  const content: Content = { venues, offers, trails, hunts };
+  const isValid =
+    formatVersion === CACHE_FORMAT_VERSION &&
+    typeof cursor === 'string' &&
+    typeof refreshedAtMs === 'number' &&
+    Object.values(content).every(Array.isArray);
+  if (!isValid) throw new Error(`The content cache is not in format ${CACHE_FORMAT_VERSION}.`);
+  return { content, cursor, refreshedAtMs };
 }
-
-const cacheSchema = z.object({
-  [METADATA_KEY]: z.object({
-    formatVersion: z.literal(CACHE_FORMAT_VERSION),
-    cursor: z.string(),
-    refreshedAtMs: z.number(),
-  }),
-  venues: createListSchema<'venues'>(),
-  offers: createListSchema<'offers'>(),
-  trails: createListSchema<'trails'>(),
-  hunts: createListSchema<'hunts'>(),
-});
 
 function createPutOperation(key: string, value: unknown): StorageOperation {
   return { type: 'put', collection: COLLECTION, key, value: JSON.stringify(value) };
@@ -51,11 +49,9 @@ export function createContentCache(storage: RecordStorage): ContentCache {
       try {
         const records = await storage.readCollection(COLLECTION);
         if (records.length === 0) return null;
-        const { metadata, ...content } = cacheSchema.parse(
-          Object.fromEntries(records.map(({ key, value }) => [key, JSON.parse(value)])),
-        );
-        storedContent = content;
-        return { content, cursor: metadata.cursor, refreshedAtMs: metadata.refreshedAtMs };
+        const snapshot = parseSnapshot(records);
+        storedContent = snapshot.content;
+        return snapshot;
       } catch {
         // If the reset fails too, the app still runs on the content that it downloads.
         await storage.reset().catch(() => undefined);

@@ -1,24 +1,17 @@
-import {
-  emailSchema,
-  favouriteSchema,
-  instantSchema,
-  progressSchema,
-  syncedItinerarySchema,
-  userProfileSchema,
-  type UserProfile,
-} from '@rambla/core';
-import * as z from 'zod';
+import { progressSchema, userProfileSchema, type UserProfile } from '@rambla/core';
+import type * as z from 'zod';
 import type { RecordStorage, StorageOperation, StoredRecord } from '../storage.types';
-import { EMPTY_RECORDS, queueEntrySchema, RECORD_KINDS, type UserRecords } from './userRecords';
+import {
+  favouriteListSchema,
+  itineraryListSchema,
+  queueEntrySchema,
+  signInRequestSchema,
+} from './storedRecords.schema';
+import { EMPTY_RECORDS, RECORD_KINDS, type UserRecords } from './userRecords';
 
 const DEVICE_COLLECTION = 'device';
 const QUEUE_KEY_PREFIX = 'queue/';
 
-const signInRequestSchema = z.object({
-  email: emailSchema,
-  purpose: z.enum(['signIn', 'createAccount', 'resetPassword']),
-  requestedAt: instantSchema,
-});
 export type SignInRequest = z.infer<typeof signInRequestSchema>;
 export type SignInPurpose = SignInRequest['purpose'];
 
@@ -52,6 +45,7 @@ export function getCollectionName(user: UserProfile | null): string {
 
 export async function readDeviceRecords(storage: RecordStorage): Promise<DeviceRecords> {
   const records = await storage.readCollection(DEVICE_COLLECTION);
+  if (records.length === 0) return { user: null, signInRequest: null };
   const recordsByKey = new Map(records.map((record) => [record.key, record]));
   return {
     user: parseRecord(userProfileSchema, recordsByKey.get('user')),
@@ -73,12 +67,12 @@ export async function readUserRecords(
   user: UserProfile | null,
 ): Promise<UserRecords> {
   const records = await storage.readCollection(getCollectionName(user));
+  if (records.length === 0) return EMPTY_RECORDS;
   const recordsByKey = new Map(records.map((record) => [record.key, record]));
   return {
     snapshot: {
-      favourites: parseRecord(z.array(favouriteSchema), recordsByKey.get('favourites')) ?? [],
-      itineraries:
-        parseRecord(z.array(syncedItinerarySchema), recordsByKey.get('itineraries')) ?? [],
+      favourites: parseRecord(favouriteListSchema, recordsByKey.get('favourites')) ?? [],
+      itineraries: parseRecord(itineraryListSchema, recordsByKey.get('itineraries')) ?? [],
       progress:
         parseRecord(progressSchema, recordsByKey.get('progress')) ??
         EMPTY_RECORDS.snapshot.progress,

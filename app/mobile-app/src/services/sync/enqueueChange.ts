@@ -5,9 +5,9 @@ import {
   type Progress,
 } from '@rambla/core';
 import { moveToId } from './itineraryVersions';
+import { queueEntrySchema } from './storedRecords.schema';
 import {
   getRecordKey,
-  queueEntrySchema,
   selectEntries,
   selectFavourites,
   selectItineraries,

@@ -1,33 +1,16 @@
 import {
-  favouriteChangeSchema,
-  itineraryChangeSchema,
   mergeProgress,
-  progressSchema,
   type Favourite,
   type Itinerary,
   type Progress,
   type SyncedItinerary,
 } from '@rambla/core';
-import * as z from 'zod';
+import type * as z from 'zod';
+import type { queueEntrySchema } from './storedRecords.schema';
 
 export const RECORD_KINDS = ['favourites', 'itineraries', 'progress'] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];
 
-/**
- * A `sent` entry may have reached the server, so it is immutable and is repeated until the server
- * responds. A record has at most one `sent` entry, and at most one other entry, which follows it.
- */
-const statusSchema = z.enum(['unsent', 'sent', 'rejected']);
-
-export const queueEntrySchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('favourites'), status: statusSchema, change: favouriteChangeSchema }),
-  z.object({ kind: z.literal('itineraries'), status: statusSchema, change: itineraryChangeSchema }),
-  z.object({
-    kind: z.literal('progress'),
-    status: statusSchema,
-    change: z.object({ changeId: z.uuid(), progress: progressSchema }),
-  }),
-]);
 export type QueueEntry = z.infer<typeof queueEntrySchema>;
 export type QueueEntryOf<Kind extends RecordKind> = Extract<QueueEntry, { kind: Kind }>;
 
