@@ -22,6 +22,11 @@ export interface ContentState extends Content {
 
 export type ContentStore = StoreApi<ContentState>;
 
+/** True for the moment at launch in which the cache is read, before any download starts. */
+export function isReadingCache({ status, isRefreshing }: ContentState): boolean {
+  return status === 'loading' && !isRefreshing;
+}
+
 type ContentServices = Pick<
   AppServices,
   'apiBaseUrl' | 'fetch' | 'contentStorage' | 'clock' | 'network' | 'lifecycle'

@@ -30,3 +30,19 @@ export function sortVenuesByDistance(venues: readonly Venue[], origin: Coordinat
     .sort((a, b) => a.distanceMeters - b.distanceMeters)
     .map(({ venue }) => venue);
 }
+
+/** Returns the first `count` of `sortVenuesByDistance`, without sorting the others. */
+export function findNearestVenues(
+  venues: readonly Venue[],
+  origin: Coordinates,
+  count: number,
+): Venue[] {
+  const nearest: { venue: Venue; distanceMeters: number }[] = [];
+  for (const venue of venues) {
+    const distanceMeters = getDistanceMeters(origin, venue);
+    if (distanceMeters >= (nearest[count - 1]?.distanceMeters ?? Infinity)) continue;
+    nearest.push({ venue, distanceMeters });
+    nearest.sort((a, b) => a.distanceMeters - b.distanceMeters).splice(count);
+  }
+  return nearest.map(({ venue }) => venue);
+}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { toCityTime } from '@rambla/core';
@@ -10,7 +10,9 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { contentStrings } from '@/i18n/content.strings';
 
 /** Renders nothing unless the device is offline or the last refresh failed. */
-export function LastUpdatedLabel(stackProps: Readonly<StackProps>): ReactElement | null {
+export const LastUpdatedLabel = memo(function LastUpdatedLabel(
+  stackProps: Readonly<StackProps>,
+): ReactElement | null {
   const { timeZone } = useServices().city;
   const isOnline = useIsOnline();
   const currentDate = useCityTimeSelector((cityTime) => cityTime.date);
@@ -39,4 +41,4 @@ export function LastUpdatedLabel(stackProps: Readonly<StackProps>): ReactElement
       </Text>
     </XStack>
   );
-}
+});

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { sizes, spacing } from '@rambla/tokens';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { radii, sizes, spacing } from '@rambla/tokens';
+import { useColors } from '@/theme';
 import { Icon, type IconName } from './Icon';
-import { XStack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -25,6 +25,7 @@ export function Chip({
   fill = 'card',
   testID,
 }: Readonly<ChipProps>): ReactElement {
+  const backgroundColor = useColors()[isSelected ? 'primary' : fill];
   return (
     <Touchable
       accessibilityLabel={label}
@@ -34,18 +35,12 @@ export function Chip({
       style={styles.target}
       testID={testID}
     >
-      <XStack
-        minHeight="$chip"
-        gap={6}
-        paddingHorizontal={14}
-        borderRadius="$pill"
-        backgroundColor={isSelected ? '$primary' : `$${fill}`}
-      >
+      <View style={[styles.pill, { backgroundColor }]}>
         {icon && <Icon name={icon} size={18} color={isSelected ? 'onPrimary' : 'accent'} />}
         <Text variant="meta" weight="bold" color={isSelected ? 'onPrimary' : 'text'}>
           {label}
         </Text>
-      </XStack>
+      </View>
     </Touchable>
   );
 }
@@ -67,6 +62,14 @@ export function ChipRow({ children }: Readonly<{ children: ReactNode }>): ReactE
 
 const styles = StyleSheet.create({
   target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.chip,
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: radii.pill,
+  },
   scrollView: { flexGrow: 0, flexShrink: 0 },
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing } from '@rambla/tokens';
 import { commonStrings } from '@/i18n/common.strings';
+import { useColors } from '@/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { XStack } from './Stack';
 import { BareInput, type BareInputProps } from './TextField';
 
 interface SearchFieldProps extends Omit<BareInputProps, 'onFocus' | 'onBlur'> {
@@ -18,16 +20,14 @@ export function SearchField({
   fill = 'card',
   ...inputProps
 }: Readonly<SearchFieldProps>): ReactElement {
+  const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <XStack
-      gap="$sm"
-      paddingLeft="$lg"
-      paddingRight="$xs"
-      borderRadius="$pill"
-      borderWidth={1.5}
-      borderColor={isFocused ? '$accent' : `$${fill}`}
-      backgroundColor={`$${fill}`}
+    <View
+      style={[
+        styles.field,
+        { backgroundColor: colors[fill], borderColor: colors[isFocused ? 'accent' : fill] },
+      ]}
     >
       <Icon name="search" size={22} color="muted" />
       <BareInput
@@ -49,6 +49,18 @@ export function SearchField({
           onPress={() => inputProps.onChangeText('')}
         />
       )}
-    </XStack>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    borderRadius: radii.pill,
+    borderWidth: 1.5,
+  },
+});

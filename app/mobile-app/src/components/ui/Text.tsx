@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import { fontSizes, lineHeights, type TextVariant } from '@rambla/tokens';
 import { fontFamilies, useColors, type ColorName } from '@/theme';
 
@@ -22,6 +27,32 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
+const typographyCache = new Map<string, TextStyle>();
+
+/** Returns one shared style per combination, so that the renderer need not compare its values. */
+function getTypography(
+  variant: TextVariant,
+  weight: FontWeight,
+  color: string,
+  textAlign: TextProps['align'],
+): TextStyle {
+  const key = `${variant} ${weight} ${color} ${textAlign}`;
+  const typography =
+    typographyCache.get(key) ??
+    StyleSheet.create({
+      text: {
+        flexShrink: 1,
+        color,
+        fontFamily: fontFamilies[weight],
+        fontSize: fontSizes[variant],
+        lineHeight: lineHeights[variant],
+        textAlign,
+      },
+    }).text;
+  typographyCache.set(key, typography);
+  return typography;
+}
+
 /** Text shrinks in a row, so a long string wraps or truncates instead of overflowing. */
 export function Text({
   variant = 'body',
@@ -31,17 +62,12 @@ export function Text({
   style,
   ...textProps
 }: Readonly<TextProps>): ReactElement {
-  const colors = useColors();
-  const typography = {
-    color: colors[color],
-    fontFamily: fontFamilies[weight],
-    fontSize: fontSizes[variant],
-    lineHeight: lineHeights[variant],
-    textAlign: align,
-  };
+  const typography = getTypography(variant, weight, useColors()[color], align);
   return (
-    <NativeText maxFontSizeMultiplier={2} style={[styles.text, typography, style]} {...textProps} />
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={style ? [typography, style] : typography}
+      {...textProps}
+    />
   );
 }
-
-const styles = StyleSheet.create({ text: { flexShrink: 1 } });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Image } from 'expo-image';
 import type { Venue } from '@rambla/core';
@@ -7,6 +7,17 @@ import { useScheme } from '@/theme';
 import { getVenueArtwork } from '@/theme/venueArtwork';
 
 const PICTURE_SCALE = 0.64;
+
+/** Memoised, because a recycled row often keeps its picture. */
+const Picture = memo(function Picture({
+  image,
+  size,
+}: Readonly<{ image: number; size: number }>): ReactElement | null {
+  // An image is decoded asynchronously, so mounting it in the first frame would only delay the text.
+  const isMounted = useDeferredValue(true, false);
+  if (!isMounted) return null;
+  return <Image accessibilityLabel="" source={image} style={{ width: size, height: size }} />;
+});
 
 interface VenueArtworkProps {
   venue: Pick<Venue, 'category' | 'subcategory' | 'photoUrl'>;
@@ -27,16 +38,11 @@ export function VenueArtwork({
   const [failedPhotoUrl, setFailedPhotoUrl] = useState<string>();
   const { image, tint } = getVenueArtwork(venue);
   const backgroundColor = artworkTints[useScheme()][tint];
-  const pictureSize = Math.round(size * PICTURE_SCALE);
   const { photoUrl } = venue;
   return (
     <View aria-hidden style={[styles.tile, { width: size, height: size, backgroundColor }, style]}>
       {backdrop}
-      <Image
-        accessibilityLabel=""
-        source={image}
-        style={{ width: pictureSize, height: pictureSize }}
-      />
+      <Picture image={image} size={Math.round(size * PICTURE_SCALE)} />
       {photoUrl !== undefined && photoUrl !== failedPhotoUrl && (
         <Image
           accessibilityLabel=""

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Venue } from '@rambla/core';
-import { lineHeights, radii } from '@rambla/tokens';
+import { radii } from '@rambla/tokens';
 import { Text } from '@/components/ui';
 import { useStatusText } from '@/hooks/useStatusText';
 import type { StatusText } from '@/i18n/status.strings';
@@ -29,11 +29,6 @@ export function VenueStatusLabel({ venue }: Readonly<{ venue: Venue }>): ReactEl
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexShrink: 1, gap: 6 },
-  dot: {
-    marginTop: (lineHeights.meta * PixelRatio.getFontScale() - DOT_SIZE) / 2,
-    width: DOT_SIZE,
-    height: DOT_SIZE,
-    borderRadius: radii.pill,
-  },
+  line: { flexDirection: 'row', alignItems: 'baseline', flexShrink: 1, gap: 6 },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radii.pill },
 });

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, type ReactElement } from 'react';
 import { LocationNotice } from '@/components/location/LocationNotice';
 import { SectionHeading, YStack } from '@/components/ui';
 import { useContent } from '@/hooks/useContent';
@@ -21,14 +21,19 @@ export const BrowseHeader = memo(function BrowseHeader({
 }: Readonly<BrowseHeaderProps>): ReactElement {
   const venues = useContent((state) => state.venues);
   const location = useLocation();
+  const position = useDeferredValue(location.fix);
+  const showOpenVenues = useCallback(
+    () => onCriteriaChange({ isOpenNow: true }),
+    [onCriteriaChange],
+  );
   const streetCount = exploreStrings.getStreetCount(getStreetIndex(venues).length);
   return (
     <YStack gap="$lg" paddingTop="$sm">
       <SubcategoryTiles onCriteriaChange={onCriteriaChange} />
       <OpenVenueRail
-        position={location.fix}
+        position={position}
         onVenuePress={onVenuePress}
-        onSeeAllPress={() => onCriteriaChange({ isOpenNow: true })}
+        onSeeAllPress={showOpenVenues}
       />
       <YStack gap="$xl" paddingHorizontal="$lg" paddingTop="$sm">
         <LocationNotice location={location} purpose="distances" />

@@ -1,4 +1,12 @@
-import { memo, useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
@@ -47,6 +55,7 @@ export const BrowseList = memo(function BrowseList({
     [streets],
   );
   const stagedLetters = useStagedItems(letters, 0);
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   const paddingBottom = useBottomPadding();
   const refreshProps = useContentRefresh();
   const listRef = useRef<FlashListRef<StreetListItem>>(null);
@@ -77,7 +86,7 @@ export const BrowseList = memo(function BrowseList({
         ref={listRef}
         data={items}
         renderItem={renderItem}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={drawDistance}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         stickyHeaderIndices={letterIndices}

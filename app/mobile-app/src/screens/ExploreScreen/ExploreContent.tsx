@@ -1,13 +1,14 @@
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+import { spacing } from '@rambla/tokens';
 import { LastUpdatedLabel } from '@/components/content/LastUpdatedLabel';
 import { SearchField } from '@/components/ui';
-import { spacing } from '@rambla/tokens';
 import { useContent } from '@/hooks/useContent';
 import { EMPTY_CRITERIA, hasActiveCriteria, type SearchCriteria } from '@/hooks/useVenueSearch';
 import { exploreStrings } from '@/i18n/explore.strings';
 import { getSearchIndex } from '@/stores/venueIndexes';
+import { useColors } from '@/theme';
 import { BrowseList } from './BrowseList';
 import { CollapsingHeader } from './CollapsingHeader';
 import { DEFAULT_HEADING_HEIGHT, ExploreHeading } from './ExploreHeading';
@@ -25,10 +26,14 @@ interface ExploreContentProps {
 
 export function ExploreContent(listProps: Readonly<ExploreContentProps>): ReactElement {
   const venues = useContent((state) => state.venues);
+  const backgroundColor = useColors().background;
   const [criteria, setCriteria] = useState(EMPTY_CRITERIA);
   const [headingHeight, setHeadingHeight] = useState<number>(DEFAULT_HEADING_HEIGHT);
   const scrollOffset = useSharedValue(0);
   const isSearching = criteria.query !== '' || hasActiveCriteria(criteria);
+  // The results cover the browse list at once, so its unmounting doesn't delay the keystroke.
+  const wasSearching = useDeferredValue(isSearching);
+  const isBrowseListMounted = !isSearching || !wasSearching;
 
   const updateCriteria = useCallback(
     (changes: Partial<SearchCriteria>) => setCriteria((current) => ({ ...current, ...changes })),
@@ -69,21 +74,27 @@ export function ExploreContent(listProps: Readonly<ExploreContentProps>): ReactE
         />
         <LastUpdatedLabel marginHorizontal="$lg" marginTop="$xs" />
       </CollapsingHeader>
-      {isSearching ? (
-        <ResultList criteria={criteria} onCriteriaChange={updateCriteria} {...listProps} />
-      ) : (
-        <BrowseList
-          topInset={headingHeight}
-          scrollOffset={scrollOffset}
-          onCriteriaChange={updateCriteria}
-          {...listProps}
-        />
-      )}
+      <View style={styles.container}>
+        {isBrowseListMounted && (
+          <BrowseList
+            topInset={headingHeight}
+            scrollOffset={scrollOffset}
+            onCriteriaChange={updateCriteria}
+            {...listProps}
+          />
+        )}
+        {isSearching && (
+          <View style={[styles.results, { backgroundColor }]}>
+            <ResultList criteria={criteria} onCriteriaChange={updateCriteria} {...listProps} />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
+  results: { position: 'absolute', inset: 0 },
   search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

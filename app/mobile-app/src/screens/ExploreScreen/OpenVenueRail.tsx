@@ -1,10 +1,10 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import {
   filterVenues,
+  findNearestVenues,
   formatDistance,
   getDistanceMeters,
-  sortVenuesByDistance,
   type Coordinates,
 } from '@rambla/core';
 import { spacing } from '@rambla/tokens';
@@ -31,7 +31,7 @@ interface OpenVenueRailProps {
   onSeeAllPress: () => void;
 }
 
-export function OpenVenueRail({
+export const OpenVenueRail = memo(function OpenVenueRail({
   position,
   onVenuePress,
   onSeeAllPress,
@@ -41,10 +41,14 @@ export function OpenVenueRail({
   const venueIdsWithOffers = useVenueIdsWithOffers();
   const cityTime = useCityTime();
   const origin = useSortOrigin(position) ?? city.center;
-  const nearestVenues = useMemo(() => {
-    const openVenues = filterVenues(venues, { categories: FEATURED_CATEGORIES, openAt: cityTime });
-    return sortVenuesByDistance(openVenues, origin).slice(0, CARD_COUNT);
-  }, [venues, cityTime, origin]);
+  const openVenues = useMemo(
+    () => filterVenues(venues, { categories: FEATURED_CATEGORIES, openAt: cityTime }),
+    [venues, cityTime],
+  );
+  const nearestVenues = useMemo(
+    () => findNearestVenues(openVenues, origin, CARD_COUNT),
+    [openVenues, origin],
+  );
   const stagedVenues = useStagedItems(nearestVenues, INITIAL_CARD_COUNT);
   if (nearestVenues.length === 0) return null;
 
@@ -82,6 +86,6 @@ export function OpenVenueRail({
       </ScrollView>
     </YStack>
   );
-}
+});
 
 const styles = StyleSheet.create({ row: { gap: spacing.md, paddingHorizontal: spacing.lg } });

@@ -4,21 +4,20 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Venue } from '@rambla/core';
 import { spacing } from '@rambla/tokens';
 import { Text, useBottomPadding } from '@/components/ui';
-import { GroupedRow } from '@/components/venue/GroupedRow';
-import { VenueRow } from '@/components/venue/VenueRow';
 import { useContentRefresh } from '@/hooks/useContentRefresh';
+import { useDeferredTail } from '@/hooks/useDeferredTail';
 import { useLocation } from '@/hooks/useLocation';
 import { useSortOrigin } from '@/hooks/useSortOrigin';
 import { useVenueRowDetails } from '@/hooks/useVenueRowDetails';
 import { hasActiveCriteria, useVenueSearch, type SearchCriteria } from '@/hooks/useVenueSearch';
-import { useStagedItems } from '@/hooks/useStagedItems';
 import { exploreStrings } from '@/i18n/explore.strings';
 import { formatVenueCount } from '@/i18n/venue.strings';
 import { NoResults } from './NoResults';
+import { ResultRow } from './ResultRow';
 import { SuggestionChips } from './SuggestionChips';
 
 /** The rows that fit above the keyboard. */
-const INITIAL_ROW_COUNT = 4;
+const URGENT_ROW_COUNT = 4;
 
 /** Short, because each keystroke renders every mounted row again. */
 const DRAW_DISTANCE = 100;
@@ -38,7 +37,7 @@ export function ResultList({
 }: Readonly<ResultListProps>): ReactElement {
   const { fix } = useLocation();
   const { venues, order, isFilteredOut } = useVenueSearch(criteria, useSortOrigin(fix));
-  const stagedVenues = useStagedItems(venues, INITIAL_ROW_COUNT);
+  const listedVenues = useDeferredTail(venues, URGENT_ROW_COUNT);
   const getRowDetails = useVenueRowDetails(fix);
   const paddingBottom = useBottomPadding();
   const refreshProps = useContentRefresh();
@@ -49,19 +48,24 @@ export function ResultList({
   return (
     <FlashList
       ref={listRef}
-      data={stagedVenues}
+      data={listedVenues}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={{ initialDrawBatchSize: URGENT_ROW_COUNT }}
       renderItem={({ item, index }) => (
-        <GroupedRow isFirst={index === 0} isLast={index === venues.length - 1} style={styles.row}>
-          <VenueRow venue={item} onPress={onVenuePress} {...getRowDetails(item)} />
-        </GroupedRow>
+        <ResultRow
+          venue={item}
+          isFirst={index === 0}
+          isLast={index === venues.length - 1}
+          onPress={onVenuePress}
+          {...getRowDetails(item)}
+        />
       )}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <>
           <SuggestionChips
             query={criteria.query}
-            onSubcategoryPress={(subcategory) => onCriteriaChange({ subcategory, query: '' })}
+            onCriteriaChange={onCriteriaChange}
             onStreetPress={onStreetPress}
           />
           {venues.length > 0 && (
@@ -99,7 +103,6 @@ export function ResultList({
 }
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: spacing.lg },
   hint: { padding: spacing.xl },
   summary: {
     flexDirection: 'row',

@@ -4,12 +4,13 @@ import { ContentGate } from '@/components/content/ContentGate';
 import { Screen, YStack } from '@/components/ui';
 import { useContent } from '@/hooks/useContent';
 import type { TabScreenProps } from '@/navigation/routes.types';
+import { isReadingCache } from '@/stores/content.store';
 import { ExploreContent } from './ExploreContent';
 import { ExploreHeading } from './ExploreHeading';
 import { ExploreSkeleton } from './ExploreSkeleton';
 
 export function ExploreScreen({ navigation }: Readonly<TabScreenProps<'Explore'>>): ReactElement {
-  const isContentReady = useContent((state) => state.status === 'ready');
+  const hasNoContent = useContent((state) => state.status !== 'ready' && !isReadingCache(state));
   const openVenue = useCallback(
     (venueId: string) => {
       Keyboard.dismiss();
@@ -27,7 +28,7 @@ export function ExploreScreen({ navigation }: Readonly<TabScreenProps<'Explore'>
   return (
     <Screen testID="explore-screen">
       <YStack flex={1} paddingTop="$sm">
-        {!isContentReady && <ExploreHeading />}
+        {hasNoContent && <ExploreHeading />}
         <ContentGate skeleton={<ExploreSkeleton />}>
           <ExploreContent onVenuePress={openVenue} onStreetPress={openStreet} />
         </ContentGate>

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { toCityTime } from '../../status';
-import { filterVenues, sortVenuesByDistance } from '..';
+import { filterVenues, findNearestVenues, sortVenuesByDistance } from '..';
 import { createVenue } from './createVenue';
 
 const MONDAY_MORNING = toCityTime(new Date('2026-06-01T10:00:00Z'), 'UTC');
@@ -40,5 +40,18 @@ describe('sortVenuesByDistance', () => {
   it('lists the nearest venue first', () => {
     const [far, near] = [createVenue({ lat: 0.02 }), createVenue({ lat: -0.01 })];
     expect(sortVenuesByDistance([far, near], { lat: 0, lng: 0 })).toEqual([near, far]);
+  });
+});
+
+describe('findNearestVenues', () => {
+  const origin = { lat: 0, lng: 0 };
+  const venues = [5, 1, 4, 2, 3].map((lat) => createVenue({ lat, lng: 0 }));
+
+  it('returns the nearest `count` venues in order', () => {
+    expect(findNearestVenues(venues, origin, 3).map(({ lat }) => lat)).toEqual([1, 2, 3]);
+  });
+
+  it('returns every venue when there are fewer than `count`', () => {
+    expect(findNearestVenues(venues, origin, 6)).toEqual(sortVenuesByDistance(venues, origin));
   });
 });
