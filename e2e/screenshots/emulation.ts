@@ -14,6 +14,8 @@ interface Fiber {
 /** Scales text as the system's text size setting does, within each element's own limit. */
 export async function emulateFontScale(page: Page, fontScale: number): Promise<void> {
   await page.addInitScript((scale) => {
+    localStorage.setItem('fontScale', String(scale));
+
     function getScaleLimit(element: Element): number {
       const [, fiber] =
         Object.entries(element).find(([key]) => key.startsWith('__reactFiber')) ?? [];
