@@ -2,11 +2,10 @@ import ExploreIcon from '@mui/icons-material/ExploreOutlined';
 import type { GridColDef } from '@mui/x-data-grid';
 import type { ReactElement } from 'react';
 import { getRecordPath, type RecordOf } from '../../api/records';
-import { PageHeader } from '../../components/PageHeader';
 import { TextCell } from '../../components/TextCell';
 import { DraftChip } from '../../editing/DraftChip';
-import { AddButton, createLastChangeColumn } from '../../editing/listParts';
-import { DRAFT_FILTERS, RecordTable } from '../../editing/RecordTable';
+import { createLastChangeColumn } from '../../editing/listParts';
+import { DRAFT_FILTERS, RecordListPage } from '../../editing/RecordListPage';
 import { RouteThumbnail } from '../../waypoints/RouteThumbnail';
 
 const columns: GridColDef<RecordOf<'hunts'>>[] = [
@@ -45,26 +44,19 @@ const columns: GridColDef<RecordOf<'hunts'>>[] = [
 ];
 
 export function HuntsPage(): ReactElement {
-  const addButton = <AddButton kind="hunts" label="Add hunt" />;
   return (
-    <>
-      <PageHeader
-        title="Hunts"
-        subtitle="Clues that lead to hidden places, with a question at each."
-        actions={addButton}
-      />
-      <RecordTable<RecordOf<'hunts'>>
-        kind="hunts"
-        columns={columns}
-        statusFilters={DRAFT_FILTERS}
-        getSearchText={({ data }) => [data.title, ...data.steps.map(({ clue }) => clue)].join(' ')}
-        emptyState={{
-          Icon: ExploreIcon,
-          title: 'No hunts yet',
-          description: 'Hide a few targets on the map, write a clue for each, and publish.',
-          action: addButton,
-        }}
-      />
-    </>
+    <RecordListPage<RecordOf<'hunts'>>
+      kind="hunts"
+      title="Hunts"
+      subtitle="Clues that lead to hidden places, with a question at each."
+      addLabel="Add hunt"
+      columns={columns}
+      statusFilters={DRAFT_FILTERS}
+      getSearchText={({ data }) => [data.title, ...data.steps.map(({ clue }) => clue)].join(' ')}
+      emptyState={{
+        Icon: ExploreIcon,
+        description: 'Hide a few targets on the map, write a clue for each, and publish.',
+      }}
+    />
   );
 }

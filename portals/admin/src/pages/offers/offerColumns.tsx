@@ -15,6 +15,7 @@ const OFFER_STATE_CHIPS: Record<OfferState, StatusChipProps> = {
   scheduled: { label: 'Scheduled', tone: 'primary' },
   live: { label: 'Live', tone: 'success' },
   ended: { label: 'Ended' },
+  hidden: { label: 'Hidden', tone: 'warning' },
 };
 
 export function createOfferColumns(now: Date, timeZone: string): GridColDef<OfferListItem>[] {
@@ -37,13 +38,8 @@ export function createOfferColumns(now: Date, timeZone: string): GridColDef<Offe
       field: 'state',
       headerName: 'Status',
       width: 140,
-      valueGetter: (_, { data }) => getOfferState(data, now),
-      renderCell: ({ row }) =>
-        row.venueName ? (
-          <StatusChip {...OFFER_STATE_CHIPS[getOfferState(row.data, now)]} />
-        ) : (
-          <StatusChip label="Hidden" tone="warning" />
-        ),
+      valueGetter: (_, row) => getOfferState(row, now),
+      renderCell: ({ row }) => <StatusChip {...OFFER_STATE_CHIPS[getOfferState(row, now)]} />,
     },
     {
       field: 'endsAt',

@@ -4,12 +4,11 @@ import type { GridColDef } from '@mui/x-data-grid';
 import { formatDistance, formatWalkingTime, type TrailListItem } from '@rambla/core';
 import type { ReactElement } from 'react';
 import { getRecordPath } from '../../api/records';
-import { PageHeader } from '../../components/PageHeader';
 import { StatusChip } from '../../components/StatusChip';
 import { TextCell } from '../../components/TextCell';
 import { DraftChip } from '../../editing/DraftChip';
-import { AddButton, createLastChangeColumn } from '../../editing/listParts';
-import { DRAFT_FILTERS, RecordTable } from '../../editing/RecordTable';
+import { createLastChangeColumn } from '../../editing/listParts';
+import { DRAFT_FILTERS, RecordListPage } from '../../editing/RecordListPage';
 import { RouteThumbnail } from '../../waypoints/RouteThumbnail';
 import { THEME_LABELS } from './trailEditor';
 
@@ -58,29 +57,22 @@ const columns: GridColDef<TrailListItem>[] = [
 ];
 
 export function TrailsPage(): ReactElement {
-  const addButton = <AddButton kind="trails" label="Add trail" />;
   return (
-    <>
-      <PageHeader
-        title="Trails"
-        subtitle="Guided walks on art, architecture and entertainment."
-        actions={addButton}
-      />
-      <RecordTable
-        kind="trails"
-        columns={columns}
-        statusFilters={{
-          ...DRAFT_FILTERS,
-          missingVenue: { label: 'Venue gone', matches: (row) => row.missingVenueCount > 0 },
-        }}
-        getSearchText={({ data }) => [data.title, ...data.stops.map(({ name }) => name)].join(' ')}
-        emptyState={{
-          Icon: RouteIcon,
-          title: 'No trails yet',
-          description: 'Place a few stops on the map, tell their stories, and publish.',
-          action: addButton,
-        }}
-      />
-    </>
+    <RecordListPage
+      kind="trails"
+      title="Trails"
+      subtitle="Guided walks on art, architecture and entertainment."
+      addLabel="Add trail"
+      columns={columns}
+      statusFilters={{
+        ...DRAFT_FILTERS,
+        missingVenue: { label: 'Venue gone', matches: (row) => row.missingVenueCount > 0 },
+      }}
+      getSearchText={({ data }) => [data.title, ...data.stops.map(({ name }) => name)].join(' ')}
+      emptyState={{
+        Icon: RouteIcon,
+        description: 'Place a few stops on the map, tell their stories, and publish.',
+      }}
+    />
   );
 }

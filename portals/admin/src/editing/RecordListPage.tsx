@@ -6,23 +6,27 @@ import type { ReactElement } from 'react';
 import { useRecordList, type RecordOf } from '../api/records';
 import { DataTable } from '../components/DataTable';
 import { EmptyState } from '../components/EmptyState';
+import { PageHeader } from '../components/PageHeader';
 import { QueryGate } from '../components/QueryGate';
 import { SearchField } from '../components/SearchField';
 import { useUrlFilters } from '../hooks/useUrlFilters';
-import { NoMatchesState, useRowClickHandler } from './listParts';
+import { AddButton, NoMatchesState, useRowClickHandler } from './listParts';
 
 export interface StatusFilter<Row> {
   label: string;
   matches(row: Row): boolean;
 }
 
-interface RecordTableProps<Row extends RecordOf> {
+interface RecordListPageProps<Row extends RecordOf> {
   kind: 'offers' | 'trails' | 'hunts';
+  title: string;
+  subtitle: string;
+  addLabel: string;
   columns: GridColDef<Row>[];
   /** By the value of the `status` query parameter. */
   statusFilters: Record<string, StatusFilter<Row>>;
   getSearchText(row: Row): string;
-  emptyState: { Icon: SvgIconComponent; title: string; description: string; action: ReactElement };
+  emptyState: { Icon: SvgIconComponent; description: string };
 }
 
 export const DRAFT_FILTERS: Record<string, StatusFilter<RecordOf>> = {
@@ -31,10 +35,11 @@ export const DRAFT_FILTERS: Record<string, StatusFilter<RecordOf>> = {
 };
 
 /** Lists a kind that has few enough records to filter in the browser, latest change first. */
-export function RecordTable<Row extends RecordOf>(
-  props: Readonly<RecordTableProps<Row>>,
+export function RecordListPage<Row extends RecordOf>(
+  props: Readonly<RecordListPageProps<Row>>,
 ): ReactElement {
-  const { kind, columns, statusFilters, getSearchText, emptyState } = props;
+  const { kind, title, subtitle, addLabel, columns, statusFilters, getSearchText, emptyState } =
+    props;
   const [{ search = '', status }, updateFilters] = useUrlFilters();
   const query = useRecordList<Row>(kind);
   const handleRowClick = useRowClickHandler(kind);
@@ -49,6 +54,7 @@ export function RecordTable<Row extends RecordOf>(
       .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt));
   }
 
+  const addButton = <AddButton kind={kind} label={addLabel} />;
   const toolbar = (
     <>
       <SearchField
@@ -72,21 +78,24 @@ export function RecordTable<Row extends RecordOf>(
   );
 
   return (
-    <QueryGate query={query}>
-      {(rows) =>
-        rows.length === 0 ? (
-          <EmptyState {...emptyState} />
-        ) : (
-          <DataTable
-            label={kind}
-            toolbar={toolbar}
-            emptyState={<NoMatchesState kind={kind} />}
-            columns={columns}
-            rows={selectRows(rows)}
-            onRowClick={handleRowClick}
-          />
-        )
-      }
-    </QueryGate>
+    <>
+      <PageHeader title={title} subtitle={subtitle} actions={addButton} />
+      <QueryGate query={query}>
+        {(rows) =>
+          rows.length === 0 ? (
+            <EmptyState {...emptyState} title={`No ${kind} yet`} action={addButton} />
+          ) : (
+            <DataTable
+              label={title}
+              toolbar={toolbar}
+              emptyState={<NoMatchesState kind={kind} />}
+              columns={columns}
+              rows={selectRows(rows)}
+              onRowClick={handleRowClick}
+            />
+          )
+        }
+      </QueryGate>
+    </>
   );
 }
