@@ -1,25 +1,10 @@
 import { Avatar } from '@mui/material';
 import type { Venue } from '@rambla/core';
 import type { ReactElement } from 'react';
-
-const ARTWORK_DIRECTORY = '../../../../app/mobile-app/assets/artwork/venues';
-const artworkUrls = import.meta.glob<string>(
-  '../../../../app/mobile-app/assets/artwork/venues/*.webp',
-  { eager: true, import: 'default', query: '?no-inline' },
-);
-
-type VenueType = Pick<Venue, 'category' | 'subcategory'>;
-
-export function getVenueArtworkUrl({ category, subcategory = '' }: VenueType): string | undefined {
-  const fileName = subcategory.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
-  return (
-    artworkUrls[`${ARTWORK_DIRECTORY}/${fileName}.webp`] ??
-    artworkUrls[`${ARTWORK_DIRECTORY}/${category}.webp`]
-  );
-}
+import { getVenueArtworkUrl } from '../theme/venueArtwork';
 
 interface VenueThumbnailProps {
-  venue: VenueType & Pick<Venue, 'photoUrl'>;
+  venue: Pick<Venue, 'category' | 'subcategory' | 'photoUrl'>;
   size?: number;
 }
 

@@ -2,20 +2,12 @@ import UploadIcon from '@mui/icons-material/FileUploadOutlined';
 import { Alert, Avatar, Button, Stack } from '@mui/material';
 import { MAX_PHOTO_MEGABYTES } from '@rambla/core';
 import { radii } from '@rambla/tokens';
-import { useMutation } from '@tanstack/react-query';
 import { useRef, type ChangeEvent, type DragEvent, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { requestJson } from '../../../api/client';
+import { usePhotoUpload } from '../../../api/photos';
 import { Section } from '../../../components/Section';
-import { getVenueArtworkUrl } from '../../../components/VenueThumbnail';
+import { getVenueArtworkUrl } from '../../../theme/venueArtwork';
 import type { VenueValues } from './venueEditor';
-
-async function uploadPhoto(file: File): Promise<{ url: string }> {
-  if (file.size > MAX_PHOTO_MEGABYTES * 1024 * 1024) {
-    throw new Error(`Use a photo of at most ${MAX_PHOTO_MEGABYTES} MB.`);
-  }
-  return requestJson('/photos', { method: 'POST', body: file });
-}
 
 const previewStyle = {
   width: '100%',
@@ -32,10 +24,7 @@ export function PhotoSection(): ReactElement {
   });
   const fileInputRef = useRef<HTMLInputElement>(null);
   const setPhotoUrl = (url: string): void => setValue('photoUrl', url, { shouldDirty: true });
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: uploadPhoto,
-    onSuccess: ({ url }) => setPhotoUrl(url),
-  });
+  const { mutate, isPending, error } = usePhotoUpload(setPhotoUrl);
 
   function handleFileChange({ target }: ChangeEvent<HTMLInputElement>): void {
     if (target.files?.[0]) mutate(target.files[0]);
