@@ -54,7 +54,7 @@ test('the preview follows the form while a date is typed digit by digit', async 
   await office.getField('Last day').pressSequentially('02022027');
 
   await expect(office.page.getByRole('region', { name: 'Preview' })).toHaveText(
-    /Two for one.*Café Norte.*Any coffee.*Until 2 February/,
+    /Two for one.*Café Norte.*Hours unknown.*Any coffee.*Until 2 February/,
   );
 });
 

@@ -1,4 +1,5 @@
-import NearMeIcon from '@mui/icons-material/NearMeRounded';
+import ChevronIcon from '@mui/icons-material/ChevronRightRounded';
+import DotIcon from '@mui/icons-material/Circle';
 import { Box, Stack, Typography } from '@mui/material';
 import { getOfferExpiry, type Offer, type Venue } from '@rambla/core';
 import { radii } from '@rambla/tokens';
@@ -7,6 +8,7 @@ import { useCity } from '../../api/city';
 import { StatusChip } from '../../components/StatusChip';
 import { VenueThumbnail } from '../../components/VenueThumbnail';
 import { useCityTime } from '../../hooks/useCityTime';
+import { describeCurrentStatus } from '../venues/currentStatus';
 
 interface OfferCardProps {
   offer: Pick<Offer, 'title' | 'terms' | 'endsAt'>;
@@ -48,7 +50,17 @@ function describeExpiry(offer: Pick<Offer, 'endsAt'>, today: string, timeZone: s
   return ['Ends today', 'Ends tomorrow'][remainingDayCount] ?? `Until ${lastDayLabel}`;
 }
 
-/** Mirrors the app's offer card, at the width that it has on a phone. */
+function StatusLine({ venue }: Readonly<{ venue: Venue }>): ReactElement {
+  const { label, tone } = describeCurrentStatus(venue, useCityTime());
+  return (
+    <Typography variant="subtitle2" color={tone === 'neutral' ? 'textSecondary' : tone}>
+      <DotIcon sx={{ mr: 0.75, width: 9, height: 9 }} />
+      {label}
+    </Typography>
+  );
+}
+
+/** Mirrors the app's offer card as a phone without a location fix shows it. */
 export function OfferCard({ offer, venue }: Readonly<OfferCardProps>): ReactElement {
   const expiry = describeExpiry(offer, useCityTime().date, useCity().timeZone);
   return (
@@ -68,9 +80,12 @@ export function OfferCard({ offer, venue }: Readonly<OfferCardProps>): ReactElem
             <Typography variant="h2" component="p">
               {offer.title || 'Your offer’s title'}
             </Typography>
-            <Typography variant="subtitle1" noWrap>
-              {venue?.name ?? 'The venue'}
-            </Typography>
+            <div>
+              <Typography variant="subtitle1" noWrap>
+                {venue?.name ?? 'The venue'}
+              </Typography>
+              {venue && <StatusLine venue={venue} />}
+            </div>
           </Stack>
           <VenueThumbnail venue={venue ?? { category: 'shop' }} size={68} />
         </Stack>
@@ -80,10 +95,7 @@ export function OfferCard({ offer, venue }: Readonly<OfferCardProps>): ReactElem
       </Stack>
       <Stack direction="row" sx={stubStyle}>
         <StatusChip label={expiry} tone="warning" />
-        <Stack direction="row" sx={{ alignItems: 'center', gap: 0.5, color: 'primary.main' }}>
-          <NearMeIcon fontSize="inherit" />
-          <Typography variant="subtitle1">200 m</Typography>
-        </Stack>
+        <ChevronIcon color="action" />
       </Stack>
     </Box>
   );

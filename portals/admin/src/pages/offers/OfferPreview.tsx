@@ -13,15 +13,15 @@ export function OfferPreview(): ReactElement {
   const { timeZone } = useCity();
   const now = useNow();
   const offer = toOfferData(useWatch<OfferValues>() as OfferValues, timeZone);
-  const venue = useVenueRecord(offer.venueId).data?.data;
+  const venueRecord = useVenueRecord(offer.venueId).data;
   const hasValidDates = Date.parse(offer.startsAt) < Date.parse(offer.endsAt);
   const validity = hasValidDates ? formatOfferValidity(offer, timeZone) : undefined;
   const hasEnded = Date.parse(offer.endsAt) <= now.getTime();
 
   return (
     <Section title="Preview" description="The card in the app’s Offers tab.">
-      <OfferCard offer={offer} venue={venue} />
-      {validity && (
+      <OfferCard offer={offer} venue={venueRecord?.data} />
+      {validity && !venueRecord?.isDeleted && (
         <Alert role="note" severity={hasEnded ? 'warning' : 'info'}>
           {hasEnded
             ? `This offer ended on ${validity.until}, so the app doesn’t show it.`
