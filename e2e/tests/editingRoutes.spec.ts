@@ -136,6 +136,43 @@ test('a target in the river gets a warning', async ({ office, server }) => {
   );
 });
 
+test('a failed route check is reported, and Retry repeats it', async ({ office, server }) => {
+  await office.launch(server, 'hunts/new');
+  await office.page.route('**/api/walks', (route) => route.abort());
+  await office.pickVenue('Add a clue at a venue', cafe.name);
+  await office.clickMap(RIVER_PIXEL);
+  await office.page.getByText('We couldn’t work out the route').waitFor();
+
+  await office.page.unroute('**/api/walks');
+  await office.pressButton('Retry');
+
+  await expect(office.page.getByText(/on foot$/)).toBeVisible();
+});
+
+test('a refused save opens the first clue that needs attention', async ({ office, server }) => {
+  await office.launch(server, `hunts/${hunt.id}`);
+  await expandCard(office, 'clue 2');
+  await office.fillFields({ Hint: '' });
+  await expandCard(office, 'clue 1');
+
+  await office.pressButton('Publish changes');
+
+  await expect(office.getField('Hint')).toHaveAccessibleDescription('Fill this in.');
+});
+
+test('Enter in a venue search without a match publishes nothing', async ({ office, server }) => {
+  await office.launch(server, `trails/${trail.id}`);
+  await office.fillFields({ Title: 'Half done' });
+  const search = office.page.getByRole('combobox', { name: 'Add a stop at a venue' });
+  await search.fill('zzz');
+  await office.page.getByText('No venues match').waitFor();
+
+  await search.press('Enter');
+  await office.pickVenue('Add a stop at a venue', cafe.name);
+
+  expect((await fetchContent(server)).trails[0]?.title).toBe(trail.title);
+});
+
 test('a stop keeps its id and its typed text when it is reordered', async ({ office, server }) => {
   await office.launch(server, `trails/${trail.id}`);
   await expandCard(office, 'stop 3');

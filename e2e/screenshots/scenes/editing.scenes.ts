@@ -36,7 +36,7 @@ function createScene(name: string, path: string, { content, act }: SceneOptions 
   };
 }
 
-async function provokeConflict(office: BackOffice, { pool }: DevApi): Promise<void> {
+async function createConflict(office: BackOffice, { pool }: DevApi): Promise<void> {
   const { id, revision, data } = (await findRecord(pool!, 'venues', venue.id))!;
   await writeRecord(pool!, 'colleague@example.com', {
     action: 'save',
@@ -100,7 +100,7 @@ export const scenes: Scene[] = [
     },
   }),
   createScene('venue-invalid', 'venues/new', { act: (office) => office.pressButton('Save') }),
-  createScene('venue-conflict', venuePath, { act: provokeConflict }),
+  createScene('venue-conflict', venuePath, { act: createConflict }),
   createScene('venue-session-expired', venuePath, {
     async act(office) {
       await office.page.context().clearCookies();
@@ -117,6 +117,13 @@ export const scenes: Scene[] = [
       page.getByRole('listitem', { name: 'stop 2' }).getByRole('button').first().click(),
   }),
   createScene('trail-new', 'trails/new'),
+  createScene('trail-route-error', trailPath, {
+    async act({ page }) {
+      await page.route('**/api/walks', (route) => route.abort());
+      await page.reload();
+      await page.getByRole('button', { name: 'Retry' }).waitFor();
+    },
+  }),
   createScene('hunts', 'hunts'),
   createScene('hunt', huntPath, {
     act: ({ page }) =>

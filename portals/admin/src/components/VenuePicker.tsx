@@ -34,6 +34,8 @@ export function VenuePicker(props: Readonly<VenuePickerProps>): ReactElement {
       getOptionLabel={({ name }) => name}
       isOptionEqualToValue={(a, b) => a.id === b.id}
       onInputChange={(_, text, reason) => reason === 'input' && setSearch(text)}
+      // Without a highlighted option, Enter would submit the enclosing form.
+      onKeyDown={(event) => event.key === 'Enter' && event.preventDefault()}
       onClose={() => setSearch(undefined)}
       onChange={(_, venue) => onChange(venue)}
       renderInput={(inputProps) => (

@@ -1,19 +1,17 @@
 import { Alert, Stack } from '@mui/material';
-import {
-  formatDistance,
-  formatWalkingTime,
-  type Coordinates,
-  type Venue,
-  type Walk,
-} from '@rambla/core';
+import { formatDistance, formatWalkingTime, type Coordinates, type Venue } from '@rambla/core';
 import { nanoid } from 'nanoid';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useWalk } from '../api/walks';
 import { ConfirmDialog } from '../components/ConfirmDialog';
 import { Section } from '../components/Section';
 import { StatusChip } from '../components/StatusChip';
 import { VenuePicker } from '../components/VenuePicker';
 import { EditorColumns } from '../editing/EditorColumns';
+import { getReachWarning } from './describeWaypoint';
 import type { Waypoint, WaypointActions } from './waypoint.types';
+import { WalkErrorAlert } from './WalkErrorAlert';
 import { WaypointCard } from './WaypointCard';
 import { WaypointMap } from './WaypointMap';
 
@@ -24,14 +22,20 @@ interface WaypointEditorProps extends WaypointActions {
   waypoints: readonly Waypoint[];
   maxCount: number;
   radiusMeters: number;
-  walk: Walk | undefined;
   listError: string | undefined;
   renderFields(index: number): ReactNode;
   onAdd(id: string, position: Coordinates, venue?: Venue): void;
 }
 
 export function WaypointEditor(props: Readonly<WaypointEditorProps>): ReactElement {
-  const { noun, waypoints, maxCount, radiusMeters, walk, listError, onMove } = props;
+  const { noun, maxCount, radiusMeters, listError, onMove } = props;
+  const walkQuery = useWalk(props.waypoints.map(({ position }) => position));
+  const walk = walkQuery.data;
+  const waypoints = props.waypoints.map((waypoint, index) => ({
+    ...waypoint,
+    warning: waypoint.warning ?? getReachWarning(walk, index, radiusMeters),
+  }));
+  const { submitCount } = useFormState();
   const [selectedId, setSelectedId] = useState<string>();
   const [movingId, setMovingId] = useState<string>();
   const [removalIndex, setRemovalIndex] = useState<number>();
@@ -42,6 +46,12 @@ export function WaypointEditor(props: Readonly<WaypointEditorProps>): ReactEleme
     setSelectedId(id);
     setMovingId(undefined);
   }
+
+  const selectFirstInvalidWaypoint = useEffectEvent(() => {
+    const invalidWaypoint = waypoints.find(({ error }) => error);
+    if (invalidWaypoint) selectWaypoint(invalidWaypoint.id);
+  });
+  useEffect(() => selectFirstInvalidWaypoint(), [submitCount]);
 
   function addWaypoint({ lat, lng }: Coordinates, venue?: Venue): void {
     const id = `${noun}-${nanoid(12)}`;
@@ -86,6 +96,7 @@ export function WaypointEditor(props: Readonly<WaypointEditorProps>): ReactEleme
         action={lengthMeters > 0 && <StatusChip label={summary} tone="primary" />}
       >
         {listError && <Alert severity="error">{listError}</Alert>}
+        {walkQuery.isError && <WalkErrorAlert onRetry={() => walkQuery.refetch()} />}
         {waypoints.length > 0 && (
           <Stack component="ol" sx={{ gap: 1, m: 0, p: 0, listStyle: 'none' }}>
             {waypoints.map((waypoint, index) => (

@@ -5,6 +5,7 @@ export interface Waypoint {
   id: string;
   title: string;
   position: Coordinates;
+  /** Replaces the warning about a position that is out of reach. */
   warning?: string;
   /** Set if validation refused any of the waypoint's fields. */
   error?: string;

@@ -1,17 +1,12 @@
 import { HUNT_ARRIVAL_RADIUS_METERS, MAX_HUNT_STEP_COUNT, type Coordinates } from '@rambla/core';
 import type { ReactElement } from 'react';
 import { useFieldArray, useFormContext, useFormState, useWatch } from 'react-hook-form';
-import { useWalk } from '../../api/walks';
 import { FormTextField } from '../../components/FormTextField';
 import { Section } from '../../components/Section';
-import { getReachWarning, getWaypointError } from '../../waypoints/describeWaypoint';
+import { getWaypointError } from '../../waypoints/describeWaypoint';
 import { WaypointEditor } from '../../waypoints/WaypointEditor';
 import { getStepTitle, type HuntValues, type StepValues } from './huntEditor';
 import { StepFields } from './StepFields';
-
-function getTarget({ targetLat, targetLng }: StepValues): Coordinates {
-  return { lat: targetLat, lng: targetLng };
-}
 
 function createStep(id: string, { lat, lng }: Coordinates): StepValues {
   const texts = { clue: '', hint: '', question: '', choices: ['', ''] };
@@ -23,13 +18,11 @@ export function HuntForm(): ReactElement {
   const { append, move, remove } = useFieldArray({ control, name: 'steps' });
   const steps = useWatch({ control, name: 'steps' });
   const stepErrors = useFormState({ control, name: 'steps' }).errors.steps;
-  const { data: walk } = useWalk(steps.map(getTarget));
 
   const waypoints = steps.map((step, index) => ({
     id: step.id,
     title: getStepTitle(step),
-    position: getTarget(step),
-    warning: getReachWarning(walk, index, HUNT_ARRIVAL_RADIUS_METERS),
+    position: { lat: step.targetLat, lng: step.targetLng },
     error: getWaypointError(stepErrors?.[index], stepErrors?.[index]?.targetLat),
   }));
 
@@ -39,7 +32,6 @@ export function HuntForm(): ReactElement {
       waypoints={waypoints}
       maxCount={MAX_HUNT_STEP_COUNT}
       radiusMeters={HUNT_ARRIVAL_RADIUS_METERS}
-      walk={walk}
       listError={(stepErrors?.root ?? stepErrors)?.message}
       renderFields={(index) => <StepFields key={index} index={index} />}
       onAdd={(id, position) => append(createStep(id, position))}

@@ -3,11 +3,10 @@ import { MAX_TRAIL_STOP_COUNT, TRAIL_CHECK_IN_RADIUS_METERS, TRAIL_THEMES } from
 import type { ReactElement } from 'react';
 import { useFieldArray, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useMissingVenueIds } from '../../api/records';
-import { useWalk } from '../../api/walks';
 import { FieldRow } from '../../components/FieldRow';
 import { FormTextField } from '../../components/FormTextField';
 import { Section } from '../../components/Section';
-import { getReachWarning, getWaypointError } from '../../waypoints/describeWaypoint';
+import { getWaypointError } from '../../waypoints/describeWaypoint';
 import { WaypointEditor } from '../../waypoints/WaypointEditor';
 import { StopFields } from './StopFields';
 import { getStopTitle, THEME_LABELS, type TrailValues } from './trailEditor';
@@ -20,16 +19,13 @@ export function TrailForm(): ReactElement {
   const { append, move, remove } = useFieldArray({ control, name: 'stops' });
   const stops = useWatch({ control, name: 'stops' });
   const stopErrors = useFormState({ control, name: 'stops' }).errors.stops;
-  const { data: walk } = useWalk(stops.map(({ lat, lng }) => ({ lat, lng })));
   const missingVenueIds = useMissingVenueIds(stops.map(({ venueId }) => venueId));
 
   const waypoints = stops.map((stop, index) => ({
     id: stop.id,
     title: getStopTitle(stop),
     position: { lat: stop.lat, lng: stop.lng },
-    warning: missingVenueIds.includes(stop.venueId)
-      ? MISSING_VENUE_WARNING
-      : getReachWarning(walk, index, TRAIL_CHECK_IN_RADIUS_METERS),
+    warning: missingVenueIds.includes(stop.venueId) ? MISSING_VENUE_WARNING : undefined,
     error: getWaypointError(stopErrors?.[index], stopErrors?.[index]?.lat),
   }));
 
@@ -39,7 +35,6 @@ export function TrailForm(): ReactElement {
       waypoints={waypoints}
       maxCount={MAX_TRAIL_STOP_COUNT}
       radiusMeters={TRAIL_CHECK_IN_RADIUS_METERS}
-      walk={walk}
       listError={(stopErrors?.root ?? stopErrors)?.message}
       renderFields={(index) => <StopFields key={index} index={index} />}
       onAdd={(id, position, venue) =>
