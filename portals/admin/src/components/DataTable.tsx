@@ -26,6 +26,8 @@ const gridStyle = {
   borderRadius: `${radii.tile}px`,
   fontWeight: fontWeights.medium,
   '& .MuiDataGrid-columnHeaderTitle': { fontWeight: fontWeights.bold, color: 'text.secondary' },
+  // Lets the browser reuse the paint of unchanged rows while the table scrolls.
+  '& .MuiDataGrid-row': { contain: 'paint' },
   '& .MuiDataGrid-columnSeparator': { display: 'none' },
   '& :is(.MuiDataGrid-cell, .MuiDataGrid-columnHeader)': {
     px: 2,
@@ -38,8 +40,8 @@ export function DataTable<Row extends GridValidRowModel>(
   props: Readonly<DataTableProps<Row>>,
 ): ReactElement {
   const { label, toolbar, emptyState, ...gridProps } = props;
-  const isEmpty = gridProps.rows?.length === 0 && !gridProps.loading;
   const rowCount = gridProps.rowCount ?? gridProps.rows?.length ?? 0;
+  const isEmpty = rowCount === 0 && !gridProps.loading;
   return (
     <Stack sx={{ flex: 1, gap: 2 }}>
       {toolbar && (

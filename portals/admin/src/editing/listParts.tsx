@@ -3,7 +3,7 @@ import SearchOffIcon from '@mui/icons-material/SearchOffRounded';
 import { Button } from '@mui/material';
 import type { GridColDef } from '@mui/x-data-grid';
 import type { ContentKind } from '@rambla/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Link, useNavigate } from 'react-router';
 import { getRecordPath, type RecordOf } from '../api/records';
 import { EmptyState } from '../components/EmptyState';
@@ -33,10 +33,12 @@ export function NoMatchesState({ kind }: Readonly<{ kind: ContentKind }>): React
   );
 }
 
-function LastChangeCell({ record }: Readonly<{ record: RecordOf }>): ReactElement {
+const LastChangeCell = memo(function LastChangeCell({
+  record,
+}: Readonly<{ record: RecordOf }>): ReactElement {
   const formatInstant = useInstantFormatter();
   return <TextCell text={formatInstant(record.updatedAt)} detail={record.updatedBy} />;
-}
+});
 
 export function createLastChangeColumn<Row extends RecordOf>(): GridColDef<Row> {
   return {

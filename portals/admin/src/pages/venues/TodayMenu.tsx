@@ -1,30 +1,30 @@
 import ExpandIcon from '@mui/icons-material/ExpandMoreRounded';
 import { ButtonBase, Menu, MenuItem } from '@mui/material';
-import { getVenueStatus } from '@rambla/core';
+import type { CityTime } from '@rambla/core';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { saveRecord, type RecordOf } from '../../api/records';
 import { StatusChip } from '../../components/StatusChip';
-import { useCityTime } from '../../hooks/useCityTime';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { describeCurrentStatus } from './currentStatus';
 import { createOverrideFields, getActiveOverride } from './statusOverride';
 import { OVERRIDE_LABELS, type StatusOverride } from './venueLabels';
 
-const STATUS_CHIPS = {
-  open: { label: 'Open', tone: 'success' },
-  closed: { label: 'Closed', tone: 'error' },
-  unknown: { label: 'No hours', tone: 'neutral' },
-} as const;
+interface TodayMenuProps {
+  record: RecordOf<'venues'>;
+  cityTime: CityTime;
+}
 
 /** Shows a venue's current status, and overrides it for today without opening the editor. */
-export function TodayMenu({ record }: Readonly<{ record: RecordOf<'venues'> }>): ReactElement {
+export const TodayMenu = memo(function TodayMenu({
+  record,
+  cityTime,
+}: Readonly<TodayMenuProps>): ReactElement {
   const { id, revision, data: venue } = record;
   const [anchor, setAnchor] = useState<HTMLElement>();
   const showSnackbar = useSnackbar();
-  const cityTime = useCityTime();
   const activeOverride = getActiveOverride(venue, cityTime.date);
-  const chip = STATUS_CHIPS[getVenueStatus(venue, cityTime)];
-  const label = activeOverride === 'none' ? chip.label : OVERRIDE_LABELS[activeOverride];
+  const { label, tone } = describeCurrentStatus(venue, cityTime);
 
   const { mutate } = useMutation({
     mutationFn: (override: StatusOverride) =>
@@ -46,7 +46,7 @@ export function TodayMenu({ record }: Readonly<{ record: RecordOf<'venues'> }>):
         onClick={({ currentTarget }) => setAnchor(currentTarget)}
         sx={{ py: 1, borderRadius: 1, font: 'inherit', '& *': { cursor: 'inherit' } }}
       >
-        <StatusChip label={label} tone={chip.tone} />
+        <StatusChip label={label} tone={tone} />
         <ExpandIcon fontSize="small" color="action" />
       </ButtonBase>
       {anchor && (
@@ -67,4 +67,4 @@ export function TodayMenu({ record }: Readonly<{ record: RecordOf<'venues'> }>):
       )}
     </span>
   );
-}
+});

@@ -4,7 +4,7 @@ import PlaceIcon from '@mui/icons-material/PlaceOutlined';
 import ClockIcon from '@mui/icons-material/ScheduleRounded';
 import { styled } from '@mui/material';
 import { isVenueDetailMissing, VENUE_DETAILS, type Venue, type VenueDetail } from '@rambla/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 const DETAILS: Record<VenueDetail, { label: string; Icon: SvgIconComponent }> = {
   hours: { label: 'opening hours', Icon: ClockIcon },
@@ -22,7 +22,9 @@ const IconRow = styled('div')(({ theme: { vars } }) => ({
   '& .is-missing': { color: vars.palette.outline, opacity: 0.55 },
 }));
 
-export function VenueDetailIcons({ venue }: Readonly<{ venue: Venue }>): ReactElement {
+export const VenueDetailIcons = memo(function VenueDetailIcons({
+  venue,
+}: Readonly<{ venue: Venue }>): ReactElement {
   return (
     <IconRow>
       {VENUE_DETAILS.map((detail) => {
@@ -38,4 +40,4 @@ export function VenueDetailIcons({ venue }: Readonly<{ venue: Venue }>): ReactEl
       })}
     </IconRow>
   );
-}
+});

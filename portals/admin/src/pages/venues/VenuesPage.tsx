@@ -7,11 +7,12 @@ import { Link } from 'react-router';
 import { useVenuePage } from '../../api/records';
 import { DataTable } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
-import { PageHeader } from '../../components/PageHeader';
 import { ErrorState } from '../../components/ErrorState';
+import { PageHeader } from '../../components/PageHeader';
 import { AddButton, NoMatchesState, useRowClickHandler } from '../../editing/listParts';
+import { useCityTime } from '../../hooks/useCityTime';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
-import { venueColumns } from './venueColumns';
+import { createVenueColumns } from './venueColumns';
 import { VenueFilters } from './VenueFilters';
 
 const EMPTY_PAGE: VenuePage = { records: [], matchCount: 0, totalCount: 0, districts: [] };
@@ -42,6 +43,8 @@ export function VenuesPage(): ReactElement {
   const { sort, direction, page } = query;
   const { data, error, isPending, refetch } = useVenuePage(query);
   const venuePage = data ?? EMPTY_PAGE;
+  const cityTime = useCityTime();
+  const columns = useMemo(() => createVenueColumns(cityTime), [cityTime]);
   const handleRowClick = useRowClickHandler('venues');
   // The grid returns to its first page when it gets a new sort model.
   const sortModel = useMemo(
@@ -75,9 +78,9 @@ export function VenuesPage(): ReactElement {
           <VenueFilters query={query} districts={venuePage.districts} onChange={changeFilters} />
         }
         emptyState={renderEmptyState()}
-        columns={venueColumns}
+        columns={columns}
         rows={venuePage.records}
-        rowCount={data?.matchCount ?? page * VENUE_PAGE_SIZE}
+        rowCount={isPending ? page * VENUE_PAGE_SIZE : venuePage.matchCount}
         loading={isPending}
         paginationMode="server"
         paginationModel={{ page: page - 1, pageSize: VENUE_PAGE_SIZE }}
