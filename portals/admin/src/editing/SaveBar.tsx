@@ -2,6 +2,7 @@ import { Button, Stack, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { hasStatus } from '../api/ApiError';
+import { useIsUploadingPhoto } from '../api/photos';
 
 interface SaveBarProps {
   hasDrafts: boolean;
@@ -34,29 +35,37 @@ const barStyle = {
 export function SaveBar(props: Readonly<SaveBarProps>): ReactElement {
   const { hasDrafts, isDraft, isNew, isSaving, error, onSave } = props;
   const { isDirty, errors } = useFormState();
+  const isUploadingPhoto = useIsUploadingPhoto();
   const hasInvalidField = Object.keys(errors).length > 0;
   // The message outlasts the dialog in which the editor signs in again.
   const requestProblem = hasStatus(error, 401) ? 'Once signed in, save again.' : error?.message;
   const problem = hasInvalidField ? 'Check the marked fields.' : requestProblem;
-  const cleanStatus = isNew ? 'Not saved yet' : 'All changes saved';
   const saveLabel = hasDrafts ? 'Publish changes' : 'Save';
+
+  function describeStatus(): { text: string; color: string } {
+    if (isUploadingPhoto) return { text: 'Uploading the photo…', color: 'textSecondary' };
+    if (problem) return { text: `Not saved. ${problem}`, color: 'error' };
+    if (isDirty) return { text: 'Unsaved changes', color: 'warning' };
+    return { text: isNew ? 'Not saved yet' : 'All changes saved', color: 'textSecondary' };
+  }
+  const status = describeStatus();
 
   return (
     <Stack direction="row" sx={barStyle}>
-      <Typography
-        role="status"
-        variant="subtitle1"
-        color={problem ? 'error' : isDirty ? 'warning' : 'textSecondary'}
-        sx={{ flex: '1 1 160px' }}
-      >
-        {problem ? `Not saved. ${problem}` : isDirty ? 'Unsaved changes' : cleanStatus}
+      <Typography role="status" variant="subtitle1" color={status.color} sx={{ flex: '1 1 160px' }}>
+        {status.text}
       </Typography>
       {hasDrafts && !isDraft && (
         <Button variant="outlined" disabled={isSaving} onClick={() => onSave(true)}>
           Unpublish
         </Button>
       )}
-      <Button type="submit" variant={isDraft ? 'outlined' : 'contained'} loading={isSaving}>
+      <Button
+        type="submit"
+        variant={isDraft ? 'outlined' : 'contained'}
+        loading={isSaving}
+        disabled={isUploadingPhoto}
+      >
         {isDraft ? 'Save draft' : saveLabel}
       </Button>
       {isDraft && (

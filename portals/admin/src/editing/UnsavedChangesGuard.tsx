@@ -1,15 +1,19 @@
 import { useCallback, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useBeforeUnload, useBlocker } from 'react-router';
+import { useIsUploadingPhoto } from '../api/photos';
 import { ConfirmDialog } from '../components/ConfirmDialog';
 
 export function UnsavedChangesGuard(): ReactElement {
   const { isDirty } = useFormState();
+  const hasUnsavedWork = useIsUploadingPhoto() || isDirty;
   const blocker = useBlocker(({ currentLocation, nextLocation, historyAction }) => {
     const isDeletion = historyAction === 'PUSH' && nextLocation.state?.isDeletion;
-    return isDirty && !isDeletion && currentLocation.pathname !== nextLocation.pathname;
+    return hasUnsavedWork && !isDeletion && currentLocation.pathname !== nextLocation.pathname;
   });
-  useBeforeUnload(useCallback((event) => isDirty && event.preventDefault(), [isDirty]));
+  useBeforeUnload(
+    useCallback((event) => hasUnsavedWork && event.preventDefault(), [hasUnsavedWork]),
+  );
 
   return (
     <ConfirmDialog
