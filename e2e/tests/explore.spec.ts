@@ -96,6 +96,18 @@ test('the letter index jumps to the streets of a letter', async ({ page, phone }
   await expect(page.getByRole('button', { name: /^San José,/ })).toBeInViewport();
 });
 
+test('rows below the first screenful survive an update that follows a filter', async ({
+  page,
+  phone,
+}) => {
+  await phone.launch();
+
+  await phone.pressButton('Restaurant');
+  await phone.update({ isOnline: false });
+
+  await expect(page.getByTestId('venue-row').nth(6)).toBeVisible();
+});
+
 test('a long result list mounts only the rows near the viewport', async ({ page, phone }) => {
   const { venues } = createSampleContent(new Date(MONDAY_MORNING));
   const districtVenueCount = venues.filter(({ district }) => district === 'Centro').length;

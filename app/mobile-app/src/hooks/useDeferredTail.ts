@@ -1,19 +1,24 @@
-import { useDeferredValue, useMemo } from 'react';
-
-const NO_ITEMS: readonly never[] = [];
+import { useEffect, useMemo, useState } from 'react';
 
 /**
- * When `items` changes, returns its first `headCount` entries at once and the rest in a deferred
- * render, which the next keystroke can interrupt. Until then the tail keeps its previous entries,
- * so that their rows stay mounted. `items` must be memoised.
+ * When `items` changes, returns its first `headCount` entries at once and the rest a frame later.
+ * Until then the tail keeps its previous entries, so that their rows stay mounted. `items` must be
+ * memoised.
+ *
+ * It avoids `useDeferredValue`: FlashList updates its cell indices while it renders, so after an
+ * interrupted render it would read past the end of its previous data.
  */
 export function useDeferredTail<Item>(items: readonly Item[], headCount: number): readonly Item[] {
-  const deferredItems = useDeferredValue<readonly Item[]>(items, NO_ITEMS);
+  const [tailSource, setTailSource] = useState<readonly Item[]>([]);
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => setTailSource(items));
+    return () => cancelAnimationFrame(frameId);
+  }, [items]);
   return useMemo(
     () =>
-      deferredItems === items
+      tailSource === items
         ? items
-        : items.slice(0, headCount).concat(deferredItems.slice(headCount, items.length)),
-    [items, deferredItems, headCount],
+        : items.slice(0, headCount).concat(tailSource.slice(headCount, items.length)),
+    [items, tailSource, headCount],
   );
 }

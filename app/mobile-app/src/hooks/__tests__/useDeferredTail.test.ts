@@ -1,30 +1,38 @@
-import { renderHook } from '@testing-library/react-native';
+import { act, renderHook } from '@testing-library/react-native';
 import { useDeferredTail } from '../useDeferredTail';
 
 const HEAD_COUNT = 2;
 
-/** Returns what each render received, as one string per render. */
-function recordRenders(initialItems: string[], nextItems?: string[]) {
-  const renders: string[] = [];
-  const { rerender } = renderHook(
-    (items: string[]) => renders.push(useDeferredTail(items, HEAD_COUNT).join('')),
-    { initialProps: initialItems },
-  );
-  if (nextItems) {
-    renders.length = 0;
-    rerender(nextItems);
-  }
-  return renders;
+function renderLetters(letters: string) {
+  return renderHook((items: string[]) => useDeferredTail(items, HEAD_COUNT).join(''), {
+    initialProps: [...letters],
+  });
 }
 
-it('returns the head first on mount', () => {
-  expect(recordRenders([...'abcd'])).toEqual(['ab', 'abcd']);
+function waitForFrame() {
+  return act(() => new Promise<void>((resolve) => requestAnimationFrame(() => resolve())));
+}
+
+it('returns only the head on mount', () => {
+  expect(renderLetters('abcd').result.current).toBe('ab');
 });
 
-it('replaces the head before the tail', () => {
-  expect(recordRenders([...'abcd'], [...'wxyz'])).toEqual(['wxcd', 'wxyz']);
+it('returns every item after a frame', async () => {
+  const { result } = renderLetters('abcd');
+  await waitForFrame();
+  expect(result.current).toBe('abcd');
 });
 
-it('never returns more entries than the current items have', () => {
-  expect(recordRenders([...'abcd'], [...'x'])).toEqual(['x', 'x']);
+it('replaces the head before the tail', async () => {
+  const { result, rerender } = renderLetters('abcd');
+  await waitForFrame();
+  rerender([...'wxyz']);
+  expect(result.current).toBe('wxcd');
+});
+
+it('drops a tail that the new items are too short for', async () => {
+  const { result, rerender } = renderLetters('abcd');
+  await waitForFrame();
+  rerender([...'x']);
+  expect(result.current).toBe('x');
 });
