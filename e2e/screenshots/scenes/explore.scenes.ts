@@ -79,6 +79,7 @@ export const scenes: Scene[] = [
       await context.phone.pressButton('Restaurant');
       await context.phone.update({ isOnline: false });
       await context.page.getByTestId('last-updated').waitFor();
+      await context.page.getByTestId('venue-row').nth(5).waitFor();
     },
   },
   createSearchScene('explore-search', 'caf', 'venue-row'),
@@ -100,6 +101,17 @@ export const scenes: Scene[] = [
     },
     'venue-status',
   ),
+  {
+    name: 'venue-row-long-word',
+    async prepare({ page, phone }) {
+      const venue = { ...longestNameVenue, name: 'Otorrinolaringología' };
+      await phone.launch({ path: `venues/${venue.id}`, content: { venues: [venue] } });
+      await page.getByTestId('favourite-button').click();
+      await page.getByTestId('favourite-button').and(page.locator('[aria-checked=true]')).waitFor();
+      await phone.restart('favourites');
+      await page.getByTestId('venue-row').waitFor();
+    },
+  },
   {
     name: 'venue-no-longer-listed',
     async prepare({ page, phone }) {

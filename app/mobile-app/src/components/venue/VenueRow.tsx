@@ -9,6 +9,9 @@ import { OfferBadge } from './OfferBadge';
 import { VenueArtwork } from './VenueArtwork';
 import { StatusLine } from './VenueStatusLabel';
 
+/** With less width beside the distance, as with enlarged text, the name takes the whole line. */
+const MIN_NAME_WIDTH = 120;
+
 interface VenueRowProps {
   venue: Venue;
   /** Pass a stable function, so that the row isn't rendered again with its list. */
@@ -93,11 +96,11 @@ const styles = StyleSheet.create({
   details: { flex: 1, gap: 1 },
   titleLine: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'baseline',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
   },
-  name: { minWidth: 0 },
+  name: { flexGrow: 1, flexBasis: MIN_NAME_WIDTH, minWidth: 0 },
   distance: { flexShrink: 0 },
   trailing: { flexDirection: 'row', marginLeft: -spacing.md, marginRight: spacing.sm },
 });
