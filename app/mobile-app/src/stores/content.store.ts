@@ -1,11 +1,16 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { contentUpdateSchema, type Content, type Venue } from '@rambla/core';
-import { createApiClient } from '@/services/api/apiClient';
+import { contentUpdateSchema, type Content, type ContentUpdate, type Venue } from '@rambla/core';
+import { createApiClient, type ResponseSchema } from '@/services/api/apiClient';
 import { applyContentUpdate, EMPTY_CONTENT } from '@/services/content/applyContentUpdate';
 import { createContentCache, type ContentSnapshot } from '@/services/content/contentCache';
 import type { AppServices, Unsubscribe } from '@/services/services.types';
 
 export const MAX_CONTENT_AGE_MS = 60 * 60 * 1000;
+
+/** Builds the schema when the response arrives, so that a launch with a stale cache doesn't. */
+const lazyUpdateSchema: ResponseSchema<ContentUpdate> = {
+  safeParse: (body) => contentUpdateSchema.safeParse(body),
+};
 
 export interface ContentState extends Content {
   venuesById: ReadonlyMap<string, Venue>;
@@ -59,7 +64,7 @@ export function createContentStore(services: ContentServices): ContentStore {
 
     async function downloadSnapshot(): Promise<ContentSnapshot> {
       const path = cursor ? `/content?since=${encodeURIComponent(cursor)}` : '/content';
-      const update = await apiClient.requestJson({ path }, contentUpdateSchema);
+      const update = await apiClient.requestJson({ path }, lazyUpdateSchema);
       return {
         content: applyContentUpdate(get(), update),
         cursor: update.cursor,

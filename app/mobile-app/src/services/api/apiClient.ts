@@ -14,9 +14,11 @@ export interface ApiRequest {
   token?: string;
 }
 
+export type ResponseSchema<Body> = Pick<z.ZodType<Body>, 'safeParse'>;
+
 /** Both methods reject with an `ApiError`. */
 export interface ApiClient {
-  requestJson<Body>(request: ApiRequest, responseSchema: z.ZodType<Body>): Promise<Body>;
+  requestJson<Body>(request: ApiRequest, responseSchema: ResponseSchema<Body>): Promise<Body>;
   /** For calls that the API answers with 202 or 204. */
   sendRequest(request: ApiRequest): Promise<void>;
 }

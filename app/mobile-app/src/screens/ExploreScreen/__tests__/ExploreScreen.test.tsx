@@ -1,4 +1,4 @@
-import { BackHandler } from 'react-native';
+import { BackHandler, RefreshControl } from 'react-native';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import {
   CITY_CENTER,
@@ -7,6 +7,7 @@ import {
   createVenue,
   moveNorth,
 } from '@rambla/dev/src/testing/contentFixtures';
+import { createInMemoryStorage } from '@rambla/dev/src/testing/inMemoryStorage';
 import { flushAsyncWork, renderApp } from '../../../../test/renderApp';
 
 const content = {
@@ -173,6 +174,62 @@ describe('searching', () => {
     const [, handleBackPress] = addEventListener.mock.lastCall!;
     await act(async () => void (handleBackPress as () => boolean)());
     expect(screen.getByText('Streets A–Z')).toBeOnTheScreen();
+  });
+});
+
+describe('leaving and entering the search', () => {
+  it('removes the streets from behind the results', async () => {
+    await renderApp({ content });
+    await search('brasil');
+    expect(screen.queryByTestId('street-row')).toBeNull();
+  });
+
+  it('returns to the streets on a tap on the Explore tab', async () => {
+    await renderApp({ content });
+    await search('brasil');
+    await press(screen.getByRole('tab', { name: 'Explore' }));
+    expect(screen.getByText('Streets A–Z')).toBeOnTheScreen();
+  });
+});
+
+describe('pull to refresh', () => {
+  async function pullToRefresh() {
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    await flushAsyncWork();
+  }
+
+  it('downloads the changes although the cache is fresh', async () => {
+    const serverContent = { ...content };
+    await renderApp({ content: serverContent });
+    serverContent.venues = [createVenue({ street: 'Yaguarón' })];
+    await pullToRefresh();
+    expect(getListedNames('street-row')).toEqual(['Yaguarón']);
+  });
+
+  it('stops the spinner when the download fails', async () => {
+    const app = await renderApp({ content });
+    await app.updatePhone({ isOnline: false });
+    await pullToRefresh();
+    expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
+  });
+});
+
+describe('loading', () => {
+  it('shows no skeleton while the cache is read', async () => {
+    const contentStorage = {
+      ...createInMemoryStorage(),
+      readCollection: () => new Promise<never>(() => undefined),
+    };
+    await renderApp({ services: { contentStorage } });
+    expect(screen.queryByTestId('skeleton')).toBeNull();
+  });
+
+  it('shows the skeleton during the first download', async () => {
+    let failRequest!: (error: Error) => void;
+    const fetch = () => new Promise<Response>((_resolve, reject) => (failRequest = reject));
+    await renderApp({ services: { fetch } });
+    expect(screen.getByTestId('skeleton')).toBeOnTheScreen();
+    await act(async () => failRequest(new TypeError('Network request failed')));
   });
 });
 
