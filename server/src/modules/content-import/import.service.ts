@@ -11,6 +11,7 @@ import { HttpError } from '../../http/HttpError';
 import type { ContentChange } from '../content/content.types';
 import { listRecords } from '../content/records.repository';
 import { writeContent } from '../content/writeContent';
+import { findLatestRevisions } from '../history/history.repository';
 import { createJsonSource } from './createJsonSource';
 import { FileError } from './FileError';
 import { readCsv } from './files/csv';
@@ -68,7 +69,8 @@ function summarizeRows(
 async function planImport(pool: Pool, request: ImportRequest): Promise<ImportPlan> {
   const { kind, isFromCityFiles, ignoredColumns, planRows } = await readSource(request);
   const records = await listRecords(pool, kind, { includeDeleted: true });
-  const plannedRows = await planRows(records, request);
+  const revisionsByOthers = await findLatestRevisions(pool, kind, request.author);
+  const plannedRows = await planRows(records, { city: request.city, revisionsByOthers });
   return {
     report: { kind, ignoredColumns, ...summarizeRows(plannedRows), isApplied: false },
     changes: plannedRows.flatMap(({ change }) => change ?? []),

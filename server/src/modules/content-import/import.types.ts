@@ -1,5 +1,6 @@
 import type { City, ContentKind, ImportRowResult } from '@rambla/core';
 import type { ContentChange, ContentRecord } from '../content/content.types';
+import type { Revision } from '../history/history.repository';
 
 export interface ImportRequest {
   fileName: string;
@@ -22,7 +23,8 @@ export interface SheetRow {
 
 export interface PlanContext {
   city: City;
-  author: string;
+  /** By record id, the latest revision that the importing author did not write. */
+  revisionsByOthers: ReadonlyMap<string, Revision>;
 }
 
 export interface PlannedRow extends ImportRowResult {

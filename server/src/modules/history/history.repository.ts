@@ -9,18 +9,20 @@ import type { Queryable } from '../../database/pool';
 
 export interface HistoryFilter {
   kind?: ContentKind;
+  recordId?: string;
   action?: HistoryAction;
   /** Part of a record's title or of an author. */
   search?: string;
 }
 
-/** Takes `toFilterValues` as $1 to $4. */
+/** Takes `toFilterValues` as $1 to $5. */
 const MATCHES_FILTER = `
   ($1::text IS NULL OR history.kind = $1) AND ($2::text IS NULL OR history.action = $2)
-  AND (strpos(history.search_text, $3) > 0 OR strpos(lower(versions.author), $4) > 0)`;
+  AND (strpos(history.search_text, $3) > 0 OR strpos(lower(versions.author), $4) > 0)
+  AND ($5::text IS NULL OR history.record_id = $5)`;
 
-function toFilterValues({ kind, action, search = '' }: HistoryFilter): unknown[] {
-  return [kind, action, normalizeSearchText(search), search.toLowerCase()];
+function toFilterValues({ kind, recordId, action, search = '' }: HistoryFilter): unknown[] {
+  return [kind, action, normalizeSearchText(search), search.toLowerCase(), recordId];
 }
 
 /** Returns the change sets that have a matching entry, newest first. */
@@ -35,8 +37,8 @@ export async function listChangeSets(
        SELECT count(*)::integer AS "entryCount" FROM content_history history
        WHERE history.version = versions.version AND ${MATCHES_FILTER}
      ) entries
-     WHERE "entryCount" > 0 AND ($5::integer IS NULL OR version < $5)
-     ORDER BY version DESC LIMIT $6`,
+     WHERE "entryCount" > 0 AND ($6::integer IS NULL OR version < $6)
+     ORDER BY version DESC LIMIT $7`,
     [...toFilterValues(filter), beforeVersion, limit],
   );
   return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
@@ -55,12 +57,36 @@ export async function listEntries(
      FROM content_versions versions
      CROSS JOIN LATERAL (
        SELECT * FROM content_history history
-       WHERE history.version = versions.version AND position > $6 AND ${MATCHES_FILTER}
-       ORDER BY position LIMIT $7
+       WHERE history.version = versions.version AND position > $7 AND ${MATCHES_FILTER}
+       ORDER BY position LIMIT $8
      ) entries
      JOIN content_records records ON (records.kind, records.id) = (entries.kind, record_id)
-     WHERE versions.version = ANY($5) ORDER BY position`,
+     WHERE versions.version = ANY($6) ORDER BY position`,
     [...toFilterValues(filter), range.versions, range.afterPosition ?? -1, range.limit],
   );
   return rows;
+}
+
+export interface Revision {
+  revision: number;
+  author: string;
+}
+
+/** Returns, by record id, the latest revision whose author is not `excludedAuthor`. */
+export async function findLatestRevisions(
+  database: Queryable,
+  kind: ContentKind,
+  excludedAuthor: string,
+): Promise<Map<string, Revision>> {
+  // Each revision has exactly one history entry.
+  const { rows } = await database.query<Revision & { id: string }>(
+    `SELECT DISTINCT ON (id) id, revision, author FROM (
+       SELECT record_id AS id, author,
+              row_number() OVER (PARTITION BY record_id ORDER BY version)::integer AS revision
+       FROM content_history JOIN content_versions USING (version) WHERE kind = $1
+     ) revisions
+     WHERE author <> $2 ORDER BY id, revision DESC`,
+    [kind, excludedAuthor],
+  );
+  return new Map(rows.map((row) => [row.id, row]));
 }

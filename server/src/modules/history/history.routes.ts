@@ -12,6 +12,7 @@ const ENTRY_PAGE_SIZE = 50;
 const integerSchema = z.coerce.number().pipe(z.int32());
 const filterSchema = z.object({
   kind: z.enum(CONTENT_KINDS).optional(),
+  recordId: idSchema.optional(),
   action: z.enum(HISTORY_ACTIONS).optional(),
   search: createTextSchema(200).optional(),
 });

@@ -100,6 +100,26 @@ describe('a sheet with ids', () => {
       { column: 'Revision', message: expect.stringContaining(BEN) },
     ]);
   });
+
+  it("does not undo another editor's change that the importer's own edit followed", async () => {
+    await importJson([createVenue()]);
+    await editFirstVenue({ name: 'By Ben' });
+    await importCsv('ID,Phone', 'venue-a,2900 1234');
+    const { rows } = await importCsv('ID,Name,Revision', 'venue-a,Venue A,1');
+
+    expect(rows[0]?.problems).toEqual([
+      { column: 'Revision', message: expect.stringContaining(BEN) },
+    ]);
+  });
+
+  it('can be corrected and imported again by the same editor', async () => {
+    await importJson([createVenue()]);
+    await editFirstVenue({ name: 'By Ben' });
+    await importCsv('ID,Phone,Revision', 'venue-a,1,2');
+    await importCsv('ID,Phone,Revision', 'venue-a,2,2');
+
+    expect(await listVenues()).toMatchObject([{ phone: '2' }]);
+  });
 });
 
 describe('a newer city build', () => {

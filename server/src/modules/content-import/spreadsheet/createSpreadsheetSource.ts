@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ImportProblem } from '@rambla/core';
 import type { ContentRecord } from '../../content/content.types';
+import type { Revision } from '../../history/history.repository';
 import { assertRowCount, FileError } from '../FileError';
 import type { ImportSource, PlanContext, PlannedRow, SheetRow } from '../import.types';
 import { mapInBatches } from '../mapInBatches';
@@ -20,14 +21,14 @@ const AMBIGUOUS_MATCH: ImportProblem = {
 /** An old export must not undo what another editor has changed since. */
 function findStaleRevision(
   { texts }: VenueRow,
-  record: VenueRecord,
-  author: string,
+  revisionByOther: Revision | undefined,
 ): ImportProblem | undefined {
-  const isStale = Boolean(texts.revision) && Number(texts.revision) < record.revision;
-  if (!isStale || record.updatedBy === author) return undefined;
+  const isStale =
+    revisionByOther && texts.revision && Number(texts.revision) < revisionByOther.revision;
+  if (!isStale) return undefined;
   return {
     column: 'Revision',
-    message: `${record.updatedBy} changed this venue after the export. Remove the row to keep their change, or empty this cell to overwrite it.`,
+    message: `${revisionByOther.author} changed this venue after the export. Remove the row to keep their change, or empty this cell to overwrite it.`,
   };
 }
 
@@ -35,7 +36,7 @@ function planVenueRows(
   rows: VenueRow[],
   header: Header,
   records: VenueRecord[],
-  { city, author }: PlanContext,
+  { city, revisionsByOthers }: PlanContext,
 ): Promise<PlannedRow[]> {
   const recordsById = new Map(records.map((record) => [record.id, record]));
   const matches = matchVenues(rows, header, recordsById);
@@ -59,7 +60,7 @@ function planVenueRows(
     const values = applyVenueRow(venueRow, record?.data);
     const plannedRow = planRow({ ...label, ...values, kind: 'venues', id }, record, city);
     const staleRevision =
-      record && plannedRow.change && findStaleRevision(venueRow, record, author);
+      plannedRow.change && findStaleRevision(venueRow, revisionsByOthers.get(id));
     return staleRevision ? refuseRow(label, [staleRevision]) : plannedRow;
   });
 }

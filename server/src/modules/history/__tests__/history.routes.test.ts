@@ -125,3 +125,11 @@ it.each(['beforeVersion=1e30', 'search=%00', 'kind=users'])(
     await createClient().get(`/history?${query}`).expect(400);
   },
 );
+
+it("lists only one record's changes if given its id", async () => {
+  await importVenues(5);
+
+  expect(await fetchEntries({ kind: 'venues', recordId: 'venue-4' })).toMatchObject([
+    { title: 'Venue 4' },
+  ]);
+});
