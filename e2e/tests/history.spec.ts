@@ -41,3 +41,12 @@ test('a large change shows its other entries on request', async ({ page, apis })
 
   await expect(page.getByRole('link', { name: /^Venue \d$/ })).toHaveCount(5);
 });
+
+test("a venue's History link lists only that venue", async ({ page, apis }) => {
+  const venues = [1, 2].map((id) => createVenue({ id: `v${id}`, name: `Venue ${id}` }));
+  await new BackOffice(page).launch(await apis.startServer({ content: { venues } }), 'venues/v2');
+
+  await page.getByRole('main').getByRole('link', { name: 'History' }).click();
+
+  await expect(page.getByRole('link', { name: /^Venue \d$/ })).toHaveText(['Venue 2']);
+});

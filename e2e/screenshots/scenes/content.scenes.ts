@@ -58,6 +58,9 @@ export const scenes: Scene[] = [
   createScene('overview', 'Needs attention', (context) => openEditedGuide(context, '')),
   createScene('overview-empty', 'no venues yet', (context) => openEmptyGuide(context, '')),
   createScene('history', 'Unpublished', (context) => openEditedGuide(context, 'history')),
+  createScene('history-record', 'Opening hours', (context) =>
+    openEditedGuide(context, `history?kind=venues&recordId=${venues[0]!.id}`),
+  ),
   createScene('history-empty', 'Nothing has changed', (context) =>
     openEmptyGuide(context, 'history'),
   ),

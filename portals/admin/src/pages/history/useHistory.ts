@@ -11,9 +11,9 @@ import { requestJson } from '../../api/client';
 import { useSnackbar } from '../../hooks/useSnackbar';
 
 /** An empty value doesn't filter. */
-export type HistoryFilter = Record<'search' | 'kind' | 'action', string>;
+export type HistoryFilter = Record<'search' | 'kind' | 'recordId' | 'action', string>;
 
-export const NO_FILTER: HistoryFilter = { search: '', kind: '', action: '' };
+export const NO_FILTER: HistoryFilter = { search: '', kind: '', recordId: '', action: '' };
 
 export function useChangeSets(filter: HistoryFilter): UseInfiniteQueryResult<ChangeSet[]> {
   return useInfiniteQuery({
