@@ -1,10 +1,7 @@
-import { promisify } from 'node:util';
-import { gunzip } from 'node:zlib';
+import { createGunzip } from 'node:zlib';
 import { Router } from 'express';
 import { createContentService } from './content.service';
 import type { ContentRepository } from './content.types';
-
-const decompress = promisify(gunzip);
 
 export function createContentRouter(repository: ContentRepository): Router {
   const service = createContentService(repository);
@@ -13,11 +10,12 @@ export function createContentRouter(repository: ContentRepository): Router {
     const { since } = request.query;
     const update = await service.getCompressedUpdate(typeof since === 'string' ? since : undefined);
 
-    const acceptsGzip = request.acceptsEncodings('gzip') === 'gzip';
-    const body = acceptsGzip ? update : await decompress(update);
-    if (acceptsGzip) response.set('Content-Encoding', 'gzip');
-    response.type('json').vary('Accept-Encoding');
-    response.set({ 'Cache-Control': 'no-store', 'Content-Length': String(body.length) });
-    response.end(body);
+    response.type('json').vary('Accept-Encoding').set('Cache-Control', 'no-store');
+    if (request.acceptsEncodings('gzip')) {
+      response.set('Content-Encoding', 'gzip').send(update);
+    } else {
+      // Streamed, because the JSON is ten times the size of `update`.
+      createGunzip().end(update).pipe(response);
+    }
   });
 }

@@ -13,7 +13,10 @@ export interface ContentService {
 
 export function createContentService(repository: ContentRepository): ContentService {
   // Holds promises, so that concurrent requests share one query and one compression.
-  const updates = new LRUCache<string, Promise<Buffer>>({ max: MAX_CACHED_UPDATE_COUNT });
+  const updates = new LRUCache<number | 'snapshot', Promise<Buffer>>({
+    max: MAX_CACHED_UPDATE_COUNT,
+  });
+  let cachedCursor: string | undefined;
 
   async function buildUpdate(sinceVersion: number | undefined): Promise<Buffer> {
     const gzip = createGzip({ level: constants.Z_BEST_COMPRESSION });
@@ -27,8 +30,10 @@ export function createContentService(repository: ContentRepository): ContentServ
     async getCompressedUpdate(cursor) {
       // Every request asks for the current cursor, so a write by another instance shows at once.
       const { currentCursor, sinceVersion } = await repository.resolveCursor(cursor);
-      const key = `${sinceVersion ?? 'snapshot'}:${currentCursor}`;
+      if (currentCursor !== cachedCursor) updates.clear();
+      cachedCursor = currentCursor;
 
+      const key = sinceVersion ?? 'snapshot';
       let update = updates.get(key);
       if (!update) {
         update = buildUpdate(sinceVersion);

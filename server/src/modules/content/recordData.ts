@@ -14,7 +14,7 @@ const GENERATED_FIELDS = new Set(['id', 'updatedAt']);
 
 export function getFieldChanges(previousData: object, nextData: object): FieldChange[] {
   const fieldChanges: FieldChange[] = [];
-  for (const field of Object.keys({ ...previousData, ...nextData })) {
+  for (const field of Object.keys({ ...nextData, ...previousData })) {
     const before: unknown = Reflect.get(previousData, field);
     const after: unknown = Reflect.get(nextData, field);
     if (before === after || GENERATED_FIELDS.has(field)) continue;

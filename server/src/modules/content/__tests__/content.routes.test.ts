@@ -172,6 +172,16 @@ describe('the cached snapshot', () => {
     for (const app of instances) expect((await fetchUpdate(app)).venues).toHaveLength(1);
   });
 
+  it('is sent uncompressed to a client that does not accept gzip', async () => {
+    await saveVenue();
+    const response = await request(createInstance())
+      .get('/content')
+      .set('Accept-Encoding', 'identity');
+
+    expect(response.headers['content-encoding']).toBeUndefined();
+    expect(response.body.venues).toHaveLength(1);
+  });
+
   it('does not keep a failed read', async () => {
     const repository = createContentRepository(database.pool);
     vi.spyOn(repository, 'writeUpdateJson').mockRejectedValueOnce(
