@@ -217,6 +217,14 @@ test('dragging a pin moves its stop', async ({ office, server }) => {
   expect(stops.map(({ lng }) => lng > CITY_CENTER.lng)).toEqual([false, true, false]);
 });
 
+test('a double click on the map adds one stop', async ({ office, server }) => {
+  await office.launch(server, 'trails/new');
+
+  await office.page.getByRole('application').dblclick();
+
+  await expect(office.page.getByRole('listitem', { name: /^stop \d/ })).toHaveCount(1);
+});
+
 test('Enter on the map adds a stop', async ({ office, server }) => {
   await office.launch(server, 'trails/new');
 

@@ -89,6 +89,18 @@ test('closing the tab asks before it discards typing', async ({ office }) => {
   await (await dialog).accept();
 });
 
+test('a double click on Save does not conflict with itself', async ({ office }) => {
+  const revisions: number[] = [];
+  office.page.on('request', (request) => {
+    if (request.method() === 'PUT') revisions.push(request.postDataJSON().baseRevision);
+  });
+
+  await office.page.getByRole('button', { name: 'Save' }).dblclick();
+  await office.page.getByText('All changes saved').waitFor();
+
+  expect(revisions).toEqual([...new Set(revisions)]);
+});
+
 test('an edit survives an expired session', async ({ office, server }) => {
   await server.pool!.query('DELETE FROM editor_sessions');
 

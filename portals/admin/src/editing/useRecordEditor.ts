@@ -58,6 +58,8 @@ export function useRecordEditor<Kind extends ContentKind, Values extends FieldVa
   const [record, setRecord] = useState(initialRecord);
   const [conflict, setConflict] = useState<Conflict<Kind, Values>>();
   const isSavingDraft = useRef(false);
+  // `mutation.isPending` changes too late for the second click of a double click.
+  const isSubmitting = useRef(false);
   const baseValues = record ? toValues(record.data) : definition.emptyValues;
   const baseRevision = record?.revision ?? 0;
 
@@ -106,7 +108,11 @@ export function useRecordEditor<Kind extends ContentKind, Values extends FieldVa
     }
   }
 
-  const mutation = useMutation({ mutationFn: submit });
+  function endSubmission(): void {
+    isSubmitting.current = false;
+  }
+
+  const mutation = useMutation({ mutationFn: submit, onSettled: endSubmission });
 
   const restoration = useMutation({
     async mutationFn() {
@@ -118,11 +124,16 @@ export function useRecordEditor<Kind extends ContentKind, Values extends FieldVa
   });
 
   function save(isDraft: boolean): void {
-    if (mutation.isPending) return;
+    if (isSubmitting.current) return;
+    isSubmitting.current = true;
     isSavingDraft.current = isDraft;
     mutation.reset();
-    void form.handleSubmit(() =>
-      mutation.mutate(isDraft, { onSuccess: (savedRecord) => savedRecord && onSaved(savedRecord) }),
+    void form.handleSubmit(
+      () =>
+        mutation.mutate(isDraft, {
+          onSuccess: (savedRecord) => savedRecord && onSaved(savedRecord),
+        }),
+      endSubmission,
     )();
   }
 

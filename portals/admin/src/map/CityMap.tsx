@@ -33,7 +33,10 @@ interface MapBehaviourProps {
 
 function MapBehaviour({ label, focusPoint, onPick }: Readonly<MapBehaviourProps>): null {
   const map = useMapEvents({
-    click: ({ latlng }) => onPick(roundCoordinates(latlng)),
+    click({ latlng, originalEvent }) {
+      const isRepeatedClick = originalEvent.detail > 1;
+      if (!isRepeatedClick) onPick(roundCoordinates(latlng));
+    },
     keydown({ originalEvent: { key, target } }) {
       const isEnterOnMap = key === 'Enter' && target === map.getContainer();
       if (isEnterOnMap) onPick(roundCoordinates(map.getCenter()));
@@ -92,7 +95,7 @@ export function CityMap(props: Readonly<CityMapProps>): ReactElement {
         maxBounds={latLngBounds(toLatLngBounds(bounds)).pad(BOUNDS_PADDING_RATIO)}
         minZoom={tiles.minZoom + 1}
         maxZoom={MAX_ZOOM}
-        // Each half of a double click would also pick a point.
+        // The first click of a double click picks a point.
         doubleClickZoom={false}
         scrollWheelZoom={hasWheelZoom}
         zoomControl={false}
