@@ -81,6 +81,19 @@ test('text that is not a time is refused beside the field', async ({ office, ser
   await expect(office.getField('Until (optional)')).toHaveAccessibleDescription(/Use HH:mm/);
 });
 
+test('Enter in the venue search picks the first match', async ({ office, server }) => {
+  await office.launch(server, 'offers/new');
+  const search = office.page.getByRole('combobox', { name: 'Venue' });
+  for (const { name } of [bookshop, cafe]) {
+    await search.fill(name);
+    await expect(office.page.getByRole('option')).toHaveText([new RegExp(name)]);
+  }
+
+  await search.press('Enter');
+
+  await expect(office.page.getByRole('region', { name: 'Preview' })).toContainText(cafe.name);
+});
+
 test('Enter in a field saves a draft without publishing it', async ({ office, server }) => {
   await office.launch(server, 'offers/new');
   await fillOffer(office);

@@ -1,6 +1,6 @@
 import { Autocomplete, Stack, TextField, Typography, type TextFieldProps } from '@mui/material';
 import type { Venue } from '@rambla/core';
-import { useState, type ReactElement } from 'react';
+import { useState, type KeyboardEvent, type ReactElement } from 'react';
 import { useVenuePage } from '../api/records';
 import { formatAddress } from '../pages/venues/venueLabels';
 import { VenueThumbnail } from './VenueThumbnail';
@@ -19,10 +19,17 @@ export function VenuePicker(props: Readonly<VenuePickerProps>): ReactElement {
   const { data, error, isPending, isPlaceholderData } = useVenuePage({ search });
   const venues = data?.records.slice(0, MAX_OPTION_COUNT).map((record) => record.data) ?? [];
 
+  /** Enter never submits the enclosing form, and never picks a match of the previous search. */
+  function handleKeyDown(event: KeyboardEvent & { defaultMuiPrevented?: boolean }): void {
+    if (event.key !== 'Enter') return;
+    event.preventDefault();
+    event.defaultMuiPrevented = isPlaceholderData;
+  }
+
   return (
     <Autocomplete
       fullWidth
-      autoHighlight={!isPlaceholderData}
+      autoHighlight
       disabled={disabled}
       options={venues}
       value={value}
@@ -30,12 +37,12 @@ export function VenuePicker(props: Readonly<VenuePickerProps>): ReactElement {
       loading={isPending}
       noOptionsText={error?.message ?? 'No venues match'}
       filterOptions={(options) => options}
-      getOptionKey={({ id }) => id}
+      // Autocomplete keeps its highlight at an index when as many options replace the previous ones.
+      getOptionKey={(venue) => venues.indexOf(venue)}
       getOptionLabel={({ name }) => name}
       isOptionEqualToValue={(a, b) => a.id === b.id}
       onInputChange={(_, text, reason) => reason === 'input' && setSearch(text)}
-      // Without a highlighted option, Enter would submit the enclosing form.
-      onKeyDown={(event) => event.key === 'Enter' && event.preventDefault()}
+      onKeyDown={handleKeyDown}
       onClose={() => setSearch(undefined)}
       onChange={(_, venue) => onChange(venue)}
       renderInput={(inputProps) => (
