@@ -3,7 +3,7 @@ import { useCallback, useState, type ReactElement, type ReactNode } from 'react'
 import { SnackbarContext, type ShowSnackbar, type SnackbarAction } from '../hooks/useSnackbar';
 
 const DISPLAY_DURATION_MS = 6000;
-const SAVE_BAR_CLEARANCE = '64px';
+const SAVE_BAR_CLEARANCE = { xs: '104px', sm: '64px' };
 
 interface Notification {
   key: number;

@@ -55,24 +55,26 @@ export function SaveBar(props: Readonly<SaveBarProps>): ReactElement {
       <Typography role="status" variant="subtitle1" color={status.color} sx={{ flex: '1 1 160px' }}>
         {status.text}
       </Typography>
-      {hasDrafts && !isDraft && (
-        <Button variant="outlined" disabled={isSaving} onClick={() => onSave(true)}>
-          Unpublish
+      <Stack direction="row" sx={{ gap: 1 }}>
+        {hasDrafts && !isDraft && (
+          <Button variant="outlined" disabled={isSaving} onClick={() => onSave(true)}>
+            Unpublish
+          </Button>
+        )}
+        <Button
+          type="submit"
+          variant={isDraft ? 'outlined' : 'contained'}
+          loading={isSaving}
+          disabled={isUploadingPhoto}
+        >
+          {isDraft ? 'Save draft' : saveLabel}
         </Button>
-      )}
-      <Button
-        type="submit"
-        variant={isDraft ? 'outlined' : 'contained'}
-        loading={isSaving}
-        disabled={isUploadingPhoto}
-      >
-        {isDraft ? 'Save draft' : saveLabel}
-      </Button>
-      {isDraft && (
-        <Button variant="contained" disabled={isSaving} onClick={() => onSave(false)}>
-          Publish
-        </Button>
-      )}
+        {isDraft && (
+          <Button variant="contained" disabled={isSaving} onClick={() => onSave(false)}>
+            Publish
+          </Button>
+        )}
+      </Stack>
     </Stack>
   );
 }
