@@ -1,7 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
 
+/** Long enough for the head to be painted first. */
+export const TAIL_DELAY_MS = 50;
+
 /**
- * When `items` changes, returns its first `headCount` entries at once and the rest a frame later.
+ * When `items` changes, returns its first `headCount` entries at once and the rest after a delay.
  * Until then the tail keeps its previous entries, so that their rows stay mounted. `items` must be
  * memoised.
  *
@@ -11,8 +14,8 @@ import { useEffect, useMemo, useState } from 'react';
 export function useDeferredTail<Item>(items: readonly Item[], headCount: number): readonly Item[] {
   const [tailSource, setTailSource] = useState<readonly Item[]>([]);
   useEffect(() => {
-    const frameId = requestAnimationFrame(() => setTailSource(items));
-    return () => cancelAnimationFrame(frameId);
+    const timeoutId = setTimeout(() => setTailSource(items), TAIL_DELAY_MS);
+    return () => clearTimeout(timeoutId);
   }, [items]);
   return useMemo(
     () =>

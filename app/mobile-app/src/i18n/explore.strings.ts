@@ -3,6 +3,7 @@ export const exploreStrings = {
   subtitle: 'street by street.',
   searchLabel: 'Search places, streets and districts',
   searchPlaceholder: 'Place, street or district',
+  shortSearchPlaceholder: 'Search',
   openNow: 'Open now',
   allTypes: 'All types',
   allTypesTitle: 'What are you looking for?',

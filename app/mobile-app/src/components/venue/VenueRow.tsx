@@ -2,14 +2,15 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDistance, getVenueTypeLabel, type Venue } from '@rambla/core';
 import { sizes, spacing } from '@rambla/tokens';
-import { Text, Touchable } from '@/components/ui';
+import { Badge, Text, Touchable } from '@/components/ui';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useStatusText } from '@/hooks/useStatusText';
-import { formatStreetAddress, formatVenueLabel } from '@/i18n/venue.strings';
+import { formatStreetAddress, formatVenueLabel, venueStrings } from '@/i18n/venue.strings';
 import { OfferBadge } from './OfferBadge';
 import { VenueArtwork } from './VenueArtwork';
 import { StatusLine } from './VenueStatusLabel';
 
-/** With less width beside the distance, as with enlarged text, the name takes the whole line. */
+/** With less width beside the distance, the name takes the whole line. */
 const MIN_NAME_WIDTH = 120;
 
 interface VenueRowProps {
@@ -35,6 +36,7 @@ const VenueRowContent = memo(function VenueRowContent({
   trailing,
 }: Readonly<VenueRowContentProps>): ReactElement {
   const statusText = useStatusText(venue);
+  const isTextLarge = useIsCompactLayout();
   const typeLabel = getVenueTypeLabel(venue);
   const address = formatStreetAddress(venue);
   const target = (
@@ -45,13 +47,19 @@ const VenueRowContent = memo(function VenueRowContent({
       style={[styles.target, isCompact && styles.compactTarget]}
       testID="venue-row"
     >
-      <View>
-        <VenueArtwork venue={venue} size={isCompact ? sizes.touchTarget : sizes.control} />
-        {hasOffer && <OfferBadge />}
-      </View>
+      {!isTextLarge && (
+        <View>
+          <VenueArtwork venue={venue} size={isCompact ? sizes.touchTarget : sizes.control} />
+          {hasOffer && <OfferBadge />}
+        </View>
+      )}
       <View style={styles.details}>
         <View style={styles.titleLine}>
-          <Text weight="bold" numberOfLines={2} style={styles.name}>
+          <Text
+            weight="bold"
+            numberOfLines={2}
+            style={[styles.name, isTextLarge && styles.fullWidthName]}
+          >
             {venue.name}
           </Text>
           {distance !== undefined && (
@@ -64,6 +72,9 @@ const VenueRowContent = memo(function VenueRowContent({
           {isCompact ? typeLabel : `${typeLabel} · ${address}`}
         </Text>
         <StatusLine {...statusText} />
+        {hasOffer && isTextLarge && (
+          <Badge label={venueStrings.offer} tone="reward" icon="local-offer" />
+        )}
       </View>
     </Touchable>
   );
@@ -101,6 +112,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   name: { flexGrow: 1, flexBasis: MIN_NAME_WIDTH, minWidth: 0 },
+  fullWidthName: { flexBasis: '100%' },
   distance: { flexShrink: 0 },
   trailing: { flexDirection: 'row', marginLeft: -spacing.md, marginRight: spacing.sm },
 });

@@ -5,6 +5,7 @@ import { spacing } from '@rambla/tokens';
 import { LastUpdatedLabel } from '@/components/content/LastUpdatedLabel';
 import { SearchField } from '@/components/ui';
 import { useContent } from '@/hooks/useContent';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { EMPTY_CRITERIA, hasActiveCriteria, type SearchCriteria } from '@/hooks/useVenueSearch';
 import { exploreStrings } from '@/i18n/explore.strings';
 import { getSearchIndex } from '@/stores/venueIndexes';
@@ -27,6 +28,7 @@ interface ExploreContentProps {
 export function ExploreContent(listProps: Readonly<ExploreContentProps>): ReactElement {
   const venues = useContent((state) => state.venues);
   const backgroundColor = useColors().background;
+  const isCompactLayout = useIsCompactLayout();
   const [criteria, setCriteria] = useState(EMPTY_CRITERIA);
   const [headingHeight, setHeadingHeight] = useState<number>(DEFAULT_HEADING_HEIGHT);
   const scrollOffset = useSharedValue(0);
@@ -59,7 +61,11 @@ export function ExploreContent(listProps: Readonly<ExploreContentProps>): ReactE
         <View style={styles.search}>
           <SearchField
             accessibilityLabel={exploreStrings.searchLabel}
-            placeholder={exploreStrings.searchPlaceholder}
+            placeholder={
+              isCompactLayout
+                ? exploreStrings.shortSearchPlaceholder
+                : exploreStrings.searchPlaceholder
+            }
             maxLength={200}
             value={criteria.query}
             onChangeText={(query) => updateCriteria({ query })}

@@ -1,4 +1,4 @@
-import { BackHandler, RefreshControl } from 'react-native';
+import { BackHandler, Dimensions, RefreshControl } from 'react-native';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import {
   CITY_CENTER,
@@ -116,6 +116,14 @@ describe('searching', () => {
     await renderApp({ content });
     await search('roque');
     expect(screen.getByTestId('offer-badge')).toBeOnTheScreen();
+  });
+
+  it('names the offer in words when large text leaves no room for the artwork', async () => {
+    const narrowWindow = { width: 320, height: 568, scale: 2, fontScale: 2 };
+    jest.spyOn(Dimensions, 'get').mockReturnValue(narrowWindow);
+    await renderApp({ content });
+    await search('roque');
+    expect(within(screen.getByTestId('venue-row')).getByText('Offer')).toBeOnTheScreen();
   });
 
   it('leaves closed and unknown venues out of "Open now"', async () => {
