@@ -1,5 +1,5 @@
 import type { Content } from '@rambla/core';
-import { migrate } from '@rambla/server/src/database/migrate';
+import { applyMigrations } from '@rambla/server/src/database/applyMigrations';
 import { connectToDatabase, type Pool } from '@rambla/server/src/database/pool';
 import type { Logger } from '@rambla/server/src/logger';
 import { createPostgresStorage, type Storage } from '@rambla/server/src/storage';
@@ -33,7 +33,7 @@ export async function openDevStorage(
   }
 
   const pool = await connectToDatabase(databaseUrl, logger);
-  await migrate(pool);
+  await applyMigrations(pool);
   const storage = createPostgresStorage(pool);
   const isSeeded = !(await isDeployedDatabase(pool)) && (await seedSampleContent(pool, content));
   if (isSeeded) await Promise.all([seedTestUser(storage.authRepository), seedTestEditor(pool)]);

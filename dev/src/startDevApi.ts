@@ -2,7 +2,7 @@ import type { Server } from 'node:http';
 import type { Content } from '@rambla/core';
 import { createApp } from '@rambla/server/src/app';
 import { readCity } from '@rambla/server/src/config/readCity';
-import { closeServer, getPort, listen } from '@rambla/server/src/http/listen';
+import { closeServer, getPort, startListening } from '@rambla/server/src/http/listen';
 import { createLogger, type Logger } from '@rambla/server/src/logger';
 import { createSmtpMailer } from '@rambla/server/src/mail/mailer';
 import { DEFAULT_CITY_DIRECTORY, PORTAL_BUILD_DIRECTORY } from '@rambla/server/src/paths';
@@ -62,7 +62,7 @@ export async function startDevApi(options: DevApiOptions = {}): Promise<DevApi> 
   if (!devStorage.isSeeded) devApp.use('/dev', requireLocalRequest);
   devApp.use(createInboxRouter(inbox));
   const host = networkAddress ? undefined : LOOPBACK_ADDRESS;
-  const server = await listen({ port, host, settingName: 'API_PORT' }, devApp);
+  const server = await startListening({ port, host, settingName: 'API_PORT' }, devApp);
   const publicUrl = `http://${networkAddress ?? LOOPBACK_ADDRESS}:${getPort(server)}`;
 
   const app = createApp({

@@ -3,9 +3,9 @@ import { runCommand } from './cli/runCommand';
 import { waitForShutdownSignal } from './cli/waitForShutdownSignal';
 import { readCity } from './config/readCity';
 import { getContactEmail, readSettings, serverSettingsSchema } from './config/settings';
-import { migrate } from './database/migrate';
+import { applyMigrations } from './database/applyMigrations';
 import { connectToDatabase } from './database/pool';
-import { closeServer, getPort, listen } from './http/listen';
+import { closeServer, getPort, startListening } from './http/listen';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/mailer';
 import { PORTAL_BUILD_DIRECTORY, TASK_WORKER_PATH } from './paths';
@@ -18,7 +18,7 @@ await runCommand(async () => {
   const city = readCity(settings.CITY_DIRECTORY);
   const logger = createLogger(settings.LOG_LEVEL);
   const pool = await connectToDatabase(settings.DATABASE_URL, logger);
-  await migrate(pool);
+  await applyMigrations(pool);
 
   const storage = createPostgresStorage(pool);
   const app = createApp({
@@ -38,7 +38,7 @@ await runCommand(async () => {
     },
   });
   const shutdownSignal = waitForShutdownSignal();
-  const server = await listen({ port: settings.PORT, settingName: 'PORT' }, app);
+  const server = await startListening({ port: settings.PORT, settingName: 'PORT' }, app);
   const cancelPurge = schedulePurge(storage, logger);
   logger.info({ port: getPort(server) }, 'Listening');
 

@@ -45,7 +45,7 @@ async function quitApp() {
   await closeDatabases();
 }
 
-async function press(role, name) {
+async function pressControl(role, name) {
   fireEvent.press(await screen.findByRole(role, { name }));
   await flushAsyncWork();
 }
@@ -88,7 +88,7 @@ describe('the phone entry point', () => {
 
   it('rebuilds a corrupt cache and keeps the favourites', async () => {
     await launchApp('venues/venue-a');
-    await press('checkbox', 'Favourite');
+    await pressControl('checkbox', 'Favourite');
     await quitApp();
     databaseFiles.set('/databases/content.db', new Uint8Array(4096).fill(7));
 
@@ -134,7 +134,7 @@ describe('the phone entry point', () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     await launchApp('venues/venue-a');
 
-    await press('button', /Website/);
+    await pressControl('button', /Website/);
 
     expect(openUrl).toHaveBeenCalledWith('https://example.com/');
   });
@@ -142,7 +142,7 @@ describe('the phone entry point', () => {
   it('keeps the session token in the keychain only', async () => {
     await launchApp('sign-in?email=visitor%40example.com&code=12345678');
 
-    await press('button', 'Yes, sign in');
+    await pressControl('button', 'Yes, sign in');
     await quitApp();
 
     expect([...phone.keychain.values()]).toEqual([SESSION.token]);

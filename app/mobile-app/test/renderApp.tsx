@@ -30,7 +30,7 @@ export async function renderApp({ path, ...options }: RenderAppOptions = {}) {
     return null;
   }
 
-  async function launch() {
+  async function launchApp() {
     render(
       <App services={services}>
         <StoresProbe />
@@ -44,7 +44,7 @@ export async function renderApp({ path, ...options }: RenderAppOptions = {}) {
     await act(async () => simulator.setState(changes));
   }
 
-  await launch();
+  await launchApp();
   return {
     services,
     simulator,
@@ -54,7 +54,7 @@ export async function renderApp({ path, ...options }: RenderAppOptions = {}) {
     /** Launches again with the same storage, from the last deep link. */
     async restart() {
       screen.unmount();
-      await launch();
+      await launchApp();
     },
   };
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import pg from 'pg';
-import { closeServer, getPort, listen } from '../http/listen';
+import { closeServer, getPort, startListening } from '../http/listen';
 import {
   createFavouriteChange,
   createItinerary,
@@ -120,7 +120,7 @@ describe('GET /health', () => {
   });
 
   it('is a 503 while the database drops connections', async () => {
-    const server = await listen({ port: 0, host: '127.0.0.1', settingName: 'PORT' });
+    const server = await startListening({ port: 0, host: '127.0.0.1', settingName: 'PORT' });
     server.on('connection', (socket) => socket.destroy());
     const api = new PostgresTestApi(new pg.Pool({ host: '127.0.0.1', port: getPort(server) }));
 

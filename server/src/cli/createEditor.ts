@@ -1,6 +1,6 @@
 import { emailSchema } from '@rambla/core';
 import { readSettings, serverSettingsSchema } from '../config/settings';
-import { migrate } from '../database/migrate';
+import { applyMigrations } from '../database/applyMigrations';
 import { connectToDatabase } from '../database/pool';
 import { createLogger } from '../logger';
 import { createInvitationLink, INVITATION_LIFETIME_DAYS } from '../modules/editors/editorLinks';
@@ -19,7 +19,7 @@ await runCommand(async () => {
   );
 
   const pool = await connectToDatabase(settings.DATABASE_URL, createLogger('error'));
-  await migrate(pool);
+  await applyMigrations(pool);
   const link = createInvitationLink(settings.PUBLIC_URL);
   await insertEditor(pool, email);
   await saveLink(pool, email, link);

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { readCity } from '../config/readCity';
 import { databaseSettingsSchema, readSettings } from '../config/settings';
-import { migrate } from '../database/migrate';
+import { applyMigrations } from '../database/applyMigrations';
 import { connectToDatabase } from '../database/pool';
 import { HttpError } from '../http/HttpError';
 import { createLogger } from '../logger';
@@ -44,7 +44,7 @@ async function importContent(): Promise<void> {
 
   const pool = await connectToDatabase(settings.DATABASE_URL, createLogger('error'));
   try {
-    await migrate(pool);
+    await applyMigrations(pool);
     const fileName = path.basename(filePath);
     const report = await importFile(pool, { fileName, bytes, city, author: AUTHOR, isDryRun });
     console.log(formatReport(report));

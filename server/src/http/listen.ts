@@ -16,7 +16,7 @@ interface ListenOptions {
   host?: string;
 }
 
-export async function listen(
+export async function startListening(
   { port, settingName, host }: ListenOptions,
   listener?: RequestListener,
 ): Promise<Server> {

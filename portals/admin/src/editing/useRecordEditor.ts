@@ -89,7 +89,7 @@ export function useRecordEditor<Kind extends ContentKind, Values extends FieldVa
   }
 
   /** Resolves to `undefined` if the save meets a conflict. */
-  async function submit(isDraft: boolean): Promise<RecordOf<Kind> | undefined> {
+  async function submitRecord(isDraft: boolean): Promise<RecordOf<Kind> | undefined> {
     const sentValues = structuredClone(form.getValues());
     try {
       const savedRecord = await saveRecord(kind, id, {
@@ -112,7 +112,7 @@ export function useRecordEditor<Kind extends ContentKind, Values extends FieldVa
     isSubmitting.current = false;
   }
 
-  const mutation = useMutation({ mutationFn: submit, onSettled: endSubmission });
+  const mutation = useMutation({ mutationFn: submitRecord, onSettled: endSubmission });
 
   const restoration = useMutation({
     async mutationFn() {

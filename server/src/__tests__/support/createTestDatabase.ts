@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { databaseSettingsSchema, readSettings } from '../../config/settings';
-import { migrate } from '../../database/migrate';
+import { applyMigrations } from '../../database/applyMigrations';
 import { connectToDatabase, type Pool } from '../../database/pool';
 import { createLogger } from '../../logger';
 
@@ -38,6 +38,6 @@ export async function createEmptyTestDatabase(): Promise<TestDatabase> {
 
 export async function createTestDatabase(): Promise<TestDatabase> {
   const database = await createEmptyTestDatabase();
-  await migrate(database.pool);
+  await applyMigrations(database.pool);
   return database;
 }

@@ -7,7 +7,7 @@ import {
 import { createLogger } from '../../logger';
 import { MIGRATIONS_DIRECTORY } from '../../paths';
 import { isConnectionError } from '../isConnectionError';
-import { migrate } from '../migrate';
+import { applyMigrations } from '../applyMigrations';
 import { connectToDatabase } from '../pool';
 import { runInTransaction } from '../runInTransaction';
 
@@ -27,9 +27,9 @@ describe('connectToDatabase', () => {
   });
 });
 
-describe('migrate', () => {
+describe('applyMigrations', () => {
   it('applies each migration once when two instances start together', async () => {
-    await Promise.all([migrate(database.pool), migrate(database.pool)]);
+    await Promise.all([applyMigrations(database.pool), applyMigrations(database.pool)]);
 
     const { rowCount } = await database.pool.query('SELECT FROM migrations');
     expect(rowCount).toBe(readdirSync(MIGRATIONS_DIRECTORY).length);

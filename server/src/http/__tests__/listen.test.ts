@@ -1,15 +1,15 @@
 import { once } from 'node:events';
 import { describe, expect, it } from 'vitest';
-import { closeServer, getPort, listen } from '../listen';
+import { closeServer, getPort, startListening } from '../listen';
 
 const OPTIONS = { port: 0, host: '127.0.0.1', settingName: 'PORT' };
 
-describe('listen', () => {
+describe('startListening', () => {
   it('reports a port that is in use', async () => {
-    const server = await listen(OPTIONS);
+    const server = await startListening(OPTIONS);
     const port = getPort(server);
 
-    await expect(listen({ ...OPTIONS, port })).rejects.toThrow(
+    await expect(startListening({ ...OPTIONS, port })).rejects.toThrow(
       `Port ${port} is already in use. Set PORT to another port.`,
     );
     await closeServer(server);
@@ -18,7 +18,7 @@ describe('listen', () => {
 
 describe('closeServer', () => {
   it('lets a request in progress finish', async () => {
-    const server = await listen(OPTIONS);
+    const server = await startListening(OPTIONS);
     const pendingResponse = fetch(`http://127.0.0.1:${getPort(server)}`);
     const [, serverResponse] = await once(server, 'request');
 
@@ -30,7 +30,7 @@ describe('closeServer', () => {
   });
 
   it('ends a request that outlasts the timeout', async () => {
-    const server = await listen(OPTIONS);
+    const server = await startListening(OPTIONS);
     const outcome = fetch(`http://127.0.0.1:${getPort(server)}`).catch(() => 'aborted');
     await once(server, 'request');
 

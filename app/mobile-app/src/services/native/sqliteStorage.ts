@@ -11,7 +11,10 @@ export const MIGRATIONS: readonly string[] = [
   )`,
 ];
 
-async function migrate(database: SQLiteDatabase, migrations: readonly string[]): Promise<void> {
+async function applyMigrations(
+  database: SQLiteDatabase,
+  migrations: readonly string[],
+): Promise<void> {
   const row = await database.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
   const pendingMigrations = migrations.slice(row?.user_version);
   if (pendingMigrations.length === 0) return;
@@ -27,7 +30,7 @@ async function openDatabase(name: string, migrations: readonly string[]): Promis
   try {
     // Deleted records are overwritten, so that "Delete my data" leaves nothing in the file.
     await database.execAsync('PRAGMA secure_delete = ON');
-    await migrate(database, migrations);
+    await applyMigrations(database, migrations);
     return database;
   } catch (error) {
     await database.closeAsync();

@@ -9,7 +9,7 @@ describe('fields', () => {
     createFieldUnit<typeof base>('Pin', ['lat', 'lng']),
   ];
 
-  function merge(
+  function mergeVersions(
     mine: Partial<typeof base>,
     theirs: Partial<typeof base>,
     acceptedKeys: string[] = [],
@@ -19,19 +19,19 @@ describe('fields', () => {
   }
 
   it('keeps changes to different fields', () => {
-    expect(merge({ name: 'Mine' }, { lat: 1 })).toEqual({ name: 'Mine', lat: 1, lng: 0 });
+    expect(mergeVersions({ name: 'Mine' }, { lat: 1 })).toEqual({ name: 'Mine', lat: 1, lng: 0 });
   });
 
   it('keeps mine in a conflict', () => {
-    expect(merge({ name: 'Mine' }, { name: 'Theirs' }).name).toBe('Mine');
+    expect(mergeVersions({ name: 'Mine' }, { name: 'Theirs' }).name).toBe('Mine');
   });
 
   it('takes theirs in a conflict once it is accepted', () => {
-    expect(merge({ name: 'Mine' }, { name: 'Theirs' }, ['Name']).name).toBe('Theirs');
+    expect(mergeVersions({ name: 'Mine' }, { name: 'Theirs' }, ['Name']).name).toBe('Theirs');
   });
 
   it('never mixes the fields of one unit', () => {
-    expect(merge({ lat: 1 }, { lng: 2 })).toMatchObject({ lat: 1, lng: 0 });
+    expect(mergeVersions({ lat: 1 }, { lng: 2 })).toMatchObject({ lat: 1, lng: 0 });
   });
 
   it('reports nothing if both made the same change', () => {

@@ -16,12 +16,12 @@ const VENUE_GAPS = [
   { detail: 'threeWordAddress', Icon: PinIcon, name: 'three-word address', pronoun: 'one' },
 ] as const;
 
-function pluralize(count: number, noun: string): string {
+function pluralizeNoun(count: number, noun: string): string {
   return count === 1 ? noun : `${noun}s`;
 }
 
 function formatDrafts(count: number): string {
-  return count > 0 ? ` (+${count} ${pluralize(count, 'draft')})` : '';
+  return count > 0 ? ` (+${count} ${pluralizeNoun(count, 'draft')})` : '';
 }
 
 function getTone(count: number): FigureCardProps['tone'] {
@@ -50,14 +50,14 @@ export function getUrgentFigures({ offers, trails }: Overview): FigureCardProps[
       path: '/offers?status=endingSoon',
       Icon: HourglassIcon,
       count: offers.endingSoon,
-      label: `${pluralize(offers.endingSoon, 'offer')} ending this week`,
+      label: `${pluralizeNoun(offers.endingSoon, 'offer')} ending this week`,
       tone: getTone(offers.endingSoon),
     },
     {
       path: '/trails?status=missingVenue',
       Icon: LostStopIcon,
       count: trails.stopsWithMissingVenue,
-      label: `trail ${pluralize(trails.stopsWithMissingVenue, 'stop')} whose venue is gone`,
+      label: `trail ${pluralizeNoun(trails.stopsWithMissingVenue, 'stop')} whose venue is gone`,
       tone: getTone(trails.stopsWithMissingVenue),
     },
   ];
@@ -74,25 +74,25 @@ export function getPublishedFigures({
       path: '/venues',
       Icon: StorefrontIcon,
       count: venues.total,
-      label: pluralize(venues.total, 'venue'),
+      label: pluralizeNoun(venues.total, 'venue'),
     },
     {
       path: '/offers?status=live',
       Icon: OfferIcon,
       count: offers.live,
-      label: pluralize(offers.live, 'live offer'),
+      label: pluralizeNoun(offers.live, 'live offer'),
     },
     {
       path: '/trails',
       Icon: RouteIcon,
       count: trails.published,
-      label: pluralize(trails.published, 'trail') + formatDrafts(trails.drafts),
+      label: pluralizeNoun(trails.published, 'trail') + formatDrafts(trails.drafts),
     },
     {
       path: '/hunts',
       Icon: ExploreIcon,
       count: hunts.published,
-      label: pluralize(hunts.published, 'hunt') + formatDrafts(hunts.drafts),
+      label: pluralizeNoun(hunts.published, 'hunt') + formatDrafts(hunts.drafts),
     },
   ];
 }

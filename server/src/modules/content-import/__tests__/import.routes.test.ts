@@ -30,7 +30,7 @@ function createClient() {
   return request(createRouterApp(createImportRouter(createTasks(database.pool), CITY)));
 }
 
-function upload(path: string, csv: string, fingerprint?: string) {
+function uploadFile(path: string, csv: string, fingerprint?: string) {
   const query = { fileName: 'venues.csv', fingerprint };
   return createClient()
     .post(path)
@@ -39,7 +39,7 @@ function upload(path: string, csv: string, fingerprint?: string) {
     .send(Buffer.from(csv));
 }
 
-async function download(path: string): Promise<Buffer> {
+async function downloadFile(path: string): Promise<Buffer> {
   return (await createClient().get(path).responseType('blob').expect(200)).body;
 }
 
@@ -49,24 +49,24 @@ function importAwkwardNames() {
 
 describe('importing', () => {
   it('writes nothing for a preview', async () => {
-    const { body } = await upload('/import/preview', CLEAN_CSV).expect(200);
+    const { body } = await uploadFile('/import/preview', CLEAN_CSV).expect(200);
 
     expect(body.counts.added).toBe(2);
     expect(await listVenues()).toEqual([]);
   });
 
   it('applies a confirmed preview', async () => {
-    const preview = await upload('/import/preview', CLEAN_CSV);
-    await upload('/import', CLEAN_CSV, preview.body.fingerprint).expect(200);
+    const preview = await uploadFile('/import/preview', CLEAN_CSV);
+    await uploadFile('/import', CLEAN_CSV, preview.body.fingerprint).expect(200);
 
     expect(await listVenues()).toHaveLength(2);
   });
 
   it('refuses a preview that a later change has outdated', async () => {
-    const preview = await upload('/import/preview', CLEAN_CSV);
+    const preview = await uploadFile('/import/preview', CLEAN_CSV);
     await importCsv(HEADER, CAFE_ROW.replace('food', 'other'));
 
-    await upload('/import', CLEAN_CSV, preview.body.fingerprint).expect(409);
+    await uploadFile('/import', CLEAN_CSV, preview.body.fingerprint).expect(409);
   });
 
   it('refuses a body that is not a file', async () => {
@@ -78,32 +78,35 @@ describe.each(['csv', 'xlsx'])('a %s export', (format) => {
   it('of the whole city imports without a change', async () => {
     const { venues } = createSampleContent(new Date());
     await importJson(venues);
-    const { counts } = await importAs(`a.${format}`, await download(`/export?format=${format}`));
+    const { counts } = await importAs(
+      `a.${format}`,
+      await downloadFile(`/export?format=${format}`),
+    );
 
     expect(counts.unchanged).toBe(venues.length);
   });
 
   it('of awkward names imports without a change', async () => {
     await importAwkwardNames();
-    const { rows } = await importAs(`a.${format}`, await download(`/export?format=${format}`));
+    const { rows } = await importAs(`a.${format}`, await downloadFile(`/export?format=${format}`));
 
     expect(rows).toEqual([]);
   });
 
   it('fills another database with the same venues', async () => {
     await importJson(createSampleContent(new Date()).venues.slice(0, 300));
-    const file = await download(`/export?format=${format}`);
-    const expectedCsv = await download('/export?format=csv');
+    const file = await downloadFile(`/export?format=${format}`);
+    const expectedCsv = await downloadFile('/export?format=csv');
     await database.pool.query('DELETE FROM content_records');
     await importAs(`a.${format}`, file);
 
-    expect(String(await download('/export?format=csv'))).toBe(String(expectedCsv));
+    expect(String(await downloadFile('/export?format=csv'))).toBe(String(expectedCsv));
   });
 });
 
 it('exports no CSV cell that starts a formula', async () => {
   await importAwkwardNames();
-  const rows = parse<{ Name: string }>(await download('/export?format=csv'), {
+  const rows = parse<{ Name: string }>(await downloadFile('/export?format=csv'), {
     bom: true,
     columns: true,
   });
@@ -113,13 +116,13 @@ it('exports no CSV cell that starts a formula', async () => {
 
 it('exports no XLSX cell with a formula', async () => {
   await importAwkwardNames();
-  const files = unzipSync(await download('/export?format=xlsx'));
+  const files = unzipSync(await downloadFile('/export?format=xlsx'));
 
   expect(strFromU8(files['xl/worksheets/sheet1.xml']!)).not.toContain('<f>');
 });
 
 it('has a template whose headings it knows', async () => {
-  const template = await download('/import/template?format=csv');
+  const template = await downloadFile('/import/template?format=csv');
   const report = await importCsv(`${template}Sol,Shop,,Colonia,,Centro,,-34.9,-56.19`);
 
   expect(report).toMatchObject({ counts: { added: 1 }, ignoredColumns: [] });

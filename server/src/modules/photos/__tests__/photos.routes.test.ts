@@ -9,12 +9,12 @@ function createImage(width: number, height: number) {
   return sharp({ create: { width, height, channels: 3, background: 'blue' } }).jpeg();
 }
 
-function upload(file: Buffer) {
+function uploadPhoto(file: Buffer) {
   return api.post('/photos').type('application/octet-stream').send(file);
 }
 
 async function uploadAndDownload(file: Buffer) {
-  const { body } = await upload(file).expect(201);
+  const { body } = await uploadPhoto(file).expect(201);
   return api.get(body.url.replace(PUBLIC_URL, '')).expect(200);
 }
 
@@ -52,7 +52,7 @@ it('serves a photo as cacheable and loadable from another origin', async () => {
 
 it('gives the same photo the same URL', async () => {
   const file = await createImage(40, 30).toBuffer();
-  expect((await upload(file)).body).toEqual((await upload(file).expect(201)).body);
+  expect((await uploadPhoto(file)).body).toEqual((await uploadPhoto(file).expect(201)).body);
 });
 
 it.each([
@@ -60,17 +60,17 @@ it.each([
   ['an empty file', ''],
   ['SVG', '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'],
 ])('refuses %s', async (_description, text) => {
-  const { body } = await upload(Buffer.from(text)).expect(400);
+  const { body } = await uploadPhoto(Buffer.from(text)).expect(400);
   expect(body.error.code).toBe('invalid_photo');
 });
 
 it('refuses a truncated photo', async () => {
   const file = await createImage(800, 600).toBuffer();
-  await upload(file.subarray(0, file.length / 2)).expect(400);
+  await uploadPhoto(file.subarray(0, file.length / 2)).expect(400);
 });
 
 it('refuses a file over the size limit', async () => {
-  await upload(Buffer.alloc(MAX_PHOTO_MEGABYTES * 1024 * 1024 + 1)).expect(413);
+  await uploadPhoto(Buffer.alloc(MAX_PHOTO_MEGABYTES * 1024 * 1024 + 1)).expect(413);
 });
 
 it.each(['0'.repeat(64), '%00'])('answers 404 for the unknown id %s', async (id) => {

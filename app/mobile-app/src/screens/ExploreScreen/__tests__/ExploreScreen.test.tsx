@@ -38,18 +38,18 @@ const content = {
   offers: [createOffer({ venueId: 'pharmacy' })],
 };
 
-async function search(query: string) {
+async function typeQuery(query: string) {
   fireEvent.changeText(screen.getByTestId('search-input'), query);
   await flushAsyncWork();
 }
 
-async function press(element: Parameters<typeof fireEvent.press>[0]) {
+async function pressControl(element: Parameters<typeof fireEvent.press>[0]) {
   fireEvent.press(element);
   await flushAsyncWork();
 }
 
 function toggleChip(name: string) {
-  return press(screen.getByRole('checkbox', { name }));
+  return pressControl(screen.getByRole('checkbox', { name }));
 }
 
 /** The first part of each label, which is the name. */
@@ -73,8 +73,8 @@ describe('browsing', () => {
 
   it('filters by a subcategory from the sheet of all types', async () => {
     await renderApp({ content });
-    await press(screen.getByRole('button', { name: 'All types' }));
-    await press(within(screen.getByTestId('subcategory-sheet')).getByText('Pharmacy'));
+    await pressControl(screen.getByRole('button', { name: 'All types' }));
+    await pressControl(within(screen.getByTestId('subcategory-sheet')).getByText('Pharmacy'));
     expect(getListedNames()).toEqual(['San Roque']);
   });
 
@@ -93,14 +93,14 @@ describe('browsing', () => {
 describe('searching', () => {
   it('lists no results for one character', async () => {
     await renderApp({ content });
-    await search('c');
+    await typeQuery('c');
     expect(getListedNames()).toEqual([]);
     expect(screen.getByText('Keep typing to search.')).toBeOnTheScreen();
   });
 
   it('shows the name, type, status and distance of a result', async () => {
     await renderApp({ content });
-    await search('brasil');
+    await typeQuery('brasil');
     expect(screen.getByTestId('venue-row')).toHaveTextContent(
       'Café Brasilero200 mCafé · SarandíOpen · closes 17:00',
     );
@@ -108,13 +108,13 @@ describe('searching', () => {
 
   it('hides distances when location is denied', async () => {
     await renderApp({ content, phone: { permission: 'denied' } });
-    await search('brasil');
+    await typeQuery('brasil');
     expect(screen.getByTestId('venue-row')).not.toHaveTextContent(/200 m/);
   });
 
   it('marks a result that has an offer', async () => {
     await renderApp({ content });
-    await search('roque');
+    await typeQuery('roque');
     expect(screen.getByTestId('offer-badge')).toBeOnTheScreen();
   });
 
@@ -122,7 +122,7 @@ describe('searching', () => {
     const narrowWindow = { width: 320, height: 568, scale: 2, fontScale: 2 };
     jest.spyOn(Dimensions, 'get').mockReturnValue(narrowWindow);
     await renderApp({ content });
-    await search('roque');
+    await typeQuery('roque');
     expect(within(screen.getByTestId('venue-row')).getByText('Offer')).toBeOnTheScreen();
   });
 
@@ -141,44 +141,44 @@ describe('searching', () => {
 
   it('offers a matching subcategory as a chip', async () => {
     await renderApp({ content });
-    await search('pharm');
-    await press(screen.getByRole('button', { name: 'Pharmacy' }));
+    await typeQuery('pharm');
+    await pressControl(screen.getByRole('button', { name: 'Pharmacy' }));
     expect(getListedNames()).toEqual(['San Roque']);
   });
 
   it('offers to browse a matching subcategory when no venue matches', async () => {
     await renderApp({ content });
-    await search('pharm');
-    await press(screen.getByText('Browse “Pharmacy”'));
+    await typeQuery('pharm');
+    await pressControl(screen.getByText('Browse “Pharmacy”'));
     expect(getListedNames()).toEqual(['San Roque']);
   });
 
   it('offers a matching street as a chip', async () => {
     await renderApp({ content });
-    await search('saran');
-    await press(screen.getByTestId('street-suggestion'));
+    await typeQuery('saran');
+    await pressControl(screen.getByTestId('street-suggestion'));
     expect(await screen.findByText('1 of 3 open now')).toBeOnTheScreen();
   });
 
   it('suggests the nearest spelling', async () => {
     await renderApp({ content });
-    await search('brazilero');
-    await press(screen.getByText('Did you mean “brasilero”?'));
+    await typeQuery('brazilero');
+    await pressControl(screen.getByText('Did you mean “brasilero”?'));
     expect(getListedNames()).toEqual(['Café Brasilero']);
   });
 
   it('offers to clear filters that exclude every match', async () => {
     await renderApp({ content });
     await toggleChip('Open now');
-    await search('fun fun');
-    await press(screen.getByText('Clear filters'));
+    await typeQuery('fun fun');
+    await pressControl(screen.getByText('Clear filters'));
     expect(getListedNames()).toEqual(['Bar Fun Fun']);
   });
 
   it("returns to the streets on Android's back button", async () => {
     const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
     await renderApp({ content });
-    await search('brasil');
+    await typeQuery('brasil');
     const [, handleBackPress] = addEventListener.mock.lastCall!;
     await act(async () => void (handleBackPress as () => boolean)());
     expect(screen.getByText('Streets A–Z')).toBeOnTheScreen();
@@ -188,14 +188,14 @@ describe('searching', () => {
 describe('leaving and entering the search', () => {
   it('removes the streets from behind the results', async () => {
     await renderApp({ content });
-    await search('brasil');
+    await typeQuery('brasil');
     expect(screen.queryByTestId('street-row')).toBeNull();
   });
 
   it('returns to the streets on a tap on the Explore tab', async () => {
     await renderApp({ content });
-    await search('brasil');
-    await press(screen.getByRole('tab', { name: 'Explore' }));
+    await typeQuery('brasil');
+    await pressControl(screen.getByRole('tab', { name: 'Explore' }));
     expect(screen.getByText('Streets A–Z')).toBeOnTheScreen();
   });
 });
@@ -244,14 +244,14 @@ describe('loading', () => {
 describe('status over time', () => {
   it('flips on the minute', async () => {
     const app = await renderApp({ content });
-    await search('brasil');
+    await typeQuery('brasil');
     await app.updatePhone({ clockInstant: '2027-01-11T17:00:00-03:00' });
     expect(screen.getByText('Closed · opens tomorrow 09:00')).toBeOnTheScreen();
   });
 
   it('flips on return to the foreground', async () => {
     const app = await renderApp({ content });
-    await search('brasil');
+    await typeQuery('brasil');
     await app.updatePhone({ isInForeground: false, clockInstant: '2027-01-11T16:40:00-03:00' });
     await app.updatePhone({ isInForeground: true });
     expect(screen.getByText('Closes in 20 min')).toBeOnTheScreen();
@@ -268,7 +268,7 @@ describe('without a network', () => {
     const app = await renderApp({ content });
     await app.updatePhone({ isOnline: false });
     await app.restart();
-    await search('brasil');
+    await typeQuery('brasil');
     expect(getListedNames()).toEqual(['Café Brasilero']);
     expect(screen.getByText('Offline · Last updated today at 10:00')).toBeOnTheScreen();
   });

@@ -5,7 +5,7 @@ import type { Pool } from './pool';
 const ignoreMessage = (): void => undefined;
 
 /** Applies pending migrations in one transaction. A second instance waits for the first. */
-export async function migrate(pool: Pool): Promise<void> {
+export async function applyMigrations(pool: Pool): Promise<void> {
   const client = await pool.connect();
   try {
     await runner({
