@@ -37,7 +37,9 @@ export async function waitUntilSettled(page: Page): Promise<void> {
   await page.waitForTimeout(300);
   await page.getByText('Unfolding the map').first().waitFor({ state: 'hidden' });
   await page.waitForTimeout(500);
-  await page.waitForFunction(() =>
-    [...document.images].every((image) => image.complete || image.loading === 'lazy'),
-  );
+  await page.waitForFunction(() => {
+    // A lazy image that is off screen would never complete.
+    for (const image of document.images) image.loading = 'eager';
+    return [...document.images].every((image) => image.complete);
+  });
 }

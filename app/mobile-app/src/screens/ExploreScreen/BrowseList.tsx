@@ -117,9 +117,11 @@ export const BrowseList = memo(function BrowseList({
         {...refreshProps}
       />
       {stagedLetters.length > 1 && (
-        <Animated.View style={[styles.index, { bottom: paddingBottom }, indexStyle]}>
-          <LetterIndex letters={stagedLetters} onSelect={scrollToLetter} />
-        </Animated.View>
+        <View style={[styles.indexFrame, { bottom: paddingBottom }]}>
+          <Animated.View style={[styles.index, indexStyle]}>
+            <LetterIndex letters={stagedLetters} onSelect={scrollToLetter} />
+          </Animated.View>
+        </View>
       )}
     </View>
   );
@@ -127,5 +129,14 @@ export const BrowseList = memo(function BrowseList({
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
-  index: { position: 'absolute', top: spacing.md, right: 0, zIndex: 1, pointerEvents: 'box-none' },
+  // Clips the index above the tab bar while it scrolls into view.
+  indexFrame: {
+    position: 'absolute',
+    top: spacing.md,
+    right: 0,
+    zIndex: 1,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+  index: { flex: 1, pointerEvents: 'box-none' },
 });
