@@ -17,7 +17,9 @@ export function Badge({
   icon,
   isFilled = false,
 }: Readonly<BadgeProps>): ReactElement {
-  const labelColor = isFilled ? 'onStatus' : tone;
+  // `unknown` on its tonal fill over the background has a contrast below 4.5.
+  const tonalLabelColor = tone === 'unknown' ? 'muted' : tone;
+  const labelColor = isFilled ? 'onStatus' : tonalLabelColor;
   return (
     <XStack
       alignSelf="flex-start"
