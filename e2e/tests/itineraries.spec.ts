@@ -58,6 +58,8 @@ test('dragging a stop by its handle reorders the itinerary', async ({ phone, pag
   await phone.launch({ path: 'itineraries', content: { venues } });
   await openItinerary(phone, threeStopItinerary);
   const handles = page.getByTestId('drag-handle');
+  // react-native-sortables ignores touches until it positions its items, 100 ms after layout.
+  await page.locator('[style*="position: absolute"] [data-testid="drag-handle"]').first().waitFor();
   await handles.first().hover();
   const targetBox = (await handles.nth(1).boundingBox())!;
 
