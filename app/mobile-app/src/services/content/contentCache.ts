@@ -1,5 +1,6 @@
 import { CONTENT_KINDS, type Content } from '@rambla/core';
-import type { RecordStorage, StorageOperation, StoredRecord } from '../storage.types';
+import { createPutOperation } from '../createPutOperation';
+import type { RecordStorage, StoredRecord } from '../storage.types';
 
 /** Increment when a content schema changes: a cache of another version is downloaded again. */
 export const CACHE_FORMAT_VERSION = 1;
@@ -36,10 +37,6 @@ function parseSnapshot(records: readonly StoredRecord[]): ContentSnapshot {
   return { content, cursor, refreshedAtMs };
 }
 
-function createPutOperation(key: string, value: unknown): StorageOperation {
-  return { type: 'put', collection: COLLECTION, key, value: JSON.stringify(value) };
-}
-
 /** Stores one JSON array per content kind, so that a launch is one query and five `JSON.parse`s. */
 export function createContentCache(storage: RecordStorage): ContentCache {
   let storedContent: Content | undefined;
@@ -62,8 +59,11 @@ export function createContentCache(storage: RecordStorage): ContentCache {
     async writeSnapshot({ content, ...metadata }) {
       const changedKinds = CONTENT_KINDS.filter((kind) => content[kind] !== storedContent?.[kind]);
       await storage.write([
-        ...changedKinds.map((kind) => createPutOperation(kind, content[kind])),
-        createPutOperation(METADATA_KEY, { formatVersion: CACHE_FORMAT_VERSION, ...metadata }),
+        ...changedKinds.map((kind) => createPutOperation(COLLECTION, kind, content[kind])),
+        createPutOperation(COLLECTION, METADATA_KEY, {
+          formatVersion: CACHE_FORMAT_VERSION,
+          ...metadata,
+        }),
       ]);
       storedContent = content;
     },

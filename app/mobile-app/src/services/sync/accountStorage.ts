@@ -1,5 +1,6 @@
 import { progressSchema, userProfileSchema, type UserProfile } from '@rambla/core';
 import type * as z from 'zod';
+import { createPutOperation } from '../createPutOperation';
 import type { RecordStorage, StorageOperation, StoredRecord } from '../storage.types';
 import {
   favouriteListSchema,
@@ -32,10 +33,6 @@ function parseRecord<Value>(
   } catch {
     return null;
   }
-}
-
-function createPutOperation(collection: string, key: string, value: unknown): StorageOperation {
-  return { type: 'put', collection, key, value: JSON.stringify(value) };
 }
 
 /** Returns the name of the collection with the records of `user`, or of the guest for null. */
