@@ -1,12 +1,13 @@
 import {
   formatDistance,
+  formatStreetAddress,
   formatWalkingTime,
   type ItineraryPlan,
   type MultiStopRoute,
   type PlannedStop,
 } from '@rambla/core';
 import { formatLongDate, itineraryStrings } from './itinerary.strings';
-import { formatStreetAddress, formatThreeWordAddress } from './venue.strings';
+import { formatThreeWordAddress } from './venue.strings';
 
 /** Describes the walk to `stop`. It is empty until the walking graph has loaded. */
 export function formatIncomingLeg({ stopNumber, incomingLeg }: PlannedStop): string {

@@ -1,9 +1,5 @@
-import { getVenueTypeLabel, type Venue } from '@rambla/core';
+import { formatStreetAddress, getVenueTypeLabel, type Venue } from '@rambla/core';
 import { joinStatusText, type StatusText } from './status.strings';
-
-export function formatStreetAddress({ street, buildingNumber }: Venue): string {
-  return buildingNumber ? `${street} ${buildingNumber}` : street;
-}
 
 export function formatVenueCount(count: number): string {
   return count === 1 ? '1 place' : `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} places`;

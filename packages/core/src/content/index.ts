@@ -23,6 +23,7 @@ export * from './import.types';
 export { MAX_OFFER_TITLE_LENGTH, offerSchema } from './offer.schema';
 export type * from './offer.schema';
 export * from './overview.types';
+export * from './recordLabels';
 export * from './subcategories';
 export { MAX_TRAIL_STOP_COUNT, TRAIL_THEMES, trailSchema, trailStopSchema } from './trail.schema';
 export type * from './trail.schema';

@@ -1,8 +1,7 @@
 import { Autocomplete, Stack, TextField, Typography, type TextFieldProps } from '@mui/material';
-import type { Venue } from '@rambla/core';
+import { formatStreetAddress, type Venue } from '@rambla/core';
 import { useState, type KeyboardEvent, type ReactElement } from 'react';
 import { useVenuePage } from '../api/records';
-import { formatAddress } from '../pages/venues/venueLabels';
 import { VenueThumbnail } from './VenueThumbnail';
 
 const MAX_OPTION_COUNT = 20;
@@ -54,7 +53,7 @@ export function VenuePicker(props: Readonly<VenuePickerProps>): ReactElement {
           <Stack sx={{ ml: 1.5 }}>
             <Typography variant="subtitle1">{venue.name}</Typography>
             <Typography variant="body2" color="textSecondary">
-              {formatAddress(venue)} · {venue.district}
+              {formatStreetAddress(venue)} · {venue.district}
             </Typography>
           </Stack>
         </li>

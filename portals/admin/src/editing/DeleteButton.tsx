@@ -1,6 +1,6 @@
 import DeleteIcon from '@mui/icons-material/DeleteOutlineRounded';
 import { Button } from '@mui/material';
-import type { ContentKind } from '@rambla/core';
+import { getRecordTitle, type ContentKind } from '@rambla/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useNavigate } from 'react-router';
@@ -8,7 +8,6 @@ import { hasStatus } from '../api/ApiError';
 import { deleteRecord, restoreRecord, type RecordOf } from '../api/records';
 import { ConfirmDialog } from '../components/ConfirmDialog';
 import { useSnackbar } from '../hooks/useSnackbar';
-import { getRecordTitle } from './recordState';
 
 interface DeleteButtonProps {
   kind: ContentKind;
@@ -22,7 +21,7 @@ export function DeleteButton(props: Readonly<DeleteButtonProps>): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const showSnackbar = useSnackbar();
   const navigate = useNavigate();
-  const title = `“${getRecordTitle(record)}”`;
+  const title = `“${getRecordTitle(record.data)}”`;
 
   function undoDeletion(): void {
     restoreRecord(kind, record.id).then(

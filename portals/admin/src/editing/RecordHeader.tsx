@@ -1,6 +1,6 @@
 import HistoryIcon from '@mui/icons-material/HistoryRounded';
 import { Button } from '@mui/material';
-import type { ContentKind } from '@rambla/core';
+import { getRecordTitle, type ContentKind } from '@rambla/core';
 import type { ReactElement } from 'react';
 import { createSearchParams, Link, useLocation } from 'react-router';
 import type { RecordOf } from '../api/records';
@@ -8,7 +8,6 @@ import { PageHeader } from '../components/PageHeader';
 import { useInstantFormatter } from '../hooks/useInstantFormatter';
 import { DeleteButton } from './DeleteButton';
 import { DraftChip } from './DraftChip';
-import { getRecordTitle } from './recordState';
 
 interface RecordHeaderProps {
   definition: { kind: ContentKind; noun: string; hasDrafts: boolean; deletionNotice: string };
@@ -26,7 +25,7 @@ export function RecordHeader(props: Readonly<RecordHeaderProps>): ReactElement {
   if (!record) return <PageHeader title={`New ${noun}`} backLink={backLink} />;
   return (
     <PageHeader
-      title={getRecordTitle(record)}
+      title={getRecordTitle(record.data)}
       subtitle={`Last changed ${formatInstant(record.updatedAt)} by ${record.updatedBy}`}
       badge={hasDrafts && !record.isDeleted && <DraftChip isDraft={isDraft} />}
       backLink={backLink}

@@ -1,5 +1,7 @@
 import {
+  formatStreetAddress,
   getFieldLabel,
+  getRecordTitle,
   type City,
   type ContentKind,
   type Coordinates,
@@ -7,7 +9,7 @@ import {
 } from '@rambla/core';
 import type * as z from 'zod';
 import type { ContentRecord, RecordData } from '../content/content.types';
-import { getFieldChanges, getRecordTitle, RECORD_SCHEMAS } from '../content/recordData';
+import { getFieldChanges, RECORD_SCHEMAS } from '../content/recordData';
 import { checkPosition } from './checkPosition';
 import type { PlannedRow } from './import.types';
 
@@ -50,9 +52,9 @@ function findPositionProblems(data: RecordData, city: City, stored?: RecordData)
     .map((message) => ({ column: 'Latitude, Longitude', message }));
 }
 
-function formatAddress(data: RecordData): string | undefined {
+function describeLocation(data: RecordData): string | undefined {
   if (!('street' in data)) return undefined;
-  return `${[data.street, data.buildingNumber].filter(Boolean).join(' ')}, ${data.district}`;
+  return `${formatStreetAddress(data)}, ${data.district}`;
 }
 
 export function refuseRow(
@@ -97,7 +99,7 @@ export function planRow(
     data,
     isDraft: record?.isDraft,
   } as const;
-  if (!record) return { row, title, outcome: 'added', detail: formatAddress(data), change };
+  if (!record) return { row, title, outcome: 'added', detail: describeLocation(data), change };
 
   const fieldChanges = getFieldChanges(record.data, data);
   if (fieldChanges.length === 0) return { row, title, outcome: 'unchanged' };

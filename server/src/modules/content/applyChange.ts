@@ -1,8 +1,8 @@
-import type { FieldChange, HistoryAction } from '@rambla/core';
+import { getRecordTitle, type FieldChange, type HistoryAction } from '@rambla/core';
 import { HttpError } from '../../http/HttpError';
 import { parseInput } from '../../http/parseInput';
 import type { ContentChange, ContentRecord, RecordData } from './content.types';
-import { getFieldChanges, getRecordTitle, RECORD_SCHEMAS } from './recordData';
+import { getFieldChanges, RECORD_SCHEMAS } from './recordData';
 
 export interface WriteContext {
   author: string;

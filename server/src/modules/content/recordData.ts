@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { huntSchema, offerSchema, trailSchema, venueSchema, type FieldChange } from '@rambla/core';
-import type { ContentRecord, RecordData } from './content.types';
+import type { ContentRecord } from './content.types';
 
 export const RECORD_SCHEMAS = {
   venues: venueSchema,
@@ -21,10 +21,6 @@ export function getFieldChanges(previousData: object, nextData: object): FieldCh
     if (!isDeepStrictEqual(before, after)) fieldChanges.push({ field, before, after });
   }
   return fieldChanges;
-}
-
-export function getRecordTitle(data: RecordData): string {
-  return ('name' in data ? data.name : data.title) || 'Untitled';
 }
 
 /** Whether phones get the record. They are told that any other record is deleted. */

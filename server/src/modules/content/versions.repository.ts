@@ -1,7 +1,7 @@
-import { normalizeSearchText } from '@rambla/core';
+import { getRecordTitle, normalizeSearchText } from '@rambla/core';
 import type { Queryable } from '../../database/pool';
 import type { AppliedChange } from './applyChange';
-import { getRecordTitle, isDelivered } from './recordData';
+import { isDelivered } from './recordData';
 
 interface NewVersion {
   author: string;

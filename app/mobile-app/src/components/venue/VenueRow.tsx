@@ -1,11 +1,11 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDistance, getVenueTypeLabel, type Venue } from '@rambla/core';
+import { formatDistance, formatStreetAddress, getVenueTypeLabel, type Venue } from '@rambla/core';
 import { sizes, spacing } from '@rambla/tokens';
 import { Badge, Text, Touchable } from '@/components/ui';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useStatusText } from '@/hooks/useStatusText';
-import { formatStreetAddress, formatVenueLabel, venueStrings } from '@/i18n/venue.strings';
+import { formatVenueLabel, venueStrings } from '@/i18n/venue.strings';
 import { OfferBadge } from './OfferBadge';
 import { VenueArtwork } from './VenueArtwork';
 import { StatusLine } from './VenueStatusLabel';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Sortable from 'react-native-sortables';
-import { getVenueStatusOnDate, type PlannedStop } from '@rambla/core';
+import { formatStreetAddress, getVenueStatusOnDate, type PlannedStop } from '@rambla/core';
 import { sizes } from '@rambla/tokens';
 import { LegLabel } from '@/components/itinerary/LegLabel';
 import { StopArtwork } from '@/components/itinerary/StopArtwork';
@@ -9,7 +9,6 @@ import { Badge, Card, Divider, Icon, IconButton, Text, XStack, YStack } from '@/
 import { MissingVenueRow } from '@/components/venue/MissingVenueRow';
 import { useCityTimeSelector } from '@/hooks/useCityTime';
 import { formatShortDate, itineraryStrings } from '@/i18n/itinerary.strings';
-import { formatStreetAddress } from '@/i18n/venue.strings';
 
 const strings = itineraryStrings.editor;
 

@@ -1,7 +1,6 @@
-import type { Coordinates, Venue } from '@rambla/core';
+import { formatStreetAddress, type Coordinates, type Venue } from '@rambla/core';
 import { useContent, useVenue } from '@/hooks/useContent';
 import { directionsStrings } from '@/i18n/directions.strings';
-import { formatStreetAddress } from '@/i18n/venue.strings';
 
 export interface Destination {
   name: string;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { PlannedStop } from '@rambla/core';
+import { formatStreetAddress, type PlannedStop } from '@rambla/core';
 import { spacing } from '@rambla/tokens';
 import { LegLabel } from '@/components/itinerary/LegLabel';
 import { StopArtwork } from '@/components/itinerary/StopArtwork';
@@ -8,7 +8,6 @@ import { IconButton, Text, Touchable, XStack, YStack } from '@/components/ui';
 import { directionsStrings } from '@/i18n/directions.strings';
 import { formatIncomingLeg } from '@/i18n/formatItinerary';
 import { itineraryStrings } from '@/i18n/itinerary.strings';
-import { formatStreetAddress } from '@/i18n/venue.strings';
 
 interface StopRowProps {
   stop: PlannedStop;

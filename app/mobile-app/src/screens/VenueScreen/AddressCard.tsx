@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Venue } from '@rambla/core';
+import { formatStreetAddress, type Venue } from '@rambla/core';
 import { RouteMap } from '@/components/map/RouteMap';
 import { Card, Divider, ListRow, Touchable } from '@/components/ui';
 import { ThreeWordRow } from '@/components/venue/ThreeWordRow';
-import { formatStreetAddress, venueStrings } from '@/i18n/venue.strings';
+import { venueStrings } from '@/i18n/venue.strings';
 
 const LocationMap = memo(function LocationMap({ venue }: Readonly<{ venue: Venue }>): ReactElement {
   return (

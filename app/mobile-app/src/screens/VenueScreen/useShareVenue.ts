@@ -1,7 +1,7 @@
-import type { Venue } from '@rambla/core';
+import { formatStreetAddress, type Venue } from '@rambla/core';
 import { useServices } from '@/hooks/useAppContext';
 import { useToast } from '@/hooks/useToast';
-import { formatStreetAddress, formatThreeWordAddress, venueStrings } from '@/i18n/venue.strings';
+import { formatThreeWordAddress, venueStrings } from '@/i18n/venue.strings';
 import { LINK_PREFIX } from '@/navigation/linking';
 
 /** The text includes the address, so that it is useful to someone without the app. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { formatStreetAddress } from '@rambla/core';
 import { useVenueRecord } from '../../api/records';
 import { VenuePicker } from '../../components/VenuePicker';
-import { formatAddress } from '../venues/venueLabels';
 import type { OfferValues } from './offerEditor';
 
 export function OfferVenueField(): ReactElement {
@@ -20,7 +20,7 @@ export function OfferVenueField(): ReactElement {
       inputRef={field.ref}
       error={Boolean(errorMessage)}
       helperText={
-        errorMessage ?? (record && `${formatAddress(record.data)} · ${record.data.district}`)
+        errorMessage ?? (record && `${formatStreetAddress(record.data)} · ${record.data.district}`)
       }
     />
   );

@@ -1,5 +1,5 @@
 import type { GridColDef } from '@mui/x-data-grid';
-import { getVenueTypeLabel, type CityTime } from '@rambla/core';
+import { formatStreetAddress, getVenueTypeLabel, type CityTime } from '@rambla/core';
 import { memo, type ReactElement } from 'react';
 import { getRecordPath, type RecordOf } from '../../api/records';
 import { TextCell } from '../../components/TextCell';
@@ -7,7 +7,6 @@ import { VenueThumbnail } from '../../components/VenueThumbnail';
 import { createLastChangeColumn } from '../../editing/listParts';
 import { TodayMenu } from './TodayMenu';
 import { VenueDetailIcons } from './VenueDetailIcons';
-import { formatAddress } from './venueLabels';
 
 const NameCell = memo(function NameCell({
   record: { id, data },
@@ -38,7 +37,7 @@ export function createVenueColumns(cityTime: CityTime): GridColDef<RecordOf<'ven
       flex: 2,
       minWidth: 180,
       renderCell: ({ row }) => (
-        <TextCell text={formatAddress(row.data)} detail={row.data.district} />
+        <TextCell text={formatStreetAddress(row.data)} detail={row.data.district} />
       ),
     },
     {

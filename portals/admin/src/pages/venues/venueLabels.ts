@@ -1,5 +1,3 @@
-import type { Venue } from '@rambla/core';
-
 export const DAY_NAMES = [
   'Sunday',
   'Monday',
@@ -16,7 +14,3 @@ export const OVERRIDE_LABELS = {
   openToday: 'Open today',
 } as const;
 export type StatusOverride = keyof typeof OVERRIDE_LABELS;
-
-export function formatAddress({ street, buildingNumber }: Venue): string {
-  return buildingNumber ? `${street} ${buildingNumber}` : street;
-}
