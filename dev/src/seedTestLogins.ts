@@ -12,10 +12,11 @@ export async function seedTestUser(repository: AuthRepository): Promise<void> {
 
   const now = new Date();
   const codeHash = createToken();
-  await repository.saveCode({ email, codeHash, expiresAt: now });
+  const link = { tokenHash: createToken(), expiresAt: now };
+  await repository.saveCode({ email, codeHash, expiresAt: now, link });
   await repository.redeemCode({
     profile: { uid: randomUUID(), email, createdAt: now.toISOString() },
-    codeHash,
+    secretHash: codeHash,
     passwordHash: await hashSecret(password),
     session: { tokenHash: createToken(), expiresAt: now },
   });

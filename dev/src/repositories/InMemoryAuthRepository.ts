@@ -4,10 +4,16 @@ import type {
   AuthRepository,
   CodeRedemption,
   StoredCode,
+  StoredLink,
   StoredSession,
   StoredUser,
 } from '@rambla/server/src/modules/auth/auth.types';
 import type { InMemoryAccountRepository } from './InMemoryAccountRepository';
+
+interface PendingCode extends Omit<StoredCode, 'link'> {
+  attemptCount: number;
+  links: StoredLink[];
+}
 
 function deleteWhere<Value>(map: Map<string, Value>, predicate: (value: Value) => boolean): void {
   for (const [key, value] of map) {
@@ -17,13 +23,14 @@ function deleteWhere<Value>(map: Map<string, Value>, predicate: (value: Value) =
 
 export class InMemoryAuthRepository implements AuthRepository {
   private readonly usersByEmail = new Map<string, StoredUser>();
-  private readonly codesByEmail = new Map<string, StoredCode & { attemptCount: number }>();
+  private readonly codesByEmail = new Map<string, PendingCode>();
   private readonly sessionsByTokenHash = new Map<string, StoredSession & { email: string }>();
 
   constructor(private readonly accountRepository: InMemoryAccountRepository) {}
 
-  async saveCode(code: StoredCode): Promise<void> {
-    this.codesByEmail.set(code.email, { ...code, attemptCount: 0 });
+  async saveCode({ link, ...code }: StoredCode): Promise<void> {
+    const links = [...this.listLinks(code.email), link];
+    this.codesByEmail.set(code.email, { ...code, attemptCount: 0, links });
   }
 
   async claimCodeAttempt(
@@ -37,9 +44,17 @@ export class InMemoryAuthRepository implements AuthRepository {
     return code.codeHash;
   }
 
+  async isLinkValid(email: string, tokenHash: string, now: Date): Promise<boolean> {
+    return this.listLinks(email).some(
+      (link) => link.tokenHash === tokenHash && link.expiresAt > now,
+    );
+  }
+
   async redeemCode(redemption: CodeRedemption): Promise<UserProfile | undefined> {
     const { email, displayName } = redemption.profile;
-    if (this.codesByEmail.get(email)?.codeHash !== redemption.codeHash) return undefined;
+    const linkTokenHashes = this.listLinks(email).map(({ tokenHash }) => tokenHash);
+    const secretHashes = [this.codesByEmail.get(email)?.codeHash, ...linkTokenHashes];
+    if (!secretHashes.includes(redemption.secretHash)) return undefined;
     this.codesByEmail.delete(email);
 
     const storedUser = this.usersByEmail.get(email);
@@ -89,8 +104,14 @@ export class InMemoryAuthRepository implements AuthRepository {
   }
 
   async purgeExpired(now: Date): Promise<void> {
-    deleteWhere(this.codesByEmail, (code) => code.expiresAt <= now);
+    deleteWhere(this.codesByEmail, (code) =>
+      [code, ...code.links].every(({ expiresAt }) => expiresAt <= now),
+    );
     deleteWhere(this.sessionsByTokenHash, (session) => session.expiresAt <= now);
+  }
+
+  private listLinks(email: string): StoredLink[] {
+    return this.codesByEmail.get(email)?.links ?? [];
   }
 
   private deleteSessionsOf(email: string): void {

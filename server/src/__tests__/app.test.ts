@@ -28,15 +28,17 @@ async function createAccountWithRecords() {
     changes: [createItineraryChange(createItinerary())],
   });
   await api.sendAs(session, 'put', '/me/progress', createProgress(['a']));
-  const code = await api.requestCode(session.user.email);
-  return { session, code };
+  const { code, linkToken } = await api.requestLink(session.user.email);
+  return { session, code, linkToken };
 }
 
 describe('the database', () => {
   it('holds no token, code or password in plain text', async () => {
-    const { session, code } = await createAccountWithRecords();
+    const { session, code, linkToken } = await createAccountWithRecords();
 
-    expect(await dumpDatabase()).not.toMatch(new RegExp(`${session.token}|>${code}<|${PASSWORD}`));
+    expect(await dumpDatabase()).not.toMatch(
+      new RegExp(`${session.token}|${linkToken}|>${code}<|${PASSWORD}`),
+    );
   });
 
   it('holds passwords as argon2id hashes', async () => {
@@ -56,32 +58,38 @@ describe('the database', () => {
     expect(await dumpDatabase()).not.toMatch(accountPattern);
   });
 
-  it.each(['sign_in_codes', 'sessions', 'applied_changes', 'rate_limits', 'editor_sessions'])(
-    'has the expired rows of %s purged',
-    async (table) => {
-      await createAccountWithRecords();
-      await getApi().signInEditor();
-      const countRows = async () => (await getApi().pool.query(`SELECT FROM ${table}`)).rowCount;
-      await getApi().storage.purgeExpired(new Date());
-      expect(await countRows()).toBeGreaterThan(0);
+  it.each([
+    'sign_in_codes',
+    'sign_in_links',
+    'sessions',
+    'applied_changes',
+    'rate_limits',
+    'editor_sessions',
+  ])('has the expired rows of %s purged', async (table) => {
+    await createAccountWithRecords();
+    await getApi().signInEditor();
+    const countRows = async () => (await getApi().pool.query(`SELECT FROM ${table}`)).rowCount;
+    await getApi().storage.purgeExpired(new Date());
+    expect(await countRows()).toBeGreaterThan(0);
 
-      await getApi().storage.purgeExpired(new Date('2100-01-01'));
+    await getApi().storage.purgeExpired(new Date('2100-01-01'));
 
-      expect(await countRows()).toBe(0);
-    },
-  );
+    expect(await countRows()).toBe(0);
+  });
 });
 
 describe('the log', () => {
   it('holds no token, code, password or address', async () => {
-    const { session, code } = await createAccountWithRecords();
+    const { session, code, linkToken } = await createAccountWithRecords();
     const link = getApi().getLatestLink(session.user.email);
     await getApi().send('get', link.pathname + link.search);
     await getApi().send('get', `/${session.user.email}`);
 
     const log = getApi().logLines.join('');
     expect(log).toContain('/auth/link');
-    expect(log).not.toMatch(new RegExp(`${session.token}|\\b${code}\\b|${PASSWORD}|example\\.com`));
+    expect(log).not.toMatch(
+      new RegExp(`${session.token}|${linkToken}|\\b${code}\\b|${PASSWORD}|example\\.com`),
+    );
   });
 
   it('has addresses removed from errors', async () => {

@@ -26,7 +26,7 @@ export type RootParamList = {
   ItineraryEditor: { itineraryId?: string; venueId?: string } | undefined;
   ItineraryMap: { name: string; venueIds: string[] };
   /** `email` and `code` come from the link in a sign-in e-mail. */
-  SignIn: { email?: string; code?: string } | undefined;
+  SignIn: { email?: string; code?: string; linkToken?: string } | undefined;
   LocationSettings: undefined;
   DeleteData: undefined;
   About: undefined;

@@ -29,9 +29,16 @@ export const displayNameSchema = createTextSchema(60);
 
 export const emailLinkRequestSchema = z.object({ email: emailSchema });
 
-export const verifyRequestSchema = z.object({
+/** The query of an e-mailed link. */
+export const mailLinkSchema = z.object({
   email: emailSchema,
   code: signInCodeSchema,
+  /** Checked instead of `code`. It cannot be guessed, so no rate limit applies to it. */
+  linkToken: z.string().max(100).optional(),
+});
+export type MailLink = z.infer<typeof mailLinkSchema>;
+
+export const verifyRequestSchema = mailLinkSchema.extend({
   password: newPasswordSchema.optional(),
   displayName: displayNameSchema.optional(),
 });

@@ -13,6 +13,8 @@ export {
   SIGN_IN_CODE_LENGTH,
   signInCodeSchema,
   userProfileSchema,
+  mailLinkSchema,
+  type MailLink,
   verifyRequestSchema,
 } from './auth.schema';
 export type * from './auth.schema';

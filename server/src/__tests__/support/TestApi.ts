@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Session } from '@rambla/core';
+import { mailLinkSchema, type MailLink, type Session } from '@rambla/core';
 import type { Express } from 'express';
 import supertest from 'supertest';
 import { createApp, type AppDependencies } from '../../app';
@@ -61,9 +61,17 @@ export class TestApi {
     return new URL(this.getLatestMail(recipient).text.match(/https:\S+/)![0]);
   }
 
-  async requestCode(email: string): Promise<string> {
+  getLatestLinkQuery(recipient: string): MailLink {
+    return mailLinkSchema.parse(Object.fromEntries(this.getLatestLink(recipient).searchParams));
+  }
+
+  async requestLink(email: string): Promise<MailLink> {
     await this.send('post', '/auth/email-link', { email }).expect(202);
-    return this.getLatestLink(email).searchParams.get('code')!;
+    return this.getLatestLinkQuery(email);
+  }
+
+  async requestCode(email: string): Promise<string> {
+    return (await this.requestLink(email)).code;
   }
 
   async signIn(email = createEmail(), details: object = {}): Promise<Session> {

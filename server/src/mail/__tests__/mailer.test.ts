@@ -6,7 +6,7 @@ import { createSmtpMailer } from '../mailer';
 import { renderMail } from '../renderMail';
 
 const email = 'someone@example.com';
-const mail = renderSignInMail({ publicUrl: 'https://example.com', email, code: '01234567' });
+const mail = renderSignInMail('https://example.com', { email, code: '01234567' });
 
 let inbox: SmtpInbox;
 beforeEach(async () => {

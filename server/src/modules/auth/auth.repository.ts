@@ -21,11 +21,12 @@ function toProfile(row: UserRow): UserProfile {
 }
 
 function redeemCode(pool: Pool, redemption: CodeRedemption): Promise<UserProfile | undefined> {
-  const { profile, codeHash, passwordHash, session } = redemption;
+  const { profile, secretHash, passwordHash, session } = redemption;
   return runInTransaction(pool, async (client) => {
     const { rowCount } = await client.query(
-      'DELETE FROM sign_in_codes WHERE email = $1 AND code_hash = $2',
-      [profile.email, codeHash],
+      `DELETE FROM sign_in_codes WHERE email = $1
+       AND (code_hash = $2 OR $2 IN (SELECT token_hash FROM sign_in_links WHERE email = $1))`,
+      [profile.email, secretHash],
     );
     if (rowCount === 0) return undefined;
 
@@ -70,11 +71,14 @@ export function createPostgresAuthRepository(pool: Pool): AuthRepository {
   );
 
   return {
-    async saveCode({ email, codeHash, expiresAt }) {
+    async saveCode({ email, codeHash, expiresAt, link }) {
       await pool.query(
-        `INSERT INTO sign_in_codes (email, code_hash, expires_at) VALUES ($1, $2, $3)
-         ON CONFLICT (email) DO UPDATE SET code_hash = $2, expires_at = $3, attempt_count = 0`,
-        [email, codeHash, expiresAt],
+        `WITH code AS (
+           INSERT INTO sign_in_codes (email, code_hash, expires_at) VALUES ($1, $2, $3)
+           ON CONFLICT (email) DO UPDATE SET code_hash = $2, expires_at = $3, attempt_count = 0
+         )
+         INSERT INTO sign_in_links (email, token_hash, expires_at) VALUES ($1, $4, $5)`,
+        [email, codeHash, expiresAt, link.tokenHash, link.expiresAt],
       );
     },
 
@@ -86,6 +90,14 @@ export function createPostgresAuthRepository(pool: Pool): AuthRepository {
         [email, maxAttemptCount, now],
       );
       return rows[0]?.code_hash;
+    },
+
+    async isLinkValid(email, tokenHash, now) {
+      const { rowCount } = await pool.query(
+        'SELECT FROM sign_in_links WHERE email = $1 AND token_hash = $2 AND expires_at > $3',
+        [email, tokenHash, now],
+      );
+      return rowCount === 1;
     },
 
     redeemCode: (redemption) => redeemCode(pool, redemption),
@@ -131,7 +143,12 @@ export function createPostgresAuthRepository(pool: Pool): AuthRepository {
     },
 
     async purgeExpired(now) {
-      await pool.query('DELETE FROM sign_in_codes WHERE expires_at <= $1', [now]);
+      await pool.query('DELETE FROM sign_in_links WHERE expires_at <= $1', [now]);
+      await pool.query(
+        `DELETE FROM sign_in_codes
+         WHERE expires_at <= $1 AND email NOT IN (SELECT email FROM sign_in_links)`,
+        [now],
+      );
       await pool.query('DELETE FROM sessions WHERE expires_at <= $1', [now]);
     },
   };

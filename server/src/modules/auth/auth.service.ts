@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { PasswordRequest, Session, VerifyRequest } from '@rambla/core';
+import type { MailLink, PasswordRequest, Session, VerifyRequest } from '@rambla/core';
 import { addDays } from 'date-fns/addDays';
 import { createRateLimit, type Requester } from '../../security/rateLimits';
 import { assertUncommonPassword, hashSecret, verifySecret } from '../../security/secrets';
@@ -9,7 +9,6 @@ import {
   createInvalidCredentialsError,
   createUnauthorizedError,
 } from './auth.errors';
-import { renderDeletionMail, renderSignInMail } from './auth.mail';
 import type { ActiveSession, StoredSession } from './auth.types';
 import { createCodeService, type CodeServiceDependencies } from './code.service';
 
@@ -24,7 +23,7 @@ export interface AuthService {
   signOut(token: string): Promise<void>;
   deleteAccount(email: string): Promise<void>;
   sendDeletionCode(requester: Requester): Promise<void>;
-  deleteAccountWithCode(requester: Requester, code: string): Promise<void>;
+  deleteAccountWithCode(link: MailLink, clientKey: string): Promise<void>;
 }
 
 export function createAuthService(dependencies: CodeServiceDependencies): AuthService {
@@ -37,12 +36,13 @@ export function createAuthService(dependencies: CodeServiceDependencies): AuthSe
   }
 
   return {
-    sendSignInCode: (requester) => codeService.sendCode(requester, renderSignInMail),
+    sendSignInCode: (requester) => codeService.sendCode(requester, 'signIn'),
 
-    async signInWithCode({ email, code, password, displayName }, clientKey) {
+    async signInWithCode({ password, displayName, ...link }, clientKey) {
+      const { email } = link;
       if (password) assertUncommonPassword(password);
-      const codeHash = await codeService.checkCode({ email, clientKey }, code);
-      await passwordLimit.reset({ email, clientKey });
+      const secretHash = await codeService.checkCode(link, clientKey);
+      await passwordLimit.clearCounts({ email, clientKey });
 
       const token = createToken();
       const user = await repository.redeemCode({
@@ -52,7 +52,7 @@ export function createAuthService(dependencies: CodeServiceDependencies): AuthSe
           displayName: displayName || undefined,
           createdAt: getNow().toISOString(),
         },
-        codeHash,
+        secretHash,
         passwordHash: password && (await hashSecret(password)),
         session: describeSession(token),
       });
@@ -61,11 +61,11 @@ export function createAuthService(dependencies: CodeServiceDependencies): AuthSe
     },
 
     async signInWithPassword({ email, password }, clientKey) {
-      await passwordLimit.consume({ email, clientKey });
+      await passwordLimit.countRequest({ email, clientKey });
       const user = await repository.findUser(email);
       const isPasswordCorrect = await verifySecret(user?.passwordHash, password);
       if (!user || !isPasswordCorrect) throw createInvalidCredentialsError();
-      await passwordLimit.reset({ email, clientKey });
+      await passwordLimit.clearCounts({ email, clientKey });
 
       const token = createToken();
       const isCreated = await repository.createSession(user, describeSession(token));
@@ -88,11 +88,11 @@ export function createAuthService(dependencies: CodeServiceDependencies): AuthSe
 
     deleteAccount: (email) => repository.deleteUser(email),
 
-    sendDeletionCode: (requester) => codeService.sendCode(requester, renderDeletionMail),
+    sendDeletionCode: (requester) => codeService.sendCode(requester, 'deletion'),
 
-    async deleteAccountWithCode(requester, code) {
-      await codeService.checkCode(requester, code);
-      await repository.deleteUser(requester.email);
+    async deleteAccountWithCode(link, clientKey) {
+      await codeService.checkCode(link, clientKey);
+      await repository.deleteUser(link.email);
     },
   };
 }

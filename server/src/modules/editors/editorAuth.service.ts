@@ -58,16 +58,16 @@ export function createEditorAuthService(dependencies: EditorsDependencies): Edit
 
   const service: EditorAuthService = {
     async signIn({ email, password }, clientKey) {
-      await passwordLimit.consume({ email, clientKey });
+      await passwordLimit.countRequest({ email, clientKey });
       const editor = await findEditor(pool, email);
       const isPasswordCorrect = await verifySecret(editor?.passwordHash, password);
       if (!editor || !isPasswordCorrect) throw createInvalidCredentialsError();
-      await passwordLimit.reset({ email, clientKey });
+      await passwordLimit.clearCounts({ email, clientKey });
       return startSession(pool, editor);
     },
 
     async requestPasswordReset(requester) {
-      await resetLimit.consume(requester);
+      await resetLimit.countRequest(requester);
       // Not awaited: the time that delivery takes would reveal which addresses are editors'.
       sendResetLink(requester.email).catch((err) => logger.error({ err }, 'Reset link not sent'));
     },
@@ -82,7 +82,7 @@ export function createEditorAuthService(dependencies: EditorsDependencies): Edit
       const { email } = await service.describeLink(token);
       assertUncommonPassword(password);
       const passwordHash = await hashSecret(password);
-      await passwordLimit.reset({ email, clientKey });
+      await passwordLimit.clearCounts({ email, clientKey });
 
       return runInTransaction(pool, async (client) => {
         const editor = await redeemLink(client, hashToken(token), passwordHash);

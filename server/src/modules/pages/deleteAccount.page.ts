@@ -1,10 +1,6 @@
+import type { MailLink } from '@rambla/core';
 import { html, type Html } from '../../html/html';
 import { renderIcon, type Page } from './pageLayout';
-
-export interface DeletionFormValues {
-  email: string;
-  code: string;
-}
 
 const TITLE = 'Delete your account';
 
@@ -17,7 +13,7 @@ function renderField(label: string, attributes: Html, value: string, error?: str
   </div>`;
 }
 
-export function createDeletionRequestPage({ email }: DeletionFormValues, error?: string): Page {
+export function createDeletionRequestPage({ email }: MailLink, error?: string): Page {
   const attributes = html`name="email" type="email" autocomplete="email"`;
   return {
     title: TITLE,
@@ -46,7 +42,7 @@ export function createDeletionRequestPage({ email }: DeletionFormValues, error?:
 }
 
 export function createDeletionConfirmPage(
-  { email, code }: DeletionFormValues,
+  { email, code, linkToken }: MailLink,
   error?: string,
 ): Page {
   const attributes = html`name="code" inputmode="numeric" autocomplete="one-time-code"`;
@@ -61,6 +57,7 @@ export function createDeletionConfirmPage(
       </p>
       <form method="post" action="/delete-account/confirm">
         <input type="hidden" name="email" value="${email}" />
+        <input type="hidden" name="linkToken" value="${linkToken}" />
         ${renderField('Code from the e-mail', attributes, code, error)}
         <button class="button danger">Delete my account</button>
       </form>

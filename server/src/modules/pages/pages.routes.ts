@@ -1,5 +1,5 @@
 import { createRequire } from 'node:module';
-import { verifyRequestSchema, type City } from '@rambla/core';
+import { emailSchema, mailLinkSchema, type City, type MailLink } from '@rambla/core';
 import { fontWeights } from '@rambla/tokens';
 import express, { Router, type Request, type RequestHandler, type Response } from 'express';
 import * as z from 'zod';
@@ -12,7 +12,6 @@ import {
   createDeletionConfirmPage,
   createDeletionRequestPage,
   createDeletionResultPage,
-  type DeletionFormValues,
 } from './deleteAccount.page';
 import { renderPage, type Page } from './pageLayout';
 import { getFontFileName } from './pageStyles';
@@ -26,13 +25,16 @@ interface PagesDependencies {
   contactEmail: string;
 }
 
-const EMPTY_FORM: DeletionFormValues = { email: '', code: '' };
+const EMPTY_FORM = { email: '', code: '', linkToken: '' };
 
 /** Accepts anything, so that a form can be shown again with what was typed. */
 const formValuesSchema = z
-  .object({ email: z.string().catch(''), code: z.string().catch('') })
+  .object({
+    email: z.string().catch(''),
+    code: z.string().catch(''),
+    linkToken: z.string().catch(''),
+  })
   .catch(EMPTY_FORM);
-const linkSchema = verifyRequestSchema.pick({ email: true, code: true });
 const parseFormBody = express.urlencoded({ limit: '4kb' });
 
 /** No GET changes anything, because mail scanners open the links in e-mails. */
@@ -45,8 +47,8 @@ export function createPagesRouter(dependencies: PagesDependencies): Router {
   }
 
   function createFormHandler(
-    createFormPage: (values: DeletionFormValues, error: string) => Page,
-    submitForm: (values: DeletionFormValues, request: Request) => Promise<Page>,
+    createFormPage: (values: MailLink, error: string) => Page,
+    submitForm: (values: MailLink, request: Request) => Promise<Page>,
   ): RequestHandler {
     return async (request, response) => {
       const values = formValuesSchema.parse(request.body);
@@ -65,8 +67,8 @@ export function createPagesRouter(dependencies: PagesDependencies): Router {
   );
 
   router.get('/auth/link', (request, response) => {
-    const link = linkSchema.safeParse(request.query).data;
-    if (link) sendPage(response, createSignInLinkPage(link.email, link.code));
+    const link = mailLinkSchema.safeParse(request.query).data;
+    if (link) sendPage(response, createSignInLinkPage(link));
     else sendPage(response, INCOMPLETE_LINK_PAGE, 400);
   });
 
@@ -78,14 +80,14 @@ export function createPagesRouter(dependencies: PagesDependencies): Router {
     '/delete-account',
     parseFormBody,
     createFormHandler(createDeletionRequestPage, async (values, request) => {
-      const email = parseInput(linkSchema.shape.email, values.email);
+      const email = parseInput(emailSchema, values.email);
       await authService.sendDeletionCode({ email, clientKey: getClientKey(request) });
       return createDeletionConfirmPage({ email, code: '' });
     }),
   );
 
   router.get('/delete-account/confirm', (request, response) => {
-    const link = linkSchema.safeParse(request.query).data;
+    const link = mailLinkSchema.safeParse(request.query).data;
     if (link) sendPage(response, createDeletionConfirmPage(link));
     else response.redirect('/delete-account');
   });
@@ -94,9 +96,9 @@ export function createPagesRouter(dependencies: PagesDependencies): Router {
     '/delete-account/confirm',
     parseFormBody,
     createFormHandler(createDeletionConfirmPage, async (values, request) => {
-      const { email, code } = parseInput(linkSchema, values);
-      await authService.deleteAccountWithCode({ email, clientKey: getClientKey(request) }, code);
-      return createDeletionResultPage(email);
+      const link = parseInput(mailLinkSchema, values);
+      await authService.deleteAccountWithCode(link, getClientKey(request));
+      return createDeletionResultPage(link.email);
     }),
   );
 

@@ -1,7 +1,7 @@
 import { html } from '../../html/html';
 import { RATE_LIMIT_WINDOW_MINUTES } from '../../security/rateLimits';
 import { CHANGE_ID_RETENTION_DAYS } from '../account/account.service';
-import { CODE_LIFETIME_MINUTES } from '../auth/auth.mail';
+import { LINK_LIFETIME_MINUTES } from '../auth/auth.mail';
 import { SESSION_IDLE_DAYS } from '../auth/auth.service';
 import type { Page } from './pageLayout';
 
@@ -55,7 +55,8 @@ export function createPrivacyPage(contactEmail: string): Page {
         <p>Each of these is erased within an hour of expiring.</p>
         <ul>
           <li>
-            <b>A sign-in code</b> and the address it went to: ${CODE_LIFETIME_MINUTES} minutes.
+            <b>A sign-in code and link</b>, and the address they went to: ${LINK_LIFETIME_MINUTES}
+            minutes.
           </li>
           <li>
             <b>A count of sign-in attempts</b>, under a scrambled form of your e-mail and network

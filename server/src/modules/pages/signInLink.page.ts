@@ -1,9 +1,11 @@
+import type { MailLink } from '@rambla/core';
 import { html } from '../../html/html';
 import { CODE_LIFETIME_MINUTES } from '../auth/auth.mail';
 import { renderIcon, type Page } from './pageLayout';
 
-export function createSignInLinkPage(email: string, code: string): Page {
-  const appUrl = `rambla://sign-in?${new URLSearchParams({ email, code })}`;
+export function createSignInLinkPage(link: MailLink): Page {
+  const { email, code } = link;
+  const appUrl = `rambla://sign-in?${new URLSearchParams(link)}`;
   return {
     title: 'Sign in',
     body: html`<section class="card">

@@ -64,12 +64,17 @@ export function SignInSteps({
       );
     case 'code': {
       const { email, purpose } = step.request;
+      const { link } = step;
+      const getLinkToken = (code: string): string | undefined =>
+        code === link?.code ? link.linkToken : undefined;
       return (
         <CodeStep
           email={email}
           purpose={purpose}
-          linkCode={step.linkCode}
-          onSubmit={(values) => submitCode({ email, ...values })}
+          linkCode={link?.code}
+          onSubmit={(values) =>
+            submitCode({ email, ...values, linkToken: getLinkToken(values.code) })
+          }
           onResend={() => requestCode(email, purpose)}
           onStartAgain={() => {
             setIsAwaitingCode(false);
@@ -85,7 +90,9 @@ export function SignInSteps({
           key={step.code}
           email={step.email}
           currentEmail={user?.email}
-          onConfirm={() => submitCode({ email: step.email, code: step.code })}
+          onConfirm={() =>
+            submitCode({ email: step.email, code: step.code, linkToken: step.linkToken })
+          }
           onResend={user ? undefined : () => requestCode(step.email, purpose)}
           onCancel={onClose}
         />

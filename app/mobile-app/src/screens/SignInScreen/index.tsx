@@ -27,7 +27,9 @@ export function SignInScreen({
         {!isLoading && (
           <SignInSteps
             params={route.params}
-            onClearLink={() => navigation.setParams({ email: undefined, code: undefined })}
+            onClearLink={() =>
+              navigation.setParams({ email: undefined, code: undefined, linkToken: undefined })
+            }
             onSignedIn={finishSignIn}
             onClose={navigation.goBack}
           />

@@ -1,14 +1,13 @@
-import { verifyRequestSchema, type UserProfile } from '@rambla/core';
+import { mailLinkSchema, type MailLink, type UserProfile } from '@rambla/core';
 import type { RootParamList } from '@/navigation/routes.types';
 import type { SignInRequest } from '@/services/sync/accountStorage';
 
 const CODE_LIFETIME_MS = 10 * 60_000;
-const linkSchema = verifyRequestSchema.pick({ email: true, code: true });
 
 export type SignInStep =
   | { name: 'start'; hasInvalidLink: boolean }
-  | { name: 'code'; request: SignInRequest; linkCode?: string }
-  | { name: 'confirmLink'; email: string; code: string }
+  | { name: 'code'; request: SignInRequest; link?: MailLink }
+  | ({ name: 'confirmLink' } & MailLink)
   | { name: 'signedIn'; email: string };
 
 interface SignInContext {
@@ -30,12 +29,12 @@ export function getSignInStep({
   isAwaitingCode,
   now,
 }: SignInContext): SignInStep {
-  const link = linkSchema.safeParse(params).data;
+  const link = mailLinkSchema.safeParse(params).data;
   if (user && (!link || link.email === user.email)) return { name: 'signedIn', email: user.email };
   if (link) {
     // An expired `request` can't be the source of a valid link.
     return !user && request?.email === link.email && isCodeStillValid(request, now)
-      ? { name: 'code', request, linkCode: link.code }
+      ? { name: 'code', request, link }
       : { name: 'confirmLink', ...link };
   }
   if (request && isAwaitingCode) return { name: 'code', request };

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { setUpPostgresApi } from '../../../__tests__/support/setUpPostgresApi';
+import { createEmail } from '../../../__tests__/support/TestApi';
 
 const getApi = setUpPostgresApi();
 
@@ -34,6 +35,14 @@ describe('the deletion page', () => {
     await getApi().sendAs(session, 'get', '/me').expect(200);
   });
 
+  it('puts the link’s token into the confirmation form', async () => {
+    const { link } = await requestDeletion();
+
+    const { text } = await getApi().send('get', link.pathname + link.search);
+
+    expect(text).toContain(`name="linkToken" value="${link.searchParams.get('linkToken')}"`);
+  });
+
   it('keeps the account when the code belongs to another address', async () => {
     const { session, email } = await requestDeletion();
     const { code } = await requestDeletion();
@@ -51,6 +60,15 @@ describe('the deletion page', () => {
 });
 
 describe('the sign-in link page', () => {
+  it('passes the whole link to the app', async () => {
+    const { email } = await getApi().requestLink(createEmail());
+    const { pathname, search } = getApi().getLatestLink(email);
+
+    const { text } = await getApi().send('get', pathname + search);
+
+    expect(text).toContain(`"rambla://sign-in${search.replaceAll('&', '&amp;')}"`);
+  });
+
   it('explains a link without a code', async () => {
     const { text } = await getApi().send('get', '/auth/link?email=a%40example.com').expect(400);
 

@@ -174,6 +174,20 @@ describe('with a link', () => {
     expect(await screen.findByText(`Signed in as ${EMAIL}`)).toBeOnTheScreen();
   });
 
+  it('sends the token of a requested link', async () => {
+    const { api, app } = await renderSignIn();
+    await requestCode();
+    await app.openLink(`${LINK_PATH}&linkToken=token`);
+    await screen.findByText(`Signed in as ${EMAIL}`);
+    expect(api.getRequestBodies('/auth/verify')).toMatchObject([{ linkToken: 'token' }]);
+  });
+
+  it('sends the token of a confirmed link', async () => {
+    const { api } = await renderSignIn(`${LINK_PATH}&linkToken=token`);
+    await pressButton('Yes, sign in');
+    expect(api.getRequestBodies('/auth/verify')).toMatchObject([{ linkToken: 'token' }]);
+  });
+
   it('asks first if this phone requested a link for another address', async () => {
     const { api, app } = await renderSignIn();
     await requestCode('other@example.com');
