@@ -6,6 +6,7 @@ import { buildWalkingGraph } from './graph/buildWalkingGraph';
 import { readCityConfig } from './readCityConfig';
 import { buildTiles, type ProgressListener } from './tiles/buildTiles';
 import { buildVenues, type VenueReport } from './venues/buildVenues';
+import { readDistricts } from './venues/readDistricts';
 
 export interface BuildOptions {
   configPath: string;
@@ -33,8 +34,9 @@ async function writeFiles(directory: string, files: BuildResult['files']): Promi
 
 export async function buildCity(options: BuildOptions): Promise<BuildResult> {
   const config = await readCityConfig(options.configPath);
+  const districts = await readDistricts(config);
   const features = await readExtract(config.extractPath);
-  const { venues, report } = buildVenues(features, config);
+  const { venues, report } = buildVenues(features, config, districts);
   const files: BuildResult['files'] = new Map();
   files.set('venues.json', serializeVenues(venues));
   files.set('walking-graph.bin', buildWalkingGraph(features, config.bounds));

@@ -1,8 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import { citySchema, isWithinBounds } from '@rambla/core';
 import * as z from 'zod';
-import { formatValidationError } from './formatValidationError';
+import { readJsonFile } from './readJsonFile';
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -17,19 +16,18 @@ const cityConfigSchema = citySchema
   .extend({
     timeZone: z.string().refine(isTimeZone, 'must be an IANA time zone, such as Europe/London'),
     extractPath: z.string().min(1),
+    districtsPath: z.string().min(1).optional(),
   })
   .refine(({ center, bounds }) => isWithinBounds(center, bounds), 'center must be within bounds');
 
 export type CityConfig = z.infer<typeof cityConfigSchema>;
 
-/** The result's `extractPath` is absolute. */
+/** The result's `extractPath` and `districtsPath` are absolute. */
 export async function readCityConfig(path: string): Promise<CityConfig> {
-  try {
-    const config = cityConfigSchema.parse(JSON.parse(await readFile(path, 'utf8')));
-    return { ...config, extractPath: resolve(dirname(path), config.extractPath) };
-  } catch (cause) {
-    const reason =
-      cause instanceof z.ZodError ? formatValidationError(cause) : (cause as Error).message;
-    throw new Error(`Cannot read the config ${path}: ${reason}`, { cause });
-  }
+  const config = await readJsonFile(path, cityConfigSchema, 'config');
+  return {
+    ...config,
+    extractPath: resolve(dirname(path), config.extractPath),
+    districtsPath: config.districtsPath && resolve(dirname(path), config.districtsPath),
+  };
 }

@@ -7,6 +7,7 @@ import { readExtract } from '../extract/readExtract';
 import { readCityConfig } from '../readCityConfig';
 import { buildVenues } from '../venues/buildVenues';
 import { getNameKey } from '../venues/names';
+import { readDistricts } from '../venues/readDistricts';
 
 const getPath = (name: string) =>
   fileURLToPath(new URL(`../../../../cities/montevideo/${name}`, import.meta.url));
@@ -17,11 +18,21 @@ const tileDatabases = Buffer.concat([readAsset('tiles-light.db'), readAsset('til
 
 it('ships the venues that the extract builds', async () => {
   const config = await readCityConfig(getPath('city.json'));
-  expect(buildVenues(await readExtract(config.extractPath), config).venues).toEqual(venues);
+  const features = await readExtract(config.extractPath);
+  expect(buildVenues(features, config, await readDistricts(config)).venues).toEqual(venues);
 });
 
 it('has more than 1,900 venues', () => {
   expect(venues.length).toBeGreaterThan(1900);
+});
+
+it.each([
+  ['Palacio Salvo', 'Centro'],
+  ['Teatro Solís', 'Ciudad Vieja'],
+  ['Biblioteca Nacional', 'Cordón'],
+  ['Estadio Centenario', 'Parque Batlle'],
+])('lists %s under %s', (venueName, expectedDistrict) => {
+  expect(venues.find(({ name }) => name === venueName)?.district).toBe(expectedDistrict);
 });
 
 it('spells each street in one way', () => {

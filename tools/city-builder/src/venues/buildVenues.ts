@@ -2,7 +2,7 @@ import { venueSchema, type City, type Venue } from '@rambla/core';
 import type { OsmFeature } from '../extract/osmFeature';
 import { formatValidationError } from '../formatValidationError';
 import { createAddressResolver } from './createAddressResolver';
-import { createDistrictResolver } from './createDistrictResolver';
+import { createDistrictResolver, type District } from './createDistrictResolver';
 import { findCandidates, mergeDuplicates } from './findCandidates';
 import { parseOpeningHours, type OpeningHoursResult } from './parseOpeningHours';
 import { readContactDetails } from './readContactDetails';
@@ -24,9 +24,10 @@ const OPEN_AIR_SUBCATEGORIES = new Set(['park', 'monument']);
 export function buildVenues(
   features: readonly OsmFeature[],
   city: Pick<City, 'name' | 'bounds'>,
+  cityDistricts: readonly District[] = [],
 ): { venues: Venue[]; report: VenueReport } {
   const resolveAddress = createAddressResolver(features);
-  const resolveDistrict = createDistrictResolver(features);
+  const resolveDistrict = createDistrictResolver(features, cityDistricts);
   const candidates = findCandidates(features, city.bounds);
   const uniqueCandidates = mergeDuplicates(candidates);
 

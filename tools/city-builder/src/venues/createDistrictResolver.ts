@@ -1,5 +1,6 @@
 import type { Coordinates } from '@rambla/core';
-import type { OsmFeature, OsmTags } from '../extract/osmFeature';
+import type { Position } from 'geojson';
+import type { OsmFeature, OsmGeometry, OsmTags } from '../extract/osmFeature';
 import { createNearestFinder } from '../geometry/createNearestFinder';
 import {
   getAreaSquareMeters,
@@ -8,31 +9,53 @@ import {
   isInPolygon,
 } from '../geometry/shapes';
 
+export interface District {
+  name: string;
+  geometry: OsmGeometry;
+}
+
+interface Outline {
+  name: string;
+  rings: Position[][];
+}
+
 const DISTRICT_PLACES = new Set(['suburb', 'quarter', 'neighbourhood', 'village']);
 
 export function isDistrict(tags: OsmTags): boolean {
   return Boolean(tags.name) && DISTRICT_PLACES.has(tags.place ?? '');
 }
 
-/** The resolver returns the smallest district that contains a point, or else the nearest. */
+/** Smallest first. */
+function listOutlines(districts: readonly District[]): Outline[] {
+  return districts
+    .flatMap(({ name, geometry }) => getPolygons(geometry).map((rings) => ({ name, rings })))
+    .sort((a, b) => getAreaSquareMeters(a.rings) - getAreaSquareMeters(b.rings));
+}
+
+/**
+ * The resolver returns the district whose outline contains a point, from `cityDistricts` before
+ * `features`. Outside every outline, it returns the nearest district.
+ */
 export function createDistrictResolver(
   features: readonly OsmFeature[],
+  cityDistricts: readonly District[],
 ): (point: Coordinates) => string | undefined {
-  const districts = features.filter(({ properties }) => isDistrict(properties));
-  const areas = districts
-    .flatMap(({ properties: { name }, geometry }) =>
-      getPolygons(geometry).map((rings) => ({ name, rings })),
-    )
-    .sort((a, b) => getAreaSquareMeters(a.rings) - getAreaSquareMeters(b.rings));
-  const findNearestDistrict = createNearestFinder(
-    districts.map(({ properties: { name }, geometry }) => ({
-      name,
-      ...getRepresentativePoint([geometry]),
-    })),
+  const extractDistricts = features
+    .filter(({ properties }) => isDistrict(properties))
+    .map(({ properties, geometry }) => ({ name: properties.name!, geometry }));
+  const outlines = [...listOutlines(cityDistricts), ...listOutlines(extractDistricts)];
+  const findOutline = ({ lat, lng }: Coordinates): Outline | undefined =>
+    outlines.find(({ rings }) => isInPolygon([lng, lat], rings));
+
+  const centers = [...cityDistricts, ...extractDistricts].map(({ name, geometry }) => ({
+    name,
+    ...getRepresentativePoint([geometry]),
+  }));
+  // A district that lies within an outline is known not to extend beyond it.
+  const unboundedCenters = centers.filter((center) => !findOutline(center));
+  const findNearestCenter = createNearestFinder(
+    unboundedCenters.length > 0 ? unboundedCenters : centers,
   );
 
-  return (point) => {
-    const containingArea = areas.find(({ rings }) => isInPolygon([point.lng, point.lat], rings));
-    return (containingArea ?? findNearestDistrict(point))?.name;
-  };
+  return (point) => (findOutline(point) ?? findNearestCenter(point))?.name;
 }

@@ -114,6 +114,28 @@ describe('district', () => {
     expect(buildCafe({}, nearDistrict, outline)?.district).toBe('Around');
   });
 
+  it('is not the nearest district if that lies within an outline and the venue does not', () => {
+    const outline = createRectangle([20, -100], [100, 100], { place: 'quarter', name: 'Beside' });
+    const farDistrict = createNode([-200, 0], { place: 'suburb', name: 'Far' });
+    expect(buildCafe({}, nearDistrict, outline, farDistrict)?.district).toBe('Far');
+  });
+
+  it('is the nearest outline if every district has one', () => {
+    const outline = createRectangle([20, -100], [100, 100], { place: 'quarter', name: 'Beside' });
+    expect(buildCafe({}, outline)?.district).toBe('Beside');
+  });
+
+  it("is the city's own outline rather than a smaller one in the extract", () => {
+    const features = [
+      createStreet('Markt'),
+      createNode([0, 10], CAFE),
+      createRectangle([-20, -20], [20, 20], { place: 'quarter', name: 'Mapped' }),
+    ];
+    const { geometry } = createRectangle([-400, -400], [400, 400], {});
+    const { venues } = buildVenues(features, TEST_CITY, [{ name: 'Official', geometry }]);
+    expect(venues[0]?.district).toBe('Official');
+  });
+
   it('is the city if the extract has no districts', () => {
     expect(buildCafe({})?.district).toBe('Testville');
   });
