@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { createFullSnapshot, MONDAY_MORNING } from '@rambla/dev/src/testing/contentFixtures';
-import { createInMemoryStorage } from '@rambla/dev/src/testing/inMemoryStorage';
+import { createInMemoryRecordStorage } from '@rambla/dev/src/testing/createInMemoryRecordStorage';
 import { createFakeServices } from '@rambla/preview/src/simulator/createFakeServices';
 import { createSimulator, type PhoneSettings } from '@rambla/preview/src/simulator/simulator';
 import type { Content } from '@rambla/core';
@@ -48,8 +48,8 @@ export function createTestServices({
     apiBaseUrl: API_BASE_URL,
     city: bundledCity.city,
     createUuid: randomUUID,
-    contentStorage: createInMemoryStorage(),
-    userStorage: createInMemoryStorage(),
+    contentStorage: createInMemoryRecordStorage(),
+    userStorage: createInMemoryRecordStorage(),
     tokenStore: {
       readToken: async () => token,
       writeToken: async (newToken) => void (token = newToken),

@@ -19,11 +19,11 @@ interface FavouriteOperation {
 }
 
 /** Every version of an itinerary has one unique venue id, which identifies it in any copy. */
-export function getVersionId({ venueIds }: Itinerary): string {
+function getVersionId({ venueIds }: Itinerary): string {
   return venueIds.join();
 }
 
-export function getSolvedStepIds({ huntProgress }: Progress): string[] {
+function getSolvedStepIds({ huntProgress }: Progress): string[] {
   return huntProgress.flatMap(({ solvedStepIds }) => solvedStepIds);
 }
 

@@ -159,7 +159,7 @@ export class SimulatedUser {
   }
 
   /** A write counts if it resolves, or if the process is killed just after its commit. */
-  private async runWrite(write: Promise<unknown>, record: () => void): Promise<void> {
+  private async runWrite(write: Promise<unknown>, recordWrite: () => void): Promise<void> {
     const recordsBefore = this.getVisibleRecords();
     let outcome = 'killed';
     write.then(
@@ -169,6 +169,6 @@ export class SimulatedUser {
     await this.waitUntilIdle();
 
     if (outcome === 'rejected') assert.deepEqual(this.getVisibleRecords(), recordsBefore);
-    else if (outcome === 'resolved' || this.phone.lastFault === 'killAfterCommit') record();
+    else if (outcome === 'resolved' || this.phone.lastFault === 'killAfterCommit') recordWrite();
   }
 }

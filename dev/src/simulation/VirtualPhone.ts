@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Unsubscribe } from '@/services/services.types';
 import { createAccountStore, type AccountStore } from '@/stores/account.store';
 import type { AccountServices, AccountState } from '@/stores/account.types';
-import { createInMemoryStorage } from '../testing/inMemoryStorage';
+import { createInMemoryRecordStorage } from '../testing/createInMemoryRecordStorage';
 
 export const WRITE_FAULTS = ['diskFull', 'killBeforeCommit', 'killAfterCommit'] as const;
 export type WriteFault = (typeof WRITE_FAULTS)[number];
@@ -20,7 +20,7 @@ function waitForever(): Promise<never> {
 
 /** Runs the app's account store. Its database and keychain outlive the simulated process. */
 export class VirtualPhone {
-  storage = createInMemoryStorage();
+  storage = createInMemoryRecordStorage();
   token: string | null = null;
   hasSharedFiles = false;
   lastFault: WriteFault | undefined;
@@ -80,11 +80,11 @@ export class VirtualPhone {
     const { apiBaseUrl, createUuid, getNow } = this.options;
     const { environment } = this;
 
-    const runWrite = async (write: () => unknown): Promise<void> => {
+    const runWrite = async (performWrite: () => unknown): Promise<void> => {
       if (!process.isAlive) return waitForever();
       const fault = this.takeDueFault();
       if (fault === 'diskFull') throw new Error('SQLITE_FULL: database or disk is full');
-      if (fault !== 'killBeforeCommit') await write();
+      if (fault !== 'killBeforeCommit') await performWrite();
       if (!fault) return;
       this.kill();
       return waitForever();
@@ -101,8 +101,8 @@ export class VirtualPhone {
       },
       userStorage: {
         readCollection: (collection) => this.storage.readCollection(collection),
-        write: (operations) => runWrite(() => this.storage.write(operations)),
-        reset: () => runWrite(() => this.storage.reset()),
+        applyOperations: (operations) => runWrite(() => this.storage.applyOperations(operations)),
+        deleteDatabase: () => runWrite(() => this.storage.deleteDatabase()),
       },
       tokenStore: {
         readToken: async () => this.token,

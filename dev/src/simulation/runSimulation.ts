@@ -35,7 +35,7 @@ class Simulation {
     this.users = Array.from({ length: PHONE_COUNT }, (_, index) => this.createUser(index));
   }
 
-  async run(): Promise<SimulationCounts> {
+  async runSteps(): Promise<SimulationCounts> {
     const { random, network, server, advanceTime } = this;
     await this.checkPhones();
     for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
@@ -113,7 +113,7 @@ class Simulation {
 export async function runSimulation(seed: number): Promise<SimulationCounts> {
   const clock = installFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
   try {
-    return await new Simulation(seed, () => clock.tick(MAX_RETRY_DELAY_MS)).run();
+    return await new Simulation(seed, () => clock.tick(MAX_RETRY_DELAY_MS)).runSteps();
   } catch (cause) {
     throw new Error(`The simulation failed with seed ${seed}: ${String(cause)}`, { cause });
   } finally {

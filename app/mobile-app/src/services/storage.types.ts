@@ -13,7 +13,7 @@ export interface RecordStorage {
   /** Returns the records of `collection`, ordered by key. */
   readCollection(collection: string): Promise<StoredRecord[]>;
   /** Applies `operations` in order, in one transaction. */
-  write(operations: readonly StorageOperation[]): Promise<void>;
+  applyOperations(operations: readonly StorageOperation[]): Promise<void>;
   /** Deletes the whole database, even a corrupt one. It is recreated on next use. */
-  reset(): Promise<void>;
+  deleteDatabase(): Promise<void>;
 }

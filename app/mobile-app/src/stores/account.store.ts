@@ -55,8 +55,8 @@ export function createAccountStore(services: AccountServices): AccountStore {
     const scheduler = createSyncScheduler(services, syncKind, (syncStatus) => set({ syncStatus }));
     const tokenRevoker = createTokenRevoker(services, api);
 
-    async function load(): Promise<void> {
-      await localAccount.load().catch(() => set({ loadStatus: 'failed' }));
+    async function loadRecords(): Promise<void> {
+      await localAccount.loadRecords().catch(() => set({ loadStatus: 'failed' }));
     }
 
     async function handleRequestError(session: Session, error: unknown): Promise<void> {
@@ -66,7 +66,7 @@ export function createAccountStore(services: AccountServices): AccountStore {
     }
 
     async function syncKind(kind: RecordKind): Promise<void> {
-      await load();
+      await loadRecords();
       const { session } = localAccount.getState();
       if (!session) return;
       try {
@@ -86,10 +86,10 @@ export function createAccountStore(services: AccountServices): AccountStore {
       syncStatus: 'idle',
       pendingChangeCount: 0,
       rejectedEntries: [],
-      load,
+      loadRecords,
       syncNow: scheduler.syncAll,
       start() {
-        void load();
+        void loadRecords();
         const subscriptions = [scheduler.start(), tokenRevoker.start()];
         return () => subscriptions.forEach((unsubscribe) => unsubscribe());
       },

@@ -59,7 +59,7 @@ export interface AccountState extends RecordActions, SessionActions {
   rejectedEntries: QueueEntry[];
   start(): Unsubscribe;
   /** Reads storage unless it has been read. Never rejects: the outcome is `loadStatus`. */
-  load(): Promise<void>;
+  loadRecords(): Promise<void>;
   /** Never rejects: the outcome is `syncStatus`. */
   syncNow(): Promise<void>;
 }

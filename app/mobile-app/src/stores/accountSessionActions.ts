@@ -41,7 +41,7 @@ export function createSessionActions(dependencies: SessionDependencies): Session
   }
 
   async function collectData(): Promise<object> {
-    await localAccount.load();
+    await localAccount.loadRecords();
     const { session, records } = localAccount.getState();
     if (!session) {
       return {

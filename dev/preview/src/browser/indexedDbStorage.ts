@@ -22,7 +22,7 @@ export function createIndexedDbStorage(databaseName: string): RecordStorage {
       );
       return rows.map(({ key, value }) => ({ key, value }));
     },
-    async write(operations) {
+    async applyOperations(operations) {
       const { store, done } = (await connection).transaction(STORE_NAME, 'readwrite');
       const requests = operations.map((operation) => {
         if (operation.type === 'put') return store.put(operation);
@@ -31,6 +31,6 @@ export function createIndexedDbStorage(databaseName: string): RecordStorage {
       });
       await Promise.all([...requests, done]);
     },
-    reset: async () => (await connection).clear(STORE_NAME),
+    deleteDatabase: async () => (await connection).clear(STORE_NAME),
   };
 }

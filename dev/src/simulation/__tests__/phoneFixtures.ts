@@ -5,7 +5,7 @@ import { startDevApi, type DevApi } from '../../startDevApi';
 import { createContent } from '../../testing/contentFixtures';
 import { VirtualPhone } from '../VirtualPhone';
 
-type Interceptor = (send: () => Promise<Response>, body: string) => Promise<Response>;
+type Interceptor = (sendRequest: () => Promise<Response>, body: string) => Promise<Response>;
 
 export function createItinerary(name: string): Itinerary {
   const instant = new Date().toISOString();
@@ -61,10 +61,10 @@ export function setUpPhones() {
       createUuid: randomUUID,
       getNow: () => new Date(),
       fetch(url, init) {
-        const send = () => fetch(url, init);
+        const sendRequest = () => fetch(url, init);
         const entry = interceptors.get(phone);
         const isIntercepted = entry && url === api.url + entry.path;
-        return isIntercepted ? entry.interceptor(send, String(init?.body)) : send();
+        return isIntercepted ? entry.interceptor(sendRequest, String(init?.body)) : sendRequest();
       },
     });
     phones.push(phone);
@@ -99,21 +99,23 @@ export function setUpPhones() {
       return [await signIn(createPhone(), email), await signIn(createPhone(), email)] as const;
     },
 
-    /** Runs `write`, lets the server apply it, loses the response and takes `phone` offline. */
-    async loseResponse(phone: VirtualPhone, path: string, write: () => Promise<unknown>) {
-      const removeInterceptor = interceptRequests(phone, path, async (send) => {
-        await send();
+    /** Runs `performWrite`, lets the server apply it, loses the response and takes `phone` offline. */
+    async loseResponse(phone: VirtualPhone, path: string, performWrite: () => Promise<unknown>) {
+      const removeInterceptor = interceptRequests(phone, path, async (sendRequest) => {
+        await sendRequest();
         throw new TypeError('Network request failed');
       });
-      await write();
+      await performWrite();
       await vi.waitFor(() => expect(phone.account.syncStatus).toBe('failed'), { timeout: 20_000 });
       phone.setOnline(false);
       removeInterceptor();
     },
 
-    async revokeSession({ token }: VirtualPhone) {
-      const headers = { Authorization: `Bearer ${token}` };
+    /** Revokes the token on the server, and lets `phone` receive the 401. */
+    async expireSession(phone: VirtualPhone) {
+      const headers = { Authorization: `Bearer ${phone.token}` };
       await fetch(`${api.url}/auth/signout`, { method: 'POST', headers });
+      await syncPhones(phone);
     },
   };
 }

@@ -173,8 +173,11 @@ describe('a change that the server refuses with a 4xx', () => {
     const [first, second] = await createSignedInPhones();
     first.setOnline(false);
     for (const venueId of ['x', 'refused', 'y']) await first.account.setFavourite(venueId, true);
-    const removeInterceptor = interceptRequests(first, '/me/favourites', async (send, body) =>
-      body.includes('refused') ? createErrorResponse(422, 'limit_exceeded') : send(),
+    const removeInterceptor = interceptRequests(
+      first,
+      '/me/favourites',
+      async (sendRequest, body) =>
+        body.includes('refused') ? createErrorResponse(422, 'limit_exceeded') : sendRequest(),
     );
     await syncPhones(first, second);
     return { first, second, removeInterceptor };

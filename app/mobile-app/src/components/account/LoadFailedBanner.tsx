@@ -6,12 +6,12 @@ import { commonStrings } from '@/i18n/common.strings';
 
 /** Shown in place of the user's records when storage can't be read. */
 export function LoadFailedBanner(): ReactElement {
-  const load = useAccount((state) => state.load);
+  const loadRecords = useAccount((state) => state.loadRecords);
   return (
     <Banner
       icon="error-outline"
       tone="closed"
-      action={{ label: commonStrings.retry, onPress: load }}
+      action={{ label: commonStrings.retry, onPress: loadRecords }}
       {...meStrings.loadFailed}
     />
   );

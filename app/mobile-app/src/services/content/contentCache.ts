@@ -51,14 +51,14 @@ export function createContentCache(storage: RecordStorage): ContentCache {
         return snapshot;
       } catch {
         // If the reset fails too, the app still runs on the content that it downloads.
-        await storage.reset().catch(() => undefined);
+        await storage.deleteDatabase().catch(() => undefined);
         return null;
       }
     },
 
     async writeSnapshot({ content, ...metadata }) {
       const changedKinds = CONTENT_KINDS.filter((kind) => content[kind] !== storedContent?.[kind]);
-      await storage.write([
+      await storage.applyOperations([
         ...changedKinds.map((kind) => createPutOperation(COLLECTION, kind, content[kind])),
         createPutOperation(COLLECTION, METADATA_KEY, {
           formatVersion: CACHE_FORMAT_VERSION,

@@ -81,14 +81,14 @@ export function createSqliteStorage(databaseName: string, migrations = MIGRATION
           [collection],
         ),
       ),
-    write: (operations) =>
+    applyOperations: (operations) =>
       enqueueTask(async () => {
         const database = await getConnection();
         await database.withTransactionAsync(async () => {
           for (const operation of operations) await applyOperation(database, operation);
         });
       }),
-    reset: () =>
+    deleteDatabase: () =>
       enqueueTask(async () => {
         await connection?.closeAsync();
         connection = undefined;

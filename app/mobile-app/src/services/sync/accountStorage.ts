@@ -36,7 +36,7 @@ function parseRecord<Value>(
 }
 
 /** Returns the name of the collection with the records of `user`, or of the guest for null. */
-export function getCollectionName(user: UserProfile | null): string {
+function getCollectionName(user: UserProfile | null): string {
   return user ? `account/${user.uid}` : 'guest';
 }
 

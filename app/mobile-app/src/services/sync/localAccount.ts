@@ -23,7 +23,7 @@ export type RecordsUpdate = (records: UserRecords) => UserRecords;
 /** The phone's durable state. Methods run one at a time, and change memory only after storage. */
 export interface LocalAccount {
   getState(): LocalState;
-  load(): Promise<void>;
+  loadRecords(): Promise<void>;
   /** Rejects if `session` has ended, so that its records never reach the next user. */
   updateRecords(session: Session | null, update: RecordsUpdate): Promise<UserRecords>;
   /** Updates the records that `itineraryId` came from, even if their session has ended. */
@@ -101,7 +101,7 @@ export function createLocalAccount(
   /** Records with unsent changes stay in the account's own collection until it signs in again. */
   async function removeUser(user: UserProfile, { queue }: UserRecords): Promise<void> {
     const operations = queue.length === 0 ? [createClearOperation(user)] : [];
-    await userStorage.write([...operations, createDeviceOperation('user', null)]);
+    await userStorage.applyOperations([...operations, createDeviceOperation('user', null)]);
     await deleteTokenAndExports();
   }
 
@@ -116,7 +116,7 @@ export function createLocalAccount(
     const records = update(state.records);
     const operations = createUpdateOperations(state.session?.user ?? null, state.records, records);
     if (operations.length > 0) {
-      await userStorage.write(operations);
+      await userStorage.applyOperations(operations);
       setState({ records });
     }
     return state.records;
@@ -124,7 +124,7 @@ export function createLocalAccount(
 
   return {
     getState: () => state,
-    load: () => runAfterLoad(async () => undefined),
+    loadRecords: () => runAfterLoad(async () => undefined),
 
     updateRecords: (session, update) =>
       runAfterLoad(async () => {
@@ -141,14 +141,16 @@ export function createLocalAccount(
 
         const records = update(owner.records);
         const storedRecords = await readUserRecords(userStorage, owner.user);
-        await userStorage.write(createUpdateOperations(owner.user, storedRecords, records));
+        await userStorage.applyOperations(
+          createUpdateOperations(owner.user, storedRecords, records),
+        );
         signedOutAccounts.putAccount({ user: owner.user, records });
         return records;
       }),
 
     saveSignInRequest: (signInRequest) =>
       runAfterLoad(async () => {
-        await userStorage.write([createDeviceOperation('signInRequest', signInRequest)]);
+        await userStorage.applyOperations([createDeviceOperation('signInRequest', signInRequest)]);
         setState({ signInRequest });
       }),
 
@@ -161,7 +163,7 @@ export function createLocalAccount(
 
         // The token comes first: if the process dies in between, the user is still the guest.
         await tokenStore.writeToken(session.token);
-        await userStorage.write([
+        await userStorage.applyOperations([
           ...createUpdateOperations(session.user, storedRecords, records),
           createClearOperation(null),
           createDeviceOperation('user', session.user),
@@ -182,13 +184,13 @@ export function createLocalAccount(
       runAfterLoad(async () => {
         // A sync can get the deleted account's 401, and end the session, before this runs.
         if (state.session?.user.uid === user.uid) await switchToGuest(user, EMPTY_RECORDS);
-        else await userStorage.write([createClearOperation(user)]);
+        else await userStorage.applyOperations([createClearOperation(user)]);
         signedOutAccounts.removeAccount(user);
       }),
 
     deleteDatabase: () =>
       runExclusively(async () => {
-        await userStorage.reset();
+        await userStorage.deleteDatabase();
         await deleteTokenAndExports();
         signedOutAccounts.removeAll();
         setState(EMPTY_STATE);

@@ -13,7 +13,7 @@ function setUpStore() {
   const store = createAccountStore(services);
   async function readAfterRestart() {
     const restartedStore = createAccountStore(services);
-    await restartedStore.getState().load();
+    await restartedStore.getState().loadRecords();
     return restartedStore.getState();
   }
   return { services, store, actions: store.getState(), readAfterRestart };
@@ -40,17 +40,19 @@ describe('account store', () => {
 
   it('writes a change in one transaction', async () => {
     const { services, actions } = setUpStore();
-    const write = jest.spyOn(services.userStorage, 'write');
+    const applyOperations = jest.spyOn(services.userStorage, 'applyOperations');
 
     await actions.saveItinerary(createItinerary('Sunday'));
 
-    expect(write).toHaveBeenCalledTimes(1);
+    expect(applyOperations).toHaveBeenCalledTimes(1);
   });
 
   it('rejects a write to a full disk and keeps the earlier version', async () => {
     const { services, store, actions, readAfterRestart } = setUpStore();
     const itinerary = await actions.saveItinerary(createItinerary('Sunday'));
-    jest.spyOn(services.userStorage, 'write').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    jest
+      .spyOn(services.userStorage, 'applyOperations')
+      .mockRejectedValueOnce(new Error('SQLITE_FULL'));
 
     await expect(actions.saveItinerary({ ...itinerary, name: 'Monday' })).rejects.toThrow();
 
@@ -61,18 +63,20 @@ describe('account store', () => {
   it('writes nothing while storage cannot be read', async () => {
     const { services, actions } = setUpStore();
     jest.spyOn(services.userStorage, 'readCollection').mockRejectedValue(new Error('SQLITE_IOERR'));
-    const write = jest.spyOn(services.userStorage, 'write');
+    const applyOperations = jest.spyOn(services.userStorage, 'applyOperations');
 
     await expect(actions.setFavourite('a', true)).rejects.toThrow('SQLITE_IOERR');
 
-    expect(write).not.toHaveBeenCalled();
+    expect(applyOperations).not.toHaveBeenCalled();
   });
 
   it.each(['{"cut off', '{"kind":"unknown"}'])('skips the invalid record %s', async (value) => {
     const { services, actions, readAfterRestart } = setUpStore();
     await actions.setFavourite('a', true);
 
-    await services.userStorage.write([{ type: 'put', collection: 'guest', key: 'queue/0', value }]);
+    await services.userStorage.applyOperations([
+      { type: 'put', collection: 'guest', key: 'queue/0', value },
+    ]);
 
     expect((await readAfterRestart()).favourites).toHaveLength(1);
   });

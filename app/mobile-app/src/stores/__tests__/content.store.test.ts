@@ -160,7 +160,7 @@ describe('refresh', () => {
 
   it('writes an update in one transaction', async () => {
     const phone = await createPhoneWithCache();
-    const write = jest.spyOn(phone.services.contentStorage, 'write');
+    const write = jest.spyOn(phone.services.contentStorage, 'applyOperations');
     await phone.store.getState().refresh();
     expect(write).toHaveBeenCalledTimes(1);
   });
@@ -183,7 +183,9 @@ describe('storage failures', () => {
     ['of another format version', 'metadata', '{"formatVersion":0,"cursor":"c","refreshedAtMs":0}'],
   ])('downloads everything again if the cache is %s', async (_description, key, value) => {
     const phone = await createPhoneWithCache();
-    await phone.services.contentStorage.write([{ type: 'put', collection: 'content', key, value }]);
+    await phone.services.contentStorage.applyOperations([
+      { type: 'put', collection: 'content', key, value },
+    ]);
     await phone.launch();
     expect(phone.fetch.mock.calls[0]?.[0]).toBe('https://api.test/content');
   });
@@ -191,8 +193,8 @@ describe('storage failures', () => {
   it("resets an unreadable database and leaves the user's own", async () => {
     const { services, launch } = createPhone();
     jest.spyOn(services.contentStorage, 'readCollection').mockRejectedValue(new Error('malformed'));
-    const resetContent = jest.spyOn(services.contentStorage, 'reset');
-    const resetUserData = jest.spyOn(services.userStorage, 'reset');
+    const resetContent = jest.spyOn(services.contentStorage, 'deleteDatabase');
+    const resetUserData = jest.spyOn(services.userStorage, 'deleteDatabase');
     await launch();
     expect(resetContent).toHaveBeenCalled();
     expect(resetUserData).not.toHaveBeenCalled();
@@ -200,14 +202,16 @@ describe('storage failures', () => {
 
   it('shows the downloaded content on a full disk', async () => {
     const { services, launch } = createPhone();
-    jest.spyOn(services.contentStorage, 'write').mockRejectedValue(new Error('disk is full'));
+    jest
+      .spyOn(services.contentStorage, 'applyOperations')
+      .mockRejectedValue(new Error('disk is full'));
     expect((await launch()).getState().venues).toEqual([VENUE_A]);
   });
 
   it('stores an unwritten update with the next one', async () => {
     const phone = await createPhoneWithCache();
     jest
-      .spyOn(phone.services.contentStorage, 'write')
+      .spyOn(phone.services.contentStorage, 'applyOperations')
       .mockRejectedValueOnce(new Error('disk is full'));
     phone.respondWith(createDelta({ venues: [VENUE_B] }));
     await phone.store.getState().refresh();

@@ -32,7 +32,7 @@ it('refuses a 31st venue', async () => {
 
 it('reports a failed write inside the sheet', async () => {
   const app = await openSheet([]);
-  jest.spyOn(app.services.userStorage, 'write').mockRejectedValue(new Error('disk full'));
+  jest.spyOn(app.services.userStorage, 'applyOperations').mockRejectedValue(new Error('disk full'));
   await pressButton(/^Day out/);
   expect(screen.getByTestId('add-to-itinerary-sheet')).toHaveTextContent(/couldn.t save/);
 });

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createInMemoryStorage } from '@rambla/dev/src/testing/inMemoryStorage';
+import { createInMemoryRecordStorage } from '@rambla/dev/src/testing/createInMemoryRecordStorage';
 import {
   addFavourites,
   createAccountTestApi,
@@ -40,7 +40,7 @@ describe('Delete my data', () => {
   });
 
   it('shows no counts while storage cannot be read', async () => {
-    const userStorage = createInMemoryStorage();
+    const userStorage = createInMemoryRecordStorage();
     jest.spyOn(userStorage, 'readCollection').mockRejectedValue(new Error('SQLITE_IOERR'));
     await renderApp({ path: 'delete-data', services: { userStorage } });
     expect(screen.getByText("This can't be undone")).toBeOnTheScreen();

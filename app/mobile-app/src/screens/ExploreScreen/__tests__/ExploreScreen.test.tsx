@@ -7,7 +7,7 @@ import {
   createVenue,
   moveNorth,
 } from '@rambla/dev/src/testing/contentFixtures';
-import { createInMemoryStorage } from '@rambla/dev/src/testing/inMemoryStorage';
+import { createInMemoryRecordStorage } from '@rambla/dev/src/testing/createInMemoryRecordStorage';
 import { flushAsyncWork, renderApp } from '../../../../test/renderApp';
 
 const content = {
@@ -225,7 +225,7 @@ describe('pull to refresh', () => {
 describe('loading', () => {
   it('shows no skeleton while the cache is read', async () => {
     const contentStorage = {
-      ...createInMemoryStorage(),
+      ...createInMemoryRecordStorage(),
       readCollection: () => new Promise<never>(() => undefined),
     };
     await renderApp({ services: { contentStorage } });

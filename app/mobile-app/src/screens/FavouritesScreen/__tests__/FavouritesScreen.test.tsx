@@ -84,7 +84,9 @@ describe('FavouriteButton', () => {
 
   it('reports a full disk and stays unchecked', async () => {
     const app = await renderApp({ path: 'venues/a', content });
-    jest.spyOn(app.services.userStorage, 'write').mockRejectedValue(new Error('SQLITE_FULL'));
+    jest
+      .spyOn(app.services.userStorage, 'applyOperations')
+      .mockRejectedValue(new Error('SQLITE_FULL'));
 
     fireEvent.press(screen.getByRole('checkbox', { name: 'Favourite' }));
 

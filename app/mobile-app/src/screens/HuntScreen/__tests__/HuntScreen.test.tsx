@@ -193,7 +193,7 @@ it('keeps a revealed hint after a restart', async () => {
 
 it('stays on the question when the answer cannot be saved', async () => {
   const app = await openFirstQuestion();
-  jest.spyOn(app.services.userStorage, 'write').mockRejectedValue(new Error('Disk full'));
+  jest.spyOn(app.services.userStorage, 'applyOperations').mockRejectedValue(new Error('Disk full'));
   await pressButton('Right');
   expect(screen.getByText(/save that/)).toBeOnTheScreen();
   expect(screen.getByText('Question 1')).toBeOnTheScreen();

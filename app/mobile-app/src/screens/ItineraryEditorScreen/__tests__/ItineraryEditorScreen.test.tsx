@@ -54,7 +54,9 @@ describe('saving', () => {
 
   it('keeps the edits when the write fails', async () => {
     const app = await renderEditor();
-    jest.spyOn(app.services.userStorage, 'write').mockRejectedValue(new Error('disk full'));
+    jest
+      .spyOn(app.services.userStorage, 'applyOperations')
+      .mockRejectedValue(new Error('disk full'));
     await typeText('Name', 'Renamed');
     await pressButton('Save');
     expect(screen.getByTestId('toast')).toHaveTextContent(/couldn.t save/);

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createInMemoryStorage } from '@rambla/dev/src/testing/inMemoryStorage';
+import { createInMemoryRecordStorage } from '@rambla/dev/src/testing/createInMemoryRecordStorage';
 import {
   addFavourites,
   createAccountTestApi,
@@ -45,7 +45,7 @@ describe('for a guest', () => {
   });
 
   it('recovers with Retry after storage could not be read', async () => {
-    const userStorage = createInMemoryStorage();
+    const userStorage = createInMemoryRecordStorage();
     const read = jest.spyOn(userStorage, 'readCollection').mockRejectedValue(new Error('IOERR'));
     await renderApp({ path: 'me', services: { userStorage } });
     expect(screen.getByText("We couldn't open your saved places")).toBeOnTheScreen();

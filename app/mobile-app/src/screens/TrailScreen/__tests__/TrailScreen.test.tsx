@@ -130,7 +130,7 @@ it('gives directions to the next stop', async () => {
 
 it('reports a mark that cannot be saved', async () => {
   const app = await startWalk();
-  jest.spyOn(app.services.userStorage, 'write').mockRejectedValue(new Error('Disk full'));
+  jest.spyOn(app.services.userStorage, 'applyOperations').mockRejectedValue(new Error('Disk full'));
   await pressButton('Mark as visited: Stop 1');
   expect(screen.getByText(/save that/)).toBeOnTheScreen();
 });

@@ -36,7 +36,7 @@ beforeEach(async () => {
 
 describe('createSqliteStorage', () => {
   it('keeps records across a restart', async () => {
-    await storage.write([createPut('a', "Peñarol's ⚽")]);
+    await storage.applyOperations([createPut('a', "Peñarol's ⚽")]);
 
     expect(await (await restartApp()).readCollection('notes')).toEqual([
       { key: 'a', value: "Peñarol's ⚽" },
@@ -44,40 +44,40 @@ describe('createSqliteStorage', () => {
   });
 
   it('orders records by key', async () => {
-    await storage.write([createPut('b'), createPut('a')]);
+    await storage.applyOperations([createPut('b'), createPut('a')]);
 
     expect(await readKeys(storage)).toEqual(['a', 'b']);
   });
 
   it('replaces the value of an existing key', async () => {
-    await storage.write([createPut('a', 'old'), createPut('a', 'new')]);
+    await storage.applyOperations([createPut('a', 'old'), createPut('a', 'new')]);
 
     expect(await storage.readCollection('notes')).toEqual([{ key: 'a', value: 'new' }]);
   });
 
   it('clears one collection only', async () => {
-    await storage.write([createPut('a'), createPut('b', 'value', 'other')]);
+    await storage.applyOperations([createPut('a'), createPut('b', 'value', 'other')]);
 
-    await storage.write([{ type: 'clear', collection: 'notes' }]);
+    await storage.applyOperations([{ type: 'clear', collection: 'notes' }]);
 
     expect([await readKeys(storage), await readKeys(storage, 'other')]).toEqual([[], ['b']]);
   });
 
   it('leaves no trace of a deleted value in the file', async () => {
-    await storage.write([createPut('a', 'private plans'), createPut('b')]);
+    await storage.applyOperations([createPut('a', 'private plans'), createPut('b')]);
 
-    await storage.write([{ type: 'delete', collection: 'notes', key: 'a' }]);
+    await storage.applyOperations([{ type: 'delete', collection: 'notes', key: 'a' }]);
     await closeDatabases();
 
     expect(Buffer.from(databaseFiles.get(DATABASE_PATH)).includes('private plans')).toBe(false);
   });
 
   it('applies nothing of a write that fills the disk', async () => {
-    await storage.write([createPut('a')]);
+    await storage.applyOperations([createPut('a')]);
     limitDatabaseSize(5);
 
     await expect(
-      storage.write([createPut('b'), createPut('c', 'x'.repeat(100_000))]),
+      storage.applyOperations([createPut('b'), createPut('c', 'x'.repeat(100_000))]),
     ).rejects.toThrow();
 
     expect(await readKeys(storage)).toEqual(['a']);
@@ -85,15 +85,15 @@ describe('createSqliteStorage', () => {
 
   it('does not roll back a concurrent write together with a failed one', async () => {
     await Promise.allSettled([
-      storage.write([createPut('a'), createPut('b', null)]),
-      storage.write([createPut('c')]),
+      storage.applyOperations([createPut('a'), createPut('b', null)]),
+      storage.applyOperations([createPut('c')]),
     ]);
 
     expect(await readKeys(storage)).toEqual(['c']);
   });
 
   it('applies nothing of a write during which the app is killed', async () => {
-    await storage.write([createPut('a')]);
+    await storage.applyOperations([createPut('a')]);
     const killApp = {
       type: 'put',
       collection: 'notes',
@@ -104,7 +104,7 @@ describe('createSqliteStorage', () => {
       },
     };
 
-    await expect(storage.write([createPut('b'), killApp])).rejects.toBeDefined();
+    await expect(storage.applyOperations([createPut('b'), killApp])).rejects.toBeDefined();
 
     expect(await readKeys(await restartApp())).toEqual(['a']);
   });
@@ -113,15 +113,15 @@ describe('createSqliteStorage', () => {
     databaseFiles.set(DATABASE_PATH, new Uint8Array(4096).fill(7));
     await expect(storage.readCollection('notes')).rejects.toThrow('not a database');
 
-    await storage.reset();
-    await storage.write([createPut('a')]);
+    await storage.deleteDatabase();
+    await storage.applyOperations([createPut('a')]);
 
     expect(await readKeys(storage)).toEqual(['a']);
   });
 
   it('applies a new migration once, and keeps the records', async () => {
     const migrations = [...MIGRATIONS, "UPDATE records SET key = key || '!'"];
-    await storage.write([createPut('a')]);
+    await storage.applyOperations([createPut('a')]);
 
     await readKeys(await restartApp(migrations));
 
@@ -129,7 +129,7 @@ describe('createSqliteStorage', () => {
   });
 
   it('keeps the previous version when a migration fails', async () => {
-    await storage.write([createPut('a')]);
+    await storage.applyOperations([createPut('a')]);
 
     const upgradedStorage = await restartApp([...MIGRATIONS, 'DELETE FROM records', 'NOT SQL']);
     await expect(readKeys(upgradedStorage)).rejects.toThrow();

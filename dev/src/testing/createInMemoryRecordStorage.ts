@@ -1,13 +1,13 @@
 import type { RecordStorage } from '../../../app/mobile-app/src/services/storage.types';
 
-export function createInMemoryStorage(): RecordStorage {
+export function createInMemoryRecordStorage(): RecordStorage {
   const collections = new Map<string, Map<string, string>>();
   return {
     async readCollection(collection) {
       const records = [...(collections.get(collection) ?? [])];
       return records.sort(([a], [b]) => (a < b ? -1 : 1)).map(([key, value]) => ({ key, value }));
     },
-    async write(operations) {
+    async applyOperations(operations) {
       for (const operation of operations) {
         const records = collections.get(operation.collection) ?? new Map<string, string>();
         collections.set(operation.collection, records);
@@ -16,6 +16,6 @@ export function createInMemoryStorage(): RecordStorage {
         else records.clear();
       }
     },
-    reset: async () => collections.clear(),
+    deleteDatabase: async () => collections.clear(),
   };
 }
