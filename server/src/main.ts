@@ -8,8 +8,10 @@ import { connectToDatabase } from './database/pool';
 import { closeServer, getPort, startListening } from './http/listen';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/mailer';
+import { purgeUnusedPhotos } from './modules/photos/photos.repository';
+import { updatePhotoUrls } from './modules/photos/updatePhotoUrls';
 import { PORTAL_BUILD_DIRECTORY, TASK_WORKER_PATH } from './paths';
-import { schedulePurge } from './schedulePurge';
+import { scheduleMaintenance } from './scheduleMaintenance';
 import { createPostgresStorage } from './storage';
 import { createWorkerTasks } from './tasks/createWorkerTasks';
 
@@ -39,11 +41,18 @@ await runCommand(async () => {
   });
   const shutdownSignal = waitForShutdownSignal();
   const server = await startListening({ port: settings.PORT, settingName: 'PORT' }, app);
-  const cancelPurge = schedulePurge(storage, logger);
+  const cancelMaintenance = scheduleMaintenance(
+    {
+      purgeExpired: () => storage.purgeExpired(new Date()),
+      purgeUnusedPhotos: () => purgeUnusedPhotos(pool, new Date()),
+      updatePhotoUrls: () => updatePhotoUrls(pool, settings.PUBLIC_URL),
+    },
+    logger,
+  );
   logger.info({ port: getPort(server) }, 'Listening');
 
   logger.info({ signal: await shutdownSignal }, 'Shutting down');
-  cancelPurge();
+  cancelMaintenance();
   await closeServer(server);
   await pool.end();
 });

@@ -2,7 +2,7 @@ import { MAX_PHOTO_MEGABYTES } from '@rambla/core';
 import express, { Router } from 'express';
 import type { Pool } from '../../database/pool';
 import type { Tasks } from '../../tasks/tasks.types';
-import { findPhoto } from './photos.repository';
+import { findPhoto, getPhotoUrl } from './photos.repository';
 
 const PHOTO_ID_PATTERN = /^[0-9a-f]{64}$/;
 
@@ -10,7 +10,7 @@ export function createPhotoUploadRouter(tasks: Tasks, publicUrl: string): Router
   const parseUpload = express.raw({ limit: `${MAX_PHOTO_MEGABYTES}mb` });
   return Router().post('/photos', parseUpload, async (request, response) => {
     const id = await tasks.storePhoto(request.body);
-    response.status(201).json({ url: `${publicUrl}/photos/${id}.webp` });
+    response.status(201).json({ url: getPhotoUrl(publicUrl, id) });
   });
 }
 
