@@ -1,11 +1,11 @@
-import { html, Html } from '@rambla/server/src/html/html';
+import { createHtml, Html } from '@rambla/server/src/html/createHtml';
 import { renderPage } from '@rambla/server/src/modules/pages/pageLayout';
 import { Router, type RequestHandler } from 'express';
 import { isLocalRequest } from './isLocalRequest';
 import type { InboxMessage, SmtpInbox } from './startSmtpInbox';
 
 function renderSummary({ id, to, subject, receivedAt }: InboxMessage): string {
-  return html`<section class="card">
+  return createHtml`<section class="card">
     <h2><a href="/dev/mail/${id}">${subject}</a></h2>
     <p>To <b>${to}</b> at ${new Date(receivedAt).toLocaleTimeString('en-GB')}</p>
   </section>`.markup;
@@ -21,7 +21,7 @@ export function createInboxRouter({ messages }: SmtpInbox): Router {
   return Router()
     .get('/dev/inbox', (_request, response) => response.json(messages))
     .get('/dev/mail', (_request, response) => {
-      const body = html`<h1>Inbox</h1>
+      const body = createHtml`<h1>Inbox</h1>
         <p>Mail from the development server arrives here, and nowhere else. Reload to see more.</p>
         ${new Html(messages.map(renderSummary).join(''))}`;
       response.send(renderPage({ title: 'Inbox', body, isWide: true }, 'development'));

@@ -72,7 +72,11 @@ export async function startDevApi(options: DevApiOptions = {}): Promise<DevApi> 
     getNow,
     city: readCity(DEFAULT_CITY_DIRECTORY),
     publicUrl,
-    contactEmail: SENDER_EMAIL,
+    operator: {
+      name: 'Example City Council',
+      postalAddress: '1 Example Street',
+      email: SENDER_EMAIL,
+    },
     trustedProxyCount: 0,
     backOffice: pool && {
       pool,

@@ -1,6 +1,7 @@
 import type { City } from '@rambla/core';
 import compression from 'compression';
 import express, { Router, type Express } from 'express';
+import type { Operator } from './config/settings';
 import type { Pool } from './database/pool';
 import { createErrorHandler, rejectUnknownRoute } from './http/errorHandler';
 import { logRequests } from './http/logRequests';
@@ -41,7 +42,7 @@ export interface AppDependencies {
   city: City;
   /** The origin in links that leave the server. It never comes from a request's headers. */
   publicUrl: string;
-  contactEmail: string;
+  operator: Operator;
   /** How many entries at the end of X-Forwarded-For come from the operator's own proxies. */
   trustedProxyCount: number;
   /** The back office needs PostgreSQL, whatever `storage` is. */
@@ -62,6 +63,8 @@ function createAdminApiRouter(
     createEditorsRouter(editorsDependencies),
     createAdminRouter({ pool, tasks, city, cityDirectory, publicUrl }),
     rejectUnknownRoute,
+    // Inside the router, so that the logged route keeps its mount path.
+    createErrorHandler(logger),
   );
 }
 

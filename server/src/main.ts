@@ -2,7 +2,7 @@ import { createApp } from './app';
 import { runCommand } from './cli/runCommand';
 import { waitForShutdownSignal } from './cli/waitForShutdownSignal';
 import { readCity } from './config/readCity';
-import { getContactEmail, readSettings, serverSettingsSchema } from './config/settings';
+import { getOperator, readSettings, serverSettingsSchema } from './config/settings';
 import { applyMigrations } from './database/applyMigrations';
 import { connectToDatabase } from './database/pool';
 import { closeServer, getPort, startListening } from './http/listen';
@@ -15,12 +15,16 @@ import { scheduleMaintenance } from './scheduleMaintenance';
 import { createPostgresStorage } from './storage';
 import { createWorkerTasks } from './tasks/createWorkerTasks';
 
+/** Frees the connections to a database host that stopped responding. Migrations have no limit. */
+const QUERY_TIMEOUT_MS = 30_000;
+
 await runCommand(async () => {
   const settings = readSettings(serverSettingsSchema);
   const city = readCity(settings.CITY_DIRECTORY);
   const logger = createLogger(settings.LOG_LEVEL);
-  const pool = await connectToDatabase(settings.DATABASE_URL, logger);
-  await applyMigrations(pool);
+  const migrationPool = await connectToDatabase(settings.DATABASE_URL, logger);
+  await applyMigrations(migrationPool).finally(() => migrationPool.end());
+  const pool = await connectToDatabase(settings.DATABASE_URL, logger, QUERY_TIMEOUT_MS);
 
   const storage = createPostgresStorage(pool);
   const app = createApp({
@@ -30,7 +34,7 @@ await runCommand(async () => {
     getNow: () => new Date(),
     city,
     publicUrl: settings.PUBLIC_URL,
-    contactEmail: getContactEmail(settings),
+    operator: getOperator(settings),
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     backOffice: {
       pool,
@@ -40,7 +44,10 @@ await runCommand(async () => {
     },
   });
   const shutdownSignal = waitForShutdownSignal();
-  const server = await startListening({ port: settings.PORT, settingName: 'PORT' }, app);
+  const server = await startListening(
+    { port: settings.PORT, host: settings.LISTEN_ADDRESS, settingName: 'PORT' },
+    app,
+  );
   const cancelMaintenance = scheduleMaintenance(
     {
       purgeExpired: () => storage.purgeExpired(new Date()),

@@ -26,6 +26,7 @@ async function requestDeletionMail(context: SceneContext): Promise<DevApi> {
 }
 
 const preparations: Record<string, Scene['prepare']> = {
+  home: (context) => openPage(context, '/'),
   privacy: (context) => openPage(context, '/privacy'),
   async 'sign-in-mail'(context) {
     await openLatestMail(context.page, await requestSignInMail(context), email);

@@ -92,6 +92,12 @@ describe('the log', () => {
     );
   });
 
+  it('names the whole route of a refused request', async () => {
+    await getApi().send('post', '/admin/api/session', {}).expect(400);
+
+    expect(getApi().logLines.at(-1)).toContain('"route":"/admin/api/session"');
+  });
+
   it('has addresses removed from errors', async () => {
     const sendMail = (recipient: string) => Promise.reject(new Error(`No mailbox <${recipient}>`));
     const api = new PostgresTestApi(getApi().pool, { mailer: { sendMail } });

@@ -11,6 +11,12 @@ export const portSchema = z
   .transform(Number)
   .pipe(z.number().max(65_535, 'must be at most 65535'));
 
+/** A raw `/` or `#` in a password ends the host early, and part of the password becomes the host. */
+function hasEncodedCredentials(url: string): boolean {
+  const { pathname, hash } = new URL(url);
+  return !(pathname + hash).includes('@');
+}
+
 /** The settings of commands that only use the database. */
 export const databaseSettingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
@@ -21,14 +27,19 @@ export const databaseSettingsSchema = z.object({
 });
 
 export const serverSettingsSchema = databaseSettingsSchema.extend({
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, abort: true, error: 'must be an smtp:// or smtps:// URL' })
+    .refine(hasEncodedCredentials, 'must have its user and password percent-encoded'),
   MAIL_FROM: z.string().regex(EMAIL_ADDRESS, 'must contain an e-mail address'),
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, abort: true, error: 'must be an http:// or https:// URL' })
     .refine((url) => new URL(url).pathname === '/', 'must not have a path')
     .transform((url) => new URL(url).origin),
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_ADDRESS: z.string().optional(),
   CONTACT_EMAIL: z.email('must be an e-mail address').optional(),
   PORT: portSchema.default(4000),
+  LISTEN_ADDRESS: z.union([z.ipv4(), z.ipv6()], 'must be an IP address').optional(),
   TRUSTED_PROXY_COUNT: z
     .string()
     .regex(/^\d$/, 'must be a number from 0 to 9')
@@ -56,7 +67,17 @@ export function readSettings<Settings>(
   throw new CommandError(`Invalid settings: ${problems.join('; ')}.`);
 }
 
-/** The address on the privacy page. It defaults to the sender's. */
-export function getContactEmail({ CONTACT_EMAIL, MAIL_FROM }: ServerSettings): string {
-  return CONTACT_EMAIL ?? MAIL_FROM.match(EMAIL_ADDRESS)?.[0] ?? MAIL_FROM;
+/** Who runs this deployment, as the public pages show it. */
+export interface Operator {
+  name?: string;
+  postalAddress?: string;
+  email: string;
+}
+
+export function getOperator(settings: ServerSettings): Operator {
+  return {
+    name: settings.OPERATOR_NAME,
+    postalAddress: settings.OPERATOR_ADDRESS,
+    email: settings.CONTACT_EMAIL ?? settings.MAIL_FROM.match(EMAIL_ADDRESS)![0],
+  };
 }

@@ -1,4 +1,5 @@
 import { runner } from 'node-pg-migrate';
+import { CommandError } from '../cli/runCommand';
 import { MIGRATIONS_DIRECTORY } from '../paths';
 import type { Pool } from './pool';
 
@@ -19,6 +20,9 @@ export async function applyMigrations(pool: Pool): Promise<void> {
       checkOrder: false,
       log: ignoreMessage,
     });
+  } catch (cause) {
+    const [reason] = (cause as Error).message.split('\n');
+    throw new CommandError(`Cannot migrate the database at DATABASE_URL: ${reason}`, { cause });
   } finally {
     client.release();
   }

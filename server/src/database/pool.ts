@@ -8,13 +8,20 @@ export type Pool = pg.Pool;
 export type Queryable = Pick<pg.Pool, 'query'>;
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 /** Throws a `CommandError` if the database refuses the first connection. */
-export async function connectToDatabase(databaseUrl: string, logger: Logger): Promise<Pool> {
+export async function connectToDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  queryTimeoutMs?: number,
+): Promise<Pool> {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
 
   // An `error` event without a listener ends the process. The pool replaces a failed client itself.

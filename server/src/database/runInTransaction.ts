@@ -1,6 +1,9 @@
 import type { PoolClient } from 'pg';
 import type { Pool } from './pool';
 
+/** The timeout releases the locks of an instance whose host failed without closing its sockets. */
+const BEGIN_TRANSACTION = `BEGIN; SET LOCAL idle_in_transaction_session_timeout = '2min'`;
+
 /** Commits if `operation` resolves, and rolls back if it rejects. */
 export async function runInTransaction<Result>(
   pool: Pool,
@@ -8,7 +11,7 @@ export async function runInTransaction<Result>(
 ): Promise<Result> {
   const client = await pool.connect();
   try {
-    await client.query('BEGIN');
+    await client.query(BEGIN_TRANSACTION);
     const result = await operation(client);
     await client.query('COMMIT');
     client.release();

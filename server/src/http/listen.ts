@@ -26,6 +26,9 @@ export async function startListening(
     return server;
   } catch (cause) {
     const { code } = cause as NodeJS.ErrnoException;
+    if (code === 'EADDRNOTAVAIL') {
+      throw new CommandError(`${host} is not an address of this machine.`, { cause });
+    }
     const reason = code === 'EADDRINUSE' ? 'is already in use' : `cannot be opened (${code})`;
     throw new CommandError(`Port ${port} ${reason}. Set ${settingName} to another port.`, {
       cause,

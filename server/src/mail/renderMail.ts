@@ -1,5 +1,5 @@
 import { FONT_FAMILY, fontSizes, fontWeights, palettes, radii, spacing } from '@rambla/tokens';
-import { html, Html } from '../html/html';
+import { createHtml, Html } from '../html/createHtml';
 import type { Mail } from './mailer';
 
 interface MailContent {
@@ -41,10 +41,10 @@ const DARK_STYLE_SHEET = new Html(`<style>@media (prefers-color-scheme: dark) {
 function renderHtml({ subject, heading, introduction, action, code, note }: MailContent): Html {
   const codeSection =
     code &&
-    html`<p class="muted" style="${STYLES.codeLabel}">${code.label}</p>
+    createHtml`<p class="muted" style="${STYLES.codeLabel}">${code.label}</p>
       <p class="code" style="${STYLES.code}">${code.value}</p>`;
 
-  return html`<!doctype html>
+  return createHtml`<!doctype html>
     <html lang="en-GB">
       <head>
         <meta charset="utf-8" />

@@ -12,19 +12,19 @@ describeContract((createApi) => {
     email = createEmail();
   });
 
-  const verify = (code: string, details = {}) =>
+  const verifyCode = (code: string, details = {}) =>
     api.send('post', '/auth/verify', { email, code, ...details });
   const signInWithPassword = (password: string) =>
     api.send('post', '/auth/password', { email, password });
 
   async function submitWrongCodes(correctCode: string, count: number) {
     const wrongCode = correctCode === '00000000' ? '11111111' : '00000000';
-    for (let attempt = 0; attempt < count; attempt++) await verify(wrongCode).expect(400);
+    for (let attempt = 0; attempt < count; attempt++) await verifyCode(wrongCode).expect(400);
   }
 
   describe('a sign-in code', () => {
     it('creates the account on first use', async () => {
-      const { body } = await verify(await api.requestCode(email), { displayName: ' Ana ' });
+      const { body } = await verifyCode(await api.requestCode(email), { displayName: ' Ana ' });
 
       expect(sessionSchema.parse(body).user).toMatchObject({ email, displayName: 'Ana' });
     });
@@ -43,13 +43,15 @@ describeContract((createApi) => {
     });
 
     it('accepts the address in another case and with spaces', async () => {
-      await verify(await api.requestCode(email), { email: ` ${email.toUpperCase()} ` }).expect(200);
+      await verifyCode(await api.requestCode(email), { email: ` ${email.toUpperCase()} ` }).expect(
+        200,
+      );
     });
 
     it('works once, also when two requests race', async () => {
       const code = await api.requestCode(email);
 
-      const responses = await Promise.all([verify(code), verify(code)]);
+      const responses = await Promise.all([verifyCode(code), verifyCode(code)]);
 
       expect(responses.map(({ status }) => status).sort()).toEqual([200, 400]);
     });
@@ -61,7 +63,7 @@ describeContract((createApi) => {
       const code = await api.requestCode(email);
       api.now = addMinutes(api.now, minutes);
 
-      await verify(code).expect(expectedStatus);
+      await verifyCode(code).expect(expectedStatus);
     });
 
     it.each([
@@ -71,20 +73,20 @@ describeContract((createApi) => {
       const code = await api.requestCode(email);
       await submitWrongCodes(code, count);
 
-      await verify(code).expect(expectedStatus);
+      await verifyCode(code).expect(expectedStatus);
     });
 
     it('is replaced by a newer one', async () => {
       const firstCode = await api.requestCode(email);
       await api.requestCode(email);
 
-      await verify(firstCode).expect(400);
+      await verifyCode(firstCode).expect(400);
     });
 
     it('is refused for another address', async () => {
       await api.requestCode(email);
 
-      await verify(await api.requestCode(createEmail())).expect(400);
+      await verifyCode(await api.requestCode(createEmail())).expect(400);
     });
 
     it('still works after a mail scanner opens its link three times', async () => {
@@ -92,7 +94,7 @@ describeContract((createApi) => {
       const { pathname, search } = api.getLatestLink(email);
       for (let count = 0; count < 3; count++) await api.send('get', pathname + search).expect(200);
 
-      await verify(code).expect(200);
+      await verifyCode(code).expect(200);
     });
 
     it('is not sent a sixth time within the rate limit’s window', async () => {
@@ -133,16 +135,16 @@ describeContract((createApi) => {
     });
 
     it.each(['Password1', '12345678', 'abababababab'])('cannot be %s', async (password) => {
-      const { body } = await verify(await api.requestCode(email), { password });
+      const { body } = await verifyCode(await api.requestCode(email), { password });
 
       expect(body.error.code).toBe('common_password');
     });
 
     it('leaves the code usable when it is refused as common', async () => {
       const code = await api.requestCode(email);
-      await verify(code, { password: 'password1' }).expect(400);
+      await verifyCode(code, { password: 'password1' }).expect(400);
 
-      await verify(code, { password: PASSWORD }).expect(200);
+      await verifyCode(code, { password: PASSWORD }).expect(200);
     });
 
     it('revokes the other sessions when it is set', async () => {

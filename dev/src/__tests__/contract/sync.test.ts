@@ -83,7 +83,7 @@ describeContract((createApi) => {
 
   describe('PUT /me/itineraries', () => {
     const itinerary = createItinerary();
-    const rename = (name: string, baseRevision: number) =>
+    const createRenameChange = (name: string, baseRevision: number) =>
       createItineraryChange({ ...itinerary, name }, baseRevision);
 
     it('returns a new itinerary with its revision', async () => {
@@ -94,7 +94,10 @@ describeContract((createApi) => {
 
     it('keeps both versions when two phones edit one revision at once', async () => {
       await putItineraries(createItineraryChange(itinerary));
-      await Promise.all([putItineraries(rename('A', 1)), putItineraries(rename('B', 1))]);
+      await Promise.all([
+        putItineraries(createRenameChange('A', 1)),
+        putItineraries(createRenameChange('B', 1)),
+      ]);
 
       const names = (await putItineraries()).map(({ name }) => name);
       expect(names).toBeOneOf([
@@ -104,8 +107,8 @@ describeContract((createApi) => {
     });
 
     it('makes no copy when an edit is repeated after a later one', async () => {
-      const firstEdit = rename('A', 1);
-      await putItineraries(createItineraryChange(itinerary), firstEdit, rename('B', 2));
+      const firstEdit = createRenameChange('A', 1);
+      await putItineraries(createItineraryChange(itinerary), firstEdit, createRenameChange('B', 2));
 
       expect(await putItineraries(firstEdit)).toMatchObject([{ name: 'B', revision: 3 }]);
     });

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { getContactEmail, readSettings, serverSettingsSchema } from '../settings';
+import { getOperator, readSettings, serverSettingsSchema } from '../settings';
 
 const ENVIRONMENT = {
   DATABASE_URL: 'postgres://localhost/rambla',
@@ -8,7 +8,7 @@ const ENVIRONMENT = {
   PUBLIC_URL: 'https://rambla.example.com/',
 };
 
-function readWith(overrides: NodeJS.ProcessEnv) {
+function readTestSettings(overrides: NodeJS.ProcessEnv) {
   return readSettings(serverSettingsSchema, { ...ENVIRONMENT, ...overrides });
 }
 
@@ -24,27 +24,43 @@ describe('readSettings', () => {
     ['SMTP_URL', 'smtp.example.com'],
     ['PUBLIC_URL', 'rambla.example.com'],
     ['PUBLIC_URL', 'https://example.com/rambla'],
+    ['SMTP_URL', 'smtps://user:p@ss/word@smtp.example.com'],
+    ['LISTEN_ADDRESS', 'everywhere'],
     ['PORT', '70000'],
     ['TRUSTED_PROXY_COUNT', 'true'],
   ])('refuses %s=%s', (name, value) => {
-    expect(() => readWith({ [name]: value })).toThrow(`${name} must`);
+    expect(() => readTestSettings({ [name]: value })).toThrow(`${name} must`);
   });
 
   it('treats an empty variable as unset', () => {
-    expect(readWith({ PORT: '' }).PORT).toBe(4000);
+    expect(readTestSettings({ PORT: '' }).PORT).toBe(4000);
   });
 
   it('trusts no proxy by default', () => {
-    expect(readWith({}).TRUSTED_PROXY_COUNT).toBe(0);
+    expect(readTestSettings({}).TRUSTED_PROXY_COUNT).toBe(0);
   });
 
   it('removes the trailing slash of PUBLIC_URL', () => {
-    expect(readWith({}).PUBLIC_URL).toBe('https://rambla.example.com');
+    expect(readTestSettings({}).PUBLIC_URL).toBe('https://rambla.example.com');
   });
 });
 
-describe('getContactEmail', () => {
+describe('getOperator', () => {
   it('defaults to the address in MAIL_FROM', () => {
-    expect(getContactEmail(readWith({}))).toBe('hello@example.com');
+    expect(getOperator(readTestSettings({}))).toEqual({ email: 'hello@example.com' });
+  });
+
+  it('has the configured details', () => {
+    const settings = readTestSettings({
+      OPERATOR_NAME: 'City Hall',
+      OPERATOR_ADDRESS: '1 Main Street',
+      CONTACT_EMAIL: 'privacy@example.com',
+    });
+
+    expect(getOperator(settings)).toEqual({
+      name: 'City Hall',
+      postalAddress: '1 Main Street',
+      email: 'privacy@example.com',
+    });
   });
 });

@@ -34,6 +34,14 @@ describe('applyMigrations', () => {
     const { rowCount } = await database.pool.query('SELECT FROM migrations');
     expect(rowCount).toBe(readdirSync(MIGRATIONS_DIRECTORY).length);
   });
+
+  it('reports a failure in one line', async () => {
+    await database.pool.query('CREATE TABLE users ()');
+
+    await expect(applyMigrations(database.pool)).rejects.toThrow(
+      /^Cannot migrate the database at DATABASE_URL: [^\n]*users[^\n]*$/,
+    );
+  });
 });
 
 describe('runInTransaction', () => {
@@ -46,6 +54,14 @@ describe('runInTransaction', () => {
     await expect(transaction).rejects.toThrow('Expected failure');
     const { rows } = await database.pool.query(`SELECT to_regclass('partial') AS name`);
     expect(rows).toEqual([{ name: null }]);
+  });
+
+  it('limits how long an abandoned transaction holds its locks', async () => {
+    const { rows } = await runInTransaction(database.pool, (client) =>
+      client.query('SHOW idle_in_transaction_session_timeout'),
+    );
+
+    expect(rows).toEqual([{ idle_in_transaction_session_timeout: '2min' }]);
   });
 
   it('leaves the pool usable after its connection is terminated', async () => {

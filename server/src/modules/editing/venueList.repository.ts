@@ -2,7 +2,7 @@ import { normalizeQuery, VENUE_PAGE_SIZE, type VenueQuery } from '@rambla/core';
 import type { Queryable } from '../../database/pool';
 
 /**
- * Takes `toFilterValues` as $1 to $5. The ranks are those of the app's `rankMatches`; without a
+ * Takes `toVenueFilterValues` as $1 to $5. The ranks are those of the app's `rankMatches`; without a
  * search phrase, every venue has the first.
  */
 const MATCHING_VENUES = `
@@ -27,7 +27,7 @@ function removeNulCharacters(text: string): string {
   return text.replaceAll('\0', '');
 }
 
-function toFilterValues({ search, category, district, missing }: VenueQuery): unknown[] {
+function toVenueFilterValues({ search, category, district, missing }: VenueQuery): unknown[] {
   const phrase = normalizeQuery(removeNulCharacters(search));
   const wordPatterns = phrase.split(' ').map((word) => `% ${word.replace(/[\\%_]/g, '\\$&')}%`);
   return [phrase, wordPatterns, category, district ? removeNulCharacters(district) : null, missing];
@@ -36,7 +36,7 @@ function toFilterValues({ search, category, district, missing }: VenueQuery): un
 export async function countMatchingVenues(database: Queryable, query: VenueQuery): Promise<number> {
   const { rows } = await database.query(
     `SELECT count(*)::integer FROM ${MATCHING_VENUES}`,
-    toFilterValues(query),
+    toVenueFilterValues(query),
   );
   return rows[0].count;
 }
@@ -48,7 +48,7 @@ export async function listVenuePageIds(database: Queryable, query: VenueQuery): 
   const { rows } = await database.query(
     `SELECT id FROM ${MATCHING_VENUES}
      ORDER BY ${[...sortTerms, 'rank', 'name_key', 'id'].join(', ')} LIMIT $6 OFFSET $7`,
-    [...toFilterValues(query), VENUE_PAGE_SIZE, (page - 1) * VENUE_PAGE_SIZE],
+    [...toVenueFilterValues(query), VENUE_PAGE_SIZE, (page - 1) * VENUE_PAGE_SIZE],
   );
   return rows.map(({ id }) => id);
 }

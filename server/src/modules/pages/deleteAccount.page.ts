@@ -1,23 +1,23 @@
 import type { MailLink } from '@rambla/core';
-import { html, type Html } from '../../html/html';
+import { createHtml, type Html } from '../../html/createHtml';
 import { renderIcon, type Page } from './pageLayout';
 
 const TITLE = 'Delete your account';
 
 function renderField(label: string, attributes: Html, value: string, error?: string): Html {
-  const errorAttributes = error && html`aria-invalid="true" aria-describedby="error"`;
-  return html`<div class="field">
+  const errorAttributes = error && createHtml`aria-invalid="true" aria-describedby="error"`;
+  return createHtml`<div class="field">
     <label for="field">${label}</label>
     <input id="field" ${attributes} value="${value}" ${errorAttributes} required />
-    ${error && html`<p id="error" class="error" role="alert">${error}</p>`}
+    ${error && createHtml`<p id="error" class="error" role="alert">${error}</p>`}
   </div>`;
 }
 
 export function createDeletionRequestPage({ email }: MailLink, error?: string): Page {
-  const attributes = html`name="email" type="email" autocomplete="email"`;
+  const attributes = createHtml`name="email" type="email" autocomplete="email"`;
   return {
     title: TITLE,
-    body: html`<section class="card">
+    body: createHtml`<section class="card">
         ${renderIcon('bin', 'danger')}
         <h1>${TITLE}</h1>
         <p>You don’t need the app. We’ll e-mail you a code to check that it’s you.</p>
@@ -45,10 +45,10 @@ export function createDeletionConfirmPage(
   { email, code, linkToken }: MailLink,
   error?: string,
 ): Page {
-  const attributes = html`name="code" inputmode="numeric" autocomplete="one-time-code"`;
+  const attributes = createHtml`name="code" inputmode="numeric" autocomplete="one-time-code"`;
   return {
     title: TITLE,
-    body: html`<section class="card">
+    body: createHtml`<section class="card">
       ${renderIcon('envelope')}
       <h1>Confirm it’s you</h1>
       <p>
@@ -69,7 +69,7 @@ export function createDeletionConfirmPage(
 export function createDeletionResultPage(email: string): Page {
   return {
     title: 'Account deleted',
-    body: html`<section class="card">
+    body: createHtml`<section class="card">
       ${renderIcon('tick', 'success')}
       <h1>All gone. <span>Thanks for exploring.</span></h1>
       <p>

@@ -1,5 +1,5 @@
 import { palettes } from '@rambla/tokens';
-import { html, type Html } from '../../html/html';
+import { createHtml, type Html } from '../../html/createHtml';
 import { PAGE_STYLES } from './pageStyles';
 
 export interface Page {
@@ -8,7 +8,7 @@ export interface Page {
   isWide?: boolean;
 }
 
-const LOGO = html`<svg
+const LOGO = createHtml`<svg
   xmlns="http://www.w3.org/2000/svg"
   viewBox="0 0 100 100"
   width="40"
@@ -36,7 +36,7 @@ const ICON_PATHS = {
 };
 
 export function renderIcon(name: keyof typeof ICON_PATHS, tone?: 'danger' | 'success'): Html {
-  return html`<div class="disc ${tone}">
+  return createHtml`<div class="disc ${tone}">
     <svg
       viewBox="0 0 24 24"
       width="26"
@@ -54,7 +54,7 @@ export function renderIcon(name: keyof typeof ICON_PATHS, tone?: 'danger' | 'suc
 }
 
 export function renderPage({ title, body, isWide }: Page, cityName: string): string {
-  return html`<!doctype html>
+  return createHtml`<!doctype html>
     <html lang="en-GB">
       <head>
         <meta charset="utf-8" />

@@ -9,7 +9,7 @@ import {
   spacing,
   type Palette,
 } from '@rambla/tokens';
-import { Html } from '../../html/html';
+import { Html } from '../../html/createHtml';
 
 export function getFontFileName(weight: string): string {
   return `quicksand-latin-${weight}-normal.woff2`;

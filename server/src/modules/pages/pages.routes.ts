@@ -3,6 +3,7 @@ import { emailSchema, mailLinkSchema, type City, type MailLink } from '@rambla/c
 import { fontWeights } from '@rambla/tokens';
 import express, { Router, type Request, type RequestHandler, type Response } from 'express';
 import * as z from 'zod';
+import type { Operator } from '../../config/settings';
 import { toHttpError } from '../../http/errorHandler';
 import { getClientKey } from '../../http/getClientKey';
 import { parseInput } from '../../http/parseInput';
@@ -13,6 +14,7 @@ import {
   createDeletionRequestPage,
   createDeletionResultPage,
 } from './deleteAccount.page';
+import { createHomePage } from './home.page';
 import { renderPage, type Page } from './pageLayout';
 import { getFontFileName } from './pageStyles';
 import { createPrivacyPage } from './privacy.page';
@@ -22,7 +24,7 @@ interface PagesDependencies {
   authService: AuthService;
   logger: Logger;
   city: City;
-  contactEmail: string;
+  operator: Operator;
 }
 
 const EMPTY_FORM = { email: '', code: '', linkToken: '' };
@@ -39,7 +41,7 @@ const parseFormBody = express.urlencoded({ limit: '4kb' });
 
 /** No GET changes anything, because mail scanners open the links in e-mails. */
 export function createPagesRouter(dependencies: PagesDependencies): Router {
-  const { authService, logger, city, contactEmail } = dependencies;
+  const { authService, logger, city, operator } = dependencies;
   const router = Router();
 
   function sendPage(response: Response, page: Page, status = 200): void {
@@ -62,9 +64,9 @@ export function createPagesRouter(dependencies: PagesDependencies): Router {
     };
   }
 
-  router.get('/privacy', (_request, response) =>
-    sendPage(response, createPrivacyPage(contactEmail)),
-  );
+  router.get('/', (_request, response) => sendPage(response, createHomePage(city.name, operator)));
+
+  router.get('/privacy', (_request, response) => sendPage(response, createPrivacyPage(operator)));
 
   router.get('/auth/link', (request, response) => {
     const link = mailLinkSchema.safeParse(request.query).data;

@@ -1,15 +1,17 @@
-import { html } from '../../html/html';
+import type { Operator } from '../../config/settings';
+import { createHtml } from '../../html/createHtml';
 import { RATE_LIMIT_WINDOW_MINUTES } from '../../security/rateLimits';
 import { CHANGE_ID_RETENTION_DAYS } from '../account/account.service';
 import { LINK_LIFETIME_MINUTES } from '../auth/auth.mail';
 import { SESSION_IDLE_DAYS } from '../auth/auth.service';
+import { renderContactCard } from './contactCard';
 import type { Page } from './pageLayout';
 
-export function createPrivacyPage(contactEmail: string): Page {
+export function createPrivacyPage(operator: Operator): Page {
   return {
     title: 'Privacy',
     isWide: true,
-    body: html`<h1>Your privacy. <span>What we keep, and what we don’t.</span></h1>
+    body: createHtml`<h1>Your privacy. <span>What we keep, and what we don’t.</span></h1>
       <p>Rambla has no adverts and no analytics, and we never sell your data.</p>
       <section class="card">
         <h2>Your location stays on your phone</h2>
@@ -79,8 +81,8 @@ export function createPrivacyPage(contactEmail: string): Page {
             Only the count of sign-in attempts stays until it expires. Copies in our backups go when
             those backups are replaced.
           </li>
-          <li><b>Ask us anything</b> at <a href="mailto:${contactEmail}">${contactEmail}</a>.</li>
         </ul>
-      </section>`,
+      </section>
+      ${renderContactCard(operator)}`,
   };
 }

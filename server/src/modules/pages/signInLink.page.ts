@@ -1,5 +1,5 @@
 import type { MailLink } from '@rambla/core';
-import { html } from '../../html/html';
+import { createHtml } from '../../html/createHtml';
 import { CODE_LIFETIME_MINUTES } from '../auth/auth.mail';
 import { renderIcon, type Page } from './pageLayout';
 
@@ -8,7 +8,7 @@ export function createSignInLinkPage(link: MailLink): Page {
   const appUrl = `rambla://sign-in?${new URLSearchParams(link)}`;
   return {
     title: 'Sign in',
-    body: html`<section class="card">
+    body: createHtml`<section class="card">
         ${renderIcon('phone')}
         <h1>Nearly there. <span>One more tap.</span></h1>
         <p>Open the app to sign in as <b>${email}</b>.</p>
@@ -27,7 +27,7 @@ export function createSignInLinkPage(link: MailLink): Page {
 
 export const INCOMPLETE_LINK_PAGE: Page = {
   title: 'Link incomplete',
-  body: html`<section class="card">
+  body: createHtml`<section class="card">
     ${renderIcon('warning', 'danger')}
     <h1>This link is incomplete</h1>
     <p>

@@ -10,10 +10,15 @@ import {
   type WalkingGraph,
   type WalkLeg,
 } from '@rambla/core';
+import { CommandError } from '../../cli/runCommand';
 
 export function readWalkingGraph(generatedDirectory: string): WalkingGraph {
-  const bytes = readFileSync(path.join(generatedDirectory, 'walking-graph.bin'));
-  return decodeWalkingGraph(new Uint8Array(bytes).buffer);
+  const graphPath = path.join(generatedDirectory, 'walking-graph.bin');
+  try {
+    return decodeWalkingGraph(new Uint8Array(readFileSync(graphPath)).buffer);
+  } catch (cause) {
+    throw new CommandError(`CITY_DIRECTORY has no valid walking graph: ${graphPath}`, { cause });
+  }
 }
 
 function createStraightLeg(from: Coordinates, to: Coordinates): WalkLeg {

@@ -12,11 +12,11 @@ beforeEach(async () => {
   editor = await getApi().signInEditor();
 });
 
-const invite = (email: string, api = getApi()) =>
+const inviteEditor = (email: string, api = getApi()) =>
   api.send('post', '/admin/api/editors', { email }, editor.headers);
-const remove = (id: string, { headers } = editor) =>
+const removeEditor = (id: string, { headers } = editor) =>
   getApi().send('delete', `/admin/api/editors/${id}`, undefined, headers);
-const accept = (link: URL) =>
+const acceptInvitation = (link: URL) =>
   getApi().send('post', '/admin/api/password', { token: link.hash.slice(1), password: PASSWORD });
 
 async function getStatus(email: string) {
@@ -26,39 +26,41 @@ async function getStatus(email: string) {
 describe('an invitation', () => {
   it('is listed until it is accepted', async () => {
     const email = createEmail();
-    await invite(email).expect(201);
+    await inviteEditor(email).expect(201);
 
     expect(await getStatus(email)).toBe('invited');
   });
 
   it('makes an active editor when it is accepted', async () => {
     const email = createEmail();
-    await invite(email);
+    await inviteEditor(email);
 
-    await accept(getApi().getLatestLink(email)).expect(200);
+    await acceptInvitation(getApi().getLatestLink(email)).expect(200);
 
     expect(await getStatus(email)).toBe('active');
   });
 
   it('replaces the previous one', async () => {
     const email = createEmail();
-    await invite(email);
+    await inviteEditor(email);
     const firstLink = getApi().getLatestLink(email);
 
-    await invite(email);
+    await inviteEditor(email);
 
-    await accept(firstLink).expect(400);
+    await acceptInvitation(firstLink).expect(400);
   });
 
   it('is refused for an active editor', async () => {
-    await invite(editor.email).expect(409);
+    await inviteEditor(editor.email).expect(409);
   });
 
   it('is not stored if its e-mail cannot be sent', async () => {
     const email = createEmail();
     const sendMail = () => Promise.reject(new HttpError(503, 'mail_unavailable', ''));
 
-    await invite(email, new PostgresTestApi(getApi().pool, { mailer: { sendMail } })).expect(503);
+    await inviteEditor(email, new PostgresTestApi(getApi().pool, { mailer: { sendMail } })).expect(
+      503,
+    );
 
     expect(await getStatus(email)).toBeUndefined();
   });
@@ -68,21 +70,21 @@ describe('removing an editor', () => {
   it('ends their session', async () => {
     const { id, headers } = await getApi().signInEditor();
 
-    await remove(id).expect(204);
+    await removeEditor(id).expect(204);
 
     await getApi().send('get', '/admin/api/session', undefined, headers).expect(401);
   });
 
   it('is refused for the last active editor, even with an invitation pending', async () => {
-    await invite(createEmail());
+    await inviteEditor(createEmail());
 
-    await remove(editor.id.toUpperCase()).expect(409);
+    await removeEditor(editor.id.toUpperCase()).expect(409);
   });
 
   it('leaves one editor when two remove each other at once', async () => {
     const otherEditor = await getApi().signInEditor();
 
-    await Promise.all([remove(otherEditor.id, editor), remove(editor.id, otherEditor)]);
+    await Promise.all([removeEditor(otherEditor.id, editor), removeEditor(editor.id, otherEditor)]);
 
     expect(await listEditors(getApi().pool)).toHaveLength(1);
   });

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { setUpPostgresApi } from '../../../__tests__/support/setUpPostgresApi';
-import { createEmail } from '../../../__tests__/support/TestApi';
+import { createEmail, PostgresTestApi } from '../../../__tests__/support/TestApi';
 
 const getApi = setUpPostgresApi();
 
@@ -76,15 +76,29 @@ describe('the sign-in link page', () => {
   });
 });
 
-describe('the privacy page', () => {
+describe.each(['/', '/privacy'])('the page at %s', (path) => {
   it('gives the contact address', async () => {
-    const { text } = await getApi().send('get', '/privacy');
+    const { text } = await getApi().send('get', path);
 
     expect(text).toContain('mailto:privacy@example.com');
   });
 
+  it('names the operator and its postal address', async () => {
+    const operator = { name: 'City Hall', postalAddress: '1 Main Street', email: 'a@example.com' };
+
+    const { text } = await new PostgresTestApi(getApi().pool, { operator }).send('get', path);
+
+    expect(text).toMatch(/City Hall<\/b> runs Rambla.*1 Main Street/s);
+  });
+
+  it('leaves out the sentence about the operator if it has no name', async () => {
+    const { text } = await getApi().send('get', path);
+
+    expect(text).not.toContain('runs Rambla');
+  });
+
   it('links to fonts that the server has', async () => {
-    const { text } = await getApi().send('get', '/privacy');
+    const { text } = await getApi().send('get', path);
 
     await getApi()
       .send('get', text.match(/\/fonts\/[^)]+/)![0])

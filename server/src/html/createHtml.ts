@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 
-/** Markup that `html` inserts without escaping. */
+/** Markup that `createHtml` inserts without escaping. */
 export class Html {
   constructor(readonly markup: string) {}
 }
@@ -13,6 +13,6 @@ function renderValue(value: HtmlValue): string {
 }
 
 /** A template tag that escapes every interpolated string. */
-export function html(strings: TemplateStringsArray, ...values: HtmlValue[]): Html {
+export function createHtml(strings: TemplateStringsArray, ...values: HtmlValue[]): Html {
   return new Html(String.raw({ raw: strings }, ...values.map(renderValue)));
 }
