@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { FloatingTabBar, useTabBarInset } from '@/components/navigation/FloatingTabBar';
 import { ScreenErrorBoundary } from '@/components/navigation/ScreenErrorBoundary';
+import { TabBarScrim } from '@/components/navigation/TabBarScrim';
 import { BottomInsetContext, type IconName } from '@/components/ui';
 import { commonStrings } from '@/i18n/common.strings';
 import { ExploreScreen } from '@/screens/ExploreScreen';
@@ -33,7 +34,12 @@ function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     if (index !== state.index) navigation.navigate(route.name);
   };
-  return <FloatingTabBar tabs={tabs} selectedIndex={state.index} onSelect={selectTab} />;
+  return (
+    <>
+      {state.routes[state.index]?.name !== 'Map' && <TabBarScrim />}
+      <FloatingTabBar tabs={tabs} selectedIndex={state.index} onSelect={selectTab} />
+    </>
+  );
 }
 
 export function TabNavigator(): ReactElement {

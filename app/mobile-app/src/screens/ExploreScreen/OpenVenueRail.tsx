@@ -6,6 +6,7 @@ import {
   formatDistance,
   getDistanceMeters,
   type Coordinates,
+  type Venue,
 } from '@rambla/core';
 import { spacing } from '@rambla/tokens';
 import { Button, SectionHeading, YStack } from '@/components/ui';
@@ -23,6 +24,9 @@ const INITIAL_CARD_COUNT = 2;
 
 /** Leaves out offices and schools, which are open but take no casual visitors. */
 const FEATURED_CATEGORIES = ['food', 'attraction', 'shop', 'service'] as const;
+
+/** These are always open, and would fill the rail. */
+const OUTDOOR_SUBCATEGORIES: readonly Venue['subcategory'][] = ['monument', 'park'];
 
 interface OpenVenueRailProps {
   /** Without a position, the rail shows the venues nearest to the city centre. */
@@ -42,7 +46,10 @@ export const OpenVenueRail = memo(function OpenVenueRail({
   const cityTime = useCityTime();
   const origin = useSortOrigin(position) ?? city.center;
   const openVenues = useMemo(
-    () => filterVenues(venues, { categories: FEATURED_CATEGORIES, openAt: cityTime }),
+    () =>
+      filterVenues(venues, { categories: FEATURED_CATEGORIES, openAt: cityTime }).filter(
+        ({ subcategory }) => !OUTDOOR_SUBCATEGORIES.includes(subcategory),
+      ),
     [venues, cityTime],
   );
   const nearestVenues = useMemo(
