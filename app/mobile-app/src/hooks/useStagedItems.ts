@@ -3,7 +3,7 @@ import { useDeferredValue } from 'react';
 /**
  * When `items` first has entries, returns only `initialCount` of them, and then all in a deferred
  * render. The items that are off screen therefore don't delay the first frame. Don't use it for a
- * FlashList's data: see `useDeferredTail`.
+ * FlashList's data: an interrupted render corrupts its cell indices.
  */
 export function useStagedItems<Item>(
   items: readonly Item[],

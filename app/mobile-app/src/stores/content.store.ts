@@ -5,7 +5,7 @@ import { applyContentUpdate, EMPTY_CONTENT } from '@/services/content/applyConte
 import { createContentCache, type ContentSnapshot } from '@/services/content/contentCache';
 import type { AppServices, Unsubscribe } from '@/services/services.types';
 
-export const MAX_CONTENT_AGE_MS = 60 * 60 * 1000;
+const MAX_CONTENT_AGE_MS = 60 * 60 * 1000;
 
 /** Builds the schema when the response arrives, so that a launch with a stale cache doesn't. */
 const lazyUpdateSchema: ResponseSchema<ContentUpdate> = {

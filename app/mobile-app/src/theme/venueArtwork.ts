@@ -70,7 +70,7 @@ export interface Artwork {
   tint: ArtworkTint;
 }
 
-export const categoryArtwork: Record<VenueCategory, Artwork> = {
+const categoryArtwork: Record<VenueCategory, Artwork> = {
   shop: { image: shop, tint: 'rose' },
   service: { image: service, tint: 'blue' },
   attraction: { image: attraction, tint: 'sand' },
@@ -78,7 +78,7 @@ export const categoryArtwork: Record<VenueCategory, Artwork> = {
   other: { image: other, tint: 'teal' },
 };
 
-export const subcategoryArtwork: Record<Subcategory, Artwork> = {
+const subcategoryArtwork: Record<Subcategory, Artwork> = {
   restaurant: { image: restaurant, tint: 'peach' },
   cafe: { image: cafe, tint: 'sand' },
   bar: { image: bar, tint: 'sand' },

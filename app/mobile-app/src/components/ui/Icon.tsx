@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { sizes } from '@rambla/tokens';
 import { useColors, type ColorName, type Tone } from '@/theme';
@@ -13,9 +13,13 @@ interface IconProps {
 }
 
 /** Decorative: the text or the label of the enclosing control carries the meaning. */
-export function Icon({ name, size = 20, color = 'text' }: Readonly<IconProps>): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = 'text',
+}: Readonly<IconProps>): ReactElement {
   return <MaterialIcons aria-hidden name={name} size={size} color={useColors()[color]} />;
-}
+});
 
 interface IconDiscProps {
   name: IconName;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import {
   Text as NativeText,
   StyleSheet,
@@ -54,7 +54,7 @@ function getTypography(
 }
 
 /** Text shrinks in a row, so a long string wraps or truncates instead of overflowing. */
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   weight = DEFAULT_WEIGHTS[variant],
@@ -70,4 +70,4 @@ export function Text({
       {...textProps}
     />
   );
-}
+});

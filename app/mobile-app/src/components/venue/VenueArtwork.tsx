@@ -8,16 +8,23 @@ import { getVenueArtwork } from '@/theme/venueArtwork';
 
 const PICTURE_SCALE = 0.64;
 
-/** Memoised, because a recycled row often keeps its picture. */
-const Picture = memo(function Picture({
+interface PictureProps {
+  image: number;
+  size: number;
+}
+
+const PictureImage = memo(function PictureImage({
   image,
   size,
-}: Readonly<{ image: number; size: number }>): ReactElement | null {
-  // An image is decoded asynchronously, so mounting it in the first frame would only delay the text.
-  const isMounted = useDeferredValue(true, false);
-  if (!isMounted) return null;
+}: Readonly<PictureProps>): ReactElement {
   return <Image accessibilityLabel="" source={image} style={{ width: size, height: size }} />;
 });
+
+/** An image is decoded asynchronously, so rendering it with the text would only delay the text. */
+function Picture({ image, size }: Readonly<PictureProps>): ReactElement | null {
+  const deferredImage = useDeferredValue<number | null>(image, null);
+  return deferredImage === null ? null : <PictureImage image={deferredImage} size={size} />;
+}
 
 interface VenueArtworkProps {
   venue: Pick<Venue, 'category' | 'subcategory' | 'photoUrl'>;

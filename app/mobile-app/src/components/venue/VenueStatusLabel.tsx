@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Venue } from '@rambla/core';
 import { radii } from '@rambla/tokens';
@@ -10,7 +10,11 @@ import { useColors } from '@/theme';
 const DOT_SIZE = 8;
 
 /** A status dot and its words, for a caller that already has the text. */
-export function StatusLine({ status, headline, detail }: Readonly<StatusText>): ReactElement {
+export const StatusLine = memo(function StatusLine({
+  status,
+  headline,
+  detail,
+}: Readonly<StatusText>): ReactElement {
   const colors = useColors();
   return (
     <View style={styles.line}>
@@ -21,7 +25,7 @@ export function StatusLine({ status, headline, detail }: Readonly<StatusText>): 
       </Text>
     </View>
   );
-}
+});
 
 /** The current status, such as "Open · closes 18:00". */
 export function VenueStatusLabel({ venue }: Readonly<{ venue: Venue }>): ReactElement {

@@ -9,7 +9,6 @@ import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { EMPTY_CRITERIA, hasActiveCriteria, type SearchCriteria } from '@/hooks/useVenueSearch';
 import { exploreStrings } from '@/i18n/explore.strings';
 import { getSearchIndex } from '@/stores/venueIndexes';
-import { useColors } from '@/theme';
 import { BrowseList } from './BrowseList';
 import { CollapsingHeader } from './CollapsingHeader';
 import { DEFAULT_HEADING_HEIGHT, ExploreHeading } from './ExploreHeading';
@@ -27,15 +26,13 @@ interface ExploreContentProps {
 
 export function ExploreContent(listProps: Readonly<ExploreContentProps>): ReactElement {
   const venues = useContent((state) => state.venues);
-  const backgroundColor = useColors().background;
   const isCompactLayout = useIsCompactLayout();
   const [criteria, setCriteria] = useState(EMPTY_CRITERIA);
   const [headingHeight, setHeadingHeight] = useState<number>(DEFAULT_HEADING_HEIGHT);
   const scrollOffset = useSharedValue(0);
   const isSearching = criteria.query !== '' || hasActiveCriteria(criteria);
-  // The results cover the browse list at once, so its unmounting doesn't delay the keystroke.
-  const wasSearching = useDeferredValue(isSearching);
-  const isBrowseListMounted = !isSearching || !wasSearching;
+  // Replacing the list in a deferred render keeps it from delaying the first keystroke.
+  const areResultsShown = useDeferredValue(isSearching) && isSearching;
 
   const updateCriteria = useCallback(
     (changes: Partial<SearchCriteria>) => setCriteria((current) => ({ ...current, ...changes })),
@@ -80,27 +77,21 @@ export function ExploreContent(listProps: Readonly<ExploreContentProps>): ReactE
         />
         <LastUpdatedLabel marginHorizontal="$lg" marginTop="$xs" />
       </CollapsingHeader>
-      <View style={styles.container}>
-        {isBrowseListMounted && (
-          <BrowseList
-            topInset={headingHeight}
-            scrollOffset={scrollOffset}
-            onCriteriaChange={updateCriteria}
-            {...listProps}
-          />
-        )}
-        {isSearching && (
-          <View style={[styles.results, { backgroundColor }]}>
-            <ResultList criteria={criteria} onCriteriaChange={updateCriteria} {...listProps} />
-          </View>
-        )}
-      </View>
+      {areResultsShown ? (
+        <ResultList criteria={criteria} onCriteriaChange={updateCriteria} {...listProps} />
+      ) : (
+        <BrowseList
+          topInset={headingHeight}
+          scrollOffset={scrollOffset}
+          onCriteriaChange={updateCriteria}
+          {...listProps}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
-  results: { position: 'absolute', inset: 0 },
   search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -6,21 +6,27 @@ import { GroupedRow } from '@/components/venue/GroupedRow';
 import { VenueRow } from '@/components/venue/VenueRow';
 import type { VenueRowDetails } from '@/hooks/useVenueRowDetails';
 
-interface ResultRowProps extends VenueRowDetails {
+export interface SharedResultRowProps {
+  getRowDetails: (venue: Venue) => VenueRowDetails;
+  onVenuePress: (venueId: string) => void;
+}
+
+interface ResultRowProps extends SharedResultRowProps {
   venue: Venue;
   isFirst: boolean;
   isLast: boolean;
-  onPress: (venueId: string) => void;
 }
 
 export const ResultRow = memo(function ResultRow({
+  venue,
   isFirst,
   isLast,
-  ...rowProps
+  getRowDetails,
+  onVenuePress,
 }: Readonly<ResultRowProps>): ReactElement {
   return (
     <GroupedRow isFirst={isFirst} isLast={isLast} style={styles.row}>
-      <VenueRow {...rowProps} />
+      <VenueRow venue={venue} onPress={onVenuePress} {...getRowDetails(venue)} />
     </GroupedRow>
   );
 });

@@ -3,7 +3,7 @@ import { createPutOperation } from '../createPutOperation';
 import type { RecordStorage, StoredRecord } from '../storage.types';
 
 /** Increment when a content schema changes: a cache of another version is downloaded again. */
-export const CACHE_FORMAT_VERSION = 1;
+const CACHE_FORMAT_VERSION = 1;
 
 const COLLECTION = 'content';
 const METADATA_KEY = 'metadata';
