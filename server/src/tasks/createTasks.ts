@@ -1,7 +1,6 @@
 import type { Pool } from '../database/pool';
 import { exportTemplate, exportVenues } from '../modules/content-import/export.service';
 import { importFile } from '../modules/content-import/import.service';
-import { listRecords } from '../modules/content/records.repository';
 import { storePhoto } from '../modules/photos/photos.service';
 import type { Tasks } from './tasks.types';
 
@@ -9,7 +8,7 @@ import type { Tasks } from './tasks.types';
 export function createTasks(pool: Pool): Tasks {
   return {
     importFile: (request) => importFile(pool, request),
-    exportVenues: async (format) => exportVenues(format, await listRecords(pool, 'venues')),
+    exportVenues: (format) => exportVenues(pool, format),
     exportTemplate,
     storePhoto: (upload) => storePhoto(pool, upload),
   };

@@ -4,8 +4,14 @@ import pLimit from 'p-limit';
 import { HttpError } from '../http/HttpError';
 import type { Tasks, WorkerRequest, WorkerResponse } from './tasks.types';
 
+/**
+ * By default V8 sizes its heap by the machine's memory, and lets garbage grow to several times the
+ * live data. The largest file that an import accepts needs well under this limit.
+ */
+const WORKER_NODE_OPTIONS = ['--max-old-space-size=512', '--max-semi-space-size=2'];
+
 async function runWorker(workerPath: string, request: WorkerRequest): Promise<unknown> {
-  const worker = fork(workerPath, { serialization: 'advanced' });
+  const worker = fork(workerPath, { serialization: 'advanced', execArgv: WORKER_NODE_OPTIONS });
   let response: WorkerResponse | undefined;
   worker.once('message', (message: WorkerResponse) => {
     response = message;
@@ -22,7 +28,7 @@ async function runWorker(workerPath: string, request: WorkerRequest): Promise<un
 
 /**
  * Runs each task in a process of its own, one at a time. A large file takes seconds of CPU time and
- * hundreds of megabytes, which in the server's process would delay requests and not be released.
+ * tens of megabytes, which in the server's process would delay requests and not be released.
  */
 export function createWorkerTasks(workerPath: string, databaseUrl: string): Tasks {
   const runExclusively = pLimit(1);

@@ -1,10 +1,11 @@
 import { getFieldLabel, type City, type ContentKind } from '@rambla/core';
 import type { ContentRecord } from '../content/content.types';
 import { getFieldChanges, RECORD_SCHEMAS } from '../content/recordData';
+import { findRecords } from '../content/records.repository';
+import { splitIntoBatches } from '../content/splitIntoBatches';
 import { assertRowCount, FileError } from './FileError';
-import { decodeText } from './files/decodeText';
+import { assertUtf8 } from './files/assertUtf8';
 import type { ImportSource, PlannedRow } from './import.types';
-import { mapInBatches } from './mapInBatches';
 import { createDuplicateCheck, planRow, refuseRow, type Candidate } from './planRow';
 
 type JsonObject = Record<string, unknown>;
@@ -22,9 +23,10 @@ function isJsonObject(value: unknown): value is JsonObject {
 }
 
 function parseItems(bytes: Uint8Array): JsonObject[] {
+  assertUtf8(bytes);
   let items: unknown;
   try {
-    items = JSON.parse(decodeText(bytes).normalize());
+    items = JSON.parse(new TextDecoder().decode(bytes).normalize());
   } catch (error) {
     if (!(error instanceof SyntaxError)) throw error;
     throw new FileError(`This file isn't valid JSON: ${error.message.replace(/\s+/g, ' ')}`);
@@ -62,6 +64,10 @@ function planUpdate(candidate: Candidate, record: ContentRecord, city: City): Pl
   return { ...plannedRow, outcome: 'kept', detail: `Editors' corrections stay: ${labels}.` };
 }
 
+function readId({ id }: JsonObject): string {
+  return typeof id === 'string' ? id.trim() : '';
+}
+
 /** Reads venues.json, trails.json or hunts.json. A field that no item has is left as it is. */
 export function createJsonSource(bytes: Uint8Array): ImportSource {
   const items = parseItems(bytes);
@@ -74,23 +80,26 @@ export function createJsonSource(bytes: Uint8Array): ImportSource {
     kind,
     isFromCityFiles: true,
     ignoredColumns: [...fields].filter((field) => !knownFields.includes(field)),
-    planRows(records, { city }) {
-      const recordsById = new Map(records.map((record) => [record.id, record]));
+    async *planRows(database, { city }) {
       const findDuplicate = createDuplicateCheck();
+      let row = 0;
 
-      return mapInBatches(items, (item, index) => {
-        const id = typeof item.id === 'string' ? item.id.trim() : '';
-        const title = [item.name, item.title].find((text) => typeof text === 'string') ?? id;
-        const data = Object.fromEntries(
-          knownFields.map((field) => [field, item[field] ?? undefined]),
-        );
-        const candidate = { row: index + 1, kind, id, title, data, problems: [] };
+      for (const batch of splitIntoBatches(items)) {
+        const recordsById = await findRecords(database, kind, batch.map(readId));
+        yield batch.map((item) => {
+          const id = readId(item);
+          const title = [item.name, item.title].find((text) => typeof text === 'string') ?? id;
+          const data = Object.fromEntries(
+            knownFields.map((field) => [field, item[field] ?? undefined]),
+          );
+          const candidate = { row: ++row, kind, id, title, data, problems: [] };
 
-        const duplicate = id && findDuplicate(id, candidate.row);
-        if (duplicate) return refuseRow(candidate, [duplicate]);
-        const record = recordsById.get(id);
-        return record ? planUpdate(candidate, record, city) : planRow(candidate, undefined, city);
-      });
+          const duplicate = id && findDuplicate(id, candidate.row);
+          if (duplicate) return refuseRow(candidate, [duplicate]);
+          const record = recordsById.get(id);
+          return record ? planUpdate(candidate, record, city) : planRow(candidate, undefined, city);
+        });
+      }
     },
   };
 }

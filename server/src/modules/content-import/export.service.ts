@@ -1,7 +1,12 @@
-import { getFieldLabel, type SpreadsheetFormat, type Venue } from '@rambla/core';
+import { getFieldLabel, type SpreadsheetFormat } from '@rambla/core';
+import type { Queryable } from '../../database/pool';
+import type { ContentRecord } from '../content/content.types';
+import { iterateRecords } from '../content/records.repository';
 import { writeCsv } from './files/csv';
 import { writeXlsx } from './files/xlsx';
 import { formatCell, VENUE_COLUMNS } from './spreadsheet/columns';
+
+type VenueRecord = Pick<ContentRecord<'venues'>, 'data' | 'revision' | 'isDeleted'>;
 
 const HEADINGS = VENUE_COLUMNS.map(({ field }) => getFieldLabel(field));
 const COLUMN_WIDTHS = VENUE_COLUMNS.map(({ width }) => width);
@@ -17,23 +22,30 @@ async function writeSpreadsheet(
 }
 
 /** The ID and revision come last: editors work on the other columns. */
-export function exportVenues(
+export async function writeVenueSheet(
   format: SpreadsheetFormat,
-  records: readonly { data: Venue; revision: number }[],
+  records: Iterable<VenueRecord> | AsyncIterable<VenueRecord>,
 ): Promise<Buffer> {
+  const venueRows: { name: string; cells: (string | number)[] }[] = [];
+  for await (const { data, revision, isDeleted } of records) {
+    if (isDeleted) continue;
+    const cells = VENUE_COLUMNS.map((column) => formatCell(column, data)).concat(data.id, revision);
+    venueRows.push({ name: data.name, cells });
+  }
+
   const { compare } = new Intl.Collator('en');
-  const rows = [...records]
-    .sort((first, second) => compare(first.data.name, second.data.name))
-    .map(({ data, revision }) => [
-      ...VENUE_COLUMNS.map((column) => formatCell(column, data)),
-      data.id,
-      revision,
-    ]);
+  const rows = venueRows
+    .sort((first, second) => compare(first.name, second.name))
+    .map(({ cells }) => cells);
   return writeSpreadsheet(
     format,
     [[...HEADINGS, getFieldLabel('id'), getFieldLabel('revision')], ...rows],
     [...COLUMN_WIDTHS, ID_COLUMN_WIDTH, REVISION_COLUMN_WIDTH],
   );
+}
+
+export function exportVenues(database: Queryable, format: SpreadsheetFormat): Promise<Buffer> {
+  return writeVenueSheet(format, iterateRecords(database, 'venues'));
 }
 
 /** Has headings only, so that no example venue is imported by accident. */

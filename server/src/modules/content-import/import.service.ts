@@ -1,31 +1,23 @@
-import { createHash } from 'node:crypto';
 import path from 'node:path';
 import {
   IMPORT_FILE_TOO_LARGE_MESSAGE,
   MAX_IMPORT_FILE_BYTES,
   type ImportReport,
-  type ImportRowResult,
 } from '@rambla/core';
 import type { Pool } from '../../database/pool';
 import { HttpError } from '../../http/HttpError';
 import type { ContentChange } from '../content/content.types';
-import { listRecords } from '../content/records.repository';
-import { writeContent } from '../content/writeContent';
-import { findLatestRevisions } from '../history/history.repository';
+import { writeContentBatches } from '../content/writeContent';
 import { createJsonSource } from './createJsonSource';
+import { createReportBuilder } from './createReportBuilder';
 import { FileError } from './FileError';
 import { readCsv } from './files/csv';
 import { readXlsx } from './files/xlsx';
-import type { ImportRequest, ImportSource, PlannedRow } from './import.types';
+import type { ImportRequest, ImportSource } from './import.types';
 import { createSpreadsheetSource } from './spreadsheet/createSpreadsheetSource';
 
-interface ImportPlan {
-  report: ImportReport;
-  changes: ContentChange[];
-  isFromCityFiles: boolean;
-}
-
-const MAX_REPORTED_ROWS_PER_OUTCOME = 1000;
+/** Rolls back the batches that were written before a row was refused. */
+class RefusedRowsError extends Error {}
 
 export function assertFileSize(byteCount: number): void {
   if (byteCount > MAX_IMPORT_FILE_BYTES) throw new FileError(IMPORT_FILE_TOO_LARGE_MESSAGE);
@@ -51,31 +43,49 @@ async function readSource({ fileName, bytes }: ImportRequest): Promise<ImportSou
   }
 }
 
-function summarizeRows(
-  plannedRows: PlannedRow[],
-): Pick<ImportReport, 'counts' | 'rows' | 'fingerprint'> {
-  const counts = { added: 0, changed: 0, unchanged: 0, kept: 0, refused: 0 };
-  const rows: ImportRowResult[] = [];
-  const hash = createHash('sha256');
-
-  for (const { change, ...row } of plannedRows) {
-    const count = ++counts[row.outcome];
-    if (row.outcome !== 'unchanged' && count <= MAX_REPORTED_ROWS_PER_OUTCOME) rows.push(row);
-    if (change) hash.update(JSON.stringify(change));
+function assertApplicable(report: ImportReport, expectedFingerprint: string | undefined): void {
+  if (report.counts.refused > 0) throw new RefusedRowsError();
+  if (expectedFingerprint !== undefined && expectedFingerprint !== report.fingerprint) {
+    const message = 'The guide changed after this preview was made, so nothing was imported.';
+    throw new HttpError(409, 'preview_outdated', message);
   }
-  return { counts, rows, fingerprint: hash.digest('hex') };
 }
 
-async function planImport(pool: Pool, request: ImportRequest): Promise<ImportPlan> {
-  const { kind, isFromCityFiles, ignoredColumns, planRows } = await readSource(request);
-  const records = await listRecords(pool, kind, { includeDeleted: true });
-  const revisionsByOthers = await findLatestRevisions(pool, kind, request.author);
-  const plannedRows = await planRows(records, { city: request.city, revisionsByOthers });
-  return {
-    report: { kind, ignoredColumns, ...summarizeRows(plannedRows), isApplied: false },
-    changes: plannedRows.flatMap(({ change }) => change ?? []),
-    isFromCityFiles,
-  };
+async function previewImport(
+  pool: Pool,
+  source: ImportSource,
+  request: ImportRequest,
+): Promise<ImportReport> {
+  const { addRows, getReport } = createReportBuilder(source);
+  for await (const plannedRows of source.planRows(pool, request)) addRows(plannedRows);
+  return getReport();
+}
+
+/** Writes each batch as it is planned, so that the changes are never all in memory. */
+async function applyImport(
+  pool: Pool,
+  source: ImportSource,
+  request: ImportRequest,
+): Promise<ImportReport> {
+  const { author, fileName, expectedFingerprint } = request;
+  const { addRows, getReport } = createReportBuilder(source);
+
+  async function* planChanges(): AsyncGenerator<ContentChange[]> {
+    for await (const plannedRows of source.planRows(pool, request)) {
+      addRows(plannedRows);
+      if (getReport().counts.refused === 0) yield plannedRows.flatMap(({ change }) => change ?? []);
+    }
+    assertApplicable(getReport(), expectedFingerprint);
+  }
+
+  try {
+    const origin = { author, fileName, isFromCityFiles: source.isFromCityFiles };
+    await writeContentBatches(pool, origin, planChanges());
+    return { ...getReport(), isApplied: true };
+  } catch (error) {
+    if (error instanceof RefusedRowsError) return getReport();
+    throw error;
+  }
 }
 
 /**
@@ -83,14 +93,8 @@ async function planImport(pool: Pool, request: ImportRequest): Promise<ImportPla
  * Throws a `FileError` if the file can't be read, and a 409 if content changed since the preview.
  */
 export async function importFile(pool: Pool, request: ImportRequest): Promise<ImportReport> {
-  const { author, fileName, isDryRun, expectedFingerprint } = request;
-  const { report, changes, isFromCityFiles } = await planImport(pool, request);
-  if (isDryRun || report.counts.refused > 0) return report;
-
-  if (expectedFingerprint !== undefined && expectedFingerprint !== report.fingerprint) {
-    const message = 'The guide changed after this preview was made, so nothing was imported.';
-    throw new HttpError(409, 'preview_outdated', message);
-  }
-  await writeContent(pool, { author, fileName, changes, isFromCityFiles });
-  return { ...report, isApplied: true };
+  const source = await readSource(request);
+  return request.isDryRun
+    ? previewImport(pool, source, request)
+    : applyImport(pool, source, request);
 }

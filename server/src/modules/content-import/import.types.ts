@@ -1,6 +1,6 @@
 import type { City, ContentKind, ImportRowResult } from '@rambla/core';
-import type { ContentChange, ContentRecord } from '../content/content.types';
-import type { Revision } from '../history/history.repository';
+import type { Queryable } from '../../database/pool';
+import type { ContentChange } from '../content/content.types';
 
 export interface ImportRequest {
   fileName: string;
@@ -21,11 +21,7 @@ export interface SheetRow {
   cells: Cell[];
 }
 
-export interface PlanContext {
-  city: City;
-  /** By record id, the latest revision that the importing author did not write. */
-  revisionsByOthers: ReadonlyMap<string, Revision>;
-}
+export type PlanContext = Pick<ImportRequest, 'city' | 'author'>;
 
 export interface PlannedRow extends ImportRowResult {
   change?: Extract<ContentChange, { action: 'save' }>;
@@ -36,5 +32,6 @@ export interface ImportSource {
   kind: ContentKind;
   isFromCityFiles: boolean;
   ignoredColumns: string[];
-  planRows(records: ContentRecord[], context: PlanContext): Promise<PlannedRow[]>;
+  /** Yields the rows in batches, in the file's order. */
+  planRows(database: Queryable, context: PlanContext): AsyncIterable<PlannedRow[]>;
 }

@@ -29,14 +29,17 @@ export type ContentChange = RecordReference &
     | { action: 'restore' }
   );
 
-export interface ContentWrite {
+export interface ChangeOrigin {
   /** An editor's e-mail address, or the name of a command. */
   author: string;
-  changes: readonly ContentChange[];
   /** The imported file, for the history. */
   fileName?: string;
   /** The changes come from the city's own files, so they are not editors' corrections. */
   isFromCityFiles?: boolean;
+}
+
+export interface ContentWrite extends ChangeOrigin {
+  changes: readonly ContentChange[];
 }
 
 export interface CursorState {

@@ -2,13 +2,13 @@ import { CONTENT_KINDS, type ContentKind } from '@rambla/core';
 import type { Pool, Queryable } from '../../database/pool';
 import { runInTransaction } from '../../database/runInTransaction';
 import { applyChange, type AppliedChange, type WriteContext } from './applyChange';
-import type { ContentChange, ContentRecord, ContentWrite } from './content.types';
+import type { ChangeOrigin, ContentChange, ContentRecord, ContentWrite } from './content.types';
 import { findRecord, findRecords } from './records.repository';
+import { splitIntoBatches } from './splitIntoBatches';
 import { updateVenueIndex } from './venueIndex.repository';
 import { insertVersion, lockContent, storeChanges } from './versions.repository';
 
-/** Bounds the memory that a large import takes, and lets other requests run between batches. */
-const BATCH_SIZE = 1000;
+type ChangeBatches = Iterable<ContentChange[]> | AsyncIterable<ContentChange[]>;
 
 async function applyBatch(
   client: Queryable,
@@ -21,8 +21,7 @@ async function applyBatch(
     if (changesOfKind.length === 0) continue;
 
     const ids = changesOfKind.map(({ id }) => id);
-    const records = await findRecords(client, kind, ids);
-    const recordsById = new Map(records.map((record) => [record.id, record]));
+    const recordsById = await findRecords(client, kind, ids);
     for (const change of changesOfKind) {
       appliedChanges.push(applyChange(change, recordsById.get(change.id), context));
     }
@@ -30,22 +29,26 @@ async function applyBatch(
   return appliedChanges.filter(({ action }) => action !== undefined);
 }
 
-async function writeChanges(client: Queryable, write: ContentWrite): Promise<void> {
-  const { author, changes, fileName, isFromCityFiles = false } = write;
+async function writeBatches(
+  client: Queryable,
+  { author, fileName, isFromCityFiles = false }: ChangeOrigin,
+  batches: ChangeBatches,
+): Promise<void> {
   await lockContent(client);
   const timestamp = new Date().toISOString();
 
   let version: number | undefined;
-  for (let offset = 0; offset < changes.length; offset += BATCH_SIZE) {
-    const batch = changes.slice(offset, offset + BATCH_SIZE);
+  let storedCount = 0;
+  for await (const batch of batches) {
     const appliedChanges = await applyBatch(client, batch, { author, timestamp, isFromCityFiles });
     if (appliedChanges.length === 0) continue;
     version ??= await insertVersion(client, { author, fileName, timestamp });
-    await storeChanges(client, version, offset, appliedChanges);
+    await storeChanges(client, version, storedCount, appliedChanges);
     await updateVenueIndex(
       client,
       appliedChanges.map(({ record }) => record),
     );
+    storedCount += appliedChanges.length;
   }
 }
 
@@ -57,7 +60,16 @@ async function writeChanges(client: Queryable, write: ContentWrite): Promise<voi
  * record, and 400 for invalid data that is not a draft.
  */
 export function writeContent(pool: Pool, write: ContentWrite): Promise<void> {
-  return runInTransaction(pool, (client) => writeChanges(client, write));
+  return writeContentBatches(pool, write, splitIntoBatches(write.changes));
+}
+
+/** `writeContent` for changes that are produced meanwhile. If `batches` throws, none is written. */
+export function writeContentBatches(
+  pool: Pool,
+  origin: ChangeOrigin,
+  batches: ChangeBatches,
+): Promise<void> {
+  return runInTransaction(pool, (client) => writeBatches(client, origin, batches));
 }
 
 /** `writeContent` for one change. Returns the record as it then stands. */
@@ -67,7 +79,7 @@ export function writeRecord<Kind extends ContentKind>(
   change: ContentChange & { kind: Kind },
 ): Promise<ContentRecord<Kind>> {
   return runInTransaction(pool, async (client) => {
-    await writeChanges(client, { author, changes: [change] });
+    await writeBatches(client, { author }, [[change]]);
     return (await findRecord<Kind>(client, change.kind, change.id))!;
   });
 }

@@ -15,9 +15,9 @@ export async function listVenues(pool: Pool, query: VenueQuery): Promise<VenuePa
     countMatchingVenues(pool, query),
     countVenuesByDistrict(pool),
   ]);
-  const records = await findRecords(pool, 'venues', ids);
+  const recordsById = await findRecords(pool, 'venues', ids);
   return {
-    records: records.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)),
+    records: ids.map((id) => recordsById.get(id)!),
     matchCount,
     totalCount: districtCounts.reduce((sum, { count }) => sum + count, 0),
     districts: districtCounts.map(({ district }) => district).sort(compareText),

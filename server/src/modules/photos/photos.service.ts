@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import sharp from 'sharp';
 import type { Queryable } from '../../database/pool';
 import { HttpError } from '../../http/HttpError';
 import { insertPhoto } from './photos.repository';
@@ -14,6 +13,8 @@ function createUnreadableError(): HttpError {
 
 /** sharp omits all metadata, the GPS position included, unless it is asked to keep it. */
 async function convertPhoto(upload: Buffer): Promise<Buffer> {
+  // Loaded here, so that the worker's other tasks don't hold it in memory.
+  const { default: sharp } = await import('sharp');
   const image = sharp(upload, { autoOrient: true, limitInputPixels: false });
   const { format, width, height } = await image.metadata();
   if (!INPUT_FORMATS.includes(format)) throw createUnreadableError();

@@ -126,6 +126,12 @@ describe('a refused row', () => {
     expect(rows[0]?.problems?.[0]?.message).toContain('more cells than there are headings');
   });
 
+  it('is one whose ID has a NUL character', async () => {
+    const { rows } = await importCsv(`${HEADER},ID`, `${CAFE_ROW},a\0b`);
+
+    expect(rows[0]?.problems).toMatchObject([{ column: 'ID' }]);
+  });
+
   it('is one with a link that is not http(s)', async () => {
     const { rows } = await importCsv(`${HEADER},Website`, `${CAFE_ROW},javascript:alert(1)`);
 

@@ -73,6 +73,14 @@ it('refuses an error cell instead of reading it as empty', async () => {
   ]);
 });
 
+it("keeps a format's zeros in every row of a long sheet", async () => {
+  const postcode = { value: 1100, format: '00000' };
+  const rows = Array.from({ length: 500 }, (_, index) => createRow(index + 1, postcode));
+  await importSheets([HEADINGS, ...rows]);
+
+  expect((await listVenues()).map((venue) => venue.postcode)).toEqual(rows.map(() => '01100'));
+});
+
 it('refuses more than 50,000 rows', async () => {
   const rows = Array.from(
     { length: 50_100 },

@@ -3,7 +3,7 @@ import { stringify } from 'csv-stringify/sync';
 import { assertRowCount, FileError } from '../FileError';
 import type { SheetRow } from '../import.types';
 import { findHeaderRow, HEADER_SEARCH_ROW_COUNT } from '../spreadsheet/header';
-import { decodeText } from './decodeText';
+import { assertUtf8 } from './assertUtf8';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 
@@ -18,10 +18,11 @@ function unescapeFormula(text: string): string {
   return text.startsWith("'") && FORMULA.test(text) ? text.slice(1) : text;
 }
 
-function parseRows(text: string, options: Options): SheetRow[] {
+function parseRows(bytes: Uint8Array, options: Options): SheetRow[] {
   const rows: SheetRow[] = [];
-  parse(text, {
+  parse(bytes, {
     ...options,
+    bom: true,
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     relax_quotes: true,
@@ -38,18 +39,18 @@ function parseRows(text: string, options: Options): SheetRow[] {
 }
 
 /** The delimiter is the one that splits a leading row into known column headings. */
-function findDelimiter(text: string): string | undefined {
+function findDelimiter(bytes: Uint8Array): string | undefined {
   return DELIMITERS.find((delimiter) => {
     const options = { delimiter, to: HEADER_SEARCH_ROW_COUNT, skip_records_with_error: true };
-    return findHeaderRow(parseRows(text, options)) !== undefined;
+    return findHeaderRow(parseRows(bytes, options)) !== undefined;
   });
 }
 
 export function readCsv(bytes: Uint8Array): SheetRow[] {
-  const text = decodeText(bytes);
-  const delimiter = findDelimiter(text);
+  assertUtf8(bytes);
+  const delimiter = findDelimiter(bytes);
   try {
-    return delimiter ? parseRows(text, { delimiter }) : [];
+    return delimiter ? parseRows(bytes, { delimiter }) : [];
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const row = Number(error.records) + Number(error.empty_lines) + 1;

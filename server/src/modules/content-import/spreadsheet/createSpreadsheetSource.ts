@@ -1,17 +1,21 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ImportProblem } from '@rambla/core';
-import type { ContentRecord } from '../../content/content.types';
-import type { Revision } from '../../history/history.repository';
+import type { Queryable } from '../../../database/pool';
+import { findRecords } from '../../content/records.repository';
+import { splitIntoBatches } from '../../content/splitIntoBatches';
 import { assertRowCount, FileError } from '../FileError';
 import type { ImportSource, PlanContext, PlannedRow, SheetRow } from '../import.types';
-import { mapInBatches } from '../mapInBatches';
 import { createDuplicateCheck, planRow, refuseRow } from '../planRow';
+import { findLatestRevisions, type Revision } from '../revisions.repository';
 import { findHeaderRow, readHeader, type Header } from './header';
-import { matchVenues } from './matchVenues';
+import { listVenueSummaries } from './listVenueSummaries';
+import { matchVenues, type VenueMatch } from './matchVenues';
 import { applyVenueRow, readVenueRow, type VenueRow } from './readVenueRow';
 import { unifySpellings } from './unifySpellings';
 
-type VenueRecord = ContentRecord<'venues'>;
+interface MatchedRow extends VenueMatch {
+  venueRow: VenueRow;
+}
 
 const AMBIGUOUS_MATCH: ImportProblem = {
   column: 'ID',
@@ -32,37 +36,50 @@ function findStaleRevision(
   };
 }
 
-function planVenueRows(
+/** Also unifies the spellings in `rows`, which depend on the matches. */
+async function matchRows(
+  database: Queryable,
   rows: VenueRow[],
   header: Header,
-  records: VenueRecord[],
-  { city, revisionsByOthers }: PlanContext,
-): Promise<PlannedRow[]> {
-  const recordsById = new Map(records.map((record) => [record.id, record]));
-  const matches = matchVenues(rows, header, recordsById);
-  const listedVenues = records.filter(({ isDeleted }) => !isDeleted).map(({ data }) => data);
+): Promise<MatchedRow[]> {
+  const venues = await listVenueSummaries(database);
+  const matches = matchVenues(rows, header, venues);
   unifySpellings(
     rows,
     matches.map(({ id }) => id),
-    listedVenues,
+    venues.filter(({ isDeleted }) => !isDeleted),
   );
+  return matches.map(({ id, isAmbiguous }, index) => ({ id, isAmbiguous, venueRow: rows[index]! }));
+}
+
+async function* planVenueRows(
+  database: Queryable,
+  rows: VenueRow[],
+  header: Header,
+  { city, author }: PlanContext,
+): AsyncGenerator<PlannedRow[]> {
   const findDuplicate = createDuplicateCheck();
 
-  return mapInBatches(rows, (venueRow, index) => {
-    const { id, isAmbiguous } = matches[index]!;
-    const record = recordsById.get(id);
-    const label = { row: venueRow.row, title: venueRow.texts.name || record?.data.name || '' };
-    if (venueRow.problems.length > 0) return refuseRow(label, venueRow.problems);
+  for (const batch of splitIntoBatches(await matchRows(database, rows, header))) {
+    const ids = batch.map(({ id }) => id);
+    const recordsById = await findRecords(database, 'venues', ids);
+    const revisionsByOthers = await findLatestRevisions(database, [...recordsById.keys()], author);
 
-    const matchProblem = isAmbiguous ? AMBIGUOUS_MATCH : findDuplicate(id, label.row);
-    if (matchProblem) return refuseRow(label, [matchProblem]);
+    yield batch.map(({ id, isAmbiguous, venueRow }) => {
+      const record = recordsById.get(id);
+      const label = { row: venueRow.row, title: venueRow.texts.name || record?.data.name || '' };
+      if (venueRow.problems.length > 0) return refuseRow(label, venueRow.problems);
 
-    const values = applyVenueRow(venueRow, record?.data);
-    const plannedRow = planRow({ ...label, ...values, kind: 'venues', id }, record, city);
-    const staleRevision =
-      plannedRow.change && findStaleRevision(venueRow, revisionsByOthers.get(id));
-    return staleRevision ? refuseRow(label, [staleRevision]) : plannedRow;
-  });
+      const matchProblem = isAmbiguous ? AMBIGUOUS_MATCH : findDuplicate(id, label.row);
+      if (matchProblem) return refuseRow(label, [matchProblem]);
+
+      const values = applyVenueRow(venueRow, record?.data);
+      const plannedRow = planRow({ ...label, ...values, kind: 'venues', id }, record, city);
+      const staleRevision =
+        plannedRow.change && findStaleRevision(venueRow, revisionsByOthers.get(id));
+      return staleRevision ? refuseRow(label, [staleRevision]) : plannedRow;
+    });
+  }
 }
 
 export function createSpreadsheetSource(sheetRows: SheetRow[]): ImportSource {
@@ -84,6 +101,6 @@ export function createSpreadsheetSource(sheetRows: SheetRow[]): ImportSource {
     kind: 'venues',
     isFromCityFiles: false,
     ignoredColumns: header.ignoredColumns,
-    planRows: (records, context) => planVenueRows(rows, header, records as VenueRecord[], context),
+    planRows: (database, context) => planVenueRows(database, rows, header, context),
   };
 }

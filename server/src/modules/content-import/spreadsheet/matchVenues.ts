@@ -1,12 +1,10 @@
 import { createHash } from 'node:crypto';
 import { getDistanceMeters, type Coordinates } from '@rambla/core';
 import { CellError } from '../CellError';
-import type { ContentRecord } from '../../content/content.types';
 import type { Header } from './header';
+import type { VenueSummary } from './listVenueSummaries';
 import { parseCoordinate, toMatchKey } from './parseCells';
 import { isEmptyText, type VenueRow } from './readVenueRow';
-
-type VenueRecord = ContentRecord<'venues'>;
 
 export interface VenueMatch {
   /** The id of the venue that the row changes, or adds. */
@@ -15,19 +13,13 @@ export interface VenueMatch {
   isAmbiguous?: boolean;
 }
 
-interface Identity {
-  /** Name, street and building number, as far as the file has these columns. */
-  key: string;
-  position: Coordinates | undefined;
-  hasBuildingNumber: boolean;
-}
-
 const ADDRESS_FIELDS = ['name', 'street', 'buildingNumber'] as const;
 type AddressField = (typeof ADDRESS_FIELDS)[number];
 
 /** Branches of a chain on one street, without building numbers, are further apart than this. */
 const SAME_VENUE_RADIUS_METERS = 50;
 
+/** Name, street and building number, as far as the file has these columns. */
 function getKey(fields: AddressField[], values: Partial<Record<AddressField, string>>): string {
   const texts = fields.map((field) => values[field] ?? '');
   return texts
@@ -51,29 +43,30 @@ function deriveId(key: string, position: Coordinates | undefined): string {
   return `venue-${createHash('sha256').update(source).digest('hex').slice(0, 16)}`;
 }
 
-function groupRecords(
-  records: VenueRecord[],
-  getGroup: (record: VenueRecord) => string,
-): Map<string, VenueRecord[]> {
-  const groups = new Map<string, VenueRecord[]>();
-  for (const record of records) {
-    const group = getGroup(record);
-    if (groups.has(group)) groups.get(group)!.push(record);
-    else groups.set(group, [record]);
+function groupVenues(
+  venues: VenueSummary[],
+  getGroup: (venue: VenueSummary) => string,
+): Map<string, VenueSummary[]> {
+  const groups = new Map<string, VenueSummary[]>();
+  for (const venue of venues) {
+    const group = getGroup(venue);
+    if (groups.has(group)) groups.get(group)!.push(venue);
+    else groups.set(group, [venue]);
   }
   return groups;
 }
 
 /** A deleted venue counts only if no listed one fits. */
-function chooseMatch(candidates: VenueRecord[]): VenueMatch | undefined {
+function chooseMatch(candidates: VenueSummary[]): VenueMatch | undefined {
   const listed = candidates.filter(({ isDeleted }) => !isDeleted);
-  const record = listed[0] ?? candidates[0];
-  return record && { id: record.id, isAmbiguous: listed.length > 1 };
+  const venue = listed[0] ?? candidates[0];
+  return venue && { id: venue.id, isAmbiguous: listed.length > 1 };
 }
 
-function isPlausible({ position, hasBuildingNumber }: Identity, { data }: VenueRecord): boolean {
-  if (!position || hasBuildingNumber) return true;
-  return getDistanceMeters(position, data) <= SAME_VENUE_RADIUS_METERS;
+function isPlausible({ texts }: VenueRow, venue: VenueSummary): boolean {
+  const position = readPosition(texts);
+  if (!position || !isEmptyText(texts.buildingNumber ?? '')) return true;
+  return getDistanceMeters(position, venue) <= SAME_VENUE_RADIUS_METERS;
 }
 
 /**
@@ -83,36 +76,29 @@ function isPlausible({ position, hasBuildingNumber }: Identity, { data }: VenueR
 export function matchVenues(
   rows: VenueRow[],
   { columnIndexes }: Header,
-  recordsById: ReadonlyMap<string, VenueRecord>,
+  venues: VenueSummary[],
 ): VenueMatch[] {
   if (rows.every(({ texts }) => texts.id)) return rows.map(({ texts }) => ({ id: texts.id! }));
 
   const fields = ADDRESS_FIELDS.filter((field) => columnIndexes.has(field));
-  const records = [...recordsById.values()];
-  const recordsByDerivedId = groupRecords(records, ({ data }) =>
-    deriveId(getKey(fields, data), data),
-  );
+  const storedIds = new Set(venues.map(({ id }) => id));
+  const venuesByDerivedId = groupVenues(venues, (venue) => deriveId(getKey(fields, venue), venue));
 
-  const identities = rows.map(({ texts }) => ({
-    key: getKey(fields, texts),
-    position: readPosition(texts),
-    hasBuildingNumber: !isEmptyText(texts.buildingNumber ?? ''),
-  }));
-  const derivedIds = identities.map(({ key, position }) => deriveId(key, position));
+  const derivedIds = rows.map(({ texts }) => deriveId(getKey(fields, texts), readPosition(texts)));
   const exactMatches = rows.map(({ texts }, index) => {
     const derivedId = derivedIds[index]!;
     if (texts.id) return { id: texts.id };
-    if (!texts.name || recordsById.has(derivedId)) return { id: derivedId };
-    return chooseMatch(recordsByDerivedId.get(derivedId) ?? []);
+    if (!texts.name || storedIds.has(derivedId)) return { id: derivedId };
+    return chooseMatch(venuesByDerivedId.get(derivedId) ?? []);
   });
 
   const matchedIds = new Set(exactMatches.map((match) => match?.id));
-  const unmatchedRecords = records.filter(({ id }) => !matchedIds.has(id));
-  const recordsByKey = groupRecords(unmatchedRecords, ({ data }) => getKey(fields, data));
-  return identities.map((identity, index) => {
+  const unmatchedVenues = venues.filter(({ id }) => !matchedIds.has(id));
+  const venuesByKey = groupVenues(unmatchedVenues, (venue) => getKey(fields, venue));
+  return rows.map((row, index) => {
     if (exactMatches[index]) return exactMatches[index];
-    const candidates = recordsByKey.get(identity.key) ?? [];
-    const plausibleRecords = candidates.filter((record) => isPlausible(identity, record));
-    return chooseMatch(plausibleRecords) ?? { id: derivedIds[index]! };
+    const candidates = venuesByKey.get(getKey(fields, row.texts)) ?? [];
+    const plausibleVenues = candidates.filter((venue) => isPlausible(row, venue));
+    return chooseMatch(plausibleVenues) ?? { id: derivedIds[index]! };
   });
 }

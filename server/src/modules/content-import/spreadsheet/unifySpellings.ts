@@ -1,4 +1,4 @@
-import type { Venue } from '@rambla/core';
+import type { VenueSummary } from './listVenueSummaries';
 import { toMatchKey } from './parseCells';
 import type { VenueRow } from './readVenueRow';
 
@@ -22,7 +22,7 @@ function findCommonestSpellings(texts: string[]): Map<string, string> {
  * keeps, or else to the file's commonest. A file that respells every venue of a street succeeds.
  * `ids[index]` is the venue of `rows[index]`.
  */
-export function unifySpellings(rows: VenueRow[], ids: string[], venues: Venue[]): void {
+export function unifySpellings(rows: VenueRow[], ids: string[], venues: VenueSummary[]): void {
   for (const field of GROUPING_FIELDS) {
     const keptTextsById = new Map(venues.map((venue) => [venue.id, venue[field]]));
     const changedRows = rows.filter(({ texts }, index) => {
