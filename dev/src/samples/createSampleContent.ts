@@ -10,7 +10,7 @@ function readCityFile<Item>(filePath: string): Item[] {
   return JSON.parse(readFileSync(path.join(DEFAULT_CITY_DIRECTORY, filePath), 'utf8'));
 }
 
-function addSampleDetails(venue: Venue): Venue {
+export function addSampleDetails(venue: Venue): Venue {
   return {
     ...venue,
     openingHours: venue.openingHours.length > 0 ? venue.openingHours : createSampleHours(venue),
