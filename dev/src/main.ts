@@ -14,6 +14,7 @@ import { startDevApi } from './startDevApi';
 
 const devSettingsSchema = z.object({
   DATABASE_URL: databaseSettingsSchema.shape.DATABASE_URL.optional(),
+  CITY_DIRECTORY: databaseSettingsSchema.shape.CITY_DIRECTORY,
   API_PORT: portSchema.default(4000),
   REACT_NATIVE_PACKAGER_HOSTNAME: z.string().default(findNetworkAddress),
 });
@@ -24,6 +25,7 @@ await runCommand(async () => {
   const api = await startDevApi({
     databaseUrl: settings.DATABASE_URL,
     port: settings.API_PORT,
+    cityDirectory: settings.CITY_DIRECTORY,
     networkAddress,
     createPortalMiddleware: settings.DATABASE_URL ? createPortalMiddleware : undefined,
   });

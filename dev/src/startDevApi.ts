@@ -19,7 +19,8 @@ export interface DevApiOptions {
   databaseUrl?: string;
   /** A free port by default. */
   port?: number;
-  /** The samples by default. */
+  cityDirectory?: string;
+  /** The city's samples by default. */
   content?: Content;
   /** This machine's address on the local network. By default only loopback is served. */
   networkAddress?: string;
@@ -46,7 +47,8 @@ const SHUTDOWN_TIMEOUT_MS = 500;
 export async function startDevApi(options: DevApiOptions = {}): Promise<DevApi> {
   const {
     port = 0,
-    content = createSampleContent(new Date()),
+    cityDirectory = DEFAULT_CITY_DIRECTORY,
+    content = createSampleContent(new Date(), cityDirectory),
     networkAddress,
     portalDirectory = PORTAL_BUILD_DIRECTORY,
     logger = createLogger('warn'),
@@ -70,7 +72,7 @@ export async function startDevApi(options: DevApiOptions = {}): Promise<DevApi> 
     mailer: createSmtpMailer(inbox.smtpUrl, `Rambla <${SENDER_EMAIL}>`, logger),
     logger,
     getNow,
-    city: readCity(DEFAULT_CITY_DIRECTORY),
+    city: readCity(cityDirectory),
     publicUrl,
     operator: {
       name: 'Example City Council',
@@ -81,7 +83,7 @@ export async function startDevApi(options: DevApiOptions = {}): Promise<DevApi> 
     backOffice: pool && {
       pool,
       tasks: createTasks(pool),
-      cityDirectory: DEFAULT_CITY_DIRECTORY,
+      cityDirectory,
       portalDirectory,
     },
   });

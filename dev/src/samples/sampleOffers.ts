@@ -1,7 +1,4 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { citySchema, type Offer, type Venue } from '@rambla/core';
-import { DEFAULT_CITY_DIRECTORY } from '@rambla/server/src/paths';
+import type { Offer, Venue } from '@rambla/core';
 import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
 import { OFFER_TEMPLATES } from './sampleOffers.templates';
 
@@ -37,10 +34,7 @@ function getCityMidnight(now: Date, dayOffset: number, timeZone: string): string
 }
 
 /** Gives each template to a venue of its subcategory. The ids and venues do not depend on `now`. */
-export function createSampleOffers(venues: readonly Venue[], now: Date): Offer[] {
-  const cityPath = path.join(DEFAULT_CITY_DIRECTORY, 'city.json');
-  const { timeZone } = citySchema.parse(JSON.parse(readFileSync(cityPath, 'utf8')));
-
+export function createSampleOffers(venues: readonly Venue[], now: Date, timeZone: string): Offer[] {
   return OFFER_TEMPLATES.flatMap(([subcategory, title, terms], index) => {
     const candidates = venues.filter((venue) => venue.subcategory === subcategory);
     const venue = candidates[index % candidates.length];

@@ -3,7 +3,6 @@ import type { Pool } from '@rambla/server/src/database/pool';
 import type { ContentChange } from '@rambla/server/src/modules/content/content.types';
 import { listRecords } from '@rambla/server/src/modules/content/records.repository';
 import { writeContent } from '@rambla/server/src/modules/content/writeContent';
-import { createSampleContent } from './createSampleContent';
 
 const SAMPLE_AUTHOR = 'Sample data';
 
@@ -13,7 +12,7 @@ function listInsertions(content: Content): ContentChange[] {
   );
 }
 
-/** Moves the dates of the sample offers that no editor has touched. */
+/** Moves the dates of the sample offers that no editor has changed. */
 async function listOfferRenewals(pool: Pool, offers: Offer[]): Promise<ContentChange[]> {
   const records = await listRecords(pool, 'offers');
   return records.flatMap(({ kind, id, revision, updatedBy }) => {
@@ -27,10 +26,7 @@ async function listOfferRenewals(pool: Pool, offers: Offer[]): Promise<ContentCh
  * Fills an empty database, or renews the sample offers of one that it filled earlier.
  * Returns false, having written nothing, if the database's content came from anywhere else.
  */
-export async function seedSampleContent(
-  pool: Pool,
-  content: Content = createSampleContent(new Date()),
-): Promise<boolean> {
+export async function seedSampleContent(pool: Pool, content: Content): Promise<boolean> {
   const { rows } = await pool.query('SELECT author FROM content_versions WHERE version = 1');
   const firstAuthor: string | undefined = rows[0]?.author;
   if (firstAuthor !== undefined && firstAuthor !== SAMPLE_AUTHOR) return false;
