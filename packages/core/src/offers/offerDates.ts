@@ -1,5 +1,6 @@
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import type { Offer } from '../content';
+import { toCityTime } from '../status';
 
 const MS_PER_DAY = 86_400_000;
 
@@ -37,7 +38,7 @@ export function formatOfferValidity(
 ): { from: string; until: string } {
   const formatBoundary = (day: Date, boundary: string): string => {
     const date = formatInTimeZone(day, timeZone, 'EEE d MMMM yyyy');
-    const time = formatInTimeZone(new Date(boundary), timeZone, 'HH:mm');
+    const { time } = toCityTime(new Date(boundary), timeZone);
     return time === '00:00' ? date : `${date}, ${time}`;
   };
   return {

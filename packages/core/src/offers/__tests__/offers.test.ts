@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import type { Offer, Venue } from '../../content';
 import {
   formatOfferValidity,
@@ -89,6 +89,13 @@ describe('formatOfferValidity', () => {
       from: 'Mon 1 June 2026',
       until: 'Tue 30 June 2026',
     });
+  });
+
+  it("shows no time at a city midnight that the device's daylight saving skips", () => {
+    vi.stubEnv('TZ', 'America/Santiago');
+    onTestFinished(() => void vi.unstubAllEnvs());
+    const validity = formatOfferValidity({ ...offer, endsAt: '2026-09-06T03:00:00Z' }, TIME_ZONE);
+    expect(validity.until).toBe('Sat 5 September 2026');
   });
 
   it('shows the time of an end during the day', () => {
