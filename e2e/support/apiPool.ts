@@ -1,13 +1,13 @@
 import type { Content } from '@rambla/core';
 import { createSampleContent } from '@rambla/dev/src/samples/createSampleContent';
-import { startDevApi } from '@rambla/dev/src/startDevApi';
+import { startDevApi, type DevApi } from '@rambla/dev/src/startDevApi';
 import { createContent, MONDAY_MORNING } from '@rambla/dev/src/testing/contentFixtures';
 import {
   createEmptyTestDatabase,
   type TestDatabase,
 } from '@rambla/server/src/__tests__/support/createTestDatabase';
 
-export type DevApi = Awaited<ReturnType<typeof startDevApi>>;
+export type { DevApi };
 
 interface ApiOptions {
   /** By default, the sample city with offers that are current at `MONDAY_MORNING`. */

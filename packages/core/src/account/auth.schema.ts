@@ -3,7 +3,7 @@ import { createTextSchema, instantSchema } from '../content';
 
 export const SIGN_IN_CODE_LENGTH = 8;
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 128;
+const MAX_PASSWORD_LENGTH = 128;
 
 export const emailSchema = z
   .string()

@@ -5,7 +5,7 @@ export {
   emailLinkRequestSchema,
   emailSchema,
   errorResponseSchema,
-  MAX_PASSWORD_LENGTH,
+  mailLinkSchema,
   MIN_PASSWORD_LENGTH,
   newPasswordSchema,
   passwordRequestSchema,
@@ -13,8 +13,6 @@ export {
   SIGN_IN_CODE_LENGTH,
   signInCodeSchema,
   userProfileSchema,
-  mailLinkSchema,
-  type MailLink,
   verifyRequestSchema,
 } from './auth.schema';
 export type * from './auth.schema';

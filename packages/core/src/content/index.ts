@@ -7,7 +7,6 @@ export {
   createTextSchema,
   idSchema,
   instantSchema,
-  webUrlSchema,
 } from './fields';
 export * from './formatOpeningHours';
 export * from './history.types';
@@ -27,10 +26,5 @@ export * from './recordLabels';
 export * from './subcategories';
 export { MAX_TRAIL_STOP_COUNT, TRAIL_THEMES, trailSchema, trailStopSchema } from './trail.schema';
 export type * from './trail.schema';
-export {
-  openingPeriodSchema,
-  threeWordAddressSchema,
-  VENUE_CATEGORIES,
-  venueSchema,
-} from './venue.schema';
+export { VENUE_CATEGORIES, venueSchema } from './venue.schema';
 export type * from './venue.schema';

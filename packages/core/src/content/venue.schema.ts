@@ -15,7 +15,7 @@ export type VenueCategory = (typeof VENUE_CATEGORIES)[number];
 const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time as HH:mm.');
 
 /** The interval [opens, closes). Day 0 is Sunday; `closes <= opens` ends on the next day. */
-export const openingPeriodSchema = z.object({
+const openingPeriodSchema = z.object({
   day: z.int().min(0).max(6),
   opens: timeOfDaySchema,
   closes: timeOfDaySchema,
@@ -23,7 +23,7 @@ export const openingPeriodSchema = z.object({
 export type OpeningPeriod = z.infer<typeof openingPeriodSchema>;
 
 /** Stored without the leading `///`. */
-export const threeWordAddressSchema = createTextSchema(100).regex(
+const threeWordAddressSchema = createTextSchema(100).regex(
   /^[\p{L}\p{M}]+\.[\p{L}\p{M}]+\.[\p{L}\p{M}]+$/u,
   'Enter three words separated by full stops.',
 );

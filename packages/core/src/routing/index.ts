@@ -7,6 +7,6 @@ export * from './graphFormat';
 export { getLineLengthMeters, METERS_PER_LATITUDE_DEGREE } from './polyline';
 export * from './route.types';
 export * from './routeProgress';
-export { getDistanceToWalkableWay, MAX_SNAP_DISTANCE_METERS } from './snapToGraph';
+export { getDistanceToWalkableWay } from './snapToGraph';
 export * from './walkingGraph.types';
 export * from './walkingTime';

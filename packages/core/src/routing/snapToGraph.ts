@@ -9,7 +9,7 @@ import {
 import { UNITS_PER_DEGREE, type WalkingGraph } from './walkingGraph.types';
 
 /** A position further than this from every walkable way has no route. */
-export const MAX_SNAP_DISTANCE_METERS = 250;
+const MAX_SNAP_DISTANCE_METERS = 250;
 
 const INITIAL_SEARCH_RADIUS_METERS = 30;
 

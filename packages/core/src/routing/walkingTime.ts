@@ -1,4 +1,4 @@
-export const WALKING_METERS_PER_MINUTE = 80;
+const WALKING_METERS_PER_MINUTE = 80;
 
 /** Rounds up to whole minutes, so that an estimate never promises too early an arrival. */
 export function getWalkingMinutes(distanceMeters: number): number {

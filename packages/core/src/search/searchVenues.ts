@@ -2,7 +2,7 @@ import type { Venue } from '../content';
 import { normalizeSearchText } from './normalizeSearchText';
 import { findEntriesWithWord, type SearchEntry, type SearchIndex } from './searchIndex';
 
-export const MIN_QUERY_LENGTH = 2;
+const MIN_QUERY_LENGTH = 2;
 
 /** Returns the normalised query, or '' if `query` is too short to search for. */
 export function normalizeQuery(query: string): string {

@@ -2,7 +2,7 @@ import type { Venue } from '../content';
 import { compareSortKeys, normalizeSearchText } from './normalizeSearchText';
 
 /** The index letter of a street whose name doesn't start with a letter. */
-export const NON_LETTER_INITIAL = '#';
+const NON_LETTER_INITIAL = '#';
 
 export interface Street {
   name: string;

@@ -2,7 +2,7 @@ import type { OpeningPeriod } from '../content';
 import { DAYS_PER_WEEK, MINUTES_PER_DAY, toMinuteOfDay, type CityTime } from './cityTime';
 import { getOverrideStatus, type VenueSchedule } from './venueStatus';
 
-export const CLOSING_SOON_MINUTES = 30;
+const CLOSING_SOON_MINUTES = 30;
 const MINUTES_PER_WEEK = DAYS_PER_WEEK * MINUTES_PER_DAY;
 
 /** The status of a venue together with its next change. Times are `HH:mm`; day 0 is Sunday. */
