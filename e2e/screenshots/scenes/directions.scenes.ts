@@ -1,5 +1,6 @@
 import { createVenue } from '@rambla/dev/src/testing/contentFixtures';
 import type { LaunchOptions } from '../../support/Phone';
+import { longestContent, longestVenue } from '../longestContent';
 import type { Scene } from '../scene';
 
 const MARKET_PATH = 'directions?venueId=way-179066483';
@@ -35,6 +36,14 @@ export const scenes: Scene[] = [
   }),
   createScene('directions-trail-stop', 'Step by step', {
     path: 'directions?trailId=old-town-masters&stopId=decorative-arts',
+  }),
+  createScene('directions-longest-names', 'Step by step', {
+    path: `directions?venueId=${longestVenue.id}`,
+    content: longestContent,
+  }),
+  createScene('directions-weak-signal', 'Your starting point may be off', {
+    path: MUSEUM_PATH,
+    settings: { accuracyMeters: 120 },
   }),
   createScene('directions-arrived', 'You’ve arrived', {
     path: 'directions?venueId=venue-a',

@@ -1,15 +1,6 @@
-import { createSampleContent } from '@rambla/dev/src/samples/createSampleContent';
-import { MONDAY_MORNING } from '@rambla/dev/src/testing/contentFixtures';
 import type { LaunchOptions } from '../../support/Phone';
+import { createLaunchScene } from '../createLaunchScene';
 import type { Scene, SceneContext } from '../scene';
-
-const { venues, offers } = createSampleContent(new Date(MONDAY_MORNING));
-
-const completeVenue = venues.find(
-  ({ id, category, websiteUrl, phone }) =>
-    category === 'food' && websiteUrl && phone && offers.some(({ venueId }) => venueId === id),
-);
-const longestNameVenue = venues.reduce((a, b) => (b.name.length > a.name.length ? b : a));
 
 async function openExplore({ page, phone }: SceneContext, options?: LaunchOptions): Promise<void> {
   await phone.launch(options);
@@ -23,16 +14,6 @@ function createSearchScene(name: string, query: string, expectedTestId: string):
       await openExplore(context);
       await context.page.getByRole('searchbox').fill(query);
       await context.page.getByTestId(expectedTestId).first().waitFor();
-    },
-  };
-}
-
-function createLaunchScene(name: string, options: LaunchOptions, expectedTestId: string): Scene {
-  return {
-    name,
-    async prepare({ page, phone }) {
-      await phone.launch(options);
-      await page.getByTestId(expectedTestId).first().waitFor();
     },
   };
 }
@@ -84,39 +65,4 @@ export const scenes: Scene[] = [
   },
   createSearchScene('explore-search', 'caf', 'venue-row'),
   createSearchScene('explore-no-results', 'sarandy', 'no-results'),
-  createLaunchScene('street', { path: 'streets/Sarandí' }, 'venue-row'),
-  createLaunchScene('venue', { path: `venues/${completeVenue?.id}` }, 'venue-status'),
-  {
-    name: 'venue-hours',
-    async prepare({ page, phone }) {
-      await phone.launch({ path: `venues/${completeVenue?.id}` });
-      await page.getByTestId('weekly-hours').scrollIntoViewIfNeeded();
-    },
-  },
-  createLaunchScene(
-    'venue-few-details',
-    {
-      path: `venues/${longestNameVenue.id}`,
-      content: { venues: [{ ...longestNameVenue, openingHours: [], threeWordAddress: undefined }] },
-    },
-    'venue-status',
-  ),
-  {
-    name: 'venue-row-long-word',
-    async prepare({ page, phone }) {
-      const venue = { ...longestNameVenue, name: 'Otorrinolaringología' };
-      await phone.launch({ path: `venues/${venue.id}`, content: { venues: [venue] } });
-      await page.getByTestId('favourite-button').click();
-      await page.getByTestId('favourite-button').and(page.locator('[aria-checked=true]')).waitFor();
-      await phone.restart('favourites');
-      await page.getByTestId('venue-row').waitFor();
-    },
-  },
-  {
-    name: 'venue-no-longer-listed',
-    async prepare({ page, phone }) {
-      await phone.launch({ path: 'venues/deleted', content: {} });
-      await page.getByText('No longer listed').waitFor();
-    },
-  },
 ];

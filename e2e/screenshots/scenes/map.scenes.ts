@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import { createDailyHours, createVenue } from '@rambla/dev/src/testing/contentFixtures';
 import type { LaunchOptions, Phone } from '../../support/Phone';
+import { createLaunchScene } from '../createLaunchScene';
+import { longestContent, longestVenue } from '../longestContent';
 import type { Scene } from '../scene';
 
 const VENUES_IN_ONE_BUILDING = (['cafe', 'books', 'florist', 'shoes'] as const).map(
@@ -47,6 +49,14 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'map-longest-names-offline',
+    async prepare({ phone, page }) {
+      await phone.launch({ path: `map?venueId=${longestVenue.id}`, content: longestContent });
+      await page.getByTestId('map-venue-card').waitFor();
+      await phone.update({ isOnline: false });
+    },
+  },
+  {
     name: 'map-filters',
     async prepare({ phone, page }) {
       await openMap(phone);
@@ -77,8 +87,9 @@ export const scenes: Scene[] = [
       await phone.pressButton('Show my position');
     },
   },
-  {
-    name: 'map-first-launch-offline',
-    prepare: ({ phone }) => phone.launch({ path: 'map', settings: { isOnline: false } }),
-  },
+  createLaunchScene(
+    'map-first-launch-offline',
+    { path: 'map', settings: { isOnline: false } },
+    'map-screen',
+  ),
 ];

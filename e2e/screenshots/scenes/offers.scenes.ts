@@ -1,5 +1,7 @@
 import { CITY_CENTER, moveNorth } from '@rambla/dev/src/testing/contentFixtures';
 import type { PhoneSettings } from '@rambla/preview/src/simulator/simulator';
+import { createLaunchScene } from '../createLaunchScene';
+import { longestContent } from '../longestContent';
 import { waitUntilSettled, type Scene } from '../scene';
 
 const LOCATION_STATES: Record<string, Partial<PhoneSettings>> = {
@@ -11,11 +13,18 @@ const LOCATION_STATES: Record<string, Partial<PhoneSettings>> = {
 };
 
 export const scenes: Scene[] = [
+  createLaunchScene('offers', { path: 'offers' }, 'offer-card'),
+  createLaunchScene(
+    'offers-longest-names',
+    { path: 'offers', content: longestContent },
+    'offer-card',
+  ),
   {
-    name: 'offers',
+    name: 'offers-loading',
     async prepare({ page, phone }) {
+      await page.route('**/content', () => undefined);
       await phone.launch({ path: 'offers' });
-      await page.getByTestId('offer-card').first().waitFor();
+      await page.getByTestId('skeleton').waitFor();
     },
   },
   {
@@ -28,13 +37,11 @@ export const scenes: Scene[] = [
       await page.getByRole('button', { name: 'Sort from where I am now' }).waitFor();
     },
   },
-  {
-    name: 'offers-location-denied',
-    async prepare({ page, phone }) {
-      await phone.launch({ path: 'offers', settings: { permission: 'denied' } });
-      await page.getByTestId('offer-card').first().waitFor();
-    },
-  },
+  createLaunchScene(
+    'offers-location-denied',
+    { path: 'offers', settings: { permission: 'denied' } },
+    'offer-card',
+  ),
   {
     name: 'offers-empty',
     async prepare({ page, phone }) {
@@ -49,6 +56,11 @@ export const scenes: Scene[] = [
       await page.getByText('Valid until').waitFor();
     },
   },
+  createLaunchScene(
+    'offer-longest-names',
+    { path: 'offers/offer-a', content: longestContent },
+    'venue-row',
+  ),
   {
     name: 'offer-ended',
     async prepare({ page, phone }) {

@@ -46,6 +46,7 @@ export function StreetScreen({
                 label: streetStrings.browseStreets,
                 onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
               }}
+              testID="street-empty"
             />
           </ScreenScrollView>
         )}

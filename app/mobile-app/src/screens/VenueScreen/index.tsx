@@ -36,6 +36,7 @@ export function VenueScreen({
               label: venueStrings.explore,
               onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
             }}
+            testID="venue-not-listed"
           />
         </ScreenScrollView>
       </ContentGate>
