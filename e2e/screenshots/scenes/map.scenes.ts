@@ -72,6 +72,16 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'map-large-building',
+    async prepare({ phone, page }) {
+      const venues = [1, 2, 3].flatMap((floor) =>
+        VENUES_IN_ONE_BUILDING.map((venue) => ({ ...venue, id: `${venue.id}-${floor}` })),
+      );
+      await openMap(phone, { content: { venues } });
+      await page.getByTestId('cluster-marker').click();
+    },
+  },
+  {
     name: 'map-no-matches',
     async prepare({ phone, page }) {
       await openMap(phone, { content: { venues: VENUES_IN_ONE_BUILDING } });

@@ -13,7 +13,7 @@ const lightPalette = {
   reward: '#8a4e00',
   open: '#11702f',
   closed: '#bf2222',
-  unknown: '#5f6672',
+  unknown: '#5b626e',
   /** Label colour on a `reward`, `open`, `closed` or `unknown` fill. */
   onStatus: '#ffffff',
   scrim: '#0f131a80',

@@ -24,3 +24,14 @@ export const lineHeights: Record<TextVariant, number> = {
   meta: 18,
   tab: 14,
 };
+
+/** How far the system's text size enlarges each variant. Text that is already large grows less. */
+export const maxFontScales: Record<TextVariant, number> = {
+  display: 2,
+  heading: 1.4,
+  section: 1.6,
+  title: 1.8,
+  body: 2,
+  meta: 2,
+  tab: 2,
+};

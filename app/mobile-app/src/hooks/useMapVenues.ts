@@ -6,7 +6,7 @@ import {
   type VenueCategory,
   type VenueStatus,
 } from '@rambla/core';
-import { useCityTimeSelector } from './useCityTime';
+import { useCityTime } from './useCityTime';
 import { useContent } from './useContent';
 
 export interface MapFilters {
@@ -15,23 +15,37 @@ export interface MapFilters {
   isOpenNow: boolean;
 }
 
+export const NO_FILTERS: MapFilters = { categories: [], isOpenNow: false };
+
+export function countActiveFilters({ categories, isOpenNow }: MapFilters): number {
+  return categories.length + Number(isOpenNow);
+}
+
 export interface MapVenue {
   venue: Venue;
   status: VenueStatus;
 }
 
+export function countOpenVenues(mapVenues: readonly MapVenue[]): number {
+  return mapVenues.filter(({ status }) => status === 'open').length;
+}
+
 /** The result keeps its identity until the venues, the filters or a status change. */
 export function useMapVenues({ categories, isOpenNow }: MapFilters): MapVenue[] {
   const allVenues = useContent((state) => state.venues);
+  const cityTime = useCityTime();
   const venues = useMemo(() => filterVenues(allVenues, { categories }), [allVenues, categories]);
-  const statuses = useCityTimeSelector((cityTime) =>
-    venues.map((venue) => getVenueStatus(venue, cityTime)),
+  // A string compares by value, so a minute that changes no status invalidates nothing below.
+  const joinedStatuses = useMemo(
+    () => venues.map((venue) => getVenueStatus(venue, cityTime)).join(),
+    [venues, cityTime],
   );
-  return useMemo(
-    () =>
-      venues
-        .map((venue, index) => ({ venue, status: statuses[index] ?? 'unknown' }))
-        .filter(({ status }) => !isOpenNow || status === 'open'),
-    [venues, statuses, isOpenNow],
-  );
+  return useMemo(() => {
+    const statuses = joinedStatuses.split(',') as VenueStatus[];
+    const mapVenues = venues.map((venue, index) => ({
+      venue,
+      status: statuses[index] ?? 'unknown',
+    }));
+    return isOpenNow ? mapVenues.filter(({ status }) => status === 'open') : mapVenues;
+  }, [venues, joinedStatuses, isOpenNow]);
 }

@@ -27,12 +27,3 @@ export const exploreStrings = {
   noVenuesTitle: 'Nothing here yet',
   noVenuesMessage: 'The guide is still being written. Pull down to check again.',
 } as const;
-
-export const streetStrings = {
-  getOpenSummary: (openCount: number, venueCount: number): string =>
-    `${openCount} of ${venueCount} open now`,
-  getUnknownSummary: (unknownCount: number): string => `${unknownCount} with unknown hours`,
-  emptyTitle: 'Nothing listed on this street',
-  emptyMessage: 'There are plenty of others to wander down.',
-  browseStreets: 'Browse streets',
-} as const;

@@ -12,7 +12,7 @@ export const venueStrings = {
   removeMissing: 'Remove the place that is no longer listed',
   explore: 'Explore the city',
   share: 'Share',
-  shareFailed: "We couldn't share that. Please try again.",
+  shareFailed: 'We couldn’t share that. Please try again.',
   directions: 'Directions',
   addToItinerary: 'Add to itinerary',
   website: 'Website',
@@ -20,11 +20,12 @@ export const venueStrings = {
   getDistanceAway: (distance: string): string => `${distance} away`,
   showOnMap: 'Show on map',
   threeWordHint: 'Three-word address',
+  getCopyLabel: (address: string): string => `Copy the three-word address, ${address}`,
   threeWordCopied: 'Three-word address copied',
-  copyFailed: "We couldn't copy that. Please try again.",
+  copyFailed: 'We couldn’t copy that. Please try again.',
   hoursTitle: 'Opening hours',
   today: 'Today',
-  noHoursTitle: "We don't have hours for this place",
+  noHoursTitle: 'We don’t have hours for this place',
   noHoursMessage: 'Check with them before you set off.',
 } as const;
 

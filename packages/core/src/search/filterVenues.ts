@@ -1,6 +1,7 @@
 import type { Subcategory, Venue, VenueCategory } from '../content';
 import { getDistanceMeters, type Coordinates } from '../geo';
 import { getVenueStatus, type CityTime } from '../status';
+import { compareSortKeys, normalizeSearchText } from './normalizeSearchText';
 
 export interface VenueFilters {
   /** Empty or absent means every category. */
@@ -22,6 +23,13 @@ export function filterVenues(
       (subcategory === undefined || venue.subcategory === subcategory) &&
       (openAt === undefined || getVenueStatus(venue, openAt) === 'open'),
   );
+}
+
+export function sortVenuesByName(venues: readonly Venue[]): Venue[] {
+  return venues
+    .map((venue) => ({ venue, sortKey: normalizeSearchText(venue.name) }))
+    .sort((a, b) => compareSortKeys(a.sortKey, b.sortKey))
+    .map(({ venue }) => venue);
 }
 
 export function sortVenuesByDistance(venues: readonly Venue[], origin: Coordinates): Venue[] {

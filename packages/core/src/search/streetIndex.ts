@@ -1,4 +1,5 @@
 import type { Venue } from '../content';
+import { sortVenuesByName } from './filterVenues';
 import { compareSortKeys, normalizeSearchText } from './normalizeSearchText';
 
 /** The index letter of a street whose name doesn't start with a letter. */
@@ -55,13 +56,7 @@ export function createStreetIndex(venues: readonly Venue[]): Street[] {
 
 /** Returns the venues on `street`, ordered by building number and then by name. */
 export function getStreetVenues(venues: readonly Venue[], street: string): Venue[] {
-  return venues
-    .filter((venue) => venue.street === street)
-    .map((venue) => ({ venue, sortKey: normalizeSearchText(venue.name) }))
-    .sort(
-      (a, b) =>
-        compareBuildingNumbers(a.venue.buildingNumber, b.venue.buildingNumber) ||
-        compareSortKeys(a.sortKey, b.sortKey),
-    )
-    .map(({ venue }) => venue);
+  return sortVenuesByName(venues.filter((venue) => venue.street === street)).sort((a, b) =>
+    compareBuildingNumbers(a.buildingNumber, b.buildingNumber),
+  );
 }

@@ -1,10 +1,22 @@
 import { describe, expect, it } from 'vitest';
-import { palettes } from '..';
+import { getTonalColor, palettes } from '..';
 
-function getLuminance(hexColor) {
-  const [red, green, blue] = [1, 3, 5]
-    .map((index) => parseInt(hexColor.slice(index, index + 2), 16) / 255)
-    .map((channel) => (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4));
+function parseChannels(hexColor) {
+  return hexColor.match(/\w\w/g).map((channel) => parseInt(channel, 16) / 255);
+}
+
+function blendColors(translucentColor, backgroundColor) {
+  const channels = parseChannels(translucentColor);
+  const alpha = channels[3];
+  return parseChannels(backgroundColor).map(
+    (channel, index) => channels[index] * alpha + channel * (1 - alpha),
+  );
+}
+
+function getLuminance(channels) {
+  const [red, green, blue] = channels.map((channel) =>
+    channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4,
+  );
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
@@ -22,8 +34,24 @@ const PAIRS = [
   ['onPrimary', 'primary'],
 ];
 
+const TONAL_PAIRS = ['accent', ...STATUS_COLORS].flatMap((tone) =>
+  ['background', 'card'].map((background) => [tone, background]),
+);
+
 describe.each(Object.entries(palettes))('%s palette', (_colorScheme, palette) => {
   it.each(PAIRS)('gives %s on %s a contrast of 4.5', (foreground, background) => {
-    expect(getContrastRatio(palette[foreground], palette[background])).toBeGreaterThanOrEqual(4.5);
+    const ratio = getContrastRatio(
+      parseChannels(palette[foreground]),
+      parseChannels(palette[background]),
+    );
+    expect(ratio).toBeGreaterThanOrEqual(4.5);
   });
+
+  it.each(TONAL_PAIRS)(
+    'gives %s on its tonal fill over %s a contrast of 4.5',
+    (tone, background) => {
+      const fill = blendColors(getTonalColor(palette[tone]), palette[background]);
+      expect(getContrastRatio(parseChannels(palette[tone]), fill)).toBeGreaterThanOrEqual(4.5);
+    },
+  );
 });

@@ -1,4 +1,4 @@
-import { Children, memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { mapColors, spacing } from '@rambla/tokens';
 import { Button, Text, YStack } from '@/components/ui';
@@ -41,9 +41,8 @@ const MapCanvas = memo(function MapCanvas({
 }: Readonly<MapCanvasProps>): ReactElement {
   const { map } = useServices();
   const [initialRegion] = useState(getRegion);
-  // The clustering library finds markers by child index, so the other children come first.
   const layers = useMemo(
-    () => [<map.TileLayer key="tiles" source={tileSource} />, Children.toArray(children)],
+    () => [<map.TileLayer key="tiles" source={tileSource} />, children],
     [map, tileSource, children],
   );
   return (

@@ -1,6 +1,8 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { OfferListing } from '@rambla/core';
-import { Icon, Text, Touchable, XStack, YStack } from '@/components/ui';
+import { spacing } from '@rambla/tokens';
+import { Icon, Text, Touchable } from '@/components/ui';
 import { VenueArtwork } from '@/components/venue/VenueArtwork';
 import { StatusLine } from '@/components/venue/VenueStatusLabel';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
@@ -33,19 +35,19 @@ export const OfferCard = memo(function OfferCard({
   const labels = [offer.title, ...venueLabels, offersStrings.getExpiry(expiry)];
 
   const stub = (
-    <XStack gap="$sm" justifyContent="space-between" flexWrap="wrap">
+    <View style={styles.stub}>
       <ExpiryBadge expiry={expiry} />
       {distance === undefined ? (
         <Icon name="chevron-right" color="muted" />
       ) : (
-        <XStack gap="$xs">
+        <View style={styles.distance}>
           <Icon name="near-me" size={16} color="accent" />
           <Text weight="bold" color="accent">
             {distance}
           </Text>
-        </XStack>
+        </View>
       )}
-    </XStack>
+    </View>
   );
 
   return (
@@ -56,24 +58,38 @@ export const OfferCard = memo(function OfferCard({
       testID="offer-card"
     >
       <Ticket stub={stub}>
-        <XStack gap="$md" alignItems="flex-start">
-          <YStack flex={1} gap="$xs">
+        <View style={styles.summary}>
+          <View style={styles.details}>
             <Text variant="section">{offer.title}</Text>
             {!isVenueHidden && (
-              <YStack>
-                <Text weight="bold" numberOfLines={1}>
+              <>
+                <Text weight="bold" numberOfLines={2} style={styles.venueName}>
                   {venue.name}
                 </Text>
                 <StatusLine {...statusText} />
-              </YStack>
+              </>
             )}
-          </YStack>
+          </View>
           {!isVenueHidden && !isCompact && <VenueArtwork venue={venue} size={68} />}
-        </XStack>
+        </View>
         <Text variant="meta" color="muted" numberOfLines={2}>
           {offer.terms.replace(/\s+/g, ' ')}
         </Text>
       </Ticket>
     </Touchable>
   );
+});
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  details: { flex: 1 },
+  venueName: { marginTop: spacing.xs },
+  stub: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  distance: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -3,10 +3,9 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing } from '@rambla/tokens';
 import { RouteMap } from '@/components/map/RouteMap';
-import { ScreenScrollView, YStack } from '@/components/ui';
+import { HEADER_HEIGHT, ScreenScrollView, YStack } from '@/components/ui';
 import { useFloatingShadow } from '@/theme';
 
-const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 /** The panel's rounded corners overlap the map by this much. */
 const PANEL_OVERLAP = radii.dialog;
 
@@ -14,6 +13,8 @@ interface RoutePanelLayoutProps {
   map: Omit<ComponentProps<typeof RouteMap>, 'coveredInsets'>;
   /** Floats over the map, beside the back button. */
   mapOverlay?: ReactNode;
+  /** The greatest height of `mapOverlay`. The route is fitted below it. */
+  mapOverlayHeight?: number;
   children: ReactNode;
 }
 
@@ -21,14 +22,16 @@ interface RoutePanelLayoutProps {
 export function RoutePanelLayout({
   map,
   mapOverlay,
+  mapOverlayHeight = 0,
   children,
 }: Readonly<RoutePanelLayoutProps>): ReactElement {
   const boxShadow = useFloatingShadow();
   const { top } = useSafeAreaInsets();
+  const coveredHeight = top + Math.max(HEADER_HEIGHT, mapOverlayHeight);
   return (
     <YStack flex={1} overflow="hidden">
       <YStack flex={11} marginBottom={-PANEL_OVERLAP}>
-        <RouteMap {...map} coveredInsets={{ top: top + HEADER_HEIGHT, bottom: PANEL_OVERLAP }} />
+        <RouteMap {...map} coveredInsets={{ top: coveredHeight, bottom: PANEL_OVERLAP }} />
         <YStack
           position="absolute"
           top={top + spacing.sm}

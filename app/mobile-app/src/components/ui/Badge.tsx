@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import type { Tone } from '@/theme';
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing } from '@rambla/tokens';
+import { useColors, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
-import { XStack } from './Stack';
 import { Text } from './Text';
 
 interface BadgeProps {
@@ -17,23 +18,28 @@ export function Badge({
   icon,
   isFilled = false,
 }: Readonly<BadgeProps>): ReactElement {
-  // `unknown` on its tonal fill over the background has a contrast below 4.5.
-  const tonalLabelColor = tone === 'unknown' ? 'muted' : tone;
-  const labelColor = isFilled ? 'onStatus' : tonalLabelColor;
+  const backgroundColor = useColors()[isFilled ? tone : (`${tone}Tonal` as const)];
+  const labelColor = isFilled ? 'onStatus' : tone;
   return (
-    <XStack
-      alignSelf="flex-start"
-      flexShrink={1}
-      gap="$xs"
-      paddingHorizontal={10}
-      paddingVertical="$xs"
-      borderRadius="$pill"
-      backgroundColor={isFilled ? `$${tone}` : `$${tone}Tonal`}
-    >
+    <View style={[styles.badge, { backgroundColor }]}>
       {icon && <Icon name={icon} size={15} color={labelColor} />}
       <Text variant="meta" weight="bold" color={labelColor}>
         {label}
       </Text>
-    </XStack>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    flexShrink: 1,
+    gap: spacing.xs,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    // A pill on one line, and a rounded rectangle when the label wraps.
+    borderRadius: radii.card,
+  },
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '@rambla/tokens';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { Tone } from '@/theme';
 import { Button, type ButtonProps } from './Button';
 import { IconDisc, type IconName } from './Icon';
@@ -25,9 +26,10 @@ export function Banner({
   action,
   testID,
 }: Readonly<BannerProps>): ReactElement {
+  const isCompact = useIsCompactLayout();
   return (
     <Card flexDirection="row" gap="$md" aria-live="polite" testID={testID}>
-      <IconDisc name={icon} tone={tone} />
+      {!isCompact && <IconDisc name={icon} tone={tone} />}
       <YStack flex={1} justifyContent="center">
         <Text weight="bold">{title}</Text>
         {message ? (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { radii, sizes, spacing } from '@rambla/tokens';
+import { maxFontScales, radii, sizes, spacing } from '@rambla/tokens';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useColors, type ColorName } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -31,6 +32,8 @@ export interface ButtonProps {
   icon?: IconName;
   isBusy?: boolean;
   isDisabled?: boolean;
+  /** Limits the label's growth, for a bar that is pinned to the screen. */
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -44,10 +47,12 @@ export function Button({
   icon,
   isBusy = false,
   isDisabled = false,
+  maxFontScale = maxFontScales.body,
   style,
   testID,
 }: Readonly<ButtonProps>): ReactElement {
   const colors = useColors();
+  const isCompact = useIsCompactLayout();
   const { fill, border, label: labelColor }: VariantColors = VARIANTS[variant];
   return (
     <Touchable
@@ -65,8 +70,8 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
-      {!isBusy && icon && <Icon name={icon} color={labelColor} />}
-      <Text weight="bold" align="center" color={labelColor}>
+      {!isBusy && !isCompact && icon && <Icon name={icon} color={labelColor} />}
+      <Text weight="bold" align="center" color={labelColor} maxFontSizeMultiplier={maxFontScale}>
         {label}
       </Text>
     </Touchable>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Image } from 'expo-image';
 import { sizes, spacing } from '@rambla/tokens';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { Button, type ButtonProps } from './Button';
 import { Reveal } from './Reveal';
 import { YStack } from './Stack';
@@ -24,10 +25,21 @@ export function EmptyState({
   action,
   testID,
 }: Readonly<EmptyStateProps>): ReactElement {
+  const isCompact = useIsCompactLayout();
+  const illustrationSize = isCompact ? 48 : 80;
   return (
-    <Reveal style={styles.container} testID={testID}>
-      <YStack padding="$xl" marginBottom="$md" borderRadius="$pill" backgroundColor="$accentTonal">
-        <Image accessibilityLabel="" source={illustration} style={styles.illustration} />
+    <Reveal style={[styles.container, isCompact && styles.compactContainer]} testID={testID}>
+      <YStack
+        padding={isCompact ? '$lg' : '$xl'}
+        marginBottom="$md"
+        borderRadius="$pill"
+        backgroundColor="$accentTonal"
+      >
+        <Image
+          accessibilityLabel=""
+          source={illustration}
+          style={{ width: illustrationSize, height: illustrationSize }}
+        />
       </YStack>
       <Text variant="section" align="center" role="heading" aria-level={2}>
         {title}
@@ -37,7 +49,7 @@ export function EmptyState({
           {message}
         </Text>
       ) : null}
-      {action && <Button style={styles.action} {...action} />}
+      {action && <Button style={[styles.action, !isCompact && styles.wideAction]} {...action} />}
     </Reveal>
   );
 }
@@ -52,6 +64,7 @@ const styles = StyleSheet.create({
     maxWidth: sizes.formColumn,
     padding: spacing.xl,
   },
-  illustration: { width: 80, height: 80 },
-  action: { marginTop: spacing.md, paddingHorizontal: spacing.xxl },
+  compactContainer: { paddingHorizontal: 0, paddingVertical: spacing.md },
+  action: { marginTop: spacing.md },
+  wideAction: { paddingHorizontal: spacing.xxl },
 });

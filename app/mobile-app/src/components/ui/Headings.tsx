@@ -13,10 +13,10 @@ export function PageHeading({ title, subtitle, trailing }: Readonly<HeadingProps
   return (
     <XStack gap="$md" alignItems="flex-start">
       <YStack flex={1}>
-        <Text variant="heading" role="heading" maxFontSizeMultiplier={1.4}>
+        <Text variant="heading" role="heading">
           {title}
           {subtitle ? (
-            <Text variant="heading" color="muted" weight="medium" maxFontSizeMultiplier={1.4}>
+            <Text variant="heading" color="muted" weight="medium">
               {`\n${subtitle}`}
             </Text>
           ) : null}

@@ -1,4 +1,5 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { Tone } from '@/theme';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { Card, XStack, YStack } from './Stack';
@@ -8,6 +9,8 @@ import { Touchable } from './Touchable';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Defaults to `title` and `subtitle`. */
+  accessibilityLabel?: string;
   icon?: IconName;
   tone?: Tone;
   /** Replaces the chevron. It must not be a control if the row has `onPress`. */
@@ -19,12 +22,14 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  accessibilityLabel = subtitle ? `${title}, ${subtitle}` : title,
   icon,
   tone = 'accent',
   trailing,
   onPress,
   testID,
 }: Readonly<ListRowProps>): ReactElement {
+  const isCompact = useIsCompactLayout();
   const content = (
     <XStack
       minHeight="$row"
@@ -33,7 +38,7 @@ export function ListRow({
       paddingVertical="$md"
       testID={onPress ? undefined : testID}
     >
-      {icon && <IconDisc name={icon} tone={tone} />}
+      {icon && !isCompact && <IconDisc name={icon} tone={tone} />}
       <YStack flex={1}>
         <Text weight="bold" color={tone === 'closed' ? 'closed' : 'text'}>
           {title}
@@ -51,7 +56,7 @@ export function ListRow({
   return (
     <Touchable
       isCard
-      accessibilityLabel={subtitle ? `${title}, ${subtitle}` : title}
+      accessibilityLabel={accessibilityLabel}
       onPress={() => onPress()}
       testID={testID}
     >

@@ -7,7 +7,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing } from '@rambla/tokens';
+import { sizes, spacing } from '@rambla/tokens';
 import { commonStrings } from '@/i18n/common.strings';
 import { useColors } from '@/theme';
 import { BottomInsetContext, useBottomPadding } from './BottomInset';
@@ -15,8 +15,16 @@ import { IconButton } from './IconButton';
 import { XStack, YStack } from './Stack';
 import { Text } from './Text';
 
+/** The height of the header with a title of one line. */
+export const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
+
+/** The `maxFontScale` of a footer's button whose label must stay on one line. */
+export const FOOTER_MAX_FONT_SCALE = 1.5;
+
 interface ScreenProps {
   title?: string;
+  /** Pass 1 for a title that appears on scrolling, so that the header keeps its height. */
+  titleLineCount?: 1 | 2;
   /** Shows the header with its back button. */
   onBack?: () => void;
   headerActions?: ReactNode;
@@ -31,6 +39,7 @@ interface ScreenProps {
 /** The scaffold of every screen: safe areas, header, keyboard avoidance and action bar. */
 export function Screen({
   title,
+  titleLineCount = 2,
   onBack,
   headerActions,
   isEdgeToEdge = false,
@@ -59,7 +68,12 @@ export function Screen({
             onPress={onBack}
           />
           {title ? (
-            <Text variant="section" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            <Text
+              variant="section"
+              role="heading"
+              numberOfLines={titleLineCount}
+              maxFontSizeMultiplier={1.4}
+            >
               {title}
             </Text>
           ) : null}
@@ -80,6 +94,7 @@ export function Screen({
           borderTopLeftRadius="$panel"
           borderTopRightRadius="$panel"
           backgroundColor="$card"
+          style={{ boxShadow: `0 0 0 1px ${colors.soft}` }}
         >
           {footer}
         </XStack>

@@ -41,6 +41,9 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   // A modal has its own window, which would cover a screen that a link opens.
   const isScreenFocused = useIsScreenFocused();
+  const paddingBottom = insets.bottom + spacing.lg;
+  // Without a footer the body scrolls to the screen's edge, which shows that it continues.
+  const isBodyAtEdge = !footer && !hasOwnScrolling;
   if (!isOpen || !isScreenFocused) return null;
   return (
     <Modal
@@ -64,7 +67,7 @@ export function Sheet({
             hasOwnScrolling && styles.fullHeight,
             {
               marginTop: insets.top + spacing.xl,
-              paddingBottom: insets.bottom + spacing.lg,
+              paddingBottom: isBodyAtEdge ? 0 : paddingBottom,
               backgroundColor: colors.card,
             },
           ]}
@@ -85,7 +88,10 @@ export function Sheet({
           ) : (
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={isBodyInset && styles.body}
+              contentContainerStyle={[
+                isBodyInset && styles.body,
+                isBodyAtEdge && { paddingBottom },
+              ]}
             >
               {children}
             </ScrollView>

@@ -5,7 +5,7 @@ import {
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
-import { fontSizes, lineHeights, type TextVariant } from '@rambla/tokens';
+import { fontSizes, lineHeights, maxFontScales, type TextVariant } from '@rambla/tokens';
 import { fontFamilies, useColors, type ColorName } from '@/theme';
 
 type FontWeight = keyof typeof fontFamilies;
@@ -65,7 +65,7 @@ export const Text = memo(function Text({
   const typography = getTypography(variant, weight, useColors()[color], align);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScales[variant]}
       style={style ? [typography, style] : typography}
       {...textProps}
     />

@@ -10,7 +10,7 @@ export function Wordmark(): ReactElement {
   return (
     <XStack gap="$md">
       <Image accessibilityLabel="" source={logo} style={styles.logo} />
-      <Text variant="heading" color="accent" maxFontSizeMultiplier={1.4}>
+      <Text variant="heading" color="accent">
         {commonStrings.appName}
       </Text>
     </XStack>

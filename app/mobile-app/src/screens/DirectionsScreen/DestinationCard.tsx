@@ -4,19 +4,22 @@ import { IconDisc, RowGroup, Text, XStack, YStack } from '@/components/ui';
 import { ThreeWordRow } from '@/components/venue/ThreeWordRow';
 import { VenueArtwork } from '@/components/venue/VenueArtwork';
 import { VenueStatusLabel } from '@/components/venue/VenueStatusLabel';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { directionsStrings } from '@/i18n/directions.strings';
 import { DESTINATION_ICON } from './getStepIcon';
 import type { Destination } from './useDestination';
 
 export function DestinationCard({ name, subtitle, venue }: Readonly<Destination>): ReactElement {
+  const isCompact = useIsCompactLayout();
+  const picture = venue ? (
+    <VenueArtwork venue={venue} />
+  ) : (
+    <IconDisc name={DESTINATION_ICON} size={sizes.control} />
+  );
   return (
     <RowGroup>
       <XStack gap="$md" paddingHorizontal="$lg" paddingVertical="$md">
-        {venue ? (
-          <VenueArtwork venue={venue} />
-        ) : (
-          <IconDisc name={DESTINATION_ICON} size={sizes.control} />
-        )}
+        {!isCompact && picture}
         <YStack flex={1} gap={1}>
           <Text variant="title" role="heading" aria-label={directionsStrings.getTitle(name)}>
             {name}

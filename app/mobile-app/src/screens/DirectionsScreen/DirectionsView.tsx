@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { getRouteLines } from '@/components/route/getRouteLines';
 import { RoutePanelLayout } from '@/components/route/RoutePanelLayout';
-import { Button, Screen } from '@/components/ui';
+import { Button, Deferred, FOOTER_MAX_FONT_SCALE, Screen } from '@/components/ui';
 import { useServices } from '@/hooks/useAppContext';
 import { useLocation } from '@/hooks/useLocation';
 import { useToast } from '@/hooks/useToast';
@@ -12,7 +12,7 @@ import { openMapsApp } from '@/services/openMapsApp';
 import { DestinationCard } from './DestinationCard';
 import { DirectionsStatus } from './DirectionsStatus';
 import { DESTINATION_ICON } from './getStepIcon';
-import { NextTurnCard } from './NextTurnCard';
+import { getMaxNextTurnCardHeight, NextTurnCard } from './NextTurnCard';
 import { StepList } from './StepList';
 import type { Destination } from './useDestination';
 import { useDirections } from './useDirections';
@@ -28,6 +28,7 @@ export function DirectionsView({
 }: Readonly<DirectionsViewProps>): ReactElement {
   const { name, position, venue } = destination;
   const { linking } = useServices();
+  const { fontScale } = useWindowDimensions();
   const showToast = useToast();
   const location = useLocation({ accuracy: 'high' });
   const directions = useDirections(location, position);
@@ -55,6 +56,7 @@ export function DirectionsView({
             label={directionsStrings.openMapsApp}
             icon="open-in-new"
             variant={walk ? 'soft' : 'solid'}
+            maxFontScale={FOOTER_MAX_FONT_SCALE}
             style={styles.action}
             onPress={handleMapsAppPress}
           />
@@ -75,6 +77,7 @@ export function DirectionsView({
           ],
           userPosition: location.fix,
         }}
+        mapOverlayHeight={getMaxNextTurnCardHeight(fontScale)}
         mapOverlay={
           walk && (
             <NextTurnCard route={walk.route} progress={walk.progress} destinationName={name} />
@@ -83,7 +86,11 @@ export function DirectionsView({
       >
         <DirectionsStatus directions={directions} location={location} venue={venue} />
         <DestinationCard {...destination} />
-        {walk && <StepList route={walk.route} progress={walk.progress} destinationName={name} />}
+        {walk && (
+          <Deferred>
+            <StepList route={walk.route} progress={walk.progress} destinationName={name} />
+          </Deferred>
+        )}
       </RoutePanelLayout>
     </Screen>
   );

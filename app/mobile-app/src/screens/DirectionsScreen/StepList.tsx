@@ -1,8 +1,25 @@
-import type { ReactElement } from 'react';
-import { formatDistance, type Route, type RouteProgress } from '@rambla/core';
+import { memo, type ReactElement } from 'react';
+import { formatDistance, type Route, type RouteProgress, type RouteStep } from '@rambla/core';
 import { ListRow, RowGroup, SectionHeading, YStack } from '@/components/ui';
 import { directionsStrings, formatInstruction } from '@/i18n/directions.strings';
 import { DESTINATION_ICON, getStepIcon } from './getStepIcon';
+
+interface StepRowProps {
+  step: RouteStep;
+  distance: string;
+}
+
+/** Memoised, because a position fix changes only the first row. */
+const StepRow = memo(function StepRow({ step, distance }: Readonly<StepRowProps>): ReactElement {
+  return (
+    <ListRow
+      icon={getStepIcon(step)}
+      tone={step.kind === 'steps' ? 'reward' : 'accent'}
+      title={formatInstruction(step)}
+      subtitle={distance}
+    />
+  );
+});
 
 interface StepListProps {
   route: Route;
@@ -21,12 +38,10 @@ export function StepList({
       <SectionHeading title={directionsStrings.stepsHeading} />
       <RowGroup>
         {route.steps.slice(progress.stepIndex).map((step, index) => (
-          <ListRow
+          <StepRow
             key={step.startDistanceMeters}
-            icon={getStepIcon(step)}
-            tone={step.kind === 'steps' ? 'reward' : 'accent'}
-            title={formatInstruction(step)}
-            subtitle={formatDistance(
+            step={step}
+            distance={formatDistance(
               index === 0 ? progress.stepRemainingMeters : step.distanceMeters,
             )}
           />

@@ -38,9 +38,9 @@ export function WalkSummary({
   return (
     <YStack gap="$md">
       <XStack flexWrap="wrap" columnGap="$md" rowGap="$xs" justifyContent="space-between">
-        <Text variant="heading" maxFontSizeMultiplier={1.4} testID="walk-summary">
+        <Text variant="heading" testID="walk-summary">
           {formatDuration(minutes)}
-          <Text variant="heading" color="muted" weight="medium" maxFontSizeMultiplier={1.4}>
+          <Text variant="heading" color="muted" weight="medium">
             {` · ${formatDistance(remainingMeters)}`}
           </Text>
         </Text>

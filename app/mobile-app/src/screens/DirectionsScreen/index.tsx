@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ContentGate } from '@/components/content/ContentGate';
-import { EmptyState, Screen } from '@/components/ui';
+import { EmptyState, Screen, ScreenScrollView } from '@/components/ui';
 import { directionsStrings } from '@/i18n/directions.strings';
 import type { RootScreenProps } from '@/navigation/routes.types';
 import { illustrations } from '@/theme/illustrations';
@@ -17,12 +17,14 @@ export function DirectionsScreen({
   return (
     <Screen title={directionsStrings.title} onBack={navigation.goBack}>
       <ContentGate>
-        <EmptyState
-          illustration={illustrations.barrier}
-          title={directionsStrings.missingTitle}
-          message={directionsStrings.missingMessage}
-          action={{ label: directionsStrings.goBack, onPress: navigation.goBack }}
-        />
+        <ScreenScrollView>
+          <EmptyState
+            illustration={illustrations.barrier}
+            title={directionsStrings.missingTitle}
+            message={directionsStrings.missingMessage}
+            action={{ label: directionsStrings.goBack, onPress: navigation.goBack }}
+          />
+        </ScreenScrollView>
       </ContentGate>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { FlashList } from '@shopify/flash-list';
-import { getDistanceMeters, getVenueStatus, type Favourite } from '@rambla/core';
+import { getVenueStatus, type Favourite } from '@rambla/core';
 import { spacing } from '@rambla/tokens';
 import { LastUpdatedLabel } from '@/components/content/LastUpdatedLabel';
 import { IconButton, Text, useBottomPadding, YStack } from '@/components/ui';
@@ -12,6 +12,7 @@ import { useCityTime } from '@/hooks/useCityTime';
 import { useContent } from '@/hooks/useContent';
 import { useFavouriteActions } from '@/hooks/useFavouriteActions';
 import { useLocation } from '@/hooks/useLocation';
+import { useVenueRowDetails } from '@/hooks/useVenueRowDetails';
 import { favouriteStrings as strings } from '@/i18n/account.strings';
 
 interface FavouriteListProps {
@@ -27,7 +28,7 @@ export function FavouriteList({
   const refreshContent = useContent((state) => state.refresh);
   const syncNow = useAccount((state) => state.syncNow);
   const { removeFavourite } = useFavouriteActions();
-  const { fix } = useLocation();
+  const getRowDetails = useVenueRowDetails(useLocation().fix);
   const cityTime = useCityTime();
   const paddingBottom = useBottomPadding();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -49,7 +50,7 @@ export function FavouriteList({
     return (
       <VenueRow
         venue={venue}
-        distanceMeters={fix ? getDistanceMeters(fix, venue) : undefined}
+        {...getRowDetails(venue)}
         onPress={onVenuePress}
         trailing={
           <IconButton
@@ -75,7 +76,7 @@ export function FavouriteList({
       )}
       ListHeaderComponent={
         <YStack gap="$sm" paddingBottom="$md">
-          <Text color="muted" weight="medium">
+          <Text variant="meta" color="muted">
             {strings.summary(favourites.length, openCount)}
           </Text>
           <LastUpdatedLabel />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import { sizes } from '@rambla/tokens';
 import { Text } from '@/components/ui';
 import { useServices } from '@/hooks/useAppContext';
 import { mapStrings } from '@/i18n/map.strings';
@@ -9,7 +10,6 @@ import { useColors } from '@/theme';
 
 const RING_WIDTH = 3.5;
 const RING_INSET = 4;
-const MIN_TOUCH_SIZE = 44;
 
 interface ClusterMarkerProps {
   coordinate: LatLng;
@@ -28,7 +28,7 @@ export function ClusterMarker({
   const { Marker } = useServices().map;
   const colors = useColors();
   const discRadius = 12 + 4 * String(venueCount).length;
-  const size = Math.max(MIN_TOUCH_SIZE, 2 * discRadius + 6);
+  const size = Math.max(sizes.touchTarget, 2 * discRadius + 6);
   const center = { cx: size / 2, cy: size / 2 };
   const ring = { ...center, r: discRadius - RING_INSET + 1, strokeWidth: RING_WIDTH, fill: 'none' };
   const circumference = 2 * Math.PI * ring.r;

@@ -1,9 +1,13 @@
-import type { ReactElement } from 'react';
-import type { Venue } from '@rambla/core';
-import { Sheet, YStack } from '@/components/ui';
+import { useMemo, type ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { sortVenuesByName, type Venue } from '@rambla/core';
+import { Sheet } from '@/components/ui';
 import { VenueRow } from '@/components/venue/VenueRow';
-import { useVenueIdsWithOffers } from '@/hooks/useVenueIdsWithOffers';
+import { useVenueRowDetails } from '@/hooks/useVenueRowDetails';
 import { mapStrings } from '@/i18n/map.strings';
+
+/** A longer list fills the screen, and mounts only its visible rows. */
+const MAX_SHORT_LIST_LENGTH = 7;
 
 interface ClusterSheetProps {
   venues: readonly Venue[];
@@ -17,25 +21,32 @@ export function ClusterSheet({
   onVenuePress,
   onClose,
 }: Readonly<ClusterSheetProps>): ReactElement {
-  const venueIdsWithOffers = useVenueIdsWithOffers();
+  const getRowDetails = useVenueRowDetails(null);
+  const sortedVenues = useMemo(() => sortVenuesByName(venues), [venues]);
+  const isLongList = venues.length > MAX_SHORT_LIST_LENGTH;
   return (
     <Sheet
-      isOpen={venues.length > 0}
+      isOpen
       title={mapStrings.getPlacesHere(venues.length)}
       onClose={onClose}
+      hasOwnScrolling={isLongList}
       isBodyInset={false}
       testID="cluster-sheet"
     >
-      <YStack>
-        {venues.map((venue) => (
-          <VenueRow
-            key={venue.id}
-            venue={venue}
-            hasOffer={venueIdsWithOffers.has(venue.id)}
-            onPress={onVenuePress}
-          />
-        ))}
-      </YStack>
+      {isLongList ? (
+        <FlashList
+          data={sortedVenues}
+          keyExtractor={(venue) => venue.id}
+          renderItem={({ item }) => (
+            <VenueRow venue={item} onPress={onVenuePress} {...getRowDetails(item)} />
+          )}
+          testID="cluster-list"
+        />
+      ) : (
+        sortedVenues.map((venue) => (
+          <VenueRow key={venue.id} venue={venue} onPress={onVenuePress} {...getRowDetails(venue)} />
+        ))
+      )}
     </Sheet>
   );
 }

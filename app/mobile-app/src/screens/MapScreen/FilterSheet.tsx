@@ -3,12 +3,10 @@ import { StyleSheet } from 'react-native';
 import { Image } from 'expo-image';
 import { CATEGORY_LABELS, VENUE_CATEGORIES, type VenueCategory } from '@rambla/core';
 import { Button, Chip, Sheet, Text, XStack, YStack, type IconName } from '@/components/ui';
-import type { MapFilters } from '@/hooks/useMapVenues';
+import { countActiveFilters, NO_FILTERS, type MapFilters } from '@/hooks/useMapVenues';
 import { mapStrings } from '@/i18n/map.strings';
 import { useScheme } from '@/theme';
 import { markerImages } from './markerImages';
-
-export const NO_FILTERS: MapFilters = { categories: [], isOpenNow: false };
 
 const CATEGORY_ICONS: Record<VenueCategory, IconName> = {
   shop: 'shopping-bag',
@@ -70,6 +68,7 @@ export function FilterSheet({
           <Button
             label={mapStrings.clearFilters}
             variant="ghost"
+            isDisabled={countActiveFilters(filters) === 0}
             onPress={() => onChange(NO_FILTERS)}
           />
         </>

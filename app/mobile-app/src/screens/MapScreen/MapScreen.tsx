@@ -6,10 +6,13 @@ import { LocationNotice } from '@/components/location/LocationNotice';
 import { IconButton, Screen, useBottomPadding, XStack, YStack } from '@/components/ui';
 import { useBackPress } from '@/hooks/useBackPress';
 import { useVenue } from '@/hooks/useContent';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { NO_FILTERS } from '@/hooks/useMapVenues';
 import { mapStrings } from '@/i18n/map.strings';
 import type { TabScreenProps } from '@/navigation/routes.types';
+import { useFloatingShadow } from '@/theme';
 import { ClusterSheet } from './ClusterSheet';
-import { FilterSheet, NO_FILTERS } from './FilterSheet';
+import { FilterSheet } from './FilterSheet';
 import { MapOverlayContext } from './MapOverlays';
 import { MapPanel } from './MapPanel';
 import { MapToolbar } from './MapToolbar';
@@ -23,8 +26,12 @@ export function MapScreen({ navigation, route }: Readonly<TabScreenProps<'Map'>>
   const { location, filters, mapVenues, selection } = map;
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const bottomPadding = useBottomPadding();
+  const topInset = useSafeAreaInsets().top;
+  const boxShadow = useFloatingShadow();
+  const isCompact = useIsCompactLayout();
   const hasLocationNotice = map.isWaitingForUser && !location.fix && location.status !== 'checking';
-  useBackPress(selection !== undefined || hasLocationNotice, map.clearSelection);
+  const hasPanel = selection !== undefined || hasLocationNotice;
+  useBackPress(hasPanel, map.clearSelection);
 
   const openVenue = (venueId: string): void => navigation.navigate('Venue', { venueId });
 
@@ -44,7 +51,7 @@ export function MapScreen({ navigation, route }: Readonly<TabScreenProps<'Map'>>
         flex={1}
         gap="$sm"
         paddingHorizontal="$lg"
-        paddingTop={useSafeAreaInsets().top + spacing.sm}
+        paddingTop={topInset + spacing.sm}
         paddingBottom={bottomPadding + spacing.lg}
         pointerEvents="box-none"
       >
@@ -54,7 +61,9 @@ export function MapScreen({ navigation, route }: Readonly<TabScreenProps<'Map'>>
           onFiltersPress={() => setIsFilterSheetOpen(true)}
           onFiltersClear={() => map.setFilters(NO_FILTERS)}
         />
-        <LastUpdatedLabel alignSelf="flex-start" />
+        {!(hasPanel && isCompact) && (
+          <LastUpdatedLabel alignSelf="flex-start" backgroundColor="$card" boxShadow={boxShadow} />
+        )}
         <XStack marginTop="auto" alignSelf="flex-end">
           <IconButton
             icon={location.fix ? 'my-location' : 'location-searching'}
@@ -89,14 +98,16 @@ export function MapScreen({ navigation, route }: Readonly<TabScreenProps<'Map'>>
         onChange={map.setFilters}
         onClose={() => setIsFilterSheetOpen(false)}
       />
-      <ClusterSheet
-        venues={map.listedVenues}
-        onClose={map.clearSelection}
-        onVenuePress={(venueId) => {
-          map.clearSelection();
-          openVenue(venueId);
-        }}
-      />
+      {map.listedVenues.length > 0 && (
+        <ClusterSheet
+          venues={map.listedVenues}
+          onClose={map.clearSelection}
+          onVenuePress={(venueId) => {
+            map.clearSelection();
+            openVenue(venueId);
+          }}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { sizes } from '@rambla/tokens';
-import { Banner, IconButton, Text, XStack, YStack } from '@/components/ui';
+import { Banner, IconButton, XStack } from '@/components/ui';
 import { useContent } from '@/hooks/useContent';
-import type { MapFilters, MapVenue } from '@/hooks/useMapVenues';
+import { countActiveFilters, type MapFilters, type MapVenue } from '@/hooks/useMapVenues';
 import { commonStrings } from '@/i18n/common.strings';
 import { mapStrings } from '@/i18n/map.strings';
-import { formatVenueCount } from '@/i18n/venue.strings';
-import { useFloatingShadow } from '@/theme';
 import { MapPanel } from './MapPanel';
+import { VenueCountPill } from './VenueCountPill';
 
 interface MapToolbarProps {
   mapVenues: readonly MapVenue[];
@@ -22,9 +21,7 @@ export function MapToolbar({
   onFiltersPress,
   onFiltersClear,
 }: Readonly<MapToolbarProps>): ReactElement {
-  const boxShadow = useFloatingShadow();
-  const openCount = mapVenues.filter(({ status }) => status === 'open').length;
-  const filterCount = filters.categories.length + Number(filters.isOpenNow);
+  const filterCount = countActiveFilters(filters);
   const contentStatus = useContent((state) => state.status);
   const refreshContent = useContent((state) => state.refresh);
 
@@ -46,27 +43,7 @@ export function MapToolbar({
   return (
     <>
       <XStack gap="$md" justifyContent="space-between" pointerEvents="box-none">
-        <YStack
-          flexShrink={1}
-          justifyContent="center"
-          minHeight="$control"
-          paddingHorizontal={20}
-          paddingVertical="$xs"
-          borderRadius="$dialog"
-          backgroundColor="$card"
-          boxShadow={boxShadow}
-        >
-          <Text weight="bold" role="heading" maxFontSizeMultiplier={1.4}>
-            {formatVenueCount(mapVenues.length)}
-            <Text
-              weight="bold"
-              color={openCount > 0 ? 'open' : 'muted'}
-              maxFontSizeMultiplier={1.4}
-            >
-              {` · ${mapStrings.getOpenCount(openCount)}`}
-            </Text>
-          </Text>
-        </YStack>
+        <VenueCountPill mapVenues={mapVenues} />
         <IconButton
           icon="tune"
           size={sizes.control}

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { getDistanceMeters, type Coordinates, type Venue } from '@rambla/core';
+import type { Coordinates, Venue } from '@rambla/core';
 import { Button, IconButton, XStack, YStack } from '@/components/ui';
 import { VenueRow } from '@/components/venue/VenueRow';
-import { useVenueIdsWithOffers } from '@/hooks/useVenueIdsWithOffers';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { useVenueRowDetails } from '@/hooks/useVenueRowDetails';
 import { commonStrings } from '@/i18n/common.strings';
 import { mapStrings } from '@/i18n/map.strings';
 import { venueStrings } from '@/i18n/venue.strings';
@@ -23,14 +24,11 @@ export function VenueCard({
   onDirectionsPress,
   onClose,
 }: Readonly<VenueCardProps>): ReactElement {
+  const getRowDetails = useVenueRowDetails(userPosition);
+  const isCompact = useIsCompactLayout();
   return (
     <YStack paddingTop="$xs" paddingBottom="$lg" testID="map-venue-card">
-      <VenueRow
-        venue={venue}
-        distanceMeters={userPosition ? getDistanceMeters(userPosition, venue) : undefined}
-        hasOffer={useVenueIdsWithOffers().has(venue.id)}
-        onPress={onDetailsPress}
-      />
+      <VenueRow venue={venue} onPress={onDetailsPress} {...getRowDetails(venue)} />
       <XStack flexWrap="wrap" gap="$sm" paddingHorizontal="$lg">
         <Button
           label={venueStrings.directions}
@@ -39,13 +37,15 @@ export function VenueCard({
           style={styles.action}
           onPress={() => onDirectionsPress(venue.id)}
         />
-        <Button
-          label={mapStrings.details}
-          variant="soft"
-          size="medium"
-          style={styles.action}
-          onPress={() => onDetailsPress(venue.id)}
-        />
+        {!isCompact && (
+          <Button
+            label={mapStrings.details}
+            variant="soft"
+            size="medium"
+            style={styles.action}
+            onPress={() => onDetailsPress(venue.id)}
+          />
+        )}
         <IconButton
           icon="close"
           fill="soft"

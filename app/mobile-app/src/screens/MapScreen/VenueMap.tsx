@@ -1,10 +1,10 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Venue } from '@rambla/core';
 import { getZoomToFit, toLatLng, type CameraTarget } from '@/components/map/camera';
 import { CityMap } from '@/components/map/CityMap';
 import { useServices } from '@/hooks/useAppContext';
-import type { MapVenue } from '@/hooks/useMapVenues';
+import { countOpenVenues, type MapVenue } from '@/hooks/useMapVenues';
 import { mapStrings } from '@/i18n/map.strings';
 import type { MapClustering } from '@/services/map.types';
 import { useScheme } from '@/theme';
@@ -13,6 +13,7 @@ import { MapOverlays } from './MapOverlays';
 import { markerImages } from './markerImages';
 
 const CLUSTER_RADIUS = 44;
+const NO_VENUES: readonly MapVenue[] = [];
 
 interface VenueMapProps {
   mapVenues: readonly MapVenue[];
@@ -25,13 +26,15 @@ interface VenueMapProps {
 
 /** Every callback must be stable, or each render rebuilds the cluster index. */
 export const VenueMap = memo(function VenueMap({
-  mapVenues,
+  mapVenues: latestMapVenues,
   target,
   creditInset,
   onVenuePress,
   onClusterPress,
   onMapPress,
 }: Readonly<VenueMapProps>): ReactElement {
+  // The screen's first frame and a filter chip don't wait for a marker per venue to be created.
+  const mapVenues = useDeferredValue(latestMapVenues, NO_VENUES);
   const { city, map } = useServices();
   const { Marker } = map;
   const minZoom = getZoomToFit(city.bounds, useWindowDimensions());
@@ -62,7 +65,7 @@ export const VenueMap = memo(function VenueMap({
       radius: CLUSTER_RADIUS,
       renderCluster({ coordinate, markerIds }) {
         const members = markerIds.flatMap((id) => mapVenuesById.get(id) ?? []);
-        const openCount = members.filter(({ status }) => status === 'open').length;
+        const openCount = countOpenVenues(members);
         return (
           <ClusterMarker
             key={`${markerIds[0]}-${markerIds.length}-${openCount}`}

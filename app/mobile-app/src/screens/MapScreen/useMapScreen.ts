@@ -1,9 +1,8 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { getBounds, getDistanceMeters, type Venue } from '@rambla/core';
 import type { CameraTarget } from '@/components/map/camera';
 import { useLocation, type UserLocation } from '@/hooks/useLocation';
-import { useMapVenues, type MapFilters, type MapVenue } from '@/hooks/useMapVenues';
-import { NO_FILTERS } from './FilterSheet';
+import { NO_FILTERS, useMapVenues, type MapFilters, type MapVenue } from '@/hooks/useMapVenues';
 import { BUILDING_ZOOM, STREET_ZOOM, useMapTarget } from './useMapTarget';
 
 /** Venues this close together can still be one cluster at the highest zoom. */
@@ -40,6 +39,11 @@ export function useMapScreen(
   const [selectedVenueId, setSelectedVenueId] = useState<string>();
   const [listedVenues, setListedVenues] = useState<Venue[]>([]);
   const mapVenues = useMapVenues(filters);
+  const selection = useMemo(
+    () =>
+      selectedVenueId ? mapVenues.find(({ venue }) => venue.id === selectedVenueId) : undefined,
+    [mapVenues, selectedVenueId],
+  );
   const { target, showPoints, uncoverPoint, showUser, isWaitingForUser, stopWaitingForUser } =
     useMapTarget(location.fix);
 
@@ -85,7 +89,7 @@ export function useMapScreen(
     filters,
     setFilters,
     mapVenues,
-    selection: mapVenues.find(({ venue }) => venue.id === selectedVenueId),
+    selection,
     listedVenues,
     target,
     isWaitingForUser,

@@ -5,6 +5,7 @@ import { spacing } from '@rambla/tokens';
 import { ExpiryBadge } from '@/components/offer/ExpiryBadge';
 import { Ticket } from '@/components/offer/Ticket';
 import { Text, XStack, YStack } from '@/components/ui';
+import { ArtworkBackdrop } from '@/components/venue/ArtworkBackdrop';
 import { VenueArtwork } from '@/components/venue/VenueArtwork';
 import { useServices } from '@/hooks/useAppContext';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
@@ -34,8 +35,8 @@ export function OfferTicket({ offer, venue }: Readonly<OfferListing>): ReactElem
   );
   return (
     <Ticket stub={stub}>
-      <VenueArtwork venue={venue} size={132} style={styles.cover} />
-      <Text variant="heading" role="heading" aria-level={2} maxFontSizeMultiplier={1.4}>
+      <VenueArtwork venue={venue} size={132} backdrop={<ArtworkBackdrop />} style={styles.cover} />
+      <Text variant="heading" role="heading" aria-level={2}>
         {offer.title}
       </Text>
       <ExpiryBadge expiry={expiry} />

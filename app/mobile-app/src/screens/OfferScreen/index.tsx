@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { getDistanceMeters } from '@rambla/core';
 import { ContentGate } from '@/components/content/ContentGate';
+import { LastUpdatedLabel } from '@/components/content/LastUpdatedLabel';
 import { OfferListSkeleton } from '@/components/offer/OfferListSkeleton';
 import {
   Button,
@@ -80,6 +81,7 @@ export function OfferScreen({
       testID="offer-screen"
     >
       <ScreenScrollView>
+        <LastUpdatedLabel />
         <Reveal>
           <OfferTicket {...listing} />
         </Reveal>

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 import {
   formatDistance,
@@ -11,7 +11,15 @@ import { spacing } from '@rambla/tokens';
 import { LastUpdatedLabel } from '@/components/content/LastUpdatedLabel';
 import { LocationNotice } from '@/components/location/LocationNotice';
 import { OfferCard } from '@/components/offer/OfferCard';
-import { Button, EmptyState, Reveal, Text, useBottomPadding, YStack } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  Reveal,
+  ScreenScrollView,
+  Text,
+  useBottomPadding,
+  YStack,
+} from '@/components/ui';
 import { useContentRefresh } from '@/hooks/useContentRefresh';
 import { useLocation } from '@/hooks/useLocation';
 import { useOfferListings } from '@/hooks/useOfferListings';
@@ -19,6 +27,8 @@ import { useLockableSortOrigin } from '@/hooks/useLockableSortOrigin';
 import { useScrollToTopRef } from '@/hooks/useScrollToTopRef';
 import { offersStrings as strings } from '@/i18n/offers.strings';
 import { illustrations } from '@/theme/illustrations';
+
+const FLOATING_BUTTON_MAX_FONT_SCALE = 1.3;
 
 interface OfferListProps {
   heading: ReactElement;
@@ -48,20 +58,34 @@ export function OfferList({
     listRef.current?.scrollToOffset({ offset: 0 });
   }
 
+  if (listings.length === 0) {
+    return (
+      <ScreenScrollView
+        refreshControl={<RefreshControl refreshing={refreshing} onRefresh={onRefresh} />}
+        contentContainerStyle={styles.emptyContent}
+      >
+        {heading}
+        <LastUpdatedLabel />
+        <EmptyState
+          illustration={illustrations.ticket}
+          title={strings.emptyTitle}
+          message={strings.emptyMessage}
+          action={{ label: strings.emptyAction, onPress: onExplorePress }}
+        />
+      </ScreenScrollView>
+    );
+  }
+
   const unlocatedOrder =
     location.status === 'searching' ? strings.findingYou : strings.alphabetical;
   const header = (
     <YStack gap="$md" paddingBottom="$md">
       {heading}
       <LastUpdatedLabel />
-      {listings.length > 0 && (
-        <>
-          <LocationNotice location={location} purpose="offers" />
-          <Text variant="meta" color="muted">
-            {`${strings.getCount(listings.length)} · ${origin ? strings.nearestFirst : unlocatedOrder}`}
-          </Text>
-        </>
-      )}
+      <LocationNotice location={location} purpose="offers" />
+      <Text variant="meta" color="muted">
+        {`${strings.getCount(listings.length)} · ${origin ? strings.nearestFirst : unlocatedOrder}`}
+      </Text>
     </YStack>
   );
 
@@ -83,14 +107,6 @@ export function OfferList({
           </View>
         )}
         ListHeaderComponent={header}
-        ListEmptyComponent={
-          <EmptyState
-            illustration={illustrations.ticket}
-            title={strings.emptyTitle}
-            message={strings.emptyMessage}
-            action={{ label: strings.emptyAction, onPress: onExplorePress }}
-          />
-        }
         // By default FlashList follows the first visible row to its new index after a sort.
         maintainVisibleContentPosition={{ disabled: true }}
         onScroll={lockOrigin}
@@ -108,6 +124,7 @@ export function OfferList({
             label={strings.sortAgain}
             icon="near-me"
             size="medium"
+            maxFontScale={FLOATING_BUTTON_MAX_FONT_SCALE}
             onPress={resetSortOrigin}
           />
         </Reveal>
@@ -117,6 +134,7 @@ export function OfferList({
 }
 
 const styles = StyleSheet.create({
+  emptyContent: { paddingTop: spacing.lg },
   item: { paddingBottom: spacing.md },
   sortAgain: { position: 'absolute', alignSelf: 'center', maxWidth: '90%' },
 });

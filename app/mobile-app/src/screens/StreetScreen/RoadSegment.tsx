@@ -54,7 +54,7 @@ export const RoadSegment = memo(function RoadSegment({
 
 const styles = StyleSheet.create({
   segment: {
-    width: 46,
+    width: 50,
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingVertical: 6,

@@ -1,50 +1,58 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { getDistricts, getVenueStatus, type Venue } from '@rambla/core';
 import { LastUpdatedLabel } from '@/components/content/LastUpdatedLabel';
 import { Card, PageHeading, ProgressBar, Text, XStack, YStack } from '@/components/ui';
 import { useCityTime } from '@/hooks/useCityTime';
-import { streetStrings } from '@/i18n/explore.strings';
+import { streetStrings } from '@/i18n/street.strings';
+import { formatVenueCount } from '@/i18n/venue.strings';
+
+function OpenShareCard({ venues }: Readonly<{ venues: readonly Venue[] }>): ReactElement {
+  const cityTime = useCityTime();
+  const statuses = venues.map((venue) => getVenueStatus(venue, cityTime));
+  const openCount = statuses.filter((status) => status === 'open').length;
+  const unknownCount = statuses.filter((status) => status === 'unknown').length;
+  // Without any hours, "0 of 12 open" would claim that the street is closed.
+  const hasHours = unknownCount < venues.length;
+  const title = hasHours
+    ? streetStrings.getOpenSummary(openCount, venues.length)
+    : formatVenueCount(venues.length);
+  return (
+    <Card gap="$md">
+      <XStack flexWrap="wrap" alignItems="baseline" justifyContent="space-between" columnGap="$md">
+        <Text variant="title">{title}</Text>
+        {unknownCount > 0 && (
+          <Text variant="meta" color="muted">
+            {hasHours ? streetStrings.getUnknownSummary(unknownCount) : streetStrings.noHours}
+          </Text>
+        )}
+      </XStack>
+      {hasHours && (
+        <ProgressBar accessibilityLabel={title} fraction={openCount / venues.length} color="open" />
+      )}
+    </Card>
+  );
+}
 
 interface StreetSummaryProps {
   street: string;
   venues: readonly Venue[];
 }
 
-export function StreetSummary({ street, venues }: Readonly<StreetSummaryProps>): ReactElement {
-  const cityTime = useCityTime();
-  const statuses = venues.map((venue) => getVenueStatus(venue, cityTime));
-  const openCount = statuses.filter((status) => status === 'open').length;
-  const unknownCount = statuses.filter((status) => status === 'unknown').length;
-  const openSummary = streetStrings.getOpenSummary(openCount, venues.length);
+/** Memoised, because its list renders on every position fix. */
+export const StreetSummary = memo(function StreetSummary({
+  street,
+  venues,
+}: Readonly<StreetSummaryProps>): ReactElement {
   return (
     <YStack gap="$md" paddingHorizontal="$lg" paddingTop="$xs" paddingBottom="$lg">
       <YStack gap={2}>
         <PageHeading title={street} />
         <Text color="muted" weight="medium">
-          {getDistricts(venues).join(' · ')}
+          {getDistricts(venues).join(', ')}
         </Text>
       </YStack>
       <LastUpdatedLabel />
-      <Card gap="$md">
-        <XStack
-          flexWrap="wrap"
-          alignItems="baseline"
-          justifyContent="space-between"
-          columnGap="$md"
-        >
-          <Text variant="title">{openSummary}</Text>
-          {unknownCount > 0 && (
-            <Text variant="meta" color="muted">
-              {streetStrings.getUnknownSummary(unknownCount)}
-            </Text>
-          )}
-        </XStack>
-        <ProgressBar
-          accessibilityLabel={openSummary}
-          fraction={openCount / venues.length}
-          color="open"
-        />
-      </Card>
+      <OpenShareCard venues={venues} />
     </YStack>
   );
-}
+});

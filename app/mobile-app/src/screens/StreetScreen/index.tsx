@@ -5,7 +5,7 @@ import { ContentGate } from '@/components/content/ContentGate';
 import { EmptyState, Screen, ScreenScrollView } from '@/components/ui';
 import { useContent } from '@/hooks/useContent';
 import { useScrollThreshold } from '@/hooks/useScrollThreshold';
-import { streetStrings } from '@/i18n/explore.strings';
+import { streetStrings } from '@/i18n/street.strings';
 import type { RootScreenProps } from '@/navigation/routes.types';
 import { illustrations } from '@/theme/illustrations';
 import { StreetVenueList } from './StreetVenueList';
@@ -25,6 +25,7 @@ export function StreetScreen({
   return (
     <Screen
       title={isHeadingHidden ? street : undefined}
+      titleLineCount={1}
       onBack={navigation.goBack}
       testID="street-screen"
     >

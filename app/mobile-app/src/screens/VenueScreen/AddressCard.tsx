@@ -1,10 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatStreetAddress, type Venue } from '@rambla/core';
+import { radii, spacing } from '@rambla/tokens';
 import { RouteMap } from '@/components/map/RouteMap';
-import { Card, Divider, ListRow, Touchable } from '@/components/ui';
+import { Card, Deferred, Divider, Icon, ListRow, Touchable } from '@/components/ui';
 import { ThreeWordRow } from '@/components/venue/ThreeWordRow';
 import { venueStrings } from '@/i18n/venue.strings';
+import { useColors, useFloatingShadow } from '@/theme';
 
 const LocationMap = memo(function LocationMap({ venue }: Readonly<{ venue: Venue }>): ReactElement {
   return (
@@ -29,16 +31,22 @@ export function AddressCard({
   onStreetPress,
 }: Readonly<AddressCardProps>): ReactElement {
   const { threeWordAddress } = venue;
+  const { card } = useColors();
+  const boxShadow = useFloatingShadow();
   return (
     <Card padding={0} overflow="hidden">
       <View style={styles.map}>
-        <LocationMap venue={venue} />
+        <Deferred>
+          <LocationMap venue={venue} />
+        </Deferred>
         <Touchable
           accessibilityLabel={venueStrings.showOnMap}
           onPress={onMapPress}
           style={StyleSheet.absoluteFill}
         >
-          {null}
+          <View style={[styles.expandIcon, { backgroundColor: card, boxShadow }]}>
+            <Icon name="open-in-full" size={16} color="accent" />
+          </View>
         </Touchable>
       </View>
       <ListRow
@@ -58,4 +66,12 @@ export function AddressCard({
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 140, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  map: { height: 140, overflow: 'hidden' },
+  expandIcon: {
+    alignSelf: 'flex-end',
+    margin: spacing.md,
+    padding: spacing.sm,
+    borderRadius: radii.pill,
+  },
+});

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { sizes } from '@rambla/tokens';
 import { FavouriteButton } from '@/components/account/FavouriteButton';
 import { AddToItinerarySheet } from '@/components/itinerary/AddToItinerarySheet';
-import { Button, IconButton, XStack } from '@/components/ui';
+import { Button, FOOTER_MAX_FONT_SCALE, IconButton, XStack } from '@/components/ui';
 import { venueStrings } from '@/i18n/venue.strings';
 
 const MIN_WIDTH_FOR_BOTH_LABELS = 385;
@@ -40,6 +40,7 @@ export function VenueActions({
       <Button
         label={venueStrings.directions}
         icon="directions-walk"
+        maxFontScale={FOOTER_MAX_FONT_SCALE}
         onPress={onDirectionsPress}
         style={styles.directions}
       />

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Venue } from '@rambla/core';
-import { radii, sizes, spacing } from '@rambla/tokens';
+import { radii } from '@rambla/tokens';
 import { LastUpdatedLabel } from '@/components/content/LastUpdatedLabel';
 import { VenueOffers } from '@/components/offer/VenueOffers';
-import { IconButton, Reveal, Screen, YStack } from '@/components/ui';
+import { Deferred, HEADER_HEIGHT, IconButton, Reveal, Screen, YStack } from '@/components/ui';
 import { ArtworkBackdrop } from '@/components/venue/ArtworkBackdrop';
 import { VenueArtwork } from '@/components/venue/VenueArtwork';
 import { useScrollThreshold } from '@/hooks/useScrollThreshold';
@@ -20,7 +20,6 @@ import { WeeklyHoursCard } from './WeeklyHoursCard';
 
 const COVER_HEIGHT = 232;
 const ARTWORK_SIZE = 196;
-const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 
 interface VenueDetailProps extends Pick<RootScreenProps<'Venue'>, 'navigation'> {
   venue: Venue;
@@ -38,6 +37,7 @@ export function VenueDetail({ venue, navigation }: Readonly<VenueDetailProps>): 
     <Screen
       isEdgeToEdge
       title={isCoverHidden ? venue.name : undefined}
+      titleLineCount={1}
       onBack={navigation.goBack}
       headerActions={
         <IconButton
@@ -78,12 +78,14 @@ export function VenueDetail({ venue, navigation }: Readonly<VenueDetailProps>): 
             onMapPress={() => navigation.popTo('Tabs', { screen: 'Map', params: { venueId } })}
             onStreetPress={() => navigation.navigate('Street', { street: venue.street })}
           />
-          <VenueOffers
-            venueId={venueId}
-            onOfferPress={(offerId) => navigation.navigate('Offer', { offerId })}
-          />
-          <WeeklyHoursCard venue={venue} />
-          <LastUpdatedLabel />
+          <Deferred>
+            <VenueOffers
+              venueId={venueId}
+              onOfferPress={(offerId) => navigation.navigate('Offer', { offerId })}
+            />
+            <WeeklyHoursCard venue={venue} />
+            <LastUpdatedLabel />
+          </Deferred>
         </YStack>
       </ScrollView>
       {isCoverHidden && (

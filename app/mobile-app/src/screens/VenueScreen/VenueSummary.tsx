@@ -15,9 +15,10 @@ import { useCityTime } from '@/hooks/useCityTime';
 import { useLocation } from '@/hooks/useLocation';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useStatusText } from '@/hooks/useStatusText';
+import { useVenueIdsWithOffers } from '@/hooks/useVenueIdsWithOffers';
 import { formatDayPeriods, joinStatusText } from '@/i18n/status.strings';
 import { venueStrings } from '@/i18n/venue.strings';
-import { createPhoneUrl } from './createPhoneUrl';
+import { createPhoneUrl, findFirstPhoneNumber } from './phoneNumber';
 
 const STATUS_ICONS = {
   open: 'check-circle',
@@ -29,9 +30,10 @@ export function VenueSummary({ venue }: Readonly<{ venue: Venue }>): ReactElemen
   const { fix } = useLocation();
   const cityTime = useCityTime();
   const statusText = useStatusText(venue);
+  const hasOffer = useVenueIdsWithOffers().has(venue.id);
   const openUrl = useOpenUrl();
-  const { phone, websiteUrl } = venue;
-  const phoneUrl = phone && createPhoneUrl(phone);
+  const { websiteUrl } = venue;
+  const phone = venue.phone && findFirstPhoneNumber(venue.phone);
   const todayPeriods = getOverrideStatus(venue, cityTime.date)
     ? []
     : getDayPeriods(venue.openingHours, cityTime.day);
@@ -41,26 +43,27 @@ export function VenueSummary({ venue }: Readonly<{ venue: Venue }>): ReactElemen
   return (
     <YStack gap="$md">
       <YStack gap={2}>
-        <Text variant="heading" role="heading" maxFontSizeMultiplier={1.4}>
+        <Text variant="heading" role="heading">
           {venue.name}
         </Text>
         <Text color="muted" weight="medium">
           {[...facts].join(' · ')}
         </Text>
       </YStack>
-      <XStack flexWrap="wrap" columnGap="$md" rowGap="$sm" testID="venue-status">
+      <XStack flexWrap="wrap" gap="$sm" testID="venue-status">
         <Badge
           label={joinStatusText(statusText)}
           tone={statusText.status}
           icon={STATUS_ICONS[statusText.status]}
         />
+        {hasOffer && <Badge label={venueStrings.offer} tone="reward" icon="local-offer" />}
         {todayPeriods.some((period) => !isAllDayPeriod(period)) && (
           <Text variant="meta" color="muted">
             {`${venueStrings.today} ${formatDayPeriods(todayPeriods).join(', ')}`}
           </Text>
         )}
       </XStack>
-      {websiteUrl || phoneUrl ? (
+      {websiteUrl || phone ? (
         <XStack flexWrap="wrap" gap="$sm" paddingTop="$xs">
           {websiteUrl ? (
             <Button
@@ -72,14 +75,14 @@ export function VenueSummary({ venue }: Readonly<{ venue: Venue }>): ReactElemen
               style={styles.contact}
             />
           ) : null}
-          {phoneUrl ? (
+          {phone ? (
             <Button
               label={phone}
               accessibilityLabel={venueStrings.getCallLabel(phone)}
               icon="call"
               variant="soft"
               size="medium"
-              onPress={() => openUrl(phoneUrl)}
+              onPress={() => openUrl(createPhoneUrl(phone))}
               style={styles.contact}
             />
           ) : null}

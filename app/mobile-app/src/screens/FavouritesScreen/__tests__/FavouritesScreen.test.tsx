@@ -1,5 +1,9 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { createDailyHours, createVenue } from '@rambla/dev/src/testing/contentFixtures';
+import {
+  createDailyHours,
+  createOffer,
+  createVenue,
+} from '@rambla/dev/src/testing/contentFixtures';
 import {
   addFavourites,
   createAccountTestApi,
@@ -13,6 +17,7 @@ const content = {
     createVenue({ id: 'a', name: 'Venue A', openingHours: createDailyHours('09:00', '17:00') }),
     createVenue({ id: 'b', name: 'Venue B' }),
   ],
+  offers: [createOffer({ venueId: 'b' })],
 };
 
 async function renderFavourites(...venueIds: string[]) {
@@ -37,6 +42,11 @@ describe('Favourites', () => {
   it('counts the open venues', async () => {
     await renderFavourites('a', 'b');
     expect(screen.getByText('2 places · 1 open now')).toBeOnTheScreen();
+  });
+
+  it('marks a venue that has an offer', async () => {
+    await renderFavourites('b');
+    expect(screen.getByRole('button', { name: /^Venue B,.*Offer$/ })).toBeOnTheScreen();
   });
 
   it('restores a removed favourite to its position with Undo', async () => {

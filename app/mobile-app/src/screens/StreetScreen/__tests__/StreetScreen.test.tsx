@@ -34,6 +34,12 @@ describe('StreetScreen', () => {
     expect(screen.getByText('0 of 3 open now')).toBeOnTheScreen();
   });
 
+  it('gives no open count when no venue has hours', async () => {
+    await renderApp({ content, path: 'streets/Sarandí' });
+    expect(screen.getByText('No opening hours listed')).toBeOnTheScreen();
+    expect(screen.queryByText(/open now/)).toBeNull();
+  });
+
   it('opens the pressed venue', async () => {
     await renderApp({ content, path: 'streets/Colonia' });
     fireEvent.press(screen.getByRole('button', { name: /^Ten,/ }));
