@@ -35,9 +35,9 @@ describe('the routes under /admin/api', () => {
   it('are enumerated from nested routers too', () => {
     expect(listGuardedRoutes()).toEqual(
       expect.arrayContaining([
-        { method: 'put', path: '/admin/api/venues/1' },
+        { method: 'put', path: '/admin/api/venues/:id' },
         { method: 'post', path: '/admin/api/import' },
-        { method: 'delete', path: '/admin/api/editors/1' },
+        { method: 'delete', path: '/admin/api/editors/:id' },
       ]),
     );
   });

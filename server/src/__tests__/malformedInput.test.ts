@@ -1,150 +1,161 @@
-import { randomUUID } from 'node:crypto';
-import type { ContentKind } from '@rambla/core';
-import { createSampleContent } from '@rambla/dev/src/samples/createSampleContent';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { writeRecord } from '../modules/content/writeContent';
-import {
-  createFavouriteChange,
-  createItinerary,
-  createItineraryChange,
-  createProgress,
-} from './support/accountFixtures';
 import { listRoutes } from './support/listRoutes';
-import { corruptValue, createNestedJson, malformedValue } from './support/malformedValues';
+import {
+  corruptFile,
+  createNestedJson,
+  listFieldPaths,
+  malformedValue,
+  replaceField,
+  toText,
+} from './support/malformedValues';
 import { setUpPostgresApi } from './support/setUpPostgresApi';
-import { PASSWORD, type Headers, type Method } from './support/TestApi';
+import type { Headers, Method } from './support/TestApi';
+import { seedValidRequests, VALID_REQUESTS, type RequestInput } from './support/validRequests';
 
 const SEED = 20270110;
-const email = 'someone@example.com';
-const content = createSampleContent(new Date());
-const venue = content.venues[0]!;
-
-function createSaveBodies(kind: ContentKind) {
-  const data = kind === 'offers' ? { ...content.offers[0], venueId: venue.id } : content[kind][0];
-  const draftStates = kind === 'trails' || kind === 'hunts' ? [false, true] : [false];
-  return draftStates.map(
-    (isDraft) => ['put', `/admin/api/${kind}/NEW_ID`, { baseRevision: 0, isDraft, data }] as const,
-  );
-}
-
-/** Bodies that pass validation, so that a corrupted field reaches the code behind it. */
-const VALID_REQUESTS = [
-  ['post', '/auth/email-link', { email }],
-  ['post', '/auth/verify', { email, code: '12345678', password: PASSWORD, displayName: 'A' }],
-  ['post', '/auth/password', { email, password: PASSWORD }],
-  ['put', '/me/favourites', { changes: [createFavouriteChange('a')] }],
-  ['put', '/me/itineraries', { changes: [createItineraryChange(createItinerary())] }],
-  ['put', '/me/progress', createProgress(['a'])],
-  ['post', '/delete-account/confirm', { email, code: '12345678' }],
-  ['post', '/admin/api/session', { email, password: PASSWORD }],
-  ['post', '/admin/api/password', { token: 'a', password: PASSWORD }],
-  ['post', '/admin/api/editors', { email }],
-  [
-    'post',
-    '/admin/api/walks',
-    { points: content.venues.slice(0, 2).map(({ lat, lng }) => ({ lat, lng })) },
-  ],
-  ['post', '/admin/api/history/restore', { kind: 'venues', id: venue.id }],
-  ...(['venues', 'offers', 'trails', 'hunts'] as const).flatMap(createSaveBodies),
-] as const;
-
-const QUERY_NAMES =
-  'since email search district page sort kind beforeVersion version afterRevision format fileName';
+const JSON_TYPE = 'application/json';
+const FORM_TYPE = 'application/x-www-form-urlencoded';
+const FILE_TYPE = 'application/octet-stream';
 const SESSION_ENDING_ROUTES = ['post /auth/signout', 'delete /me', 'delete /admin/api/session'];
+
+/** Every field gets these, and then generated values. */
+const VALUES_FOR_EVERY_FIELD = ['a\u0000b', '\ud800', 2 ** 53 - 1, { toString: null }];
+const GENERATED_VALUE_COUNT = 4;
+
+const MALFORMED_BODIES: Body[] = [
+  { contentType: JSON_TYPE, content: '{"email":' },
+  { contentType: JSON_TYPE, content: createNestedJson(100_000) },
+  { contentType: `${JSON_TYPE}; charset=none`, content: '{}' },
+  { contentType: FILE_TYPE, content: 'PK\u0003\u0004\u0000' },
+  { contentType: FORM_TYPE, content: 'email=%ZZ&email=%00&code[a]=1' },
+];
+const MALFORMED_ESCAPES = ['%ZZ', '%ED%A0%80'];
+
+interface Body {
+  contentType: string;
+  content: string | Buffer;
+}
 
 const getApi = setUpPostgresApi();
 
+let headers: Headers;
+
 /** A user's and an editor's credentials at once, so that every route gets past its guard. */
-async function createHeaders(): Promise<Headers> {
+async function signIn() {
   const { token } = await getApi().signIn();
-  const { headers } = await getApi().signInEditor();
-  return { ...headers, Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' };
+  headers = { ...(await getApi().signInEditor()).headers, Authorization: `Bearer ${token}` };
 }
 
-async function expectNoServerError(method: Method, path: string, body: string, headers: Headers) {
-  const { status } = await getApi().send(
-    method,
-    path.replace('NEW_ID', randomUUID()),
-    body,
-    headers,
-  );
-  const errorLine = getApi().logLines.findLast((line) => line.includes('"err"'));
-  expect(status, `${method} ${path.slice(0, 200)} ${errorLine}`).toBeLessThan(500);
-}
-
-async function forEachRoute(
-  check: (method: Method, path: string, headers: Headers) => Promise<void>,
-) {
-  let headers = await createHeaders();
-  for (const { method, path } of listRoutes(getApi().app)) {
-    await check(method, path, headers);
-    if (SESSION_ENDING_ROUTES.includes(`${method} ${path}`)) headers = await createHeaders();
-  }
-}
-
-beforeAll(() =>
-  writeRecord(getApi().pool, email, {
-    action: 'save',
-    kind: 'venues',
-    id: venue.id,
-    baseRevision: 0,
-    data: venue,
-  }),
-);
-
-describe.each(VALID_REQUESTS)('%s %s (%#)', (method, path, validBody) => {
-  it('has no server error for a corrupted field', async () => {
-    const headers = await createHeaders();
-    await fc.assert(
-      fc.asyncProperty(corruptValue(validBody), async (body) => {
-        await getApi().pool.query('DELETE FROM rate_limits');
-        await expectNoServerError(method, path, JSON.stringify(body), headers);
-      }),
-      { seed: SEED, numRuns: 60 },
-    );
-  });
-
-  it('has no server error for a deeply nested extra field', async () => {
-    const json = JSON.stringify(validBody).replaceAll('{', `{"extra":NESTED,`);
-    const body = json.replace(/NESTED/g, createNestedJson(10_000));
-    await expectNoServerError(method, path, body, await createHeaders());
-  });
+beforeAll(async () => {
+  await seedValidRequests(getApi());
+  await signIn();
 });
 
-describe('every route', () => {
-  it('has no server error for an arbitrary JSON body', () =>
-    forEachRoute((method, path, headers) =>
+/** An array becomes a repeated name. */
+function encodeFields(fields: Record<string, unknown> = {}): string {
+  const pairs = Object.entries(fields).flatMap(([name, value]) =>
+    (Array.isArray(value) ? [...value, ''] : [value]).map((item) => [name, toText(item)]),
+  );
+  return String(new URLSearchParams(pairs));
+}
+
+function encodeUrl(routePath: string, { params = {}, query }: RequestInput): string {
+  const path = routePath.replace(/:(\w+)/g, (_match, name) =>
+    encodeFields({ '': toText(params[name]) }).slice('='.length),
+  );
+  return `${path}?${encodeFields(query)}`;
+}
+
+function encodeBody({ json, form, file }: RequestInput): Body {
+  if (file) return { contentType: FILE_TYPE, content: file };
+  if (form) return { contentType: FORM_TYPE, content: encodeFields(form) };
+  return { contentType: JSON_TYPE, content: JSON.stringify(json) ?? '' };
+}
+
+it('has a valid request for every route', () => {
+  const routeNames = listRoutes(getApi().app).map(({ method, path }) => `${method} ${path}`);
+
+  expect(Object.keys(VALID_REQUESTS).sort()).toEqual(routeNames.sort());
+});
+
+const cases = Object.entries(VALID_REQUESTS).flatMap(([routeName, requests]) =>
+  [requests].flat().map((request) => [routeName, request] as const),
+);
+
+describe.each(cases)('%s (%#)', (routeName, validRequest) => {
+  const [method, routePath] = routeName.split(' ') as [Method, string];
+  const { expectedStatus = 200, prepareState, file, ...fields } = validRequest;
+  const validUrl = encodeUrl(routePath, validRequest);
+  const validBody = encodeBody(validRequest);
+
+  async function sendRequest(url: string, { contentType, content }: Body) {
+    await getApi().pool.query('DELETE FROM rate_limits');
+    await prepareState?.(getApi());
+    const response = await getApi().send(method, url, content, {
+      ...headers,
+      'Content-Type': contentType,
+    });
+    if (SESSION_ENDING_ROUTES.includes(routeName)) await signIn();
+    return response;
+  }
+
+  async function expectNoServerError(url: string, body: Body) {
+    const { status } = await sendRequest(url, body);
+    const errorLine = getApi().logLines.findLast((line) => line.includes('"err"'));
+    expect(status, `${url.slice(0, 200)} ${errorLine}`).toBeLessThan(500);
+  }
+
+  it('accepts the valid request', async () => {
+    const { status, text } = await sendRequest(validUrl, validBody);
+
+    expect(status, text).toBe(expectedStatus);
+  });
+
+  it('has no server error for a malformed body', async () => {
+    for (const body of MALFORMED_BODIES) await expectNoServerError(validUrl, body);
+  });
+
+  // `params`, `query` and `form` are always objects; a JSON body can be any value.
+  const fieldPaths = listFieldPaths(fields).filter((path) => path.length > 1 || path[0] === 'json');
+  if (fieldPaths.length > 0) {
+    it('has no server error for a malformed value in any field', async () => {
+      for (const [index, fieldPath] of fieldPaths.entries()) {
+        const property = fc.asyncProperty(malformedValue, (value) => {
+          const input = replaceField(validRequest, fieldPath, value);
+          return expectNoServerError(encodeUrl(routePath, input), encodeBody(input));
+        });
+        await fc.assert(property, {
+          seed: SEED + index,
+          examples: VALUES_FOR_EVERY_FIELD.map((value) => [value]),
+          numRuns: VALUES_FOR_EVERY_FIELD.length + GENERATED_VALUE_COUNT,
+        });
+      }
+    });
+  }
+
+  if (fields.json) {
+    it('has no server error for a deeply nested extra field', () => {
+      const extraField = `{"extra":${createNestedJson(10_000)},`;
+      const content = JSON.stringify(fields.json).replaceAll('{', extraField);
+      return expectNoServerError(validUrl, { contentType: JSON_TYPE, content });
+    });
+  }
+
+  if (fields.params ?? fields.query) {
+    it.each(MALFORMED_ESCAPES)('has no server error for %j in its URL', (escape) => {
+      const query = encodeFields(fields.query).replaceAll('=', `=${escape}`);
+      return expectNoServerError(`${routePath.replace(/:\w+/g, escape)}?${query}`, validBody);
+    });
+  }
+
+  if (file) {
+    it('has no server error for a corrupted file', () =>
       fc.assert(
-        fc.asyncProperty(malformedValue, (body) =>
-          expectNoServerError(method, path, JSON.stringify(body), headers),
+        fc.asyncProperty(corruptFile(file), (corruptedFile) =>
+          expectNoServerError(validUrl, encodeBody({ file: corruptedFile })),
         ),
-        { seed: SEED, numRuns: method === 'get' ? 1 : 15 },
-      ),
-    ));
-
-  it.each([
-    ['truncated JSON', '{"email":', 'application/json'],
-    ['deep nesting', createNestedJson(100_000), 'application/json'],
-    ['an unknown charset', '{}', 'application/json; charset=none'],
-    ['binary data', 'PK\u0003\u0004\u0000', 'application/octet-stream'],
-    ['a malformed form', 'email=%ZZ&email=%00&code[a]=1', 'application/x-www-form-urlencoded'],
-  ])('has no server error for %s', (_description, body, contentType) =>
-    forEachRoute((method, path, headers) =>
-      expectNoServerError(method, path, body, { ...headers, 'Content-Type': contentType }),
-    ),
-  );
-
-  it.each(['%00', '%ZZ', '%ED%A0%80', '99999999999999999999', '-1', '1.5', '__proto__'])(
-    'has no server error for %j in its path or query',
-    (value) =>
-      forEachRoute(async (method, path, headers) => {
-        if (path.includes('/1'))
-          await expectNoServerError(method, path.replaceAll('/1', `/${value}`), '{}', headers);
-        if (method !== 'get' && !path.includes('import')) return;
-        for (const name of QUERY_NAMES.split(' ')) {
-          await expectNoServerError(method, `${path}?${name}=${value}`, '{}', headers);
-        }
-      }),
-  );
+        { seed: SEED, numRuns: 40 },
+      ));
+  }
 });

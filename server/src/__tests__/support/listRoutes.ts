@@ -3,7 +3,7 @@ import type { Method } from './TestApi';
 
 interface Route {
   method: Method;
-  /** With `1` in place of each parameter. */
+  /** As declared, such as `/admin/api/venues/:id`. */
   path: string;
 }
 
@@ -13,7 +13,7 @@ type Layer = Router['stack'][number] & { rawPath: string };
 function listRouterRoutes(router: Pick<Router, 'stack'>, prefix: string): Route[] {
   return (router.stack as Layer[]).flatMap((layer) => {
     if (layer.route) {
-      const path = prefix + layer.route.path.replace(/:\w+/g, '1');
+      const path = prefix + layer.route.path;
       const methods = new Set(layer.route.stack.map(({ method }) => method as Method));
       return [...methods].map((method) => ({ method, path }));
     }
