@@ -5,6 +5,7 @@ import { connectToDatabase, type Pool } from '../../database/pool';
 import { createLogger } from '../../logger';
 
 export interface TestDatabase {
+  name: string;
   url: string;
   pool: Pool;
   drop(): Promise<void>;
@@ -12,28 +13,45 @@ export interface TestDatabase {
 
 const logger = createLogger('silent');
 
-async function runOnServer(serverUrl: string, statement: string): Promise<void> {
-  const pool = await connectToDatabase(serverUrl, logger);
+function getServerUrl(): string {
+  return readSettings(databaseSettingsSchema).DATABASE_URL;
+}
+
+async function runOnServer(statement: string): Promise<void> {
+  const pool = await connectToDatabase(getServerUrl(), logger);
   await pool.query(statement).finally(() => pool.end());
 }
 
-/** Creates a database without tables on the server that DATABASE_URL names. */
-export async function createEmptyTestDatabase(): Promise<TestDatabase> {
-  const { DATABASE_URL: serverUrl } = readSettings(databaseSettingsSchema);
+async function createFromTemplate(templateName: string): Promise<TestDatabase> {
   const name = `rambla_test_${randomBytes(8).toString('hex')}`;
-  await runOnServer(serverUrl, `CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
+  await runOnServer(`CREATE DATABASE ${name} TEMPLATE ${templateName} ENCODING 'UTF8'`);
 
   // A URL for a Unix socket may have no host, which the URL class rejects.
-  const url = serverUrl.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
+  const url = getServerUrl().replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
   const pool = await connectToDatabase(url, logger);
   return {
+    name,
     url,
     pool,
     async drop() {
       await pool.end();
-      await runOnServer(serverUrl, `DROP DATABASE ${name} WITH (FORCE)`);
+      await runOnServer(`DROP DATABASE ${name} WITH (FORCE)`);
     },
   };
+}
+
+/** Creates a database without tables on the server that DATABASE_URL names. */
+export function createEmptyTestDatabase(): Promise<TestDatabase> {
+  return createFromTemplate('template0');
+}
+
+/** A template can have no connections, so this ends those of `database`. Its pool reconnects. */
+export async function copyTestDatabase(database: TestDatabase): Promise<TestDatabase> {
+  await runOnServer(
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = '${database.name}' AND backend_type = 'client backend'`,
+  );
+  return createFromTemplate(database.name);
 }
 
 export async function createTestDatabase(): Promise<TestDatabase> {
