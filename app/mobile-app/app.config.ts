@@ -3,11 +3,34 @@ import type { ExpoConfig } from 'expo/config';
 import { palettes } from '@rambla/tokens';
 import { version } from './package.json';
 import { checkApiBaseUrl } from './plugins/checkApiBaseUrl';
+import { parseBuildNumber } from './plugins/parseBuildNumber';
 import { withGoogleMapsKeyCheck } from './plugins/withGoogleMapsKeyCheck';
 
 const LOCATION_PURPOSE =
   'Rambla uses your location to show how far places are, to guide you there and to check you in ' +
   'on trails and treasure hunts. It never leaves your phone.';
+
+/** expo-location links Core Motion, and App Store Connect rejects such a build without this text. */
+const MOTION_PURPOSE = 'Rambla does not use your motion and fitness activity.';
+
+/**
+ * Android copies a font that is loaded at run time to its cache, which delays the launch and fails
+ * on a full disk. The family names are the keys of `fontAssets`, so `useFonts` finds them loaded.
+ */
+const ANDROID_FONTS = [
+  ...['500Medium', '600SemiBold', '700Bold'].map(
+    (weight) => `@expo-google-fonts/quicksand/${weight}/Quicksand_${weight}.ttf`,
+  ),
+  {
+    fontFamily: 'material',
+    fontDefinitions: [
+      {
+        path: '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialIcons.ttf',
+        weight: 400,
+      },
+    ],
+  },
+];
 
 /** What an account stores on the server. The position is not collected. */
 const COLLECTED_DATA_TYPES = [
@@ -31,7 +54,7 @@ export default function createConfig(): ExpoConfig {
   checkApiBaseUrl(process.env);
   const applicationId = process.env.APPLICATION_ID ?? 'app.rambla.guide';
   const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
-  const buildNumber = process.env.BUILD_NUMBER ?? '1';
+  const buildNumber = parseBuildNumber(process.env.BUILD_NUMBER ?? '1');
 
   const config: ExpoConfig = {
     name: 'Rambla',
@@ -45,7 +68,8 @@ export default function createConfig(): ExpoConfig {
     primaryColor: palettes.light.primary,
     ios: {
       bundleIdentifier: applicationId,
-      buildNumber,
+      buildNumber: String(buildNumber),
+      appleTeamId: process.env.APPLE_TEAM_ID,
       config: { usesNonExemptEncryption: false },
       privacyManifests: {
         NSPrivacyTracking: false,
@@ -65,7 +89,7 @@ export default function createConfig(): ExpoConfig {
     },
     android: {
       package: applicationId,
-      versionCode: Number(buildNumber),
+      versionCode: buildNumber,
       allowBackup: false,
       adaptiveIcon: {
         foregroundImage: './assets/brand/adaptive-icon.png',
@@ -82,13 +106,14 @@ export default function createConfig(): ExpoConfig {
     },
     plugins: [
       ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+      ['expo-font', { android: { fonts: ANDROID_FONTS } }],
       [
         'expo-location',
         {
           locationWhenInUsePermission: LOCATION_PURPOSE,
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          motionUsagePermission: MOTION_PURPOSE,
         },
       ],
       ['expo-secure-store', { faceIDPermission: false }],

@@ -1,11 +1,24 @@
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { APP_DIRECTORY, ROOT_DIRECTORY, runExpo } from '../runExpo';
 
 const TIMEOUT_MS = 240_000;
-const SETTINGS = { GOOGLE_MAPS_API_KEY: 'test-maps-key', APPLICATION_ID: 'org.example.guide' };
+const SETTINGS = {
+  GOOGLE_MAPS_API_KEY: 'test-maps-key',
+  APPLICATION_ID: 'org.example.guide',
+  APPLE_TEAM_ID: 'TEAM123456',
+  BUILD_NUMBER: '42',
+};
 const PREBUILD = ['prebuild', '--no-install'];
 
 const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'rambla-prebuild-'));
@@ -39,6 +52,29 @@ describe('expo prebuild', () => {
     );
   });
 
+  it('uses BUILD_NUMBER on both platforms', () => {
+    expect(readInfoPlist()).toContain('<key>CFBundleVersion</key><string>42</string>');
+    expect(readProjectFile('android/app/build.gradle')).toContain('versionCode 42');
+  });
+
+  it('signs for APPLE_TEAM_ID', () => {
+    expect(readProjectFile('ios/Rambla.xcodeproj/project.pbxproj')).toMatch(
+      /DEVELOPMENT_TEAM = "?TEAM123456/,
+    );
+  });
+
+  it('embeds the text and icon fonts on Android', () => {
+    const sourceDirectory = 'android/app/src/main';
+    expect(readdirSync(path.join(directory, sourceDirectory, 'assets/fonts'))).toEqual([
+      'Quicksand_500Medium.ttf',
+      'Quicksand_600SemiBold.ttf',
+      'Quicksand_700Bold.ttf',
+    ]);
+    expect(
+      readProjectFile(`${sourceDirectory}/java/org/example/guide/MainApplication.kt`),
+    ).toContain('addCustomFont(this, "material"');
+  });
+
   it('registers the link scheme on both platforms', () => {
     expect(readInfoPlist()).toContain(
       '<key>CFBundleURLSchemes</key><array><string>rambla</string>',
@@ -59,10 +95,12 @@ describe('expo prebuild', () => {
     );
   });
 
-  it('declares no iOS permission for background location, motion or Face ID', () => {
-    expect(readInfoPlist()).not.toMatch(
-      /NSLocationAlways|NSMotionUsage|NSFaceID|UIBackgroundModes/,
-    );
+  it('declares no iOS permission for background location or Face ID', () => {
+    expect(readInfoPlist()).not.toMatch(/NSLocationAlways|NSFaceID|UIBackgroundModes/);
+  });
+
+  it('has the motion purpose string that App Store Connect requires', () => {
+    expect(readInfoPlist()).toContain('NSMotionUsageDescription</key><string>Rambla does not use');
   });
 
   it('requests only the Android permissions that the app uses', () => {
@@ -107,6 +145,12 @@ describe('a build with a wrong setting', { timeout: TIMEOUT_MS }, () => {
     const prebuild = runExpo(copyProject('no-key'), [...PREBUILD, '--platform', 'android'], {});
 
     await expect(prebuild).rejects.toThrow('GOOGLE_MAPS_API_KEY is not set');
+  });
+
+  it('stops on a build number that is not an integer', async () => {
+    const config = runExpo(copyProject('build-number'), ['config'], { BUILD_NUMBER: '1.0.1' });
+
+    await expect(config).rejects.toThrow('BUILD_NUMBER must be an integer');
   });
 
   it.each([
