@@ -1,0 +1,15 @@
+CREATE TABLE records (
+    collection TEXT NOT NULL,
+    key TEXT NOT NULL,
+    value TEXT NOT NULL,
+    PRIMARY KEY (collection, key)
+  );
+PRAGMA user_version = 1;
+INSERT INTO records VALUES ('device', 'user', '{"uid":"840c3d84-ef1c-46ad-9ef8-b936e635c0ba","email":"local@example.com","createdAt":"2027-01-10T12:17:35.772Z"}');
+INSERT INTO records VALUES ('account/840c3d84-ef1c-46ad-9ef8-b936e635c0ba', 'favourites', '[{"venueId":"venue-a","createdAt":"2027-01-05T12:11:00.000Z"},{"venueId":"venue-b","createdAt":"2027-01-05T12:12:00.000Z"}]');
+INSERT INTO records VALUES ('account/840c3d84-ef1c-46ad-9ef8-b936e635c0ba', 'itineraries', '[{"id":"c70dd778-c6a1-4886-9187-1204affcae30","name":"Sunday","date":"2027-02-14","venueIds":["venue-b","venue-a"],"createdAt":"2027-01-05T12:13:00.000Z","updatedAt":"2027-01-05T12:14:00.000Z","revision":1},{"id":"b47804a5-ce8e-4609-8eb0-bdd51c026a02","name":"Markets","venueIds":["venue-b","venue-a"],"createdAt":"2027-01-05T12:15:00.000Z","updatedAt":"2027-01-05T12:16:00.000Z","revision":2}]');
+INSERT INTO records VALUES ('account/840c3d84-ef1c-46ad-9ef8-b936e635c0ba', 'progress', '{"trailProgress":[{"attemptNumber":2,"startedAt":"2027-01-05T12:00:00.000Z","lastProgressAt":"2027-01-05T12:01:00.000Z","previouslyCompletedAt":"2027-01-05T12:00:00.000Z","title":"Trail A","trailId":"trail-a","theme":"art","visitedStopIds":["stop-1","stop-2"],"stopToggles":[{"stopId":"stop-2","count":1}]}],"huntProgress":[]}');
+INSERT INTO records VALUES ('account/840c3d84-ef1c-46ad-9ef8-b936e635c0ba', 'queue/178e7cab-9ac2-47e3-aa74-fce37f20311a', '{"kind":"progress","status":"unsent","change":{"changeId":"178e7cab-9ac2-47e3-aa74-fce37f20311a","progress":{"trailProgress":[],"huntProgress":[{"attemptNumber":1,"startedAt":"2027-01-05T12:02:00.000Z","lastProgressAt":"2027-01-05T12:03:00.000Z","completedAt":"2027-01-05T12:04:00.000Z","title":"Hunt A","huntId":"hunt-a","solvedStepIds":["step-1","step-2"],"hintedStepIds":["step-2"]}]}}}');
+INSERT INTO records VALUES ('account/840c3d84-ef1c-46ad-9ef8-b936e635c0ba', 'queue/5a9ff3d6-1641-404e-aa06-cf18774cac89', '{"kind":"favourites","status":"rejected","change":{"venueId":"venue-c","createdAt":"2027-01-05T12:17:00.000Z","changeId":"5a9ff3d6-1641-404e-aa06-cf18774cac89","isDeleted":false}}');
+INSERT INTO records VALUES ('account/840c3d84-ef1c-46ad-9ef8-b936e635c0ba', 'queue/8cc8489c-65d7-45a5-a997-27acf2fb3d62', '{"kind":"itineraries","status":"sent","change":{"changeId":"8cc8489c-65d7-45a5-a997-27acf2fb3d62","baseRevision":1,"isDeleted":false,"itinerary":{"id":"c70dd778-c6a1-4886-9187-1204affcae30","name":"Sunday in the old town","date":"2027-02-14","venueIds":["venue-b","venue-a"],"createdAt":"2027-01-05T12:13:00.000Z","updatedAt":"2027-01-05T12:18:00.000Z"}}}');
+INSERT INTO records VALUES ('account/840c3d84-ef1c-46ad-9ef8-b936e635c0ba', 'queue/ceccb338-e172-40c7-9cd9-151e2ccab7f7', '{"kind":"favourites","status":"unsent","change":{"venueId":"venue-b","createdAt":"2027-01-05T12:19:00.000Z","changeId":"ceccb338-e172-40c7-9cd9-151e2ccab7f7","isDeleted":true}}');
