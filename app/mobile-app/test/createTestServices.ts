@@ -6,8 +6,8 @@ import { createFakeServices } from '@rambla/preview/src/simulator/createFakeServ
 import { createSimulator, type PhoneSettings } from '@rambla/preview/src/simulator/simulator';
 import type { Content } from '@rambla/core';
 import { bundledCity } from '@/services/bundledCity';
+import { createNativeMapComponents } from '@/services/native/createNativeMapComponents';
 import { NativeDatePicker } from '@/services/native/NativeDatePicker';
-import { createNativeMapComponents } from '@/services/native/NativeMap';
 import { subscribeToBackPress } from '@/services/native/subscribeToBackPress';
 import type { AppServices } from '@/services/services.types';
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { AppState, DeviceEventEmitter, NativeModules, type AppStateStatus } from 'react-native';
 import { File, Paths } from 'expo-file-system';
 import type { Coordinates } from '@rambla/core';
-import { closeDatabases, createDatabaseFile, databaseFiles } from './fakeSqliteModule';
+import { closeDatabases, createDatabaseFile, databaseFiles, disk } from './fakeSqliteModule';
 
 jest.mock('expo-constants', () => ({
   __esModule: true,
@@ -45,6 +45,7 @@ export async function installOnFakePhone() {
   process.env.EXPO_PUBLIC_API_URL = 'https://api.test';
   await closeDatabases();
   databaseFiles.clear();
+  disk.beforeWrite = async () => undefined;
 
   const keychain = new Map<string, string>();
   Object.assign(getNativeModule('expo-secure-store', 'ExpoSecureStore'), {
@@ -91,6 +92,20 @@ export async function installOnFakePhone() {
       for (const watchId of watchIds) {
         for (const listener of locationListeners) listener({ watchId, location: fix });
       }
+    },
+    setDiskFull(isFull: boolean) {
+      disk.beforeWrite = async () => {
+        if (isFull) throw new Error('Error code 13: database or disk is full');
+      };
+    },
+    /** Lets `statementCount` statements change records, then ends the process in the next one. */
+    killAfterStatements(statementCount: number) {
+      let remainingCount = statementCount;
+      disk.beforeWrite = async () => {
+        if (remainingCount-- !== 0) return;
+        await closeDatabases();
+        await new Promise(() => undefined);
+      };
     },
     disconnectNetwork() {
       DeviceEventEmitter.emit('netInfo.networkStatusDidChange', {

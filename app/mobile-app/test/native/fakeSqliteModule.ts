@@ -4,6 +4,9 @@ import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 export const databaseFiles = new Map<string, Uint8Array>();
 export const openDatabases = new Set<NativeDatabase>();
 
+/** `beforeWrite` runs before each statement that changes a record, and can inject a fault. */
+export const disk = { beforeWrite: async (): Promise<void> => undefined };
+
 let engine;
 
 /** expo-sqlite's native classes on a real SQLite engine, so that its own JavaScript runs. */
@@ -19,6 +22,7 @@ class NativeDatabase {
   async initAsync() {
     engine ??= await initSqlJs();
     this.connection = new engine.Database(this.serializedData ?? databaseFiles.get(this.path));
+    if (!databaseFiles.has(this.path)) databaseFiles.set(this.path, new Uint8Array());
     openDatabases.add(this);
   }
 
@@ -47,6 +51,7 @@ class NativeStatement {
   statement;
 
   async runAsync(_database, parameters) {
+    if (/^(REPLACE|DELETE)/.test(this.statement.getSQL())) await disk.beforeWrite();
     this.statement.bind(Object.values(parameters));
     return { firstRowValues: (await this.stepAsync()) ?? [], changes: 0, lastInsertRowId: 0 };
   }
@@ -75,7 +80,11 @@ export const fakeSqliteModule = {
   NativeStatement,
   defaultDatabaseDirectory: '/databases',
   ensureDatabasePathExistsAsync: async () => undefined,
-  deleteDatabaseAsync: async (path: string) => void databaseFiles.delete(path),
+  async deleteDatabaseAsync(path: string) {
+    const isOpen = [...openDatabases].some((database) => database.path === path);
+    if (isOpen) throw new Error(`Database ${path} is open`);
+    if (!databaseFiles.delete(path)) throw new Error(`Database ${path} not found`);
+  },
 };
 
 /** Ends the app's process: connections close, and files stay. */

@@ -2,9 +2,9 @@ import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import ClusteredMapView from 'react-native-map-clustering';
 import type MapView from 'react-native-maps';
-import type { MapService, MapViewProps, TileSet } from '../map.types';
+import type { MapViewProps } from '../map.types';
 import { getCameraZoomRange, scaleRegionHeight } from './mapGeometry';
-import { NativeMarker, NativePolyline, NativeTileLayer } from './NativeMapLayers';
+import { useMapRecovery } from './useMapRecovery';
 
 /** The library clusters one zoom level below the camera, where a tile covers 512 points. */
 const CLUSTER_EXTENT = 512;
@@ -21,7 +21,7 @@ interface ClusterFeature {
   geometry: { coordinates: [number, number] };
 }
 
-function NativeMapView({
+export function NativeMapView({
   ref,
   initialRegion,
   height,
@@ -38,6 +38,7 @@ function NativeMapView({
   const mapRef = useRef<MapView>(null);
   const clusterIndexRef = useRef<ClusterIndex>(null);
   const markerPressTimeMsRef = useRef(0);
+  const { mapKey, markReady } = useMapRecovery();
 
   // The native maps exclude `mapPadding` from the regions that they take and report.
   const uncoveredRatio = Math.max(1, height - bottomInset) / height;
@@ -62,6 +63,7 @@ function NativeMapView({
 
   return (
     <ClusteredMapView
+      key={mapKey}
       {...platformProps}
       ref={mapRef as never}
       style={StyleSheet.absoluteFill}
@@ -81,7 +83,10 @@ function NativeMapView({
       animationEnabled={false}
       superClusterRef={clusterIndexRef}
       renderCluster={renderCluster}
-      onMapReady={onReady}
+      onMapReady={() => {
+        markReady();
+        onReady();
+      }}
       onMarkerPress={() => {
         markerPressTimeMsRef.current = Date.now();
       }}
@@ -95,15 +100,4 @@ function NativeMapView({
       {children}
     </ClusteredMapView>
   );
-}
-
-export function createNativeMapComponents(
-  tileSet: TileSet,
-): Pick<MapService, 'MapView' | 'TileLayer' | 'Marker' | 'Polyline'> {
-  return {
-    MapView: NativeMapView,
-    TileLayer: ({ source }) => <NativeTileLayer source={source} maxZoom={tileSet.maxZoom} />,
-    Marker: NativeMarker,
-    Polyline: NativePolyline,
-  };
 }

@@ -1,8 +1,10 @@
+import { createElement } from 'react';
 import { randomUUID } from 'expo-crypto';
 import { bundledCity } from '../bundledCity';
 import type { MapService } from '../map.types';
 import type { AppServices } from '../services.types';
 import { systemClock } from '../systemClock';
+import { createNativeMapComponents } from './createNativeMapComponents';
 import {
   createNetworkService,
   disabledPushService,
@@ -15,7 +17,6 @@ import {
 } from './deviceServices';
 import { locationService } from './locationService';
 import { NativeDatePicker } from './NativeDatePicker';
-import { createNativeMapComponents } from './NativeMap';
 import { readAsset } from './readAsset';
 import { createSqliteStorage } from './sqliteStorage';
 import { subscribeToBackPress } from './subscribeToBackPress';
@@ -36,12 +37,13 @@ function createMapService(): MapService {
   return { tileSet, prepareTiles, ...createNativeMapComponents(tileSet) };
 }
 
+/** Runs before the first frame. A module that only a callback names is evaluated on first use. */
 export function createNativeServices(): AppServices {
   return {
     apiBaseUrl: getApiBaseUrl(),
     city: bundledCity.city,
     fetch: (...parameters) => fetch(...parameters),
-    createUuid: randomUUID,
+    createUuid: () => randomUUID(),
     contentStorage: createSqliteStorage('content.db'),
     userStorage: createSqliteStorage('user.db'),
     tokenStore,
@@ -57,6 +59,6 @@ export function createNativeServices(): AppServices {
     loadWalkingGraph: async () => (await readAsset(bundledCity.walkingGraphAsset)).buffer,
     keepScreenAwake,
     subscribeToBackPress,
-    DatePicker: NativeDatePicker,
+    DatePicker: (props) => createElement(NativeDatePicker, props),
   };
 }

@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
-import * as Haptics from 'expo-haptics';
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
@@ -52,9 +52,9 @@ export const lifecycleService: LifecycleService = {
 };
 
 const HAPTIC_EFFECTS = {
-  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
-  error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
-  selection: () => Haptics.selectionAsync(),
+  success: () => notificationAsync(NotificationFeedbackType.Success),
+  error: () => notificationAsync(NotificationFeedbackType.Error),
+  selection: () => selectionAsync(),
 };
 
 export const hapticsService: HapticsService = {

@@ -90,8 +90,10 @@ export function createSqliteStorage(databaseName: string, migrations = MIGRATION
       }),
     deleteDatabase: () =>
       enqueueTask(async () => {
-        await connection?.closeAsync();
+        // `deleteDatabaseAsync` rejects for a missing file, which opening creates.
+        const database = connection ?? (await openDatabaseAsync(databaseName));
         connection = undefined;
+        await database.closeAsync();
         await deleteDatabaseAsync(databaseName);
       }),
   };

@@ -53,8 +53,14 @@ async function unpackTiles(assetId: number, version: string, name: string): Prom
   const marker = new File(rootDirectory, version, `${name}.complete`);
   if (!marker.exists || marker.textSync() !== String(directory.size)) {
     deleteOtherVersions(rootDirectory, version);
-    await writeTiles(assetId, directory);
-    marker.write(String(directory.size));
+    try {
+      await writeTiles(assetId, directory);
+      marker.write(String(directory.size));
+    } catch (error) {
+      // On a full disk, a partial set of tiles would leave no space for the user's records.
+      directory.delete();
+      throw error;
+    }
   }
   return directory.uri.replace(/\/$/, '');
 }

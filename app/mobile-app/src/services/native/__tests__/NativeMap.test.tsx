@@ -1,11 +1,12 @@
 import { createRef } from 'react';
 import { Dimensions, Image, Platform } from 'react-native';
-import { render, screen } from '@testing-library/react-native';
+import { NavigationContainer } from '@react-navigation/native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
-import { finishMapLoading } from '../../../../test/renderApp';
+import { finishMapLoading, flushAsyncWork, renderApp } from '../../../../test/renderApp';
 import { bundledCity } from '../../bundledCity';
 import type { MapViewHandle } from '../../map.types';
-import { createNativeMapComponents } from '../NativeMap';
+import { createNativeMapComponents } from '../createNativeMapComponents';
 
 const map = createNativeMapComponents(bundledCity.tileSet);
 const itOnIos = Platform.OS === 'ios' ? it : () => undefined;
@@ -30,6 +31,7 @@ function renderMap(props = {}) {
       children={null}
       {...props}
     />,
+    { wrapper: NavigationContainer },
   );
   return screen.UNSAFE_getByType(MapView).props;
 }
@@ -120,6 +122,35 @@ describe('a line', () => {
     screen.rerender(<map.Polyline {...lineProps} color="grey" />);
 
     expect(screen.UNSAFE_getByType(Polyline).instance === firstInstance).toBe(false);
+  });
+});
+
+describe('a map whose screen returns', () => {
+  async function selectTab(name) {
+    fireEvent.press(screen.getByRole('tab', { name }));
+    await flushAsyncWork();
+  }
+
+  async function checkIfReplacedOnReturn() {
+    const firstInstance = screen.UNSAFE_getByType(MapView).instance;
+    await selectTab('Me');
+    await selectTab('Map');
+    return screen.UNSAFE_getByType(MapView).instance !== firstInstance;
+  }
+
+  beforeEach(async () => {
+    jest.spyOn(MapView.prototype, 'animateToRegion').mockImplementation();
+    await renderApp({ path: 'map' });
+  });
+
+  it('is kept if it was ready', async () => {
+    await finishMapLoading();
+
+    expect(await checkIfReplacedOnReturn()).toBe(false);
+  });
+
+  it('is replaced, on Android only, if it was not ready', async () => {
+    expect(await checkIfReplacedOnReturn()).toBe(Platform.OS === 'android');
   });
 });
 

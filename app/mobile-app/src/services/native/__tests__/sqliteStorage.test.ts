@@ -109,7 +109,7 @@ describe('createSqliteStorage', () => {
     expect(await readKeys(await restartApp())).toEqual(['a']);
   });
 
-  it('works again after a corrupt file is reset', async () => {
+  it('works again after a corrupt file is deleted', async () => {
     databaseFiles.set(DATABASE_PATH, new Uint8Array(4096).fill(7));
     await expect(storage.readCollection('notes')).rejects.toThrow('not a database');
 
@@ -117,6 +117,15 @@ describe('createSqliteStorage', () => {
     await storage.applyOperations([createPut('a')]);
 
     expect(await readKeys(storage)).toEqual(['a']);
+  });
+
+  it('deletes a database that is already deleted', async () => {
+    await storage.applyOperations([createPut('a')]);
+    await storage.deleteDatabase();
+
+    await storage.deleteDatabase();
+
+    expect(databaseFiles.has(DATABASE_PATH)).toBe(false);
   });
 
   it('applies a new migration once, and keeps the records', async () => {

@@ -67,6 +67,16 @@ describe('createTileUnpacker', () => {
     expect(countTiles(await prepareTiles('light'))).toBe(TILE_COUNT);
   });
 
+  it('frees the space of an attempt that fills the disk', async () => {
+    jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+      throw new Error('ENOSPC');
+    });
+
+    await expect(launchApp()('light')).rejects.toThrow('ENOSPC');
+
+    expect(new Directory(TILES_DIRECTORY, 'v1').list()).toEqual([]);
+  });
+
   it('restores a tile that the system purged from the cache', async () => {
     new File(await launchApp()('light'), '6/5/63').delete();
 
