@@ -13,6 +13,7 @@ import { useServices } from '@/hooks/useAppContext';
 import { useSessionExpiryToast } from '@/hooks/useSessionExpiryToast';
 import { commonStrings } from '@/i18n/common.strings';
 import { useColors, useScheme } from '@/theme';
+import { AccountStarter } from './AccountStarter';
 import { createLinkingOptions, getLinkPath } from './linking';
 import { RootNavigator } from './RootNavigator';
 import type { RootParamList } from './routes.types';
@@ -49,6 +50,7 @@ export function AppNavigation(): ReactElement {
       documentTitle={DOCUMENT_TITLE}
     >
       <RootNavigator />
+      <AccountStarter />
       <ToastHost />
       <PushBanner onOpenUrl={openLink} />
     </NavigationContainer>
