@@ -60,9 +60,11 @@ export const scenes: Scene[] = [
       await context.phone.pressButton('Restaurant');
       await context.phone.update({ isOnline: false });
       await context.page.getByTestId('last-updated').waitFor();
-      await context.page.getByTestId('venue-row').nth(5).waitFor();
+      await context.page.getByTestId('venue-row').first().waitFor();
     },
   },
+  createSearchScene('explore-one-character', 'c', 'result-list'),
+  createSearchScene('explore-long-names', 'placa de', 'venue-row'),
   createSearchScene('explore-search', 'caf', 'venue-row'),
   createSearchScene('explore-no-results', 'sarandy', 'no-results'),
 ];

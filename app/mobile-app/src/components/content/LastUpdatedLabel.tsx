@@ -36,7 +36,7 @@ export const LastUpdatedLabel = memo(function LastUpdatedLabel(
       {...stackProps}
     >
       <Icon name="cloud-off" size={16} color="muted" />
-      <Text variant="meta" color="muted">
+      <Text variant="meta" color="muted" maxFontSizeMultiplier={1.4}>
         {`${reason} · ${contentStrings.getLastUpdated(day, time)}`}
       </Text>
     </XStack>

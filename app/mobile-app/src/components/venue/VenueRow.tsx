@@ -37,8 +37,12 @@ const VenueRowContent = memo(function VenueRowContent({
 }: Readonly<VenueRowContentProps>): ReactElement {
   const statusText = useStatusText(venue);
   const isTextLarge = useIsCompactLayout();
-  const typeLabel = getVenueTypeLabel(venue);
-  const address = formatStreetAddress(venue);
+  const isDistanceBesideName = distance !== undefined && !isTextLarge;
+  const facts = [
+    isTextLarge && distance,
+    getVenueTypeLabel(venue),
+    !isCompact && formatStreetAddress(venue),
+  ];
   const target = (
     <Touchable
       isCard
@@ -55,21 +59,17 @@ const VenueRowContent = memo(function VenueRowContent({
       )}
       <View style={styles.details}>
         <View style={styles.titleLine}>
-          <Text
-            weight="bold"
-            numberOfLines={2}
-            style={[styles.name, isTextLarge && styles.fullWidthName]}
-          >
+          <Text weight="bold" numberOfLines={isTextLarge ? 4 : 2} style={styles.name}>
             {venue.name}
           </Text>
-          {distance !== undefined && (
+          {isDistanceBesideName && (
             <Text variant="meta" color="muted" style={styles.distance}>
               {distance}
             </Text>
           )}
         </View>
-        <Text variant="meta" color="muted" numberOfLines={1}>
-          {isCompact ? typeLabel : `${typeLabel} · ${address}`}
+        <Text variant="meta" color="muted" numberOfLines={isTextLarge ? 2 : 1}>
+          {facts.filter(Boolean).join(' · ')}
         </Text>
         <StatusLine {...statusText} />
         {hasOffer && isTextLarge && (
@@ -112,7 +112,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   name: { flexGrow: 1, flexBasis: MIN_NAME_WIDTH, minWidth: 0 },
-  fullWidthName: { flexBasis: '100%' },
   distance: { flexShrink: 0 },
   trailing: { flexDirection: 'row', marginLeft: -spacing.md, marginRight: spacing.sm },
 });

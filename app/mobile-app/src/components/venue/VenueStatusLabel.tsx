@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Venue } from '@rambla/core';
-import { radii } from '@rambla/tokens';
+import { lineHeights, maxFontScales, radii } from '@rambla/tokens';
 import { Text } from '@/components/ui';
 import { useStatusText } from '@/hooks/useStatusText';
 import type { StatusText } from '@/i18n/status.strings';
@@ -16,9 +16,12 @@ export const StatusLine = memo(function StatusLine({
   detail,
 }: Readonly<StatusText>): ReactElement {
   const colors = useColors();
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.meta);
+  // Centres the dot on the first line of the text.
+  const marginTop = (lineHeights.meta * fontScale - DOT_SIZE) / 2;
   return (
     <View style={styles.line}>
-      <View style={[styles.dot, { backgroundColor: colors[status] }]} />
+      <View style={[styles.dot, { marginTop, backgroundColor: colors[status] }]} />
       <Text variant="meta" weight="bold" color={status}>
         {headline}
         {detail !== undefined && <Text variant="meta" color="muted">{` · ${detail}`}</Text>}
@@ -33,6 +36,6 @@ export function VenueStatusLabel({ venue }: Readonly<{ venue: Venue }>): ReactEl
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'baseline', flexShrink: 1, gap: 6 },
+  line: { flexDirection: 'row', flexShrink: 1, gap: 6 },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radii.pill },
 });

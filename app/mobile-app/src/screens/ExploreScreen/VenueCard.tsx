@@ -6,6 +6,7 @@ import { Badge, Text, Touchable } from '@/components/ui';
 import { ArtworkBackdrop } from '@/components/venue/ArtworkBackdrop';
 import { VenueArtwork } from '@/components/venue/VenueArtwork';
 import { StatusLine } from '@/components/venue/VenueStatusLabel';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useStatusText } from '@/hooks/useStatusText';
 import { formatVenueLabel, venueStrings } from '@/i18n/venue.strings';
 import { useColors } from '@/theme';
@@ -24,13 +25,15 @@ export const VenueCard = memo(function VenueCard({
   onPress,
 }: Readonly<VenueCardProps>): ReactElement {
   const colors = useColors();
+  const isTextLarge = useIsCompactLayout();
+  const lineCount = isTextLarge ? 2 : 1;
   const statusText = useStatusText(venue);
   return (
     <Touchable
       isCard
       accessibilityLabel={formatVenueLabel(venue, statusText, distance, hasOffer)}
       onPress={() => onPress(venue.id)}
-      style={[styles.card, { backgroundColor: colors.card }]}
+      style={[styles.card, isTextLarge && styles.wideCard, { backgroundColor: colors.card }]}
       testID="venue-card"
     >
       <VenueArtwork
@@ -45,10 +48,10 @@ export const VenueCard = memo(function VenueCard({
         </View>
       )}
       <View style={styles.details}>
-        <Text weight="bold" numberOfLines={1}>
+        <Text weight="bold" numberOfLines={lineCount}>
           {venue.name}
         </Text>
-        <Text variant="meta" color="muted" numberOfLines={1}>
+        <Text variant="meta" color="muted" numberOfLines={lineCount}>
           {`${distance ?? venue.district} · ${getVenueTypeLabel(venue)}`}
         </Text>
         <StatusLine {...statusText} />
@@ -59,6 +62,7 @@ export const VenueCard = memo(function VenueCard({
 
 const styles = StyleSheet.create({
   card: { width: 208, padding: 6, borderRadius: radii.card },
+  wideCard: { width: 264 },
   artwork: { width: '100%', borderRadius: radii.card - 6 },
   offer: { position: 'absolute', top: spacing.md, left: spacing.md },
   details: { gap: 1, padding: 10, paddingBottom: spacing.sm },
