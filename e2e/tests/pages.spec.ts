@@ -10,7 +10,7 @@ test('the sign-in e-mail leads to a button that opens the app', async ({ page, a
 
   await expect(page.getByRole('link', { name: 'Open Rambla' })).toHaveAttribute(
     'href',
-    /^rambla:\/\/sign-in\?email=a%2Bb%40example\.com&code=\d{8}$/,
+    /^rambla:\/\/sign-in\?email=a%2Bb%40example\.com&code=\d{8}&linkToken=[\w-]+$/,
   );
 });
 
