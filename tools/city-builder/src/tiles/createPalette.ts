@@ -11,6 +11,8 @@ export interface Palette {
   findIndex: (color: Rgb) => number;
 }
 
+/** Excludes `park`: in the dark theme it is nearest to most edges, and would tint them green. */
+const BASE_EDGE_ROLES = ['land', 'street', 'avenue', 'water', 'buildingOutline'] as const;
 const MAX_ENTRY_COUNT = 256;
 const BLEND_STEP_COUNT = 24;
 /** Finer anti-aliasing would double the size of the tiles for no visible gain. */
@@ -52,7 +54,7 @@ function findNearestIndex(entries: Rgb[], color: Rgb): number {
 export function createCompactPalette(colors: MapColors): Palette {
   const themeColors = Object.values(colors).map(parseHexColor);
   const edgeColors = addDistinctColors(
-    [colors.land, colors.street, colors.avenue, colors.water, colors.park].map(parseHexColor),
+    BASE_EDGE_ROLES.map((role) => parseHexColor(colors[role])),
     [...themeColors, ...themeColors.flatMap((a) => themeColors.flatMap((b) => listBlends(a, b)))],
     MIN_EDGE_COLOR_DISTANCE,
   );

@@ -1,5 +1,5 @@
 import { mapColors, type ColorScheme } from '@rambla/tokens';
-import { decode } from 'fast-png';
+import { convertIndexedToRgb, decode } from 'fast-png';
 import { describe, expect, it } from 'vitest';
 import {
   createRectangle,
@@ -27,12 +27,12 @@ async function renderAt(features: OsmFeature[], offset: Offset, scheme: ColorSch
   const { x, y } = scalePoint(projectPosition(toPosition(offset)), 2 ** ZOOM * PIXEL_RATIO);
   const tile = { zoom: ZOOM, x: Math.floor(x / TILE_PIXELS), y: Math.floor(y / TILE_PIXELS) };
   const image = decode(await createTileRenderer(scene, labels, scheme)(tile), { checkCrc: true });
-  const getColor = (index: number) => `#${Buffer.from(image.palette![index]!).toString('hex')}`;
+  const colors = Buffer.from(convertIndexedToRgb(image)).toString('hex').match(/.{6}/g)!;
   const pixelIndex = (Math.floor(y) % TILE_PIXELS) * TILE_PIXELS + (Math.floor(x) % TILE_PIXELS);
   return {
     image,
-    color: getColor(image.data[pixelIndex]!),
-    colors: [...new Set(image.data)].map(getColor),
+    color: `#${colors[pixelIndex]}`,
+    colors: [...new Set(colors)].map((color) => `#${color}`),
   };
 }
 
@@ -53,6 +53,17 @@ it('draws a pond above the park that follows it in the extract', async () => {
 
 it('draws a street', async () => {
   expect((await renderAt([createStreet('', 100)], [50, 100])).color).toBe(light.street);
+});
+
+it("does not tint the edge of a dark street with the park's colour", async () => {
+  const street = createWay(
+    [
+      [0, 0],
+      [200, 130],
+    ],
+    { highway: 'residential' },
+  );
+  expect((await renderAt([street], [50, 50], 'dark')).colors).not.toContain(mapColors.dark.park);
 });
 
 it('does not draw a street in a tunnel', async () => {
