@@ -13,7 +13,6 @@ import { useServices } from '@/hooks/useAppContext';
 import { useSessionExpiryToast } from '@/hooks/useSessionExpiryToast';
 import { commonStrings } from '@/i18n/common.strings';
 import { useColors, useScheme } from '@/theme';
-import { AccountStarter } from './AccountStarter';
 import { createLinkingOptions, getLinkPath } from './linking';
 import { RootNavigator } from './RootNavigator';
 import type { RootParamList } from './routes.types';
@@ -50,7 +49,6 @@ export function AppNavigation(): ReactElement {
       documentTitle={DOCUMENT_TITLE}
     >
       <RootNavigator />
-      <AccountStarter />
       <ToastHost />
       <PushBanner onOpenUrl={openLink} />
     </NavigationContainer>

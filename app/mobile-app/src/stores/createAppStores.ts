@@ -1,7 +1,7 @@
 import type { AppServices, Unsubscribe } from '@/services/services.types';
 import { createAccountStore } from './account.store';
 import { createClockStore } from './clock.store';
-import { createContentStore } from './content.store';
+import { createContentStore, isReadingCache } from './content.store';
 import { createLocationStore } from './location.store';
 import { createNetworkStore } from './network.store';
 import { createToastStore } from './toast.store';
@@ -29,11 +29,27 @@ export function createAppStores(services: AppServices): AppStores {
   };
 }
 
-/** Hydrates the stores and subscribes them to the phone's events. `AccountStarter` does the account's. */
+/** Validating stored records evaluates zod, which must not delay the first screen. */
+function startAccountAfterContent({ account, content }: AppStores): Unsubscribe {
+  let stopAccount: Unsubscribe | undefined;
+  function startIfCacheIsRead(): void {
+    if (!isReadingCache(content.getState())) stopAccount ??= account.getState().start();
+  }
+
+  const unsubscribeFromContent = content.subscribe(startIfCacheIsRead);
+  startIfCacheIsRead();
+  return () => {
+    unsubscribeFromContent();
+    stopAccount?.();
+  };
+}
+
+/** Hydrates the stores and subscribes them to the phone's events. */
 export function startAppStores(stores: AppStores): Unsubscribe {
   const { content, clock, location, network } = stores;
-  const subscriptions = [content, clock, location, network].map((store) =>
-    store.getState().start(),
-  );
+  const subscriptions = [
+    ...[content, clock, location, network].map((store) => store.getState().start()),
+    startAccountAfterContent(stores),
+  ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }
