@@ -3,13 +3,13 @@ import type { Itinerary } from '@rambla/core';
 import { afterAll, afterEach, beforeAll, expect, vi } from 'vitest';
 import { startDevApi, type DevApi } from '../../startDevApi';
 import { createContent } from '../../testing/contentFixtures';
+import { createItinerary } from '../../testing/itineraryFixtures';
 import { VirtualPhone } from '../VirtualPhone';
 
 type Interceptor = (sendRequest: () => Promise<Response>, body: string) => Promise<Response>;
 
-export function createItinerary(name: string): Itinerary {
-  const instant = new Date().toISOString();
-  return { id: randomUUID(), name, venueIds: ['x'], createdAt: instant, updatedAt: instant };
+export function createNamedItinerary(name: string): Itinerary {
+  return createItinerary({ id: randomUUID(), name, venueIds: ['x'] });
 }
 
 export function createEmail() {

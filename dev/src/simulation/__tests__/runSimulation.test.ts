@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { Oracle } from '../Oracle';
 import { runSimulation } from '../runSimulation';
-import { createItinerary } from './phoneFixtures';
+import { createNamedItinerary } from './phoneFixtures';
 
 const SEEDS = Array.from({ length: 40 }, (_, index) => index + 1);
 const NO_RECORDS = {
@@ -35,7 +35,7 @@ it('has an oracle that detects a resurrected favourite', () => {
 });
 
 it('has an oracle that detects a duplicated itinerary', () => {
-  const [oracle, itinerary] = [new Oracle(), createItinerary('Sunday')];
+  const [oracle, itinerary] = [new Oracle(), createNamedItinerary('Sunday')];
   oracle.recordSavedVersion(itinerary);
   expect(() =>
     oracle.assertComplete({ ...NO_RECORDS, itineraries: [itinerary, itinerary] }),

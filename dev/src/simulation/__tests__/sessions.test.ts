@@ -3,7 +3,7 @@ import { createErrorResponse } from '../SimulatedServer';
 import type { VirtualPhone } from '../VirtualPhone';
 import {
   createEmail,
-  createItinerary,
+  createNamedItinerary,
   getFavouriteIds,
   getItineraryNames,
   renameItinerary,
@@ -42,7 +42,7 @@ describe('the sign-in merge', () => {
     const email = createEmail();
     const phones = [createPhone(), createPhone()];
     for (const phone of phones) {
-      await phone.account.saveItinerary(createItinerary('Sunday'));
+      await phone.account.saveItinerary(createNamedItinerary('Sunday'));
       await signIn(phone, email);
     }
 
@@ -51,7 +51,7 @@ describe('the sign-in merge', () => {
 
   it('duplicates no itinerary after signing in, out and in again', async () => {
     const [email, phone] = [createEmail(), createPhone()];
-    await phone.account.saveItinerary(createItinerary('Sunday'));
+    await phone.account.saveItinerary(createNamedItinerary('Sunday'));
     await signIn(phone, email);
     await phone.account.signOut();
 
@@ -66,7 +66,7 @@ describe.each([
   async function createSignedOutPhone() {
     const email = createEmail();
     const [phone, otherPhone] = await createSignedInPhones(email);
-    await phone.account.saveItinerary(createItinerary('Synced'));
+    await phone.account.saveItinerary(createNamedItinerary('Synced'));
     await syncPhones(phone);
     const [openedVersion] = phone.account.itineraries;
     phone.setOnline(false);

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createErrorResponse } from '../SimulatedServer';
 import {
-  createItinerary,
+  createNamedItinerary,
   getFavouriteIds,
   getItineraryNames,
   renameItinerary,
@@ -13,7 +13,7 @@ const { createSignedInPhones, interceptRequests, loseResponse } = setUpPhones();
 
 async function createPhonesWithItinerary() {
   const [first, second] = await createSignedInPhones();
-  await first.account.saveItinerary(createItinerary('Original'));
+  await first.account.saveItinerary(createNamedItinerary('Original'));
   await syncPhones(first, second);
   return [first, second] as const;
 }

@@ -1,12 +1,6 @@
-import { randomUUID } from 'node:crypto';
+import { createItinerary } from '@rambla/dev/src/testing/itineraryFixtures';
 import { createTestServices } from '../../../test/createTestServices';
 import { createAccountStore } from '../account.store';
-
-const INSTANT = '2027-01-01T00:00:00.000Z';
-
-function createItinerary(name: string) {
-  return { id: randomUUID(), name, venueIds: [], createdAt: INSTANT, updatedAt: INSTANT };
-}
 
 function setUpStore() {
   const { services } = createTestServices();
@@ -42,14 +36,14 @@ describe('account store', () => {
     const { services, actions } = setUpStore();
     const applyOperations = jest.spyOn(services.userStorage, 'applyOperations');
 
-    await actions.saveItinerary(createItinerary('Sunday'));
+    await actions.saveItinerary(createItinerary());
 
     expect(applyOperations).toHaveBeenCalledTimes(1);
   });
 
   it('rejects a write to a full disk and keeps the earlier version', async () => {
     const { services, store, actions, readAfterRestart } = setUpStore();
-    const itinerary = await actions.saveItinerary(createItinerary('Sunday'));
+    const itinerary = await actions.saveItinerary(createItinerary());
     jest
       .spyOn(services.userStorage, 'applyOperations')
       .mockRejectedValueOnce(new Error('SQLITE_FULL'));
@@ -85,12 +79,12 @@ describe('account store', () => {
     ['spaces', '   '],
     ['61 characters', 'x'.repeat(61)],
   ])('refuses an itinerary name of %s', async (_description, name) => {
-    await expect(setUpStore().actions.saveItinerary(createItinerary(name))).rejects.toThrow();
+    await expect(setUpStore().actions.saveItinerary(createItinerary({ name }))).rejects.toThrow();
   });
 
   it('keeps the identity of itineraries when a favourite changes', async () => {
     const { store, actions } = setUpStore();
-    await actions.saveItinerary(createItinerary('Sunday'));
+    await actions.saveItinerary(createItinerary());
     const { itineraries } = store.getState();
 
     await actions.setFavourite('a', true);
