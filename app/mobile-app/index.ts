@@ -1,4 +1,4 @@
-import { createElement, useEffect, useState, type ReactElement } from 'react';
+import { createElement, useEffect, type ReactElement } from 'react';
 import { registerRootComponent } from 'expo';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { App } from '@/App';
@@ -6,6 +6,10 @@ import { useContent } from '@/hooks/useContent';
 import { createNativeServices } from '@/services/native/createNativeServices';
 import { scheduleTileUnpacking } from '@/services/native/scheduleTileUnpacking';
 import { isReadingCache } from '@/stores/content.store';
+
+// Android mounts the root again when it recreates the activity. A second set of services would
+// open each database again, and a database that is open twice cannot be deleted.
+const services = createNativeServices();
 
 /** Keeps the splash screen until the cache is read, because the screens are empty before that. */
 function SplashScreenController(): null {
@@ -17,8 +21,7 @@ function SplashScreenController(): null {
 }
 
 function NativeApp(): ReactElement {
-  const [services] = useState(createNativeServices);
-  useEffect(() => scheduleTileUnpacking(services.map), [services]);
+  useEffect(() => scheduleTileUnpacking(services.map), []);
   return createElement(App, { services }, createElement(SplashScreenController));
 }
 

@@ -19,6 +19,8 @@ jest.mock('expo-asset', () => ({
   },
 }));
 
+process.env.EXPO_PUBLIC_API_URL = 'https://api.test';
+
 const ONE_TILE_DATABASE = `
   CREATE TABLE tiles (zoom_level, tile_column, tile_row, tile_data);
   INSERT INTO tiles VALUES (1, 0, 0, x'00')`;
@@ -42,7 +44,6 @@ function getNativeModule(packageName: string, moduleName: string) {
 
 /** Gives the native modules the behaviour of a phone with a new installation. */
 export async function installOnFakePhone() {
-  process.env.EXPO_PUBLIC_API_URL = 'https://api.test';
   await closeDatabases();
   databaseFiles.clear();
   disk.beforeWrite = async () => undefined;

@@ -12,12 +12,12 @@ import {
   keepScreenAwake,
   lifecycleService,
   linkingService,
-  sharingService,
   tokenStore,
 } from './deviceServices';
 import { locationService } from './locationService';
 import { NativeDatePicker } from './NativeDatePicker';
 import { readAsset } from './readAsset';
+import { sharingService } from './sharingService';
 import { createSqliteStorage } from './sqliteStorage';
 import { subscribeToBackPress } from './subscribeToBackPress';
 import { createTileUnpacker } from './tileUnpacker';

@@ -1,20 +1,16 @@
-import { AppState, Share } from 'react-native';
+import { AppState } from 'react-native';
 import NetInfo from '@react-native-community/netinfo';
-import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
-import { shareAsync } from 'expo-sharing';
 import type {
   HapticsService,
   LifecycleService,
   LinkingService,
   NetworkService,
   PushService,
-  SharingService,
   TokenStore,
   Unsubscribe,
 } from '../services.types';
@@ -68,26 +64,6 @@ export const linkingService: LinkingService = {
   subscribe(listener) {
     const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
     return () => subscription.remove();
-  },
-};
-
-/** A shared file outlives the share sheet, because the receiving app may read it later. */
-function getSharedFilesDirectory(): Directory {
-  return new Directory(Paths.cache, 'shared');
-}
-
-export const sharingService: SharingService = {
-  copyText: async (text) => void (await setStringAsync(text)),
-  shareText: async (message) => void (await Share.share({ message })),
-  async shareJsonFile(fileName, json) {
-    const file = new File(getSharedFilesDirectory(), fileName);
-    file.create({ intermediates: true, overwrite: true });
-    file.write(json);
-    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
-  },
-  async deleteSharedFiles() {
-    const directory = getSharedFilesDirectory();
-    if (directory.exists) directory.delete();
   },
 };
 

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { sharingService } from '../deviceServices';
+import { sharingService } from '../sharingService';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
