@@ -1,7 +1,6 @@
-import pg from 'pg';
-import { batchReads } from '../../database/batchReads';
+import { batchQueries } from '../../database/batchQueries';
 import type { Pool } from '../../database/pool';
-import type { AccountRepository, DocumentKind } from './account.types';
+import type { AccountRepository, DocumentKind, DocumentWrite, WriteResult } from './account.types';
 
 interface ReadRequest {
   userId: string;
@@ -9,7 +8,10 @@ interface ReadRequest {
   changeIds: string[];
 }
 
-const FOREIGN_KEY_VIOLATION = '23503';
+interface WriteRequest extends DocumentWrite<DocumentKind> {
+  userId: string;
+  kind: DocumentKind;
+}
 
 // Correlated subqueries keep each lookup on the whole primary key, whatever the statistics say.
 const READ_DOCUMENTS = `
@@ -25,21 +27,43 @@ const READ_DOCUMENTS = `
   ) AS document ON true
   ORDER BY ordinality`;
 
-const WRITE_DOCUMENT = `
-  WITH written AS (
-    INSERT INTO account_documents (user_id, kind, body, version) VALUES ($1, $2, $3, $4 + 1)
+// Of two writes to one document the second gets a conflict. Rows are locked in the order of their
+// keys, so that concurrent batches cannot deadlock, and an account's lock delays its deletion.
+const WRITE_DOCUMENTS = `
+  WITH requests AS (
+    SELECT *, (SELECT true FROM users WHERE id = "userId" FOR KEY SHARE) AS has_account
+    FROM ROWS FROM (
+      json_to_recordset($1) AS ("userId" uuid, kind text, "expectedVersion" integer,
+        "changeIds" text[], "changeIdsExpireAt" timestamptz),
+      unnest(string_to_array($2, chr(10)))
+    ) WITH ORDINALITY AS request
+      ("userId", kind, "expectedVersion", "changeIds", "changeIdsExpireAt", body, ordinality)
+  ), attempts AS (
+    SELECT DISTINCT ON ("userId", kind) * FROM requests WHERE has_account
+    ORDER BY "userId", kind, ordinality
+  ), documents AS (
+    INSERT INTO account_documents (user_id, kind, body, version)
+    SELECT "userId", kind, body::json, "expectedVersion" + 1 FROM attempts
     ON CONFLICT (user_id, kind) DO UPDATE SET body = EXCLUDED.body, version = EXCLUDED.version
-    WHERE account_documents.version = $4
-    RETURNING user_id
+    WHERE account_documents.version + 1 = EXCLUDED.version
+    RETURNING user_id AS "userId", kind
+  ), written AS (
+    SELECT ordinality, "userId", "changeIds", "changeIdsExpireAt"
+    FROM attempts JOIN documents USING ("userId", kind)
   ), recorded AS (
     INSERT INTO applied_changes (user_id, change_id, expires_at)
-    SELECT user_id, unnest($5::text[]), $6 FROM written
+    SELECT "userId", unnest("changeIds"), "changeIdsExpireAt" FROM written ORDER BY 1, 2
     ON CONFLICT DO NOTHING
   )
-  SELECT FROM written`;
+  SELECT CASE
+    WHEN ordinality IN (SELECT ordinality FROM written) THEN 'written'
+    WHEN has_account THEN 'versionConflict'
+    ELSE 'accountDeleted'
+  END AS result
+  FROM requests ORDER BY ordinality`;
 
 export function createPostgresAccountRepository(pool: Pool): AccountRepository {
-  const readSnapshot = batchReads(async (requests: readonly ReadRequest[]) => {
+  const readOneDocument = batchQueries(async (requests: readonly ReadRequest[]) => {
     const { rows } = await pool.query({
       name: 'read-account-documents',
       text: READ_DOCUMENTS,
@@ -48,31 +72,23 @@ export function createPostgresAccountRepository(pool: Pool): AccountRepository {
     return rows;
   });
 
-  return {
-    readDocument: (userId, kind, changeIds) => readSnapshot({ userId, kind, changeIds }),
+  // Concurrent writes also share one commit, and so one flush to disk.
+  const writeOneDocument = batchQueries(async (requests: readonly WriteRequest[]) => {
+    // The bodies go apart, one a line, so that PostgreSQL parses each only once.
+    const bodies = requests.map(({ body }) => JSON.stringify(body)).join('\n');
+    const metadata = requests.map((request) => ({ ...request, body: undefined }));
+    const { rows } = await pool.query<{ result: WriteResult }>({
+      name: 'write-account-documents',
+      text: WRITE_DOCUMENTS,
+      values: [JSON.stringify(metadata), bodies],
+    });
+    return rows.map(({ result }) => result);
+  });
 
-    async writeDocument(userId, kind, { body, expectedVersion, changeIds, changeIdsExpireAt }) {
-      try {
-        const { rowCount } = await pool.query({
-          name: 'write-account-document',
-          text: WRITE_DOCUMENT,
-          values: [
-            userId,
-            kind,
-            JSON.stringify(body),
-            expectedVersion,
-            changeIds,
-            changeIdsExpireAt,
-          ],
-        });
-        return rowCount === 1 ? 'written' : 'versionConflict';
-      } catch (error) {
-        if (error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION) {
-          return 'accountDeleted';
-        }
-        throw error;
-      }
-    },
+  return {
+    readDocument: (userId, kind, changeIds) => readOneDocument({ userId, kind, changeIds }),
+
+    writeDocument: (userId, kind, write) => writeOneDocument({ userId, kind, ...write }),
 
     async purgeExpired(now) {
       await pool.query('DELETE FROM applied_changes WHERE expires_at <= $1', [now]);

@@ -1,5 +1,5 @@
 import type { UserProfile } from '@rambla/core';
-import { batchReads } from '../../database/batchReads';
+import { batchQueries } from '../../database/batchQueries';
 import type { Pool } from '../../database/pool';
 import { runInTransaction } from '../../database/runInTransaction';
 import type { ActiveSession, AuthRepository, CodeRedemption } from './auth.types';
@@ -66,7 +66,7 @@ async function readSessions(
 }
 
 export function createPostgresAuthRepository(pool: Pool): AuthRepository {
-  const readSession = batchReads((tokenHashes: readonly string[]) =>
+  const readSession = batchQueries((tokenHashes: readonly string[]) =>
     readSessions(pool, tokenHashes),
   );
 
