@@ -7,7 +7,7 @@ import {
   createEmptyTestDatabase,
   type TestDatabase,
 } from '../../__tests__/support/createTestDatabase';
-import { CAFE_ROW, CLEAN_CSV, HEADER } from '../../modules/content-import/__tests__/importHarness';
+import { CAFE_ROW, CLEAN_CSV, HEADER } from '../../modules/content-import/__tests__/importFixtures';
 import { listRecords } from '../../modules/content/records.repository';
 import { REPOSITORY_DIRECTORY } from '../../paths';
 

@@ -1,8 +1,12 @@
 import { devNull } from 'node:os';
 import path from 'node:path';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
-import { ANA } from '../../modules/content/__tests__/contentHarness';
-import { CITY, CLEAN_CSV, setUpImport } from '../../modules/content-import/__tests__/importHarness';
+import { ANA } from '../../modules/content/__tests__/contentFixtures';
+import {
+  CITY,
+  CLEAN_CSV,
+  setUpImport,
+} from '../../modules/content-import/__tests__/importFixtures';
 import { createWorkerTasks } from '../createWorkerTasks';
 
 const WORKER_SOURCE_PATH = path.join(import.meta.dirname, '../../taskWorker.ts');

@@ -7,7 +7,7 @@ import { describe, expect, it } from 'vitest';
 import { createRouterApp } from '../../../__tests__/support/createRouterApp';
 import { createImportRouter } from '../import.routes';
 import { createTasks } from '../../../tasks/createTasks';
-import { CAFE_ROW, CITY, CLEAN_CSV, HEADER, setUpImport } from './importHarness';
+import { CAFE_ROW, CITY, CLEAN_CSV, HEADER, setUpImport } from './importFixtures';
 
 const { database, importAs, importCsv, importJson, listVenues } = setUpImport();
 

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { BATCH_SIZE } from '../../content/splitIntoBatches';
-import { CAFE_ROW, HEADER, setUpImport } from './importHarness';
+import { CAFE_ROW, HEADER, setUpImport } from './importFixtures';
 
 const { database, importAs, importCsv, listVenues } = setUpImport();
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { CAFE_ROW, CLEAN_CSV, HEADER, setUpImport, SHOP_ROW } from './importHarness';
+import { CAFE_ROW, CLEAN_CSV, HEADER, setUpImport, SHOP_ROW } from './importFixtures';
 
 const { importAs, importCsv, listVenues } = setUpImport();
 

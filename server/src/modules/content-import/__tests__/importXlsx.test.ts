@@ -1,7 +1,7 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, it } from 'vitest';
 import writeXlsxFile, { type Row } from 'write-excel-file/node';
-import { HEADER, setUpImport } from './importHarness';
+import { HEADER, setUpImport } from './importFixtures';
 
 const { importAs, listVenues } = setUpImport();
 

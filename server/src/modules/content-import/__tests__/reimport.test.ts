@@ -1,8 +1,13 @@
 import { createVenue } from '@rambla/dev/src/testing/contentFixtures';
 import { describe, expect, it } from 'vitest';
-import { BEN, createTrail, deleteRecord, saveRecord } from '../../content/__tests__/contentHarness';
+import {
+  BEN,
+  createTrail,
+  deleteRecord,
+  saveRecord,
+} from '../../content/__tests__/contentFixtures';
 import { findRecord } from '../../content/records.repository';
-import { CAFE_ROW, CLEAN_CSV, HEADER, setUpImport, SHOP_ROW } from './importHarness';
+import { CAFE_ROW, CLEAN_CSV, HEADER, setUpImport, SHOP_ROW } from './importFixtures';
 
 const { database, importAs, importCsv, importJson, listVenues } = setUpImport();
 

@@ -13,7 +13,7 @@ import {
   fetchUpdate,
   saveRecord,
   setUpContentDatabase,
-} from './contentHarness';
+} from './contentFixtures';
 
 const database = setUpContentDatabase();
 

@@ -9,7 +9,7 @@ import {
   deleteRecord,
   saveRecord,
   setUpContentDatabase,
-} from './contentHarness';
+} from './contentFixtures';
 
 const database = setUpContentDatabase();
 

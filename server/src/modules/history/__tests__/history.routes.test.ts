@@ -9,7 +9,7 @@ import {
   deleteRecord,
   saveRecord,
   setUpContentDatabase,
-} from '../../content/__tests__/contentHarness';
+} from '../../content/__tests__/contentFixtures';
 import { writeContent } from '../../content/writeContent';
 import { createHistoryRouter } from '../history.routes';
 

@@ -10,7 +10,7 @@ import {
   deleteRecord,
   saveRecord,
   setUpContentDatabase,
-} from '../../content/__tests__/contentHarness';
+} from '../../content/__tests__/contentFixtures';
 import { getOverview } from '../overview.service';
 
 const database = setUpContentDatabase();

@@ -1,6 +1,6 @@
 import { readCity } from '../../../config/readCity';
 import { DEFAULT_CITY_DIRECTORY } from '../../../paths';
-import { ANA, setUpContentDatabase } from '../../content/__tests__/contentHarness';
+import { ANA, setUpContentDatabase } from '../../content/__tests__/contentFixtures';
 import { listRecords } from '../../content/records.repository';
 import { importFile } from '../import.service';
 import type { ImportRequest } from '../import.types';
