@@ -37,3 +37,10 @@ it('leaves a sample offer that an editor changed', async () => {
 
   expect(await listRecords(database.pool, 'offers')).toMatchObject([{ data: editedOffer }]);
 });
+
+it("refuses a database that holds another city's samples", async () => {
+  await seedSampleContent(database.pool, FIRST_SAMPLES);
+  const otherCity = createContent({ venues: [createVenue({ id: 'elsewhere' })] });
+
+  await expect(seedSampleContent(database.pool, otherCity)).rejects.toThrow('another city');
+});
