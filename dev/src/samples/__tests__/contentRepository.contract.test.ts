@@ -3,7 +3,7 @@ import { createRouterApp } from '@rambla/server/src/__tests__/support/createRout
 import {
   fetchUpdate,
   setUpContentDatabase,
-} from '@rambla/server/src/modules/content/__tests__/contentHarness';
+} from '@rambla/server/src/modules/content/__tests__/contentFixtures';
 import { createContentRepository } from '@rambla/server/src/modules/content/content.repository';
 import { createContentRouter } from '@rambla/server/src/modules/content/content.routes';
 import request from 'supertest';

@@ -1,7 +1,7 @@
 import {
   saveRecord,
   setUpContentDatabase,
-} from '@rambla/server/src/modules/content/__tests__/contentHarness';
+} from '@rambla/server/src/modules/content/__tests__/contentFixtures';
 import { listRecords } from '@rambla/server/src/modules/content/records.repository';
 import { expect, it } from 'vitest';
 import { createContent, createOffer, createVenue } from '../../testing/contentFixtures';
