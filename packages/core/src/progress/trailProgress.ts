@@ -47,13 +47,20 @@ export function summarizeTrail(trail: Trail, progress: TrailProgress | undefined
   };
 }
 
-/** Creates the first attempt, or the attempt after `previous`. */
+/**
+ * Creates the first attempt, or the attempt after `previous`. If an undo revoked the completion of
+ * `previous`, it undoes the remaining visits instead: `mergeProgress` would copy that `completedAt`
+ * into a new attempt, and so restore the stamp.
+ */
 export function startTrail(
   trail: Trail,
   previous: TrailProgress | undefined,
   now: Date,
 ): TrailProgress {
   const { stampedAt } = summarizeTrail(trail, previous);
+  if (previous?.completedAt && !stampedAt) {
+    return previous.visitedStopIds.reduce(undoStopVisit, previous);
+  }
   return {
     ...createAttempt(previous, stampedAt, now),
     trailId: trail.id,

@@ -103,6 +103,29 @@ describe('starting again', () => {
   });
 });
 
+describe('starting again after an undo revoked the completion', () => {
+  const completed = visitStops('a', 'b', 'c');
+  const revoked = undoStopVisit(completed, 'c');
+  const restarted = mergeRecords(revoked, startTrail(trail, revoked, laterTime));
+
+  it('clears the visits', () => {
+    expect(summarizeTrail(trail, restarted)).toMatchObject({ state: 'inProgress', doneCount: 0 });
+  });
+
+  it('does not restore the stamp', () => {
+    expect(summarizeTrail(trail, restarted).stampedAt).toBeUndefined();
+  });
+
+  it('does not restore the stamp in a merge with a copy from before the undo', () => {
+    expect(summarizeTrail(trail, mergeRecords(completed, restarted)).stampedAt).toBeUndefined();
+  });
+
+  it('is completed by visiting every stop', () => {
+    const progress = markStopsVisited(trail, restarted, ['a', 'b', 'c'], laterTime);
+    expect(summarizeTrail(trail, progress).state).toBe('completed');
+  });
+});
+
 describe("after an editor's change", () => {
   it('follows a visited stop to its new order', () => {
     const summary = summarizeTrail(createTrail('c', 'b', 'a'), visitStops('a'));

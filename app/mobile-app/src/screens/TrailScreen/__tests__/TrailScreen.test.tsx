@@ -155,6 +155,29 @@ it('keeps the stamp in the passport after "Start again"', async () => {
   ).toBeOnTheScreen();
 });
 
+describe('after an undo on a completed trail', () => {
+  async function undoCompletion() {
+    const app = await startWalk();
+    await markAllStops();
+    await pressButton('Undo visit to Stop 3');
+    return app;
+  }
+
+  it('has no stamp after the app restarts', async () => {
+    const app = await undoCompletion();
+    await app.restart();
+    await app.openLink('me');
+    expect(screen.getByText('0 of 1 stamps collected')).toBeOnTheScreen();
+  });
+
+  it('has no stamp after "Start again"', async () => {
+    const app = await undoCompletion();
+    await startAgain();
+    await app.openLink('me');
+    expect(screen.getByText('0 of 1 stamps collected')).toBeOnTheScreen();
+  });
+});
+
 it('says so when the trail no longer exists', async () => {
   await renderApp({ path: 'trails/deleted' });
   expect(screen.getByText('This trail is no longer listed')).toBeOnTheScreen();
