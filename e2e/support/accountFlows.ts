@@ -24,7 +24,7 @@ export async function signInWithPassword(phone: Phone, login = TEST_USER): Promi
 export async function requestCode(phone: Phone, api: DevApi, email: string): Promise<string> {
   await phone.page.getByLabel('E-mail address').fill(email);
   await phone.page.getByTestId('sign-in-submit').click();
-  await phone.page.getByText('Check your e-mail').waitFor();
+  await phone.page.getByText('Check your inbox').waitFor();
   const [code] = api.inbox.findLatestMessage(email)?.subject.match(/\d{8}/) ?? [];
   if (!code) throw new Error(`The inbox has no code for ${email}`);
   return code;

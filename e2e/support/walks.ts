@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { getStepTarget, huntSchema, trailSchema, type HuntStep } from '@rambla/core';
+import { getStepTarget, huntSchema, trailSchema, type Hunt, type HuntStep } from '@rambla/core';
 import type { Phone } from './Phone';
 
 function readCityJson(fileName: string): unknown {
@@ -18,4 +18,9 @@ export async function solveHuntStep(phone: Phone, step: HuntStep): Promise<void>
   await phone.pressButton('I’m here');
   await phone.pressButton(step.choices[step.correctIndex]!);
   await phone.page.getByText(step.question).waitFor({ state: 'hidden' });
+}
+
+export async function solveHunt(phone: Phone, hunt: Hunt): Promise<void> {
+  for (const step of hunt.steps) await solveHuntStep(phone, step);
+  await phone.page.getByText('Treasure found!').waitFor();
 }

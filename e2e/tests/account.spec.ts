@@ -155,7 +155,7 @@ test('double taps sign in with one e-mail', async ({ phone, page, apis }) => {
   await phone.pressButton('Sign in');
   await page.getByLabel('E-mail address').fill(NEW_USER.email);
   await page.getByTestId('sign-in-submit').dblclick();
-  await page.getByText('Check your e-mail').waitFor();
+  await page.getByText('Check your inbox').waitFor();
   await page.getByLabel('8-digit code').fill(api.inbox.messages[0]!.subject.slice(0, 8));
   await page.getByTestId('sign-in-submit').dblclick();
 

@@ -56,6 +56,19 @@ test('a whole hunt is played offline, with a restart half-way', async ({ page, p
   );
 });
 
+test('"My passport" scrolls to the passport', async ({ page, phone }) => {
+  const [stop] = trail.stops;
+  const trails = [{ ...trail, stops: [stop!] }];
+  await phone.launch({ path: `trails/${trail.id}`, content: { trails } });
+  await page.setViewportSize({ width: 320, height: 480 });
+  await phone.pressButton('Start');
+  await phone.pressButton(`Mark as visited: ${stop!.name}`);
+
+  await phone.pressButton('My passport');
+
+  await expect(page.getByTestId('passport-stamp')).toBeInViewport({ ratio: 1 });
+});
+
 test("the preview's panel walks to the current clue", async ({ page, phone }) => {
   await phone.launch({ path: `hunts/${hunt.id}`, content });
   await page.setViewportSize({ width: 1280, height: 960 });

@@ -82,7 +82,7 @@ export const scenes: Scene[] = [
     name: 'me-sync-failed',
     async prepare(context) {
       await launchWithRefusal(context, 503);
-      await context.page.getByText("We'll keep trying").waitFor();
+      await context.page.getByText('We’ll keep trying').waitFor();
     },
   },
   {
@@ -163,6 +163,16 @@ export const scenes: Scene[] = [
       await page.getByLabel('8-digit code').fill(await requestCode(phone, api, EMAIL));
     },
   },
+  {
+    name: 'sign-in-reset-password',
+    async prepare({ phone, page }) {
+      await phone.launch({ path: 'sign-in' });
+      await page.getByRole('tab', { name: 'Password' }).click();
+      await phone.pressButton('Forgot your password?');
+      await phone.pressButton('E-mail me a code');
+      await page.getByRole('alert').waitFor();
+    },
+  },
   createPathScene('sign-in-unrequested-link', `sign-in?email=${EMAIL}&code=12345678`, 'Not me'),
   {
     name: 'sign-in-switch-account',
@@ -172,7 +182,7 @@ export const scenes: Scene[] = [
       await context.page.getByText('Not me').waitFor();
     },
   },
-  createPathScene('sign-in-incomplete-link', `sign-in?email=${EMAIL}&code=12`, "isn't complete"),
+  createPathScene('sign-in-incomplete-link', `sign-in?email=${EMAIL}&code=12`, 'isn’t complete'),
   createPathScene('delete-data-guest', 'delete-data', 'Delete from this phone'),
   {
     name: 'delete-data-offline',

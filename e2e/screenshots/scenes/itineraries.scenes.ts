@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { MAX_ITINERARY_VENUE_COUNT } from '@rambla/core';
+import { createSampleContent } from '@rambla/dev/src/samples/createSampleContent';
+import { MONDAY_MORNING } from '@rambla/dev/src/testing/contentFixtures';
 import { createItinerary } from '@rambla/dev/src/testing/itineraryFixtures';
 import { openItinerary, storeItineraries } from '../../support/itineraryActions';
 import type { Phone } from '../../support/Phone';
@@ -17,6 +20,16 @@ const oldTown = createItinerary({
   date: '2027-01-17',
   venueIds: [PALACE, THEATRE, MUSEUM, CATHEDRAL, CAFE, MARKET],
 });
+/** Has a name of the maximum length, and the venues with the longest names, up to the limit. */
+const longestItinerary = createItinerary({
+  id: randomUUID(),
+  name: 'Everything that we did not manage to see on our last weekend',
+  date: '2028-09-27',
+  venueIds: createSampleContent(new Date(MONDAY_MORNING))
+    .venues.toSorted((a, b) => b.name.length - a.name.length)
+    .slice(0, MAX_ITINERARY_VENUE_COUNT)
+    .map(({ id }) => id),
+});
 const itineraries = [
   oldTown,
   createItinerary({
@@ -26,6 +39,7 @@ const itineraries = [
     venueIds: [BOOKSHOP, CAFE, MUSEUM],
   }),
   createItinerary({ id: randomUUID(), name: 'For a rainy day', venueIds: [THEATRE, PALACE] }),
+  longestItinerary,
 ];
 
 async function launchWithItineraries(phone: Phone, path: string): Promise<void> {
@@ -54,7 +68,7 @@ export const scenes: Scene[] = [
     async prepare({ phone, page }) {
       await launchWithItineraries(phone, 'itineraries');
       await page
-        .getByText(/min walk/)
+        .getByText(/min\swalk/)
         .first()
         .waitFor();
     },
@@ -80,7 +94,32 @@ export const scenes: Scene[] = [
       await phone.pressButton('Save');
     },
   },
+  {
+    name: 'itinerary-add-sheet-empty',
+    async prepare({ phone }) {
+      await phone.launch({ path: `venues/${MARKET}` });
+      await phone.pressButton('Add to itinerary');
+    },
+  },
+  {
+    name: 'itinerary-missing',
+    async prepare({ phone, page }) {
+      await phone.launch({ path: `itineraries/edit?itineraryId=${oldTown.id}`, content: {} });
+      await page.getByText('This itinerary isn’t here').waitFor();
+    },
+  },
   createEditorScene('itinerary-editor'),
+  createEditorScene('itinerary-editor-longest', undefined, longestItinerary),
+  createEditorScene('itinerary-editor-picker', ({ phone }) => phone.pressButton('Add places')),
+  createEditorScene(
+    'itinerary-editor-full',
+    async ({ phone, page }) => {
+      await phone.pressButton('Add places');
+      await page.getByRole('searchbox').fill('teatro');
+      await phone.pressButton('Add Teatro Solís');
+    },
+    longestItinerary,
+  ),
   createEditorScene('itinerary-editor-not-listed', undefined, {
     ...oldTown,
     venueIds: ['deleted', CAFE],
@@ -98,6 +137,11 @@ export const scenes: Scene[] = [
     phone.pressButton('Delete itinerary'),
   ),
   createEditorScene('itinerary-map', ({ phone }) => phone.pressButton('View on map')),
+  createEditorScene(
+    'itinerary-map-longest',
+    ({ phone }) => phone.pressButton('View on map'),
+    longestItinerary,
+  ),
   createEditorScene('itinerary-map-stop', async ({ phone }) => {
     await phone.pressButton('View on map');
     await phone.pressButton(/^Stop 2, .*from stop 1/);

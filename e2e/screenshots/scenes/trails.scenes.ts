@@ -1,14 +1,11 @@
-import { getStepTarget, type Trail } from '@rambla/core';
-import { moveNorth } from '@rambla/dev/src/testing/contentFixtures';
-import type { PhoneSettings } from '@rambla/preview/src/simulator/simulator';
-import { cityHunts, cityTrails, solveHuntStep } from '../../support/walks';
+import type { Trail } from '@rambla/core';
+import { cityHunts, cityTrails, solveHunt } from '../../support/walks';
+import { longestTrail } from '../longestWalks';
 import type { Scene, SceneContext } from '../scene';
 
 const artTrail = cityTrails[0]!;
 const architectureTrail = cityTrails[2]!;
 const hunt = cityHunts[0]!;
-const firstTarget = getStepTarget(hunt.steps[0]!);
-const huntPath = `hunts/${hunt.id}`;
 
 async function markStops({ phone }: SceneContext, trail: Trail, stopCount: number): Promise<void> {
   await phone.pressButton('Start');
@@ -16,25 +13,6 @@ async function markStops({ phone }: SceneContext, trail: Trail, stopCount: numbe
     await phone.pressButton(`Mark as visited: ${name}`);
     await phone.page.getByRole('button', { name: `Undo visit to ${name}` }).waitFor();
   }
-}
-
-async function finishHunt({ page, phone }: SceneContext): Promise<void> {
-  for (const step of hunt.steps) await solveHuntStep(phone, step);
-  await page.getByText('Treasure found!').waitFor();
-}
-
-function createHuntScene(
-  name: string,
-  settings: Partial<PhoneSettings>,
-  expectedText: string | RegExp,
-): Scene {
-  return {
-    name,
-    async prepare({ page, phone }) {
-      await phone.launch({ path: huntPath, settings });
-      await page.getByTestId('hunt-screen').getByText(expectedText).waitFor();
-    },
-  };
 }
 
 export const scenes: Scene[] = [
@@ -93,60 +71,26 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'hunts',
+    name: 'trail-longest',
+    async prepare({ phone }) {
+      await phone.launch({
+        path: `trails/${longestTrail.id}`,
+        content: { trails: [longestTrail] },
+      });
+      await phone.pressButton('Start');
+    },
+  },
+  {
+    name: 'trails-progress-offline',
     async prepare(context) {
       const { page, phone } = context;
-      await phone.launch({ path: huntPath });
-      await finishHunt(context);
-      await phone.restart(`hunts/${cityHunts[1]!.id}`);
-      await solveHuntStep(phone, cityHunts[1]!.steps[0]!);
+      await phone.launch({ path: `trails/${artTrail.id}` });
+      await markStops(context, artTrail, artTrail.stops.length);
+      await phone.restart(`trails/${cityTrails[1]!.id}`);
+      await markStops(context, cityTrails[1]!, 2);
+      await phone.update({ isOnline: false });
       await phone.restart('trails');
-      await page.getByRole('tab', { name: 'Hunts' }).click();
-    },
-  },
-  createHuntScene('hunt', { headingDegrees: 230 }, 'Getting warmer'),
-  createHuntScene('hunt-far', { position: moveNorth(firstTarget, 1240) }, '1,240 m'),
-  createHuntScene('hunt-arrived', { position: moveNorth(firstTarget, 12) }, 'You’ve found it!'),
-  createHuntScene(
-    'hunt-no-compass',
-    { position: moveNorth(firstTarget, 240), headingDegrees: null },
-    /No compass/,
-  ),
-  createHuntScene('hunt-weak-signal', { accuracyMeters: 400 }, /signal is weak/),
-  createHuntScene('hunt-location-not-asked', { permission: 'undetermined' }, 'Use my location'),
-  createHuntScene('hunt-location-denied', { permission: 'denied' }, 'Open settings'),
-  createHuntScene('hunt-no-fix', { position: null }, 'Finding you…'),
-  createHuntScene('hunt-outside-city', { position: { lat: 51.5, lng: 0 } }, /a long way from/),
-  {
-    name: 'hunt-hint',
-    async prepare({ phone }) {
-      await phone.launch({ path: huntPath });
-      await solveHuntStep(phone, hunt.steps[0]!);
-      await phone.pressButton('Hint');
-    },
-  },
-  {
-    name: 'hunt-start-again',
-    async prepare({ page, phone }) {
-      await phone.launch({ path: huntPath });
-      await solveHuntStep(phone, hunt.steps[0]!);
-      await phone.pressButton('Start again');
-      await page.getByText('Start again?').waitFor();
-    },
-  },
-  {
-    name: 'hunt-wrong-answer',
-    async prepare({ phone }) {
-      await phone.launch({ path: huntPath, settings: { position: firstTarget } });
-      await phone.pressButton('I’m here');
-      await phone.pressButton(hunt.steps[0]!.choices[0]!);
-    },
-  },
-  {
-    name: 'hunt-completed',
-    async prepare(context) {
-      await context.phone.launch({ path: huntPath });
-      await finishHunt(context);
+      await page.getByTestId('last-updated').waitFor();
     },
   },
   {
@@ -157,10 +101,10 @@ export const scenes: Scene[] = [
       await markStops(context, artTrail, artTrail.stops.length);
       await phone.restart(`trails/${architectureTrail.id}`);
       await markStops(context, architectureTrail, 3);
-      await phone.restart(huntPath);
-      await finishHunt(context);
+      await phone.restart(`hunts/${hunt.id}`);
+      await solveHunt(phone, hunt);
       await phone.pressButton('My passport');
-      await page.getByTestId('passport-progress').scrollIntoViewIfNeeded();
+      await page.getByTestId('passport-progress').waitFor();
     },
   },
 ];

@@ -1,11 +1,13 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { createItineraryPlan, type ItineraryPlan } from '@rambla/core';
 import { useContent } from './useContent';
 import { useWalkingGraph } from './useWalkingGraph';
 
-/** Routes again only when the contents of `venueIds` change, not on each new array. */
+/** Finds the routes after the first frame, and again when the contents of `venueIds` change. */
 export function useItineraryPlan(venueIds: readonly string[]): ItineraryPlan {
-  const graph = useWalkingGraph();
+  const loadedGraph = useWalkingGraph();
+  const isFirstRender = useDeferredValue(false, true);
+  const graph = isFirstRender ? undefined : loadedGraph;
   const venuesById = useContent((state) => state.venuesById);
   const serializedIds = JSON.stringify(venueIds);
   return useMemo(

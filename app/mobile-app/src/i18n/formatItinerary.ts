@@ -7,6 +7,7 @@ import {
   type PlannedStop,
 } from '@rambla/core';
 import { formatLongDate, itineraryStrings } from './itinerary.strings';
+import { preventBreaksInDetails } from './lineBreaks';
 import { formatThreeWordAddress } from './venue.strings';
 
 /** Describes the walk to `stop`. It is empty until the walking graph has loaded. */
@@ -20,13 +21,18 @@ export function formatIncomingLeg({ stopNumber, incomingLeg }: PlannedStop): str
   return itineraryStrings.getLeg(time, stopNumber - 1, formatDistance(distanceMeters));
 }
 
-export function formatTotalWalk({ legs, distanceMeters }: MultiStopRoute): string {
+function formatTotalWalk({ legs, distanceMeters }: MultiStopRoute): string {
   if (legs.every((leg) => leg === null)) return itineraryStrings.noRoute;
   const walk = itineraryStrings.getWalk(
     formatWalkingTime(distanceMeters),
     formatDistance(distanceMeters),
   );
   return legs.includes(null) ? itineraryStrings.getLowerBound(walk) : walk;
+}
+
+/** Appends the length of `walk` to `countLabel`, once the walking graph has loaded. */
+export function formatStopsSummary(countLabel: string, walk: MultiStopRoute | undefined): string {
+  return preventBreaksInDetails(walk ? `${countLabel} · ${formatTotalWalk(walk)}` : countLabel);
 }
 
 function joinLines(lines: readonly (string | null | undefined)[], separator = '\n'): string {

@@ -1,12 +1,11 @@
 export const trailsStrings = {
-  title: 'Trails',
-  subtitle: 'for curious feet',
+  heading: { title: 'Trails', subtitle: 'for curious feet' },
   tabs: { trails: 'Trails', hunts: 'Hunts' },
   allThemes: 'All',
   themes: { art: 'Art', architecture: 'Architecture', entertainment: 'Entertainment' },
   getStopCount: (count: number): string => (count === 1 ? '1 stop' : `${count} stops`),
   emptyTitle: 'No trails yet',
-  emptyMessage: 'New walks are on their way. Pull down to check again.',
+  emptyMessage: 'New walks are on their way.\nPull down to check again.',
   emptyThemeTitle: 'No trails on this theme yet',
   showAll: 'Show all trails',
 
@@ -18,6 +17,7 @@ export const trailsStrings = {
   weakSignal: 'weak signal',
   directions: 'Directions',
   getDirectionsLabel: (name: string): string => `Directions to ${name}`,
+  visited: 'Visited',
   markVisited: 'Mark as visited',
   getMarkLabel: (name: string): string => `Mark as visited: ${name}`,
   getUndoLabel: (name: string): string => `Undo visit to ${name}`,

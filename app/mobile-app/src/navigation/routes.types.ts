@@ -7,7 +7,8 @@ export type TabParamList = {
   Map: { venueId?: string } | undefined;
   Offers: undefined;
   Trails: undefined;
-  Me: undefined;
+  /** `section` is scrolled into view. */
+  Me: { section?: 'passport' } | undefined;
 };
 
 export type RootParamList = {

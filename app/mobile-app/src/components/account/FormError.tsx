@@ -5,7 +5,13 @@ import { Icon, Text, XStack } from '@/components/ui';
 export function FormError({ message }: Readonly<{ message?: string }>): ReactElement | null {
   if (!message) return null;
   return (
-    <XStack gap="$sm" padding="$md" borderRadius="$input" backgroundColor="$closedTonal">
+    <XStack
+      gap="$sm"
+      alignItems="flex-start"
+      padding="$md"
+      borderRadius="$input"
+      backgroundColor="$closedTonal"
+    >
       <Icon name="error-outline" color="closed" />
       <Text variant="meta" role="alert" aria-live="polite">
         {message}

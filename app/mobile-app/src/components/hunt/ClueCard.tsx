@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { HuntStep, HuntSummary } from '@rambla/core';
+import { useStampColors } from '@/components/passport/stampStyle';
 import { Card, Icon, Reveal, Text, XStack } from '@/components/ui';
 import { huntsStrings as strings } from '@/i18n/hunts.strings';
 import { StepIndicator } from './StepIndicator';
@@ -18,9 +19,10 @@ export function ClueCard({
   hasJustSolved,
   onHintLayout,
 }: Readonly<ClueCardProps>): ReactElement {
+  const { tint } = useStampColors('hunt');
   return (
     <Card gap="$md" aria-live="polite" testID="clue-card">
-      <XStack gap="$sm" justifyContent="space-between" flexWrap="wrap">
+      <XStack columnGap="$sm" justifyContent="space-between" flexWrap="wrap">
         <Text variant="meta" weight="bold" color="accent" role="heading" aria-level={2}>
           {strings.getCluePosition(summary.doneCount + 1, summary.totalCount)}
         </Text>
@@ -28,7 +30,7 @@ export function ClueCard({
           <XStack gap="$xs" flexShrink={1}>
             <Icon name="check-circle" size={16} color="open" />
             <Text variant="meta" weight="bold" color="open">
-              {strings.correct}
+              {strings.getSolvedLabel(summary.doneCount)}
             </Text>
           </XStack>
         )}
@@ -44,10 +46,10 @@ export function ClueCard({
             alignItems="flex-start"
             padding="$md"
             borderRadius="$tile"
-            backgroundColor="$rewardTonal"
+            style={{ backgroundColor: tint }}
           >
             <Icon name="lightbulb" color="reward" />
-            <Text variant="meta">{step.hint}</Text>
+            <Text>{step.hint}</Text>
           </XStack>
         </Reveal>
       )}

@@ -1,33 +1,22 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 const MIN_SIZE = 180;
 const MAX_SIZE = 320;
 
 interface DialFrameProps {
-  accessibilityLabel: string;
-  children: ReactNode;
+  renderDial: (size: number) => ReactElement;
 }
 
-/** The largest square that the clue leaves room for. It centres its children. */
-export function DialFrame({
-  accessibilityLabel,
-  children,
-}: Readonly<DialFrameProps>): ReactElement {
+/** Measures the largest square that the clue leaves room for, and centres the dial in it. */
+export function DialFrame({ renderDial }: Readonly<DialFrameProps>): ReactElement {
   const [size, setSize] = useState(MIN_SIZE);
   return (
     <View
       style={styles.area}
       onLayout={({ nativeEvent: { layout } }) => setSize(Math.min(layout.width, layout.height))}
     >
-      <View
-        accessible
-        role="img"
-        aria-label={accessibilityLabel}
-        style={[styles.dial, { width: size, height: size }]}
-      >
-        {children}
-      </View>
+      <View style={styles.dial}>{renderDial(size)}</View>
     </View>
   );
 }
@@ -40,11 +29,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  // The corners of a rotated layer would otherwise make the scroll view overflow.
-  dial: {
-    position: 'absolute',
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-  },
+  // Out of the flow, so that the dial's size doesn't keep the area from shrinking.
+  dial: { position: 'absolute' },
 });

@@ -36,7 +36,7 @@ export function HuntCard({ hunt, summary, onPress }: Readonly<HuntCardProps>): R
       <Card gap="$md">
         <XStack gap="$lg" flexWrap="wrap">
           <View style={stampedAt ? styles.tilted : undefined}>
-            <Stamp kind="hunt" size={stampedAt ? 96 : 76} stampedAt={stampedAt} />
+            <Stamp kind="hunt" size={88} stampedAt={stampedAt} />
           </View>
           <YStack flex={1} minWidth={isCompact ? '100%' : 0} gap="$sm">
             <Text variant="section">{hunt.title}</Text>
@@ -49,7 +49,7 @@ export function HuntCard({ hunt, summary, onPress }: Readonly<HuntCardProps>): R
           </YStack>
         </XStack>
         {currentStep && (
-          <Text color="muted" numberOfLines={2}>
+          <Text color="muted" numberOfLines={isCompact ? 3 : 2}>
             {`“${currentStep.clue}”`}
           </Text>
         )}

@@ -3,10 +3,11 @@ import type { ProgressSummary } from '@rambla/core';
 import { XStack, YStack } from '@/components/ui';
 import { passportStrings } from '@/i18n/passport.strings';
 
-/** One segment per clue, filled once the clue is solved. */
+const CURRENT_SEGMENT_OPACITY = 0.35;
+
+/** One segment per clue: filled if it is solved, and tinted for the current one. */
 export function StepIndicator({ summary }: Readonly<{ summary: ProgressSummary }>): ReactElement {
-  const { state, totalCount } = summary;
-  const doneCount = state === 'completed' ? totalCount : summary.doneCount;
+  const { doneCount, totalCount } = summary;
   return (
     <XStack
       gap="$xs"
@@ -22,7 +23,8 @@ export function StepIndicator({ summary }: Readonly<{ summary: ProgressSummary }
           flex={1}
           height={6}
           borderRadius="$pill"
-          backgroundColor={index < doneCount ? '$primary' : '$soft'}
+          opacity={index === doneCount ? CURRENT_SEGMENT_OPACITY : 1}
+          backgroundColor={index <= doneCount ? '$primary' : '$soft'}
         />
       ))}
     </XStack>

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { sortItinerariesByDate } from '@rambla/core';
-import { spacing } from '@rambla/tokens';
 import { FormError } from '@/components/account/FormError';
-import { Button, EmptyState, Icon, ListRow, Sheet, YStack } from '@/components/ui';
+import { Button, EmptyState, Icon, ListRow, Sheet } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useAddToItinerary } from '@/hooks/useAddToItinerary';
 import { useCityTimeSelector } from '@/hooks/useCityTime';
 import { formatShortDate, itineraryStrings } from '@/i18n/itinerary.strings';
+import { preventBreaksInDetails } from '@/i18n/lineBreaks';
 import { formatVenueCount } from '@/i18n/venue.strings';
 import { illustrations } from '@/theme/illustrations';
 import { ItineraryGate } from './ItineraryGate';
@@ -31,6 +31,7 @@ function OpenSheet({
   return (
     <Sheet
       isOpen
+      isBodyInset={false}
       title={strings.title}
       onClose={onClose}
       testID="add-to-itinerary-sheet"
@@ -49,32 +50,31 @@ function OpenSheet({
             message={strings.empty}
           />
         )}
-        <YStack marginHorizontal={-spacing.lg}>
-          {sortItinerariesByDate(itineraries, today).map((itinerary) => {
-            const { id, name, date, venueIds } = itinerary;
-            const isAdded = venueIds.includes(venueId);
-            const details = [
-              date && formatShortDate(date, today),
-              formatVenueCount(venueIds.length),
-            ];
-            return (
-              <ListRow
-                key={id}
-                icon="route"
-                title={name}
-                subtitle={isAdded ? strings.alreadyAdded : details.filter(Boolean).join(' · ')}
-                trailing={
-                  <Icon
-                    name={isAdded ? 'check-circle' : 'add-circle-outline'}
-                    size={24}
-                    color="accent"
-                  />
-                }
-                onPress={() => addVenue(itinerary)}
-              />
-            );
-          })}
-        </YStack>
+        {sortItinerariesByDate(itineraries, today).map((itinerary) => {
+          const { id, name, date, venueIds } = itinerary;
+          const isAdded = venueIds.includes(venueId);
+          const details = [date && formatShortDate(date, today), formatVenueCount(venueIds.length)];
+          return (
+            <ListRow
+              key={id}
+              icon="route"
+              title={name}
+              subtitle={
+                isAdded
+                  ? strings.alreadyAdded
+                  : preventBreaksInDetails(details.filter(Boolean).join(' · '))
+              }
+              trailing={
+                <Icon
+                  name={isAdded ? 'check-circle' : 'add-circle-outline'}
+                  size={24}
+                  color="accent"
+                />
+              }
+              onPress={() => addVenue(itinerary)}
+            />
+          );
+        })}
       </ItineraryGate>
     </Sheet>
   );

@@ -5,7 +5,7 @@ import { Badge, Card, Icon, Text, Touchable, XStack, YStack } from '@/components
 import { VenueArtwork } from '@/components/venue/VenueArtwork';
 import { useCityTimeSelector } from '@/hooks/useCityTime';
 import { useItineraryPlan } from '@/hooks/useItineraryPlan';
-import { formatTotalWalk } from '@/i18n/formatItinerary';
+import { formatStopsSummary } from '@/i18n/formatItinerary';
 import { formatShortDate, itineraryStrings } from '@/i18n/itinerary.strings';
 import { formatVenueCount } from '@/i18n/venue.strings';
 
@@ -59,7 +59,7 @@ export function ItineraryCard({ itinerary, onPress }: Readonly<ItineraryCardProp
   const dateLabel = date && formatDateLabel(date, today);
   const countLabel =
     venueIds.length > 0 ? formatVenueCount(venueIds.length) : itineraryStrings.list.noStops;
-  const summary = walk ? `${countLabel} · ${formatTotalWalk(walk)}` : countLabel;
+  const summary = formatStopsSummary(countLabel, walk);
 
   return (
     <Touchable

@@ -17,7 +17,7 @@ export function CompletionActions({
   const isCompact = useIsCompactLayout();
   return (
     <>
-      <StartAgainButton variant={isCompact ? 'icon' : 'labelled'} onConfirm={onStartAgain} />
+      <StartAgainButton variant={isCompact ? 'actionIcon' : 'labelled'} onConfirm={onStartAgain} />
       <Button label={passportStrings.open} style={{ flex: 1 }} onPress={onPassportPress} />
     </>
   );

@@ -91,13 +91,7 @@ export function CompletionStamp({
           <Stamp kind={kind} size={size} stampedAt={stampedAt} />
         </Animated.View>
       </YStack>
-      <Text
-        variant="heading"
-        align="center"
-        role="heading"
-        aria-level={2}
-        maxFontSizeMultiplier={1.4}
-      >
+      <Text variant="heading" align="center" role="heading" aria-level={2}>
         {title}
       </Text>
       <Text color="muted" align="center" style={styles.message}>

@@ -32,11 +32,12 @@ export function Passport({
         title={strings.title}
         subtitle={totalCount > 0 ? strings.getStampCount(stamps.length, totalCount) : undefined}
       />
-      {stamps.length > 0 ? (
+      {stamps.length > 0 && (
         <Card>
           <PassportPage stamps={stamps} onPress={openEntry} />
         </Card>
-      ) : (
+      )}
+      {stamps.length === 0 && activeEntries.length === 0 && (
         <Card gap="$md" alignItems="center">
           <XStack gap="$sm">
             <Stamp kind="art" size={64} />

@@ -5,6 +5,7 @@ import type { StampRecord } from '@rambla/core';
 import { spacing } from '@rambla/tokens';
 import { Text, Touchable, XStack } from '@/components/ui';
 import { useServices } from '@/hooks/useAppContext';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { passportStrings } from '@/i18n/passport.strings';
 import { Stamp } from './Stamp';
 
@@ -17,6 +18,7 @@ interface PassportPageProps {
 
 export function PassportPage({ stamps, onPress }: Readonly<PassportPageProps>): ReactElement {
   const { timeZone } = useServices().city;
+  const slotWidth = useIsCompactLayout() ? '100%' : '50%';
   return (
     <XStack flexWrap="wrap" alignItems="flex-start" justifyContent="center" rowGap="$lg">
       {stamps.map((stamp, index) => (
@@ -27,7 +29,7 @@ export function PassportPage({ stamps, onPress }: Readonly<PassportPageProps>): 
             formatInTimeZone(stamp.stampedAt, timeZone, 'd MMMM yyyy'),
           )}
           onPress={() => onPress(stamp)}
-          style={styles.slot}
+          style={[styles.slot, { width: slotWidth }]}
           testID="passport-stamp"
         >
           <View
@@ -45,5 +47,5 @@ export function PassportPage({ stamps, onPress }: Readonly<PassportPageProps>): 
 }
 
 const styles = StyleSheet.create({
-  slot: { width: '50%', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs },
+  slot: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Icon, ProgressBar, Text, Touchable, XStack, YStack } from '@/components/ui';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { PassportEntry } from '@/hooks/usePassport';
 import { passportStrings as strings } from '@/i18n/passport.strings';
 import { Stamp } from './Stamp';
@@ -13,6 +14,7 @@ export function PassportProgressRow({
   entry,
   onPress,
 }: Readonly<PassportProgressRowProps>): ReactElement {
+  const isCompact = useIsCompactLayout();
   const { kind, title, summary } = entry;
   const formatProgress = kind === 'hunt' ? strings.getClueProgress : strings.getStopProgress;
   const progress = formatProgress(summary.doneCount, summary.totalCount);
@@ -24,7 +26,7 @@ export function PassportProgressRow({
       testID="passport-progress"
     >
       <XStack gap="$md" paddingHorizontal="$lg" paddingVertical="$md">
-        <Stamp kind={kind} size={48} />
+        {!isCompact && <Stamp kind={kind} size={48} />}
         <YStack flex={1} gap="$xs">
           <Text weight="bold">{title}</Text>
           <ProgressBar
@@ -32,7 +34,7 @@ export function PassportProgressRow({
             fraction={summary.doneCount / summary.totalCount}
           />
           <Text variant="meta" color="muted">
-            {`${strings.kinds[kind]} · ${progress}`}
+            {[strings.kinds[kind], progress].join(isCompact ? '\n' : ' · ')}
           </Text>
         </YStack>
         <Icon name="chevron-right" color="muted" />

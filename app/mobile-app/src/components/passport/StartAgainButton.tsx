@@ -1,10 +1,13 @@
 import { useState, type ReactElement } from 'react';
+import { sizes } from '@rambla/tokens';
 import { Button, ConfirmDialog, IconButton } from '@/components/ui';
 import { passportStrings as strings } from '@/i18n/passport.strings';
 
+const ACTION_ICON_PROPS = { color: 'accent', fill: 'accentTonal', size: sizes.control } as const;
+
 interface StartAgainButtonProps {
-  /** `icon` is for a screen's header and a compact action bar. */
-  variant: 'icon' | 'labelled';
+  /** `icon` is for a screen's header, and `actionIcon` for a compact action bar. */
+  variant: 'icon' | 'actionIcon' | 'labelled';
   isFloating?: boolean;
   onConfirm: () => void;
 }
@@ -18,9 +21,10 @@ export function StartAgainButton({
   const askToConfirm = (): void => setIsConfirming(true);
   return (
     <>
-      {variant === 'icon' ? (
+      {variant !== 'labelled' ? (
         <IconButton
           icon="replay"
+          {...(variant === 'actionIcon' && ACTION_ICON_PROPS)}
           isFloating={isFloating}
           accessibilityLabel={strings.startAgain}
           onPress={askToConfirm}

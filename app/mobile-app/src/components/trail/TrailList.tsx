@@ -11,6 +11,9 @@ import { trailsStrings as strings } from '@/i18n/trails.strings';
 import { illustrations } from '@/theme/illustrations';
 import { TrailCard } from './TrailCard';
 
+/** The cards are tall, so FlashList's default would mount several that are off screen. */
+const DRAW_DISTANCE = 100;
+
 interface TrailListProps {
   /** Scrolls with the list, and must include its horizontal padding. */
   heading: ReactElement;
@@ -19,9 +22,8 @@ interface TrailListProps {
 
 export function TrailList({ heading, onTrailPress }: Readonly<TrailListProps>): ReactElement {
   const [selectedTheme, setSelectedTheme] = useState<TrailTheme>();
-  const entries = useTrailEntries().filter(
-    ({ trail }) => !selectedTheme || trail.theme === selectedTheme,
-  );
+  const allEntries = useTrailEntries();
+  const entries = allEntries.filter(({ trail }) => !selectedTheme || trail.theme === selectedTheme);
   const listRef = useScrollToTopRef<TrailEntry>();
   const paddingBottom = useBottomPadding();
   const refreshProps = useContentRefresh();
@@ -30,18 +32,20 @@ export function TrailList({ heading, onTrailPress }: Readonly<TrailListProps>): 
   const header = (
     <YStack gap="$sm" paddingBottom="$sm">
       {heading}
-      <ChipRow>
-        <Chip label={strings.allThemes} isSelected={!selectedTheme} onPress={showAll} />
-        {TRAIL_THEMES.map((theme) => (
-          <Chip
-            key={theme}
-            label={strings.themes[theme]}
-            icon={STAMP_ICONS[theme]}
-            isSelected={theme === selectedTheme}
-            onPress={() => setSelectedTheme(theme === selectedTheme ? undefined : theme)}
-          />
-        ))}
-      </ChipRow>
+      {allEntries.length > 0 && (
+        <ChipRow>
+          <Chip label={strings.allThemes} isSelected={!selectedTheme} onPress={showAll} />
+          {TRAIL_THEMES.map((theme) => (
+            <Chip
+              key={theme}
+              label={strings.themes[theme]}
+              icon={STAMP_ICONS[theme]}
+              isSelected={theme === selectedTheme}
+              onPress={() => setSelectedTheme(theme === selectedTheme ? undefined : theme)}
+            />
+          ))}
+        </ChipRow>
+      )}
       <LastUpdatedLabel marginHorizontal="$lg" />
     </YStack>
   );
@@ -61,6 +65,7 @@ export function TrailList({ heading, onTrailPress }: Readonly<TrailListProps>): 
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={<EmptyState illustration={illustrations.shoe} {...emptyText} />}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom }}
       testID="trail-list"

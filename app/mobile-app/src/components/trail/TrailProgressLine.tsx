@@ -16,7 +16,7 @@ export function TrailProgressLine({
   const fraction = summary.state === 'completed' ? 1 : summary.doneCount / summary.totalCount;
   return (
     <XStack gap="$md">
-      <YStack flex={1}>
+      <YStack aria-hidden flex={1}>
         <ProgressBar accessibilityLabel={label} fraction={fraction} />
       </YStack>
       <Text

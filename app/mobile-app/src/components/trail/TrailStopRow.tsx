@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { TrailStop } from '@rambla/core';
 import { Badge, Button, Text, XStack, YStack } from '@/components/ui';
 import { useVenue } from '@/hooks/useContent';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { commonStrings } from '@/i18n/common.strings';
 import { trailsStrings as strings } from '@/i18n/trails.strings';
 import { TimelineRail, type StopState } from './TimelineRail';
@@ -20,6 +21,7 @@ interface TrailStopRowProps {
   onVenuePress: (venueId: string) => void;
 }
 
+/** With enlarged text the card takes the rail's width, and gives the number and state itself. */
 export function TrailStopRow({
   stop,
   stopNumber,
@@ -32,10 +34,11 @@ export function TrailStopRow({
   onVenuePress,
 }: Readonly<TrailStopRowProps>): ReactElement {
   const venue = useVenue(stop.venueId);
+  const isCompact = useIsCompactLayout();
   const isNext = state === 'next';
   return (
     <XStack gap="$sm" alignItems="stretch" testID={`trail-stop-${stop.id}`}>
-      <TimelineRail stopNumber={stopNumber} state={state} isLast={isLast} />
+      {!isCompact && <TimelineRail stopNumber={stopNumber} state={state} isLast={isLast} />}
       <YStack
         flex={1}
         gap="$sm"
@@ -49,8 +52,11 @@ export function TrailStopRow({
         {isNext && (
           <Badge
             icon="near-me"
-            label={distance ? `${strings.nextStop} · ${distance}` : strings.nextStop}
+            label={distance && !isCompact ? `${strings.nextStop} · ${distance}` : strings.nextStop}
           />
+        )}
+        {isCompact && state === 'visited' && (
+          <Badge icon="check" tone="open" label={strings.visited} />
         )}
         <Text
           variant="title"
@@ -58,7 +64,7 @@ export function TrailStopRow({
           aria-level={3}
           aria-label={strings.getPinLabel(stopNumber, stop.name, state === 'visited')}
         >
-          {stop.name}
+          {isCompact ? `${stopNumber}. ${stop.name}` : stop.name}
         </Text>
         {stop.text ? <Text color="muted">{stop.text}</Text> : null}
         {(isTracking || venue) && (

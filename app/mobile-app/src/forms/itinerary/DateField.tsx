@@ -4,7 +4,8 @@ import { sizes, spacing } from '@rambla/tokens';
 import { Icon, IconButton, Text, Touchable, XStack, YStack } from '@/components/ui';
 import { useServices } from '@/hooks/useAppContext';
 import { useCityTimeSelector } from '@/hooks/useCityTime';
-import { formatLongDate, itineraryStrings } from '@/i18n/itinerary.strings';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { formatLongDate, formatShortDate, itineraryStrings } from '@/i18n/itinerary.strings';
 
 const strings = itineraryStrings.editor;
 const BORDER_WIDTH = 1.5;
@@ -17,6 +18,7 @@ interface DateFieldProps {
 export function DateField({ date, onChange }: Readonly<DateFieldProps>): ReactElement {
   const { DatePicker } = useServices();
   const today = useCityTimeSelector((cityTime) => cityTime.date);
+  const isCompact = useIsCompactLayout();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const dateText = date ? formatLongDate(date) : strings.datePlaceholder;
 
@@ -50,7 +52,7 @@ export function DateField({ date, onChange }: Readonly<DateFieldProps>): ReactEl
         >
           <Icon name="event" color="accent" />
           <Text weight="medium" color={date ? 'text' : 'muted'}>
-            {dateText}
+            {date && isCompact ? formatShortDate(date, today) : dateText}
           </Text>
         </Touchable>
         {date && (

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Sortable from 'react-native-sortables';
-import { formatStreetAddress, getVenueStatusOnDate, type PlannedStop } from '@rambla/core';
+import { getVenueStatusOnDate, type PlannedStop } from '@rambla/core';
 import { sizes } from '@rambla/tokens';
 import { LegLabel } from '@/components/itinerary/LegLabel';
-import { StopArtwork } from '@/components/itinerary/StopArtwork';
-import { Badge, Card, Divider, Icon, IconButton, Text, XStack, YStack } from '@/components/ui';
+import { StopSummary } from '@/components/itinerary/StopSummary';
+import { Badge, Card, Divider, Icon, IconButton, XStack, YStack } from '@/components/ui';
 import { MissingVenueRow } from '@/components/venue/MissingVenueRow';
 import { useCityTimeSelector } from '@/hooks/useCityTime';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { formatShortDate, itineraryStrings } from '@/i18n/itinerary.strings';
 
 const strings = itineraryStrings.editor;
@@ -18,6 +19,7 @@ interface StopCardProps {
   date: string | null;
   isFirst: boolean;
   isLast: boolean;
+  onPress: () => void;
   onMove: (offset: -1 | 1) => void;
   onRemove: () => void;
 }
@@ -27,10 +29,12 @@ export function StopCard({
   date,
   isFirst,
   isLast,
+  onPress,
   onMove,
   onRemove,
 }: Readonly<StopCardProps>): ReactElement {
   const today = useCityTimeSelector((cityTime) => cityTime.date);
+  const isCompact = useIsCompactLayout();
   if (!stop) {
     return (
       <Card padding={0}>
@@ -40,25 +44,22 @@ export function StopCard({
   }
 
   const { venue } = stop;
+  const closedLabel =
+    date && getVenueStatusOnDate(venue, date) === 'closed'
+      ? strings.getClosedOn(formatShortDate(date, today))
+      : undefined;
   return (
     <Card padding={0} testID="itinerary-stop">
-      <XStack gap="$md" paddingLeft="$lg" paddingRight="$sm" paddingTop="$lg" paddingBottom="$md">
-        <StopArtwork stop={stop} />
-        <YStack flex={1} gap={2}>
-          <Text weight="bold" numberOfLines={2} testID="itinerary-stop-name">
-            {venue.name}
-          </Text>
-          <Text variant="meta" color="muted" numberOfLines={1}>
-            {formatStreetAddress(venue)}
-          </Text>
-          {date && getVenueStatusOnDate(venue, date) === 'closed' && (
+      <XStack paddingRight="$sm" paddingTop="$xs">
+        <StopSummary stop={stop} detailLabel={closedLabel} onPress={onPress}>
+          {closedLabel && (
             <Badge
               tone="closed"
               icon="event-busy"
-              label={strings.getClosedOn(formatShortDate(date, today))}
+              label={isCompact ? strings.closed : closedLabel}
             />
           )}
-        </YStack>
+        </StopSummary>
         <Sortable.Handle style={styles.handle}>
           <YStack testID="drag-handle">
             <Icon name="drag-indicator" size={24} color="muted" />
@@ -66,8 +67,10 @@ export function StopCard({
         </Sortable.Handle>
       </XStack>
       <Divider />
-      <XStack paddingLeft="$lg" paddingRight="$sm">
-        <LegLabel stop={stop} />
+      <XStack flexWrap={isCompact ? 'wrap' : 'nowrap'} paddingLeft="$lg" paddingRight="$sm">
+        <YStack flexShrink={1} paddingVertical="$xs">
+          <LegLabel stop={stop} />
+        </YStack>
         <XStack marginLeft="auto">
           <IconButton
             icon="arrow-upward"

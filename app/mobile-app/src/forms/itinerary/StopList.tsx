@@ -18,6 +18,7 @@ interface StopListProps {
   /** Scrolls while a card is dragged near its edge. */
   scrollViewRef: AnimatedRef<Animated.ScrollView>;
   onChange: (venueIds: string[]) => void;
+  onVenuePress: (venueId: string) => void;
 }
 
 export function StopList({
@@ -26,6 +27,7 @@ export function StopList({
   date,
   scrollViewRef,
   onChange,
+  onVenuePress,
 }: Readonly<StopListProps>): ReactElement {
   const { haptics } = useServices();
 
@@ -45,6 +47,7 @@ export function StopList({
         date={date}
         isFirst={index === 0}
         isLast={index === venueIds.length - 1}
+        onPress={() => onVenuePress(venueId)}
         onMove={handleMove}
         onRemove={() => onChange(venueIds.filter((otherId) => otherId !== venueId))}
       />

@@ -14,6 +14,7 @@ import { VenueRow } from '@/components/venue/VenueRow';
 import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useAppContext';
 import { useContent } from '@/hooks/useContent';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { itineraryStrings } from '@/i18n/itinerary.strings';
 import { getSearchIndex } from '@/stores/venueIndexes';
 import { illustrations } from '@/theme/illustrations';
@@ -46,6 +47,7 @@ export function VenuePickerSheet({
   onClose,
 }: Readonly<VenuePickerSheetProps>): ReactElement {
   const { haptics } = useServices();
+  const isCompact = useIsCompactLayout();
   const [searchText, setSearchText] = useState('');
   const [isRefused, setIsRefused] = useState(false);
   const query = useDeferredValue(normalizeQuery(searchText));
@@ -94,7 +96,8 @@ export function VenuePickerSheet({
         <SearchField
           fill="soft"
           accessibilityLabel={strings.search}
-          placeholder={strings.search}
+          placeholder={isCompact ? strings.shortSearch : strings.search}
+          autoFocus={candidates.length === 0}
           value={searchText}
           onChangeText={setSearchText}
         />

@@ -8,16 +8,16 @@ import {
   Button,
   FormTextField,
   SectionHeading,
-  Text,
   useBottomPadding,
   XStack,
   YStack,
 } from '@/components/ui';
 import { useWalkingGraph } from '@/hooks/useWalkingGraph';
-import { formatTotalWalk } from '@/i18n/formatItinerary';
+import { formatStopsSummary } from '@/i18n/formatItinerary';
 import { itineraryStrings } from '@/i18n/itinerary.strings';
 import { DateField } from './DateField';
 import type { ItineraryFormControl } from './itinerary.types';
+import { NoStopsCard } from './NoStopsCard';
 import { ShortestOrderButton } from './ShortestOrderButton';
 import { StopList } from './StopList';
 import { VenuePickerSheet } from './VenuePickerSheet';
@@ -30,6 +30,7 @@ const MIN_REORDERABLE_STOP_COUNT = 3;
 interface ItineraryFormProps {
   control: ItineraryFormControl;
   plan: ItineraryPlan;
+  onVenuePress: (venueId: string) => void;
   /** Rendered below the fields. */
   children?: ReactNode;
 }
@@ -37,6 +38,7 @@ interface ItineraryFormProps {
 export function ItineraryForm({
   control,
   plan,
+  onVenuePress,
   children,
 }: Readonly<ItineraryFormProps>): ReactElement {
   const graph = useWalkingGraph();
@@ -79,15 +81,9 @@ export function ItineraryForm({
         <YStack gap="$md" marginTop="$sm">
           <SectionHeading
             title={strings.stops}
-            subtitle={
-              venueIds.length === 0 ? strings.noStops : plan.walk && formatTotalWalk(plan.walk)
-            }
-            trailing={
-              <Text variant="meta" color="muted">
-                {strings.getStopCount(venueIds.length)}
-              </Text>
-            }
+            subtitle={formatStopsSummary(strings.getStopCount(venueIds.length), plan.walk)}
           />
+          {venueIds.length === 0 && <NoStopsCard />}
           <XStack flexWrap="wrap" gap="$sm">
             <Button
               label={strings.addStops}
@@ -112,6 +108,7 @@ export function ItineraryForm({
             date={date}
             scrollViewRef={scrollViewRef}
             onChange={setVenueIds}
+            onVenuePress={onVenuePress}
           />
         </YStack>
         {children}

@@ -43,7 +43,6 @@ export function SignInForm({
         control={control}
         name="email"
         label={signInStrings.email}
-        placeholder={signInStrings.emailPlaceholder}
         hint={hasPassword ? undefined : signInStrings.emailHints[purpose]}
         inputMode="email"
         autoComplete={hasPassword ? 'username' : 'email'}

@@ -41,7 +41,7 @@ export function AboutScreen({ navigation }: Readonly<RootScreenProps<'About'>>):
           </Text>
           {version ? (
             <Text variant="meta" color="muted">
-              {strings.version(version)}
+              {strings.getVersion(version)}
             </Text>
           ) : null}
         </Card>

@@ -6,6 +6,7 @@ import { useExportData } from '@/hooks/useExportData';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useToast } from '@/hooks/useToast';
 import { deleteDataStrings as strings } from '@/i18n/account.strings';
+import { allowBreaksInEmail } from '@/i18n/lineBreaks';
 import type { RootScreenProps } from '@/navigation/routes.types';
 import { ApiError } from '@/services/api/apiClient';
 import { isUnauthorized } from '@/services/sync/accountApi';
@@ -41,21 +42,25 @@ export function DeleteDataScreen({
   return (
     <Screen title={strings.title} onBack={navigation.goBack} testID="delete-data-screen">
       <ScreenScrollView>
-        <DataSummary message={user ? strings.accountMessage(user.email) : strings.guestMessage} />
+        <DataSummary
+          message={
+            user ? strings.getAccountMessage(allowBreaksInEmail(user.email)) : strings.guestMessage
+          }
+        />
+        <Button
+          label={strings.exportFirst}
+          icon="file-download"
+          variant="soft"
+          size="medium"
+          isBusy={isExporting}
+          onPress={shareExport}
+        />
         <DeleteDataForm
           // A confirmation typed for an account must not carry over to the guest after a 401.
           key={user?.uid}
           submitLabel={user ? strings.submitAccount : strings.submitGuest}
           errorMessage={errorMessage}
           onSubmit={submitDeletion}
-        />
-        <Button
-          label={strings.exportFirst}
-          icon="file-download"
-          variant="ghost"
-          size="medium"
-          isBusy={isExporting}
-          onPress={shareExport}
         />
       </ScreenScrollView>
     </Screen>

@@ -13,13 +13,16 @@ import { Compass } from '@/components/hunt/Compass';
 import { describeLocation } from '@/components/location/describeLocation';
 import { LocationExplanation } from '@/components/location/LocationExplanation';
 import { StartAgainButton } from '@/components/passport/StartAgainButton';
-import { Button, Reveal, Screen, ScreenScrollView, YStack } from '@/components/ui';
+import { Banner, Button, Reveal, Screen, ScreenScrollView, YStack } from '@/components/ui';
 import { useServices } from '@/hooks/useAppContext';
 import type { HuntPlay } from '@/hooks/useHuntPlay';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useLocation } from '@/hooks/useLocation';
 import { huntsStrings as strings } from '@/i18n/hunts.strings';
 import { locationStrings } from '@/i18n/location.strings';
+
+/** A revealed hint is scrolled to at most this share of the window's height from the top. */
+const HINT_TOP_RATIO = 0.2;
 
 interface ClueViewProps {
   title: string;
@@ -34,6 +37,7 @@ export function ClueView({ title, step, play, onBack }: Readonly<ClueViewProps>)
   const isCompact = useIsCompactLayout();
   const windowHeight = useWindowDimensions().height;
   const scrollViewRef = useRef<ScrollView>(null);
+  const cardOffsetY = useRef(0);
   const { summary } = play;
   const { trustedFix, fix } = location;
   const position = trustedFix ?? fix;
@@ -54,15 +58,16 @@ export function ClueView({ title, step, play, onBack }: Readonly<ClueViewProps>)
   }, [haptics, isInRange]);
 
   // With large text, or below a long clue, the hint appears outside the viewport.
-  function scrollToHint(offsetY: number): void {
-    scrollViewRef.current?.scrollTo({ y: Math.max(0, offsetY - windowHeight / 3) });
+  function scrollToHint(offsetInCard: number): void {
+    const offsetY = cardOffsetY.current + offsetInCard;
+    scrollViewRef.current?.scrollTo({ y: Math.max(0, offsetY - windowHeight * HINT_TOP_RATIO) });
   }
 
   const footer = (
     <>
       <Button
         label={strings.hint}
-        icon={isCompact ? undefined : 'lightbulb-outline'}
+        icon="lightbulb-outline"
         variant="soft"
         isDisabled={summary.isHintRevealed}
         style={styles.hint}
@@ -70,7 +75,7 @@ export function ClueView({ title, step, play, onBack }: Readonly<ClueViewProps>)
       />
       <Button
         label={strings.arrive}
-        icon={isCompact ? undefined : 'flag'}
+        icon="flag"
         isDisabled={!isInRange}
         style={styles.arrive}
         onPress={() => play.confirmArrival(step)}
@@ -79,6 +84,17 @@ export function ClueView({ title, step, play, onBack }: Readonly<ClueViewProps>)
     </>
   );
 
+  const compass = !problem && position && (
+    <Compass
+      bearingDegrees={getBearingDegrees(position, target)}
+      distanceMeters={getDistanceMeters(position, target)}
+      isInRange={isInRange}
+      isSignalWeak={!trustedFix}
+      isCompact={isCompact}
+    />
+  );
+
+  // An enlarged clue fills the viewport, so the compass is then pinned above it.
   return (
     <Screen
       title={title}
@@ -89,8 +105,10 @@ export function ClueView({ title, step, play, onBack }: Readonly<ClueViewProps>)
       footer={footer}
       testID="hunt-screen"
     >
+      {isCompact && compass}
       <ScreenScrollView ref={scrollViewRef} tabIndex={0}>
-        <Reveal>
+        {isCompact && problem && <Banner {...problem} />}
+        <Reveal onLayout={({ nativeEvent }) => (cardOffsetY.current = nativeEvent.layout.y)}>
           <ClueCard
             step={step}
             summary={summary}
@@ -98,17 +116,11 @@ export function ClueView({ title, step, play, onBack }: Readonly<ClueViewProps>)
             onHintLayout={scrollToHint}
           />
         </Reveal>
-        <YStack flexGrow={1} justifyContent="center">
-          {problem && <LocationExplanation {...problem} />}
-          {!problem && position && (
-            <Compass
-              bearingDegrees={getBearingDegrees(position, target)}
-              distanceMeters={getDistanceMeters(position, target)}
-              isInRange={isInRange}
-              isSignalWeak={!trustedFix}
-            />
-          )}
-        </YStack>
+        {!isCompact && (
+          <YStack flexGrow={1} justifyContent="center">
+            {problem ? <LocationExplanation {...problem} /> : compass}
+          </YStack>
+        )}
       </ScreenScrollView>
     </Screen>
   );

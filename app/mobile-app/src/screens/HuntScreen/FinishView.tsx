@@ -7,7 +7,14 @@ import { huntsStrings as strings } from '@/i18n/hunts.strings';
 
 function ScoreTile({ label, value }: Readonly<{ label: string; value: number }>): ReactElement {
   return (
-    <Card flex={1} alignItems="center" testID="score-tile">
+    <Card
+      accessible
+      aria-label={`${label}: ${value}`}
+      role="group"
+      flex={1}
+      alignItems="center"
+      testID="score-tile"
+    >
       <Text variant="heading" color="accent">
         {value}
       </Text>

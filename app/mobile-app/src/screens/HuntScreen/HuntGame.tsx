@@ -23,7 +23,9 @@ export function HuntGame({ hunt, navigation }: Readonly<HuntGameProps>): ReactEl
     return (
       <FinishView
         {...viewProps}
-        onPassportPress={() => navigation.popTo('Tabs', { screen: 'Me' })}
+        onPassportPress={() =>
+          navigation.popTo('Tabs', { screen: 'Me', params: { section: 'passport' } })
+        }
         onHuntsPress={() => navigation.popTo('Hunts')}
       />
     );

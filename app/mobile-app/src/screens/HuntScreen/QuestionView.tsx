@@ -42,7 +42,8 @@ export function QuestionView({
         <YStack
           gap="$sm"
           alignItems="center"
-          padding="$xl"
+          paddingHorizontal="$lg"
+          paddingVertical="$xl"
           borderRadius="$panel"
           style={{ backgroundColor: tint }}
         >

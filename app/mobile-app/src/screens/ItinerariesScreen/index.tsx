@@ -5,7 +5,7 @@ import { sortItinerariesByDate } from '@rambla/core';
 import { spacing } from '@rambla/tokens';
 import { ItineraryCard } from '@/components/itinerary/ItineraryCard';
 import { ItineraryGate } from '@/components/itinerary/ItineraryGate';
-import { Button, EmptyState, Screen, YStack } from '@/components/ui';
+import { Button, EmptyState, Screen, ScreenScrollView, YStack } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useCityTimeSelector } from '@/hooks/useCityTime';
 import { itineraryStrings } from '@/i18n/itinerary.strings';
@@ -35,12 +35,14 @@ export function ItinerariesScreen({
     >
       <ItineraryGate>
         {isEmpty ? (
-          <EmptyState
-            illustration={illustrations.calendar}
-            title={strings.emptyTitle}
-            message={strings.emptyMessage}
-            action={createAction}
-          />
+          <ScreenScrollView>
+            <EmptyState
+              illustration={illustrations.calendar}
+              title={strings.emptyTitle}
+              message={strings.emptyMessage}
+              action={createAction}
+            />
+          </ScreenScrollView>
         ) : (
           <FlashList
             data={sortItinerariesByDate(itineraries, today)}

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import type { Itinerary } from '@rambla/core';
+import { sizes } from '@rambla/tokens';
 import { Button, ConfirmDialog, IconButton, Screen } from '@/components/ui';
 import { ItineraryForm } from '@/forms/itinerary/itinerary.form';
 import { useServices } from '@/hooks/useAppContext';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useItineraryPlan } from '@/hooks/useItineraryPlan';
 import { useToast } from '@/hooks/useToast';
 import { formatShareText } from '@/i18n/formatItinerary';
@@ -21,6 +23,7 @@ interface ItineraryEditorProps {
   storedItinerary: Itinerary | undefined;
   firstVenueId: string | undefined;
   onBack: () => void;
+  onVenuePress: (venueId: string) => void;
   onViewMap: (name: string, venueIds: string[]) => void;
 }
 
@@ -28,9 +31,11 @@ export function ItineraryEditor({
   storedItinerary,
   firstVenueId,
   onBack,
+  onVenuePress,
   onViewMap,
 }: Readonly<ItineraryEditorProps>): ReactElement {
   const { sharing } = useServices();
+  const isCompact = useIsCompactLayout();
   const showToast = useToast();
   const { form, openedVersion } = useItineraryForm(storedItinerary, firstVenueId);
   const { control, formState, getValues, handleSubmit } = form;
@@ -46,6 +51,19 @@ export function ItineraryEditor({
       .catch(() => showToast({ message: venueStrings.shareFailed }));
   }
 
+  const mapProps = { icon: 'map', onPress: () => onViewMap(getValues('name'), venueIds) } as const;
+  const mapButton = isCompact ? (
+    <IconButton
+      {...mapProps}
+      accessibilityLabel={strings.viewOnMap}
+      color="accent"
+      fill="accentTonal"
+      size={sizes.control}
+    />
+  ) : (
+    <Button {...mapProps} label={strings.viewOnMap} variant="soft" style={styles.action} />
+  );
+
   return (
     <Screen
       title={openedVersion ? strings.editTitle : itineraryStrings.create}
@@ -58,25 +76,17 @@ export function ItineraryEditor({
       }
       footer={
         <>
-          {hasStops && (
-            <Button
-              label={strings.viewOnMap}
-              icon="map"
-              variant="soft"
-              style={styles.mapAction}
-              onPress={() => onViewMap(getValues('name'), venueIds)}
-            />
-          )}
+          {hasStops && mapButton}
           <Button
             label={strings.save}
             isBusy={formState.isSubmitting}
-            style={styles.saveAction}
+            style={styles.action}
             onPress={handleSubmit(saveItinerary)}
           />
         </>
       }
     >
-      <ItineraryForm control={control} plan={plan}>
+      <ItineraryForm control={control} plan={plan} onVenuePress={onVenuePress}>
         {openedVersion && (
           <DeleteItineraryButton name={openedVersion.name} onDelete={deleteItinerary} />
         )}
@@ -95,7 +105,4 @@ export function ItineraryEditor({
   );
 }
 
-const styles = StyleSheet.create({
-  mapAction: { flexGrow: 1, flexShrink: 1 },
-  saveAction: { flexGrow: 1 },
-});
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ItineraryGate } from '@/components/itinerary/ItineraryGate';
-import { EmptyState, Screen } from '@/components/ui';
+import { EmptyState, Screen, ScreenScrollView } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useContent } from '@/hooks/useContent';
 import { itineraryStrings } from '@/i18n/itinerary.strings';
@@ -40,6 +40,7 @@ export function ItineraryEditorScreen({
         storedItinerary={storedItinerary}
         firstVenueId={venueId}
         onBack={navigation.goBack}
+        onVenuePress={(stopVenueId) => navigation.navigate('Venue', { venueId: stopVenueId })}
         onViewMap={(name, venueIds) => navigation.navigate('ItineraryMap', { name, venueIds })}
       />
     );
@@ -48,12 +49,14 @@ export function ItineraryEditorScreen({
   return (
     <Screen title={strings.editTitle} onBack={navigation.goBack}>
       <ItineraryGate>
-        <EmptyState
-          illustration={illustrations.calendar}
-          title={strings.missingTitle}
-          message={strings.missingMessage}
-          action={{ label: strings.goBack, onPress: navigation.goBack }}
-        />
+        <ScreenScrollView>
+          <EmptyState
+            illustration={illustrations.calendar}
+            title={strings.missingTitle}
+            message={strings.missingMessage}
+            action={{ label: strings.goBack, onPress: navigation.goBack }}
+          />
+        </ScreenScrollView>
       </ItineraryGate>
     </Screen>
   );

@@ -3,10 +3,18 @@ import type { PlannedStop } from '@rambla/core';
 import { ContentGate } from '@/components/content/ContentGate';
 import type { RoutePinProps } from '@/components/map/RoutePin';
 import { RoutePanelLayout } from '@/components/route/RoutePanelLayout';
-import { EmptyState, IconButton, RowGroup, Screen, SectionHeading } from '@/components/ui';
+import {
+  EmptyState,
+  IconButton,
+  RowGroup,
+  Screen,
+  ScreenScrollView,
+  SectionHeading,
+} from '@/components/ui';
 import { useItineraryPlan } from '@/hooks/useItineraryPlan';
 import { useLocation } from '@/hooks/useLocation';
-import { formatTotalWalk } from '@/i18n/formatItinerary';
+import { useStagedItems } from '@/hooks/useStagedItems';
+import { formatStopsSummary } from '@/i18n/formatItinerary';
 import { itineraryStrings } from '@/i18n/itinerary.strings';
 import { formatVenueCount } from '@/i18n/venue.strings';
 import type { RootScreenProps } from '@/navigation/routes.types';
@@ -15,6 +23,7 @@ import { getItineraryLines } from './getItineraryLines';
 import { StopRow } from './StopRow';
 
 const strings = itineraryStrings.map;
+const FIRST_FRAME_STOP_COUNT = 4;
 
 export function ItineraryMapScreen({
   route,
@@ -23,6 +32,7 @@ export function ItineraryMapScreen({
   const { name = '', venueIds = [] } = route.params ?? {};
   const title = name.trim() || strings.untitled;
   const { stops, walk } = useItineraryPlan(venueIds);
+  const mountedStops = useStagedItems(stops, FIRST_FRAME_STOP_COUNT);
   const { fix } = useLocation();
   const [selectedStopNumber, setSelectedStopNumber] = useState<number>();
   const selectedStop = stops.find(({ stopNumber }) => stopNumber === selectedStopNumber);
@@ -43,18 +53,19 @@ export function ItineraryMapScreen({
     return (
       <Screen title={title} onBack={navigation.goBack}>
         <ContentGate>
-          <EmptyState
-            illustration={illustrations.map}
-            title={strings.emptyTitle}
-            message={strings.emptyMessage}
-            action={{ label: itineraryStrings.editor.goBack, onPress: navigation.goBack }}
-          />
+          <ScreenScrollView>
+            <EmptyState
+              illustration={illustrations.map}
+              title={strings.emptyTitle}
+              message={strings.emptyMessage}
+              action={{ label: itineraryStrings.editor.goBack, onPress: navigation.goBack }}
+            />
+          </ScreenScrollView>
         </ContentGate>
       </Screen>
     );
   }
 
-  const countLabel = formatVenueCount(stops.length);
   return (
     <Screen
       isEdgeToEdge
@@ -81,10 +92,10 @@ export function ItineraryMapScreen({
       >
         <SectionHeading
           title={title}
-          subtitle={walk ? `${countLabel} · ${formatTotalWalk(walk)}` : countLabel}
+          subtitle={formatStopsSummary(formatVenueCount(stops.length), walk)}
         />
         <RowGroup>
-          {stops.map((stop) => (
+          {mountedStops.map((stop) => (
             <StopRow
               key={stop.venue.id}
               stop={stop}

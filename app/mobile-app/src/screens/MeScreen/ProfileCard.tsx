@@ -4,6 +4,7 @@ import type { UserProfile } from '@rambla/core';
 import { RowGroup, Text, XStack, YStack } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { meStrings } from '@/i18n/account.strings';
+import { allowBreaksInEmail } from '@/i18n/lineBreaks';
 import { IdentityHeader } from './IdentityHeader';
 import { RejectedChangesRow } from './RejectedChangesRow';
 import { SyncStatusRow } from './SyncStatusRow';
@@ -35,15 +36,15 @@ export function ProfileCard({ user }: Readonly<{ user: UserProfile }>): ReactEle
       <YStack padding="$lg" testID="profile-card">
         <IdentityHeader avatar={<Avatar name={name} />}>
           <Text variant="title" maxFontSizeMultiplier={1.4}>
-            {name}
+            {user.displayName || allowBreaksInEmail(user.email)}
           </Text>
           {name !== user.email && (
-            <Text variant="meta" color="muted" numberOfLines={1} ellipsizeMode="middle">
-              {user.email}
+            <Text variant="meta" color="muted" maxFontSizeMultiplier={1.4}>
+              {allowBreaksInEmail(user.email)}
             </Text>
           )}
-          <Text variant="meta" color="muted">
-            {meStrings.memberSince(format(user.createdAt, 'MMMM yyyy'))}
+          <Text variant="meta" color="muted" maxFontSizeMultiplier={1.4}>
+            {meStrings.getMemberSince(format(user.createdAt, 'MMMM yyyy'))}
           </Text>
         </IdentityHeader>
       </YStack>

@@ -38,7 +38,7 @@ export function RejectedChangeList({
         </XStack>
       ))}
       {entries.length > MAX_ROW_COUNT && (
-        <Text color="muted">{strings.moreChanges(entries.length - MAX_ROW_COUNT)}</Text>
+        <Text color="muted">{strings.getMoreChanges(entries.length - MAX_ROW_COUNT)}</Text>
       )}
     </>
   );

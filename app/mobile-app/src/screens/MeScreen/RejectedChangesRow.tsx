@@ -26,7 +26,7 @@ export function RejectedChangesRow({
       <ListRow
         icon="sync-problem"
         tone="closed"
-        title={syncStrings.rejected(entries.length)}
+        title={syncStrings.getRejected(entries.length)}
         subtitle={strings.open}
         onPress={() => setIsOpen(true)}
       />
@@ -38,7 +38,7 @@ export function RejectedChangesRow({
           <>
             <Button label={strings.retry} onPress={() => runAction(retryRejectedChanges)} />
             <Button
-              label={strings.discard(entries.length)}
+              label={strings.getDiscard(entries.length)}
               variant="destructiveGhost"
               onPress={() => runAction(discardRejectedChanges)}
             />

@@ -33,7 +33,7 @@ export function SignOutButton(): ReactElement {
       <ConfirmDialog
         isOpen={warningCount > 0}
         title={warningStrings.title}
-        message={warningStrings.message(warningCount)}
+        message={warningStrings.getMessage(warningCount)}
         confirmLabel={warningStrings.confirm}
         cancelLabel={warningStrings.cancel}
         isDestructive

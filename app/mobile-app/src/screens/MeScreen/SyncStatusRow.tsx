@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { IconButton, ListRow, type IconName } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { syncStrings as strings } from '@/i18n/account.strings';
 import type { SyncStatus } from '@/services/sync/syncScheduler';
@@ -19,7 +18,7 @@ function describeSync(
   pendingCount: number,
   isOnline: boolean,
 ): SyncDescription {
-  const waitingTitle = pendingCount > 0 ? strings.waiting(pendingCount) : undefined;
+  const waitingTitle = pendingCount > 0 ? strings.getWaiting(pendingCount) : undefined;
   if (status === 'syncing') return { icon: 'cloud-sync', tone: 'accent', title: strings.syncing };
   if (!isOnline) {
     const title = waitingTitle ?? strings.offline;
@@ -37,12 +36,9 @@ export function SyncStatusRow(): ReactElement {
   const pendingChangeCount = useAccount((state) => state.pendingChangeCount);
   const syncNow = useAccount((state) => state.syncNow);
   const isOnline = useIsOnline();
-  const isCompact = useIsCompactLayout();
-  const { icon, ...description } = describeSync(syncStatus, pendingChangeCount, isOnline);
   return (
     <ListRow
-      {...description}
-      icon={isCompact ? undefined : icon}
+      {...describeSync(syncStatus, pendingChangeCount, isOnline)}
       testID="sync-status"
       trailing={
         <IconButton

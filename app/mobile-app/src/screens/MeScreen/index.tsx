@@ -1,6 +1,9 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
+import { useScrollToTop } from '@react-navigation/native';
+import { spacing } from '@rambla/tokens';
 import { Passport } from '@/components/passport/Passport';
-import { PageHeading, Screen, ScreenScrollView, XStack } from '@/components/ui';
+import { Deferred, PageHeading, Screen, ScreenScrollView, XStack } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useAppContext';
 import { meStrings as strings } from '@/i18n/account.strings';
@@ -8,19 +11,27 @@ import type { TabScreenProps } from '@/navigation/routes.types';
 import { illustrations } from '@/theme/illustrations';
 import { CountTile } from './CountTile';
 import { IdentityCard } from './IdentityCard';
+import { ScrollTarget } from './ScrollTarget';
 import { SettingsRows } from './SettingsRows';
 import { SignOutButton } from './SignOutButton';
 
-export function MeScreen({ navigation }: Readonly<TabScreenProps<'Me'>>): ReactElement {
+export function MeScreen({ navigation, route }: Readonly<TabScreenProps<'Me'>>): ReactElement {
   const { city } = useServices();
   const isSignedIn = useAccount((state) => state.user !== null);
   const favouriteCount = useAccount((state) => state.favourites.length);
   const itineraryCount = useAccount((state) => state.itineraries.length);
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
+
+  function scrollToSection(offsetY: number): void {
+    scrollViewRef.current?.scrollTo({ y: offsetY - spacing.lg });
+    navigation.setParams({ section: undefined });
+  }
 
   return (
     <Screen testID="me-screen">
-      <ScreenScrollView>
-        <PageHeading title={strings.title} subtitle={strings.subtitle(city.name)} />
+      <ScreenScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+        <PageHeading title={strings.title} subtitle={strings.getSubtitle(city.name)} />
         <IdentityCard onSignIn={() => navigation.navigate('SignIn')} />
         <XStack gap="$md" alignItems="stretch">
           <CountTile
@@ -40,14 +51,23 @@ export function MeScreen({ navigation }: Readonly<TabScreenProps<'Me'>>): ReactE
             testID="itineraries-tile"
           />
         </XStack>
-        <Passport
-          onTrailPress={(trailId) => navigation.navigate('Trail', { trailId })}
-          onHuntPress={(huntId) => navigation.navigate('Hunt', { huntId })}
-          onBrowsePress={() => navigation.navigate('Trails')}
-        />
-        <SettingsRows onOpen={(screen) => navigation.navigate(screen)} />
-        {isSignedIn && <SignOutButton />}
+        <ScrollTarget
+          isRequested={route.params?.section === 'passport'}
+          onScrollRequest={scrollToSection}
+        >
+          <Passport
+            onTrailPress={(trailId) => navigation.navigate('Trail', { trailId })}
+            onHuntPress={(huntId) => navigation.navigate('Hunt', { huntId })}
+            onBrowsePress={() => navigation.navigate('Trails')}
+          />
+        </ScrollTarget>
+        <Deferred>
+          <SettingsRows onOpen={(screen) => navigation.navigate(screen)} />
+          {isSignedIn && <SignOutButton />}
+        </Deferred>
       </ScreenScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { paddingTop: spacing.lg } });

@@ -3,6 +3,7 @@ import { Button, PageHeading, Text, YStack } from '@/components/ui';
 import { SignInCodeForm } from '@/forms/sign-in-code/sign-in-code.form';
 import type { SignInCodeFormProps } from '@/forms/sign-in-code/sign-in-code.types';
 import { signInStrings } from '@/i18n/account.strings';
+import { allowBreaksInEmail } from '@/i18n/lineBreaks';
 import { ResendButton } from './ResendButton';
 
 interface CodeStepProps extends SignInCodeFormProps {
@@ -21,9 +22,12 @@ export function CodeStep({
     <>
       <YStack gap="$sm">
         <PageHeading title={signInStrings.checkEmail} />
-        <Text color="muted">
-          {signInStrings.codeSent} <Text weight="bold">{email}</Text>
-        </Text>
+        <YStack>
+          <Text color="muted">{signInStrings.codeSent}</Text>
+          <Text weight="bold" maxFontSizeMultiplier={1.6}>
+            {allowBreaksInEmail(email)}
+          </Text>
+        </YStack>
       </YStack>
       <YStack gap="$sm">
         <SignInCodeForm {...formProps} />

@@ -4,6 +4,7 @@ import { Button, Card, IconDisc, Text, YStack } from '@/components/ui';
 import { useUnsentChangeCount } from '@/hooks/useAccount';
 import { signInStrings } from '@/i18n/account.strings';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
+import { allowBreaksInEmail } from '@/i18n/lineBreaks';
 import { ApiError } from '@/services/api/apiClient';
 
 const strings = signInStrings.confirmLink;
@@ -46,16 +47,18 @@ export function ConfirmLinkStep({
   }
 
   return (
-    <Card gap="$lg" padding="$xl">
+    <Card gap="$lg">
       <IconDisc name="mark-email-unread" size={56} />
       <YStack gap="$sm">
-        <Text variant="section" role="heading">
-          {strings.title(email)}
+        <Text variant="section" role="heading" maxFontSizeMultiplier={1.2}>
+          {strings.getTitle(allowBreaksInEmail(email))}
         </Text>
         <Text color="muted">
-          {currentEmail ? strings.switchMessage(currentEmail) : strings.message}
+          {currentEmail
+            ? strings.getSwitchMessage(allowBreaksInEmail(currentEmail))
+            : strings.message}
         </Text>
-        {unsentCount > 0 && <Text color="reward">{strings.unsentChanges(unsentCount)}</Text>}
+        {unsentCount > 0 && <Text color="reward">{strings.getUnsentChanges(unsentCount)}</Text>}
       </YStack>
       <FormError message={errorMessage} />
       <YStack gap="$sm">

@@ -31,7 +31,7 @@ export function ResendButton({
     return (
       <YStack minHeight="$touchTarget" justifyContent="center">
         <Text color="muted" weight="medium" align="center">
-          {signInStrings.resendIn(remainingSeconds)}
+          {signInStrings.getResendDelay(remainingSeconds)}
         </Text>
       </YStack>
     );

@@ -16,7 +16,7 @@ export function SignInScreen({
   const showToast = useToast();
 
   const finishSignIn = (email: string): void => {
-    showToast({ message: signInStrings.signedInAs(email) });
+    showToast({ message: signInStrings.getSignedInAs(email) });
     if (navigation.isFocused()) navigation.goBack();
   };
 

@@ -29,10 +29,10 @@ export function NextStopBar({
   return (
     <>
       <YStack flex={1} testID="next-stop-bar">
-        <Text variant="meta" color="muted" numberOfLines={1}>
+        <Text variant="meta" color="muted" maxFontSizeMultiplier={1.4}>
           {detail ? `${strings.next} · ${detail}` : strings.next}
         </Text>
-        <Text weight="bold" numberOfLines={1}>
+        <Text weight="bold" numberOfLines={2} maxFontSizeMultiplier={1.4}>
           {stop.name}
         </Text>
       </YStack>

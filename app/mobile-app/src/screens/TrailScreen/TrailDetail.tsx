@@ -9,6 +9,8 @@ import type { StopState } from '@/components/trail/TimelineRail';
 import { TrailMap } from '@/components/trail/TrailMap';
 import { TrailStopRow } from '@/components/trail/TrailStopRow';
 import { Button, Screen, ScreenScrollView, YStack } from '@/components/ui';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { useStagedItems } from '@/hooks/useStagedItems';
 import { useToast } from '@/hooks/useToast';
 import { useTrailPlay } from '@/hooks/useTrailPlay';
 import { trailsStrings as strings } from '@/i18n/trails.strings';
@@ -17,6 +19,8 @@ import { NextStopBar } from './NextStopBar';
 import { TrailIntroduction } from './TrailIntroduction';
 
 const MAP_HEIGHT_RATIO = 0.36;
+const COMPACT_MAP_HEIGHT_RATIO = 0.28;
+const FIRST_FRAME_STOP_COUNT = 1;
 
 interface TrailDetailProps {
   trail: Trail;
@@ -25,7 +29,8 @@ interface TrailDetailProps {
 
 export function TrailDetail({ trail, navigation }: Readonly<TrailDetailProps>): ReactElement {
   const topInset = useSafeAreaInsets().top;
-  const mapHeight = useWindowDimensions().height * MAP_HEIGHT_RATIO + topInset;
+  const mapHeightRatio = useIsCompactLayout() ? COMPACT_MAP_HEIGHT_RATIO : MAP_HEIGHT_RATIO;
+  const mapHeight = useWindowDimensions().height * mapHeightRatio + topInset;
   const showToast = useToast();
   const scrollViewRef = useRef<ScrollView>(null);
   const timelineRef = useRef<View>(null);
@@ -47,6 +52,7 @@ export function TrailDetail({ trail, navigation }: Readonly<TrailDetailProps>): 
     },
   );
   const { state, stops, visitedStopIds } = summary;
+  const mountedStops = useStagedItems(stops, FIRST_FRAME_STOP_COUNT);
   const nextStop = state === 'inProgress' ? summary.nextStop : undefined;
   const position = location.trustedFix ?? location.fix;
   const distance =
@@ -79,7 +85,9 @@ export function TrailDetail({ trail, navigation }: Readonly<TrailDetailProps>): 
       {state === 'completed' && (
         <CompletionActions
           onStartAgain={start}
-          onPassportPress={() => navigation.popTo('Tabs', { screen: 'Me' })}
+          onPassportPress={() =>
+            navigation.popTo('Tabs', { screen: 'Me', params: { section: 'passport' } })
+          }
         />
       )}
     </>
@@ -113,7 +121,7 @@ export function TrailDetail({ trail, navigation }: Readonly<TrailDetailProps>): 
         <ScreenScrollView ref={scrollViewRef}>
           <View ref={timelineRef} collapsable={false} style={styles.timeline}>
             <TrailIntroduction trail={trail} summary={summary} location={location} />
-            {stops.map((stop, index) => (
+            {mountedStops.map((stop, index) => (
               <View
                 key={stop.id}
                 ref={(view) => void stopViews.current.set(stop.id, view)}

@@ -25,7 +25,7 @@ export function TrailIntroduction({
     <YStack gap="$md" paddingBottom="$lg">
       <YStack gap="$xs">
         <ThemeLabel theme={trail.theme} />
-        <Text variant="heading" role="heading" maxFontSizeMultiplier={1.4}>
+        <Text variant="heading" role="heading">
           {trail.title}
         </Text>
         <TrailFacts trail={trail} />

@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { ContentGate } from '@/components/content/ContentGate';
 import { HuntList } from '@/components/hunt/HuntList';
+import { HuntListSkeleton } from '@/components/hunt/HuntListSkeleton';
 import { TrailList } from '@/components/trail/TrailList';
 import { TrailListSkeleton } from '@/components/trail/TrailListSkeleton';
 import { PageHeading, Screen, SegmentedTabs, YStack } from '@/components/ui';
+import { huntsStrings } from '@/i18n/hunts.strings';
 import { trailsStrings as strings } from '@/i18n/trails.strings';
 import type { TabScreenProps } from '@/navigation/routes.types';
 
@@ -16,14 +18,14 @@ export function TrailsScreen({ navigation }: Readonly<TabScreenProps<'Trails'>>)
   const [selectedTab, setSelectedTab] = useState<'trails' | 'hunts'>('trails');
   const heading = (
     <YStack gap="$md" padding="$lg" paddingBottom={0}>
-      <PageHeading title={strings.title} subtitle={strings.subtitle} />
+      <PageHeading {...(selectedTab === 'trails' ? strings : huntsStrings).heading} />
       <SegmentedTabs options={TABS} value={selectedTab} onChange={setSelectedTab} />
     </YStack>
   );
   const skeleton = (
     <>
       {heading}
-      <TrailListSkeleton />
+      {selectedTab === 'trails' ? <TrailListSkeleton /> : <HuntListSkeleton />}
     </>
   );
   return (

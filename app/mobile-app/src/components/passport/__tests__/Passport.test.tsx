@@ -32,6 +32,11 @@ it('opens a trail that is in progress', async () => {
   expect(await screen.findByTestId('trail-screen')).toHaveTextContent(/Trail A/);
 });
 
+it('shows a trail in progress in place of the invitation to find one', async () => {
+  await renderPassport(['stop-1']);
+  expect(screen.queryByRole('button', { name: 'Find a trail' })).toBeNull();
+});
+
 it('drops a deleted trail that was in progress', async () => {
   const { deleteTrail } = await renderPassport(['stop-1']);
   await deleteTrail();

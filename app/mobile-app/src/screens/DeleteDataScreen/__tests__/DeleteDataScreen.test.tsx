@@ -43,7 +43,7 @@ describe('Delete my data', () => {
     const userStorage = createInMemoryRecordStorage();
     jest.spyOn(userStorage, 'readCollection').mockRejectedValue(new Error('SQLITE_IOERR'));
     await renderApp({ path: 'delete-data', services: { userStorage } });
-    expect(screen.getByText("This can't be undone")).toBeOnTheScreen();
+    expect(screen.getByText('This can’t be undone')).toBeOnTheScreen();
     expect(screen.queryByText('Trails and hunts started')).toBeNull();
   });
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { getStepTarget } from '@rambla/core';
 import { moveNorth } from '@rambla/dev/src/testing/contentFixtures';
@@ -113,6 +114,14 @@ describe('the compass', () => {
     await renderHunt({ headingDegrees: null, position: moveNorth(firstTarget, 100) });
     expect(screen.getByTestId('compass-bearing')).toHaveTextContent('180°south');
     expect(screen.queryByTestId('compass-arrow')).toBeNull();
+  });
+
+  it('comes before the clue when the text is enlarged', async () => {
+    const narrowWindow = { width: 320, height: 568, scale: 2, fontScale: 2 };
+    const getDimensions = jest.spyOn(Dimensions, 'get').mockReturnValue(narrowWindow);
+    await renderHunt();
+    getDimensions.mockRestore();
+    expect(screen.getByTestId('hunt-screen')).toHaveTextContent(/200 m.*Clue text 1/);
   });
 
   it('gives way to an explanation and a settings button without location', async () => {

@@ -48,7 +48,7 @@ describe('for a guest', () => {
     const userStorage = createInMemoryRecordStorage();
     const read = jest.spyOn(userStorage, 'readCollection').mockRejectedValue(new Error('IOERR'));
     await renderApp({ path: 'me', services: { userStorage } });
-    expect(screen.getByText("We couldn't open your saved places")).toBeOnTheScreen();
+    expect(screen.getByText('We couldn’t open your saved places')).toBeOnTheScreen();
 
     read.mockRestore();
     await pressButton('Retry');
@@ -99,8 +99,8 @@ describe('for an account', () => {
 
     await pressButton('Sync now');
 
-    expect(await screen.findByTestId('guest-card')).toHaveTextContent(/You've been signed out/);
-    expect(screen.getByTestId('toast')).toHaveTextContent(/You've been signed out/);
+    expect(await screen.findByTestId('guest-card')).toHaveTextContent(/You’ve been signed out/);
+    expect(screen.getByTestId('toast')).toHaveTextContent(/You’ve been signed out/);
   });
 
   it('reports a refused change, which can be discarded', async () => {

@@ -109,7 +109,7 @@ describe('with a code', () => {
     const { app } = await renderSignIn();
     await requestCode();
     await app.restart();
-    expect(await screen.findByText('Check your e-mail')).toBeOnTheScreen();
+    expect(await screen.findByText('Check your inbox')).toBeOnTheScreen();
   });
 
   it('offers a new code only after the countdown', async () => {
@@ -209,7 +209,7 @@ describe('with a link', () => {
     const { api } = await renderSignIn(`sign-in?email=${EMAIL}&code=00000000`);
     await pressButton('Yes, sign in');
     await pressButton('Send a new code');
-    expect(await screen.findByText('Check your e-mail')).toBeOnTheScreen();
+    expect(await screen.findByText('Check your inbox')).toBeOnTheScreen();
     expect(api.getRequestBodies('/auth/email-link')).toEqual([{ email: EMAIL }]);
   });
 
@@ -244,6 +244,6 @@ describe('with a link', () => {
 
   it('says when the link is cut off', async () => {
     await renderSignIn(`sign-in?email=${EMAIL}&code=12`);
-    expect(await screen.findByText("That link isn't complete")).toBeOnTheScreen();
+    expect(await screen.findByText('That link isn’t complete')).toBeOnTheScreen();
   });
 });

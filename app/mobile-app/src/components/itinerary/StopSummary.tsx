@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatStreetAddress, type PlannedStop } from '@rambla/core';
+import { spacing } from '@rambla/tokens';
+import { Text, Touchable, YStack } from '@/components/ui';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { itineraryStrings } from '@/i18n/itinerary.strings';
+import { StopArtwork } from './StopArtwork';
+
+interface StopSummaryProps {
+  stop: PlannedStop;
+  /** What `children` says, for a screen reader. */
+  detailLabel?: string;
+  onPress: () => void;
+  /** Rendered below the address. */
+  children?: ReactNode;
+}
+
+/** A stop's number, name and address. With enlarged text, the name takes the picture's space. */
+export function StopSummary({
+  stop,
+  detailLabel,
+  onPress,
+  children,
+}: Readonly<StopSummaryProps>): ReactElement {
+  const isCompact = useIsCompactLayout();
+  const { venue, stopNumber } = stop;
+  const labels = [itineraryStrings.getStopLabel(stopNumber, venue.name), detailLabel];
+  return (
+    <Touchable
+      isCard
+      accessibilityLabel={labels.filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.target}
+    >
+      {!isCompact && <StopArtwork stop={stop} />}
+      <YStack flex={1} gap={2}>
+        <Text weight="bold" testID="itinerary-stop-name">
+          {isCompact ? `${stopNumber}. ${venue.name}` : venue.name}
+        </Text>
+        <Text variant="meta" color="muted">
+          {formatStreetAddress(venue)}
+        </Text>
+        {children}
+      </YStack>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+});
