@@ -1,5 +1,6 @@
 import type { MailLink } from '@rambla/core';
 import { createEmail, type TestApi } from '@rambla/server/src/__tests__/support/TestApi';
+import { createToken } from '@rambla/server/src/security/tokens';
 import { addMinutes } from 'date-fns';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { describeContract } from './describeContract';
@@ -45,7 +46,7 @@ describeContract((createApi) => {
     });
 
     it('is refused if it is wrong, although the code is right', async () => {
-      await verifyLink({ linkToken: 'wrong' }).expect(400);
+      await verifyLink({ linkToken: createToken() }).expect(400);
     });
 
     it('is refused for another address', async () => {

@@ -2,6 +2,8 @@ import * as z from 'zod';
 import { createTextSchema, instantSchema } from '../content';
 
 export const SIGN_IN_CODE_LENGTH = 8;
+/** 256 bits in base64url. */
+const LINK_TOKEN_LENGTH = 43;
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
@@ -34,7 +36,7 @@ export const mailLinkSchema = z.object({
   email: emailSchema,
   code: signInCodeSchema,
   /** Checked instead of `code`. It cannot be guessed, so no rate limit applies to it. */
-  linkToken: z.string().max(100).optional(),
+  linkToken: z.string().length(LINK_TOKEN_LENGTH, 'This link is incomplete.').optional(),
 });
 export type MailLink = z.infer<typeof mailLinkSchema>;
 

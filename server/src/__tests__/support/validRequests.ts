@@ -8,7 +8,7 @@ import { writeContent } from '../../modules/content/writeContent';
 import { saveLink } from '../../modules/editors/editors.repository';
 import { getFontFileName } from '../../modules/pages/pageStyles';
 import { insertPhoto } from '../../modules/photos/photos.repository';
-import { hashToken } from '../../security/tokens';
+import { createToken, hashToken } from '../../security/tokens';
 import {
   createFavouriteChange,
   createItinerary,
@@ -34,7 +34,7 @@ export interface ValidRequest extends RequestInput {
 
 const [STORED_ID, DELETED_ID, NEW_ID] = ['stored', 'deleted', 'new'];
 const PHOTO_ID = 'a'.repeat(64);
-const TOKEN = 'token';
+const TOKEN = createToken();
 const email = 'someone@example.com';
 const link = { email: 'linked@example.com', code: '12345678', linkToken: TOKEN };
 const storedLink = { tokenHash: hashToken(TOKEN), expiresAt: addDays(new Date(), 1) };

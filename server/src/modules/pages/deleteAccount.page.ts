@@ -57,7 +57,7 @@ export function createDeletionConfirmPage(
       </p>
       <form method="post" action="/delete-account/confirm">
         <input type="hidden" name="email" value="${email}" />
-        <input type="hidden" name="linkToken" value="${linkToken}" />
+        ${linkToken && createHtml`<input type="hidden" name="linkToken" value="${linkToken}" />`}
         ${renderField('Code from the e-mail', attributes, code, error)}
         <button class="button danger">Delete my account</button>
       </form>

@@ -27,14 +27,14 @@ interface PagesDependencies {
   operator: Operator;
 }
 
-const EMPTY_FORM = { email: '', code: '', linkToken: '' };
+const EMPTY_FORM = { email: '', code: '' };
 
 /** Accepts anything, so that a form can be shown again with what was typed. */
 const formValuesSchema = z
   .object({
     email: z.string().catch(''),
     code: z.string().catch(''),
-    linkToken: z.string().catch(''),
+    linkToken: z.string().optional().catch(undefined),
   })
   .catch(EMPTY_FORM);
 const parseFormBody = express.urlencoded({ limit: '4kb' });

@@ -69,6 +69,15 @@ describe('the sign-in link page', () => {
     expect(text).toContain(`"rambla://sign-in${search.replaceAll('&', '&amp;')}"`);
   });
 
+  it('explains a link whose token is cut off', async () => {
+    const { email } = await getApi().requestLink(createEmail());
+    const { pathname, search } = getApi().getLatestLink(email);
+
+    const { text } = await getApi().send('get', pathname + search.slice(0, -1));
+
+    expect(text).toContain('This link is incomplete');
+  });
+
   it('explains a link without a code', async () => {
     const { text } = await getApi().send('get', '/auth/link?email=a%40example.com').expect(400);
 

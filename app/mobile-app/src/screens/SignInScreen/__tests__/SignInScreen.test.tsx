@@ -14,6 +14,7 @@ import {
 import { flushAsyncWork, renderApp } from '../../../../test/renderApp';
 import { RESEND_DELAY_SECONDS } from '../ResendButton';
 
+const LINK_TOKEN = 't'.repeat(43);
 const LINK_PATH = `sign-in?email=${encodeURIComponent(EMAIL)}&code=${CODE}`;
 
 async function renderSignIn(path = 'sign-in') {
@@ -177,15 +178,15 @@ describe('with a link', () => {
   it('sends the token of a requested link', async () => {
     const { api, app } = await renderSignIn();
     await requestCode();
-    await app.openLink(`${LINK_PATH}&linkToken=token`);
+    await app.openLink(`${LINK_PATH}&linkToken=${LINK_TOKEN}`);
     await screen.findByText(`Signed in as ${EMAIL}`);
-    expect(api.getRequestBodies('/auth/verify')).toMatchObject([{ linkToken: 'token' }]);
+    expect(api.getRequestBodies('/auth/verify')).toMatchObject([{ linkToken: LINK_TOKEN }]);
   });
 
   it('sends the token of a confirmed link', async () => {
-    const { api } = await renderSignIn(`${LINK_PATH}&linkToken=token`);
+    const { api } = await renderSignIn(`${LINK_PATH}&linkToken=${LINK_TOKEN}`);
     await pressButton('Yes, sign in');
-    expect(api.getRequestBodies('/auth/verify')).toMatchObject([{ linkToken: 'token' }]);
+    expect(api.getRequestBodies('/auth/verify')).toMatchObject([{ linkToken: LINK_TOKEN }]);
   });
 
   it('asks first if this phone requested a link for another address', async () => {
