@@ -39,21 +39,21 @@ ${Object.values(fontWeights).map(declareFont).join('\n')}
 ${declareColors(palettes.light)}
 @media (prefers-color-scheme: dark) { ${declareColors(palettes.dark)} }
 * { box-sizing: border-box; margin: 0 }
-body { max-width: ${sizes.formColumn + 2 * lg}px; margin: auto; padding: ${xxl}px ${lg}px;
+body { max-width: ${toRem(sizes.formColumn + 2 * lg)}; margin: auto; padding: ${xxl}px ${lg}px;
   display: grid; grid-template-columns: minmax(0, 1fr); gap: ${xl}px; overflow-wrap: anywhere;
   background: var(--background); color: var(--text);
   font: ${fontWeights.regular} ${toRem(fontSizes.body)}/1.5 ${FONT_FAMILY}, system-ui, sans-serif }
-body.wide { max-width: 720px }
+body.wide { max-width: ${toRem(720)} }
 header { display: flex; align-items: center; gap: ${md}px; font-size: ${toRem(fontSizes.section)} }
 header b + span, p, li, footer { color: var(--muted) }
 main, form, .card { display: grid; grid-template-columns: minmax(0, 1fr); gap: ${lg}px }
-h1 { font-size: ${toRem(fontSizes.heading)}; line-height: 1.2 }
+h1 { font-size: min(${toRem(fontSizes.heading)}, 12vw); line-height: 1.2 }
 h1 span { display: block; color: var(--muted) }
 h2 { font-size: ${toRem(fontSizes.section)}; line-height: 1.3 }
 h1, h2, b, a, label, .button { font-weight: ${fontWeights.bold} }
 b { color: var(--text) }
 a { color: var(--accent) }
-ul { display: grid; gap: ${sm}px; padding-left: ${lg}px }
+ul { display: grid; gap: ${sm}px; padding-left: ${toRem(lg)} }
 li::marker { color: var(--accent) }
 footer { display: flex; flex-wrap: wrap; justify-content: center; column-gap: ${xl}px;
   font-size: ${toRem(fontSizes.meta)} }
@@ -65,12 +65,12 @@ footer a { color: inherit; line-height: ${sizes.touchTarget}px }
 .disc.danger { background: var(--closedTint); color: var(--closed) }
 .disc.success { background: var(--openTint); color: var(--open) }
 .field { display: grid; gap: ${xs}px }
-input { width: 100%; min-height: ${sizes.control}px; padding: 0 ${lg}px; color: inherit;
+input { width: 100%; min-height: ${toRem(sizes.control)}; padding: 0 ${lg}px; color: inherit;
   border: 1px solid var(--outline); border-radius: ${radii.input}px; background: none;
   font: inherit; font-size: ${toRem(fontSizes.title)} }
 input[aria-invalid=true] { border-color: var(--closed) }
 .error { color: var(--closed); font-weight: ${fontWeights.medium} }
-.button { display: grid; place-items: center; min-height: ${sizes.control}px; padding: ${sm}px ${lg}px;
+.button { display: grid; place-items: center; min-height: ${toRem(sizes.control)}; padding: ${sm}px ${lg}px;
   border: 0; border-radius: ${radii.pill}px; background: var(--primary); color: var(--onPrimary);
   font-family: inherit; font-size: inherit; text-decoration: none; cursor: pointer }
 .button:hover { filter: brightness(1.08) }
