@@ -25,7 +25,7 @@ async function listUnexpectedResponses(
 ) {
   const unexpectedResponses: string[] = [];
   for (const { method, path } of routes) {
-    const { status } = await getApi().send(method, path, {}, headers);
+    const { status } = await getApi().sendRequest(method, path, {}, headers);
     if (status !== expectedStatus) unexpectedResponses.push(`${method} ${path}: ${status}`);
   }
   return unexpectedResponses;

@@ -21,11 +21,13 @@ async function dumpDatabase(): Promise<string> {
 async function createAccountWithRecords() {
   const api = getApi();
   const session = await api.signIn(createEmail(), { password: PASSWORD });
-  await api.sendAs(session, 'put', '/me/favourites', { changes: [createFavouriteChange('a')] });
-  await api.sendAs(session, 'put', '/me/itineraries', {
+  await api.sendRequestAs(session, 'put', '/me/favourites', {
+    changes: [createFavouriteChange('a')],
+  });
+  await api.sendRequestAs(session, 'put', '/me/itineraries', {
     changes: [createItineraryChange(createItinerary())],
   });
-  await api.sendAs(session, 'put', '/me/progress', createProgress(['a']));
+  await api.sendRequestAs(session, 'put', '/me/progress', createProgress(['a']));
   const { code, linkToken } = await api.requestLink(session.user.email);
   return { session, code, linkToken };
 }
@@ -51,7 +53,7 @@ describe('the database', () => {
     const accountPattern = new RegExp(`${session.user.uid}|${session.user.email}`);
     expect(await dumpDatabase()).toMatch(accountPattern);
 
-    await getApi().sendAs(session, 'delete', '/me').expect(204);
+    await getApi().sendRequestAs(session, 'delete', '/me').expect(204);
 
     expect(await dumpDatabase()).not.toMatch(accountPattern);
   });
@@ -80,8 +82,8 @@ describe('the log', () => {
   it('holds no token, code, password or address', async () => {
     const { session, code, linkToken } = await createAccountWithRecords();
     const link = getApi().getLatestLink(session.user.email);
-    await getApi().send('get', link.pathname + link.search);
-    await getApi().send('get', `/${session.user.email}`);
+    await getApi().sendRequest('get', link.pathname + link.search);
+    await getApi().sendRequest('get', `/${session.user.email}`);
 
     const log = getApi().logLines.join('');
     expect(log).toContain('/auth/link');
@@ -91,7 +93,7 @@ describe('the log', () => {
   });
 
   it('names the whole route of a refused request', async () => {
-    await getApi().send('post', '/admin/api/session', {}).expect(400);
+    await getApi().sendRequest('post', '/admin/api/session', {}).expect(400);
 
     expect(getApi().logLines.at(-1)).toContain('"route":"/admin/api/session"');
   });
@@ -100,7 +102,7 @@ describe('the log', () => {
     const sendMail = (recipient: string) => Promise.reject(new Error(`No mailbox <${recipient}>`));
     const api = new PostgresTestApi(getApi().pool, { mailer: { sendMail } });
 
-    await api.send('post', '/auth/email-link', { email: createEmail() });
+    await api.sendRequest('post', '/auth/email-link', { email: createEmail() });
 
     expect(api.logLines.join('')).toContain('No mailbox <[address]>');
   });
@@ -108,19 +110,22 @@ describe('the log', () => {
 
 describe('an error response', () => {
   it('is a 404 in JSON for an unknown path', async () => {
-    const { status, body } = await getApi().send('get', '/unknown');
+    const { status, body } = await getApi().sendRequest('get', '/unknown');
 
     expect([status, body.error.code]).toEqual([404, 'not_found']);
   });
 
   it('is a 413 for a body over 1 MB', async () => {
     await getApi()
-      .send('post', '/auth/password', { email: 'x'.repeat(1024 * 1024) })
+      .sendRequest('post', '/auth/password', { email: 'x'.repeat(1024 * 1024) })
       .expect(413);
   });
 
   it('names the invalid field', async () => {
-    const { body } = await getApi().send('post', '/auth/password', { email: 'x', password: 'y' });
+    const { body } = await getApi().sendRequest('post', '/auth/password', {
+      email: 'x',
+      password: 'y',
+    });
 
     expect(body.error).toMatchObject({ code: 'invalid_request', field: 'email' });
   });
@@ -128,6 +133,6 @@ describe('an error response', () => {
 
 describe('GET /health', () => {
   it('is a 200 while the database responds', async () => {
-    await getApi().send('get', '/health').expect(200, { status: 'ok' });
+    await getApi().sendRequest('get', '/health').expect(200, { status: 'ok' });
   });
 });

@@ -92,7 +92,7 @@ describe.each(cases)('%s (%#)', (routeName, validRequest) => {
   async function sendRequest(url: string, { contentType, content }: Body) {
     await getApi().pool.query('DELETE FROM rate_limits');
     await prepareState?.(getApi());
-    const response = await getApi().send(method, url, content, {
+    const response = await getApi().sendRequest(method, url, content, {
       ...headers,
       'Content-Type': contentType,
     });

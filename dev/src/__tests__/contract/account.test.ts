@@ -23,15 +23,15 @@ describeContract((createApi) => {
   beforeEach(async () => {
     api = createApi();
     owner = await api.signIn();
-    await api.sendAs(owner, 'put', '/me/favourites', { changes: [favouriteChange] });
-    await api.sendAs(owner, 'put', '/me/itineraries', {
+    await api.sendRequestAs(owner, 'put', '/me/favourites', { changes: [favouriteChange] });
+    await api.sendRequestAs(owner, 'put', '/me/itineraries', {
       changes: [createItineraryChange(itinerary)],
     });
-    await api.sendAs(owner, 'put', '/me/progress', createProgress(['a']));
+    await api.sendRequestAs(owner, 'put', '/me/progress', createProgress(['a']));
   });
 
   async function getAccountData(session: Session, query = '') {
-    const { body } = await api.sendAs(session, 'get', `/me${query}`).expect(200);
+    const { body } = await api.sendRequestAs(session, 'get', `/me${query}`).expect(200);
     return accountDataSchema.parse(body);
   }
 
@@ -46,7 +46,7 @@ describeContract((createApi) => {
     });
 
     it('is not cacheable', async () => {
-      await api.sendAs(owner, 'get', '/me').expect('Cache-Control', 'no-store');
+      await api.sendRequestAs(owner, 'get', '/me').expect('Cache-Control', 'no-store');
     });
   });
 
@@ -57,7 +57,7 @@ describeContract((createApi) => {
         const routes = listRoutes(api.app).filter(({ path }) => path.startsWith('/me'));
 
         const responses = await Promise.all(
-          routes.map(({ method, path }) => api.send(method, path, {}, headers)),
+          routes.map(({ method, path }) => api.sendRequest(method, path, {}, headers)),
         );
 
         expect(responses.map(({ status }) => status)).toEqual([401, 401, 401, 401, 401]);
@@ -93,7 +93,7 @@ describeContract((createApi) => {
     ] as const)('changes nothing with %s %s (%#)', async (method, path, body) => {
       const expectedData = await getAccountData(owner);
 
-      const response = await api.sendAs(stranger, method, path, { ...ownerIds, ...body });
+      const response = await api.sendRequestAs(stranger, method, path, { ...ownerIds, ...body });
 
       expect(response.ok).toBe(true);
       expect(await getAccountData(owner)).toEqual(expectedData);
@@ -131,7 +131,7 @@ describeContract((createApi) => {
     });
 
     it('has change ids of its own', async () => {
-      await api.sendAs(stranger, 'put', '/me/favourites', { changes: [favouriteChange] });
+      await api.sendRequestAs(stranger, 'put', '/me/favourites', { changes: [favouriteChange] });
 
       expect((await getAccountData(stranger)).favourites).toHaveLength(1);
     });
@@ -140,21 +140,21 @@ describeContract((createApi) => {
   describe('DELETE /me', () => {
     it('ends the sessions of every phone', async () => {
       const secondSession = await api.signIn(owner.user.email);
-      await api.sendAs(owner, 'delete', '/me').expect(204);
+      await api.sendRequestAs(owner, 'delete', '/me').expect(204);
 
-      await api.sendAs(secondSession, 'get', '/me').expect(401);
+      await api.sendRequestAs(secondSession, 'get', '/me').expect(401);
     });
 
     it('invalidates a pending code', async () => {
       const { email } = owner.user;
       const code = await api.requestCode(email);
-      await api.sendAs(owner, 'delete', '/me');
+      await api.sendRequestAs(owner, 'delete', '/me');
 
-      await api.send('post', '/auth/verify', { email, code }).expect(400);
+      await api.sendRequest('post', '/auth/verify', { email, code }).expect(400);
     });
 
     it('leaves no records for a new account with the same address', async () => {
-      await api.sendAs(owner, 'delete', '/me');
+      await api.sendRequestAs(owner, 'delete', '/me');
 
       expect(await getAccountData(await api.signIn(owner.user.email))).toMatchObject(NO_RECORDS);
     });
@@ -164,7 +164,7 @@ describeContract((createApi) => {
         repository: api.storage.accountRepository,
         getNow: () => api.now,
       });
-      await api.sendAs(owner, 'delete', '/me');
+      await api.sendRequestAs(owner, 'delete', '/me');
 
       const write = service.syncFavourites(owner.user.uid, [createFavouriteChange('y')]);
 

@@ -13,9 +13,9 @@ describeContract((createApi) => {
   });
 
   const verifyCode = (code: string, details = {}) =>
-    api.send('post', '/auth/verify', { email, code, ...details });
+    api.sendRequest('post', '/auth/verify', { email, code, ...details });
   const signInWithPassword = (password: string) =>
-    api.send('post', '/auth/password', { email, password });
+    api.sendRequest('post', '/auth/password', { email, password });
 
   async function submitWrongCodes(correctCode: string, count: number) {
     const wrongCode = correctCode === '00000000' ? '11111111' : '00000000';
@@ -36,10 +36,10 @@ describeContract((createApi) => {
     });
 
     it('is requested with the same response whether or not the account exists', async () => {
-      const { status, body } = await api.send('post', '/auth/email-link', { email });
+      const { status, body } = await api.sendRequest('post', '/auth/email-link', { email });
       await api.signIn(email);
 
-      await api.send('post', '/auth/email-link', { email }).expect(status, body);
+      await api.sendRequest('post', '/auth/email-link', { email }).expect(status, body);
     });
 
     it('accepts the address in another case and with spaces', async () => {
@@ -92,7 +92,8 @@ describeContract((createApi) => {
     it('still works after a mail scanner opens its link three times', async () => {
       const code = await api.requestCode(email);
       const { pathname, search } = api.getLatestLink(email);
-      for (let count = 0; count < 3; count++) await api.send('get', pathname + search).expect(200);
+      for (let count = 0; count < 3; count++)
+        await api.sendRequest('get', pathname + search).expect(200);
 
       await verifyCode(code).expect(200);
     });
@@ -101,7 +102,7 @@ describeContract((createApi) => {
       for (let count = 0; count < 5; count++) await api.requestCode(email);
 
       await api
-        .send('post', '/auth/email-link', { email })
+        .sendRequest('post', '/auth/email-link', { email })
         .expect(429)
         .expect('Retry-After', /^\d+$/);
     });
@@ -151,7 +152,7 @@ describeContract((createApi) => {
       const earlierSession = await api.signIn(email);
       await api.signIn(email, { password: PASSWORD });
 
-      await api.sendAs(earlierSession, 'get', '/me').expect(401);
+      await api.sendRequestAs(earlierSession, 'get', '/me').expect(401);
     });
 
     it('is refused after 10 wrong attempts', async () => {
@@ -175,32 +176,32 @@ describeContract((createApi) => {
   describe('a session', () => {
     it('ends on sign-out', async () => {
       const session = await api.signIn();
-      await api.sendAs(session, 'post', '/auth/signout').expect(204);
+      await api.sendRequestAs(session, 'post', '/auth/signout').expect(204);
 
-      await api.sendAs(session, 'get', '/me').expect(401);
+      await api.sendRequestAs(session, 'get', '/me').expect(401);
     });
 
     it('outlives a sign-out on another phone', async () => {
       const session = await api.signIn(email);
-      await api.sendAs(await api.signIn(email), 'post', '/auth/signout');
+      await api.sendRequestAs(await api.signIn(email), 'post', '/auth/signout');
 
-      await api.sendAs(session, 'get', '/me').expect(200);
+      await api.sendRequestAs(session, 'get', '/me').expect(200);
     });
 
     it('expires after 90 idle days', async () => {
       const session = await api.signIn();
       api.now = addDays(api.now, 90);
 
-      await api.sendAs(session, 'get', '/me').expect(401);
+      await api.sendRequestAs(session, 'get', '/me').expect(401);
     });
 
     it('is extended by use', async () => {
       const session = await api.signIn();
       api.now = addDays(api.now, 60);
-      await api.sendAs(session, 'get', '/me');
+      await api.sendRequestAs(session, 'get', '/me');
       api.now = addDays(api.now, 60);
 
-      await api.sendAs(session, 'get', '/me').expect(200);
+      await api.sendRequestAs(session, 'get', '/me').expect(200);
     });
   });
 });

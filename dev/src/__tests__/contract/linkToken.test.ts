@@ -14,7 +14,7 @@ describeContract((createApi) => {
   });
 
   const verifyLink = (overrides: Partial<MailLink> = {}) =>
-    api.send('post', '/auth/verify', { ...link, ...overrides });
+    api.sendRequest('post', '/auth/verify', { ...link, ...overrides });
   const verifyCodeAlone = () => verifyLink({ linkToken: undefined });
 
   describe('a link’s token', () => {

@@ -25,16 +25,21 @@ describeContract((createApi) => {
   });
 
   async function putFavourites(...changes: FavouriteChange[]): Promise<string[]> {
-    const { body } = await api.sendAs(session, 'put', '/me/favourites', { changes }).expect(200);
+    const { body } = await api
+      .sendRequestAs(session, 'put', '/me/favourites', { changes })
+      .expect(200);
     return body.favourites.map(({ venueId }: Favourite) => venueId);
   }
 
   async function putItineraries(...changes: ItineraryChange[]): Promise<SyncedItinerary[]> {
-    const { body } = await api.sendAs(session, 'put', '/me/itineraries', { changes }).expect(200);
+    const { body } = await api
+      .sendRequestAs(session, 'put', '/me/itineraries', { changes })
+      .expect(200);
     return body.itineraries;
   }
 
-  const putProgress = (progress: Progress) => api.sendAs(session, 'put', '/me/progress', progress);
+  const putProgress = (progress: Progress) =>
+    api.sendRequestAs(session, 'put', '/me/progress', progress);
 
   describe('PUT /me/favourites', () => {
     it('returns the whole set when it has no changes', async () => {
@@ -75,7 +80,7 @@ describeContract((createApi) => {
 
     it('applies nothing of a request that has an invalid change', async () => {
       const changes = [createFavouriteChange('x'), createFavouriteChange('')];
-      await api.sendAs(session, 'put', '/me/favourites', { changes }).expect(400);
+      await api.sendRequestAs(session, 'put', '/me/favourites', { changes }).expect(400);
 
       expect(await putFavourites()).toEqual([]);
     });
@@ -119,7 +124,7 @@ describeContract((createApi) => {
       for (const length of [200, 200, 100]) await putItineraries(...createChanges(length));
 
       await api
-        .sendAs(session, 'put', '/me/itineraries', { changes: createChanges(1) })
+        .sendRequestAs(session, 'put', '/me/itineraries', { changes: createChanges(1) })
         .expect(422);
     });
   });

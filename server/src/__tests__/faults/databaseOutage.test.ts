@@ -39,7 +39,7 @@ describe('while the database is down', () => {
     const headers = { Authorization: 'Bearer token', Cookie: 'rambla_editor=token' };
 
     proxy.startOutage();
-    const { status, body } = await api.send(
+    const { status, body } = await api.sendRequest(
       method,
       path,
       { email: createEmail(), password: PASSWORD },
@@ -81,7 +81,12 @@ describe('when the database goes down during a write', () => {
     const { proxy, api } = await startProxiedApi();
     const { headers } = await api.signInEditor();
     const saveVenue = () =>
-      api.send('put', '/admin/api/venues/a', { baseRevision: 0, data: createVenue() }, headers);
+      api.sendRequest(
+        'put',
+        '/admin/api/venues/a',
+        { baseRevision: 0, data: createVenue() },
+        headers,
+      );
 
     await interruptRequest(database.pool, 'content', saveVenue(), () => proxy.startOutage());
     proxy.endOutage();
@@ -93,7 +98,7 @@ describe('when the database goes down during a write', () => {
 describe('when the database’s host stops responding', () => {
   it('times out with a 503, and then replaces the connection', async () => {
     const { proxy, api } = await startProxiedApi(1000);
-    const getHealthStatus = async () => (await api.send('get', '/health')).status;
+    const getHealthStatus = async () => (await api.sendRequest('get', '/health')).status;
 
     proxy.stallConnections();
 

@@ -30,11 +30,13 @@ async function startSignedInInstance() {
 async function saveVenue(venue = createVenue()) {
   const { headers } = await otherInstance.signInEditor();
   const body = { baseRevision: 0, data: venue };
-  await otherInstance.send('put', `/admin/api/venues/${venue.id}`, body, headers).expect(200);
+  await otherInstance
+    .sendRequest('put', `/admin/api/venues/${venue.id}`, body, headers)
+    .expect(200);
 }
 
 async function listDeliveredVenues() {
-  return (await otherInstance.send('get', '/content')).body.venues;
+  return (await otherInstance.sendRequest('get', '/content')).body.venues;
 }
 
 describe('an instance that is killed during a write', () => {

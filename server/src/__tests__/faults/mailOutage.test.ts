@@ -19,7 +19,7 @@ beforeEach(async () => {
 });
 afterEach(() => inbox.stop());
 
-const requestCode = () => api.send('post', '/auth/email-link', { email });
+const requestCode = () => api.sendRequest('post', '/auth/email-link', { email });
 
 describe('while the SMTP server is down', () => {
   it('a code request is a 503', async () => {
@@ -33,13 +33,13 @@ describe('while the SMTP server is down', () => {
 
     await requestCode();
 
-    await api.send('post', '/auth/verify', { email, code }).expect(200);
+    await api.sendRequest('post', '/auth/verify', { email, code }).expect(200);
   });
 
   it('a password still signs in', async () => {
     await getApi().signIn(email, { password: PASSWORD });
 
-    await api.send('post', '/auth/password', { email, password: PASSWORD }).expect(200);
+    await api.sendRequest('post', '/auth/password', { email, password: PASSWORD }).expect(200);
   });
 });
 

@@ -20,7 +20,7 @@ let sessions: Record<'beforeBackup' | 'afterBackup', Session>;
 let cursors: Record<'beforeBackup' | 'afterBackup', string>;
 
 async function readContent(api: PostgresTestApi, cursor = ''): Promise<ContentUpdate> {
-  return (await api.send('get', `/content?since=${cursor}`)).body;
+  return (await api.sendRequest('get', `/content?since=${cursor}`)).body;
 }
 
 /** Returns the cursor of a phone that has received the venue. */
@@ -79,7 +79,7 @@ describe('after a restore from backup', () => {
   });
 
   it('a session from after the backup is signed out', async () => {
-    await restoredApi.sendAs(sessions.afterBackup, 'get', '/me').expect(401);
+    await restoredApi.sendRequestAs(sessions.afterBackup, 'get', '/me').expect(401);
   });
 
   it('a change that the backup lacks is applied when a phone repeats it', async () => {

@@ -45,12 +45,12 @@ export class TestApi {
     });
   }
 
-  send(method: Method, path: string, body?: object | string, headers: Headers = {}) {
+  sendRequest(method: Method, path: string, body?: object | string, headers: Headers = {}) {
     return supertest(this.app)[method](path).set(headers).send(body);
   }
 
-  sendAs({ token }: Session, method: Method, path: string, body?: object) {
-    return this.send(method, path, body, { Authorization: `Bearer ${token}` });
+  sendRequestAs({ token }: Session, method: Method, path: string, body?: object) {
+    return this.sendRequest(method, path, body, { Authorization: `Bearer ${token}` });
   }
 
   getLatestMail(recipient: string): Mail {
@@ -66,7 +66,7 @@ export class TestApi {
   }
 
   async requestLink(email: string): Promise<MailLink> {
-    await this.send('post', '/auth/email-link', { email }).expect(202);
+    await this.sendRequest('post', '/auth/email-link', { email }).expect(202);
     return this.getLatestLinkQuery(email);
   }
 
@@ -76,7 +76,7 @@ export class TestApi {
 
   async signIn(email = createEmail(), details: object = {}): Promise<Session> {
     const code = await this.requestCode(email);
-    const response = await this.send('post', '/auth/verify', { email, code, ...details });
+    const response = await this.sendRequest('post', '/auth/verify', { email, code, ...details });
     return response.body;
   }
 }
@@ -103,7 +103,10 @@ export class PostgresTestApi extends TestApi {
       email,
       await hashSecret(PASSWORD),
     ]);
-    const response = await this.send('post', '/admin/api/session', { email, password: PASSWORD });
+    const response = await this.sendRequest('post', '/admin/api/session', {
+      email,
+      password: PASSWORD,
+    });
     const cookie = response.get('Set-Cookie')![0]!.split(';')[0]!;
     const headers = { Cookie: cookie, 'X-CSRF-Token': response.body.csrfToken as string };
     return { id: response.body.editor.id as string, email, headers };

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-const AWKWARD_VALUES = [
+const AWKWARD_VALUES: unknown[] = [
   ...['', ' ', '\u0000', 'a\u0000b', '\ud800', '%', "'; --", 'x'.repeat(5000), '__proto__'],
   ...['0000-00-00T00:00:00Z', '0000-01-01T00:00:00Z', '9999-12-31T23:59:59-23:59', '1e999', '-1'],
   ...[-1, 0, 0.5, 2 ** 31, 2 ** 53, 1e308, -1e308],
@@ -8,7 +8,7 @@ const AWKWARD_VALUES = [
 ];
 
 export const malformedValue = fc.oneof(
-  { weight: 4, arbitrary: fc.constantFrom<unknown>(...AWKWARD_VALUES) },
+  { weight: 4, arbitrary: fc.constantFrom(...AWKWARD_VALUES) },
   { weight: 1, arbitrary: fc.jsonValue({ maxDepth: 3, stringUnit: 'binary' }) },
 );
 
@@ -30,7 +30,7 @@ export function replaceField<Value>(
   const [key, ...remainingPath] = fieldPath;
   if (key === undefined) return replacement as Value;
   const member = replaceField(Reflect.get(Object(value), key), remainingPath, replacement);
-  return Object.assign(Array.isArray(value) ? [...value] : { ...value }, {
+  return Object.assign(Array.isArray(value) ? [...value] : { ...Object(value) }, {
     [key]: member,
   }) as Value;
 }

@@ -32,6 +32,9 @@ it('accepts a code that was sent before links had tokens', async () => {
 
   await applyMigrations(pool);
 
-  const { status } = await new PostgresTestApi(pool).send('post', '/auth/verify', { email, code });
+  const { status } = await new PostgresTestApi(pool).sendRequest('post', '/auth/verify', {
+    email,
+    code,
+  });
   expect(status).toBe(200);
 });

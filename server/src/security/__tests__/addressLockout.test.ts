@@ -19,10 +19,10 @@ async function exhaustAddressLimit(path: string, body: object | string) {
   for (const client of OTHER_CLIENTS) {
     let status = 0;
     while (status !== 429) {
-      ({ status } = await api.send('post', path, body, { 'X-Forwarded-For': client }));
+      ({ status } = await api.sendRequest('post', path, body, { 'X-Forwarded-For': client }));
     }
   }
-  await api.send('post', path, body).expect(429);
+  await api.sendRequest('post', path, body).expect(429);
 }
 
 async function exhaustSignInLimits() {
@@ -35,35 +35,35 @@ describe('after other clients use up the limits of an address', () => {
     await exhaustSignInLimits();
     api.now = addMinutes(api.now, RATE_LIMIT_WINDOW_MINUTES - 1);
 
-    await api.send('post', '/auth/verify', api.getLatestLinkQuery(email)).expect(200);
+    await api.sendRequest('post', '/auth/verify', api.getLatestLinkQuery(email)).expect(200);
   });
 
   it('its owner is told to use the link', async () => {
     await exhaustAddressLimit('/auth/email-link', { email });
 
-    const { body } = await api.send('post', '/auth/email-link', { email });
+    const { body } = await api.sendRequest('post', '/auth/email-link', { email });
 
     expect(body.error.message).toContain('Use the link in our latest e-mail');
   });
 
   it('its owner can request a link for a second phone after signing in', async () => {
     await exhaustSignInLimits();
-    await api.send('post', '/auth/verify', api.getLatestLinkQuery(email));
+    await api.sendRequest('post', '/auth/verify', api.getLatestLinkQuery(email));
 
-    await api.send('post', '/auth/email-link', { email }).expect(202);
+    await api.sendRequest('post', '/auth/email-link', { email }).expect(202);
   });
 
   it('its owner’s sign-in allows no further guess at a code', async () => {
     await exhaustSignInLimits();
-    await api.send('post', '/auth/verify', api.getLatestLinkQuery(email));
+    await api.sendRequest('post', '/auth/verify', api.getLatestLinkQuery(email));
 
-    await api.send('post', '/auth/verify', { email, code: '00000000' }).expect(429);
+    await api.sendRequest('post', '/auth/verify', { email, code: '00000000' }).expect(429);
   });
 
   it('its owner can request a sign-in link despite deletion requests', async () => {
     await exhaustAddressLimit('/delete-account', String(new URLSearchParams({ email })));
 
-    await api.send('post', '/auth/email-link', { email }).expect(202);
+    await api.sendRequest('post', '/auth/email-link', { email }).expect(202);
   });
 
   it('its owner deletes the account with the link', async () => {
@@ -71,18 +71,22 @@ describe('after other clients use up the limits of an address', () => {
     await exhaustAddressLimit('/delete-account', String(new URLSearchParams({ email })));
     await exhaustAddressLimit('/auth/verify', { email, code: '00000000' });
 
-    await api.send('post', '/delete-account/confirm', api.getLatestLink(email).search.slice(1));
+    await api.sendRequest(
+      'post',
+      '/delete-account/confirm',
+      api.getLatestLink(email).search.slice(1),
+    );
 
-    await api.sendAs(session, 'get', '/me').expect(401);
+    await api.sendRequestAs(session, 'get', '/me').expect(401);
   });
 
   it('an editor signs in with a password reset link', async () => {
     await api.signInEditor(email);
     await exhaustAddressLimit('/admin/api/session', { email, password: 'wrong' });
 
-    await api.send('post', '/admin/api/password/reset', { email });
+    await api.sendRequest('post', '/admin/api/password/reset', { email });
     const token = await vi.waitFor(() => api.getLatestLink(email).hash.slice(1), 30_000);
 
-    await api.send('post', '/admin/api/password', { token, password: PASSWORD }).expect(200);
+    await api.sendRequest('post', '/admin/api/password', { token, password: PASSWORD }).expect(200);
   });
 });

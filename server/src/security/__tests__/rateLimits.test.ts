@@ -12,7 +12,12 @@ function createProxiedApi() {
 }
 
 function requestCode(api: PostgresTestApi, forwardedFor: string, email = createEmail()) {
-  return api.send('post', '/auth/email-link', { email }, { 'X-Forwarded-For': forwardedFor });
+  return api.sendRequest(
+    'post',
+    '/auth/email-link',
+    { email },
+    { 'X-Forwarded-For': forwardedFor },
+  );
 }
 
 async function exhaustClientLimit(api: PostgresTestApi, forwardedFor: string) {
@@ -44,7 +49,7 @@ describe('requests for another user’s address', () => {
   /** Sends more requests than the address's total limit. */
   async function repeatAsOtherClient(api: PostgresTestApi, path: string, body: object) {
     for (let count = 0; count < 31; count++) {
-      await api.send('post', path, body, { 'X-Forwarded-For': '192.0.2.1' });
+      await api.sendRequest('post', path, body, { 'X-Forwarded-For': '192.0.2.1' });
     }
   }
 
@@ -61,7 +66,7 @@ describe('requests for another user’s address', () => {
 
     const code = await api.requestCode(email);
 
-    await api.send('post', '/auth/verify', { email, code }).expect(200);
+    await api.sendRequest('post', '/auth/verify', { email, code }).expect(200);
   });
 
   it.each(['/auth/password', '/admin/api/session'])(
@@ -72,7 +77,7 @@ describe('requests for another user’s address', () => {
       await api.signIn(email, { password: PASSWORD });
       await repeatAsOtherClient(api, path, { email, password: 'wrong' });
 
-      await api.send('post', path, { email, password: PASSWORD }).expect(200);
+      await api.sendRequest('post', path, { email, password: PASSWORD }).expect(200);
     },
   );
 
@@ -88,7 +93,7 @@ describe('requests for another user’s address', () => {
 describe('the counts of a deleted account', () => {
   it('are purged once their window has ended', async () => {
     const api = getApi();
-    await api.sendAs(await api.signIn(), 'delete', '/me').expect(204);
+    await api.sendRequestAs(await api.signIn(), 'delete', '/me').expect(204);
 
     await api.storage.purgeExpired(addMinutes(new Date(), RATE_LIMIT_WINDOW_MINUTES));
 

@@ -3,10 +3,10 @@ import { createFavouriteChange } from '../../support/accountFixtures';
 import type { TestApi } from '../../support/TestApi';
 
 export function addFavourite(api: TestApi, session: Session, change = createFavouriteChange('a')) {
-  return api.sendAs(session, 'put', '/me/favourites', { changes: [change] });
+  return api.sendRequestAs(session, 'put', '/me/favourites', { changes: [change] });
 }
 
 export async function listFavouriteIds(api: TestApi, session: Session): Promise<string[]> {
-  const response = await api.sendAs(session, 'get', '/me').expect(200);
+  const response = await api.sendRequestAs(session, 'get', '/me').expect(200);
   return (response.body as AccountData).favourites.map(({ venueId }) => venueId).sort();
 }

@@ -43,11 +43,11 @@ export function setUpAdminApi() {
     getPool: () => database.pool,
     get: (path: string) => request(app).get(path),
     post: (path: string) => request(app).post(path),
-    save: (kind: ContentKind, data: { id: string; [field: string]: unknown }, options = {}) =>
+    saveRecord: (kind: ContentKind, data: { id: string; [field: string]: unknown }, options = {}) =>
       request(app)
         .put(`/${kind}/${data.id}`)
         .send({ baseRevision: 0, data, ...options }),
-    remove: (kind: ContentKind, id: string, baseRevision = 1) =>
+    deleteRecord: (kind: ContentKind, id: string, baseRevision = 1) =>
       request(app).delete(`/${kind}/${id}`).send({ baseRevision }),
     readDeliveredContent: async (): Promise<ContentUpdate> =>
       (await request(app).get('/content').expect(200)).body,

@@ -77,6 +77,6 @@ it('shows a write that did not pass through this router', async () => {
 
 it('omits a deleted venue', async () => {
   await listNames('');
-  await api.remove('venues', 'Peñarol');
+  await api.deleteRecord('venues', 'Peñarol');
   expect(await listNames('search=pe')).toEqual([]);
 });

@@ -7,14 +7,14 @@ const NEW_PASSWORD = 'a brand new phrase';
 const getApi = setUpPostgresApi();
 
 const signIn = (email: string, password: string) =>
-  getApi().send('post', '/admin/api/session', { email, password });
+  getApi().sendRequest('post', '/admin/api/session', { email, password });
 const getSession = (headers: Record<string, string>) =>
-  getApi().send('get', '/admin/api/session', undefined, headers);
+  getApi().sendRequest('get', '/admin/api/session', undefined, headers);
 const setPassword = (token: string, password = NEW_PASSWORD) =>
-  getApi().send('post', '/admin/api/password', { token, password });
+  getApi().sendRequest('post', '/admin/api/password', { token, password });
 
 async function requestResetToken(email: string): Promise<string> {
-  await getApi().send('post', '/admin/api/password/reset', { email }).expect(202);
+  await getApi().sendRequest('post', '/admin/api/password/reset', { email }).expect(202);
   return vi.waitFor(() => getApi().getLatestLink(email).hash.slice(1), 30_000);
 }
 
@@ -45,7 +45,7 @@ describe('an editor’s session', () => {
     const body = JSON.stringify({ email, password: PASSWORD });
 
     await getApi()
-      .send('post', '/admin/api/session', body, { 'Content-Type': 'text/plain' })
+      .sendRequest('post', '/admin/api/session', body, { 'Content-Type': 'text/plain' })
       .expect(400);
   });
 
@@ -59,7 +59,7 @@ describe('an editor’s session', () => {
   it('ends on sign-out', async () => {
     const { headers } = await getApi().signInEditor();
 
-    await getApi().send('delete', '/admin/api/session', undefined, headers).expect(204);
+    await getApi().sendRequest('delete', '/admin/api/session', undefined, headers).expect(204);
 
     await getSession(headers).expect(401);
   });
@@ -113,7 +113,7 @@ describe('a password reset', () => {
 
   it('responds alike for an unknown address', async () => {
     await getApi()
-      .send('post', '/admin/api/password/reset', { email: createEmail() })
+      .sendRequest('post', '/admin/api/password/reset', { email: createEmail() })
       .expect(202, {});
   });
 });

@@ -13,11 +13,14 @@ beforeEach(async () => {
 });
 
 const inviteEditor = (email: string, api = getApi()) =>
-  api.send('post', '/admin/api/editors', { email }, editor.headers);
+  api.sendRequest('post', '/admin/api/editors', { email }, editor.headers);
 const removeEditor = (id: string, { headers } = editor) =>
-  getApi().send('delete', `/admin/api/editors/${id}`, undefined, headers);
+  getApi().sendRequest('delete', `/admin/api/editors/${id}`, undefined, headers);
 const acceptInvitation = (link: URL) =>
-  getApi().send('post', '/admin/api/password', { token: link.hash.slice(1), password: PASSWORD });
+  getApi().sendRequest('post', '/admin/api/password', {
+    token: link.hash.slice(1),
+    password: PASSWORD,
+  });
 
 async function getStatus(email: string) {
   return (await listEditors(getApi().pool)).find((summary) => summary.email === email)?.status;
@@ -72,7 +75,7 @@ describe('removing an editor', () => {
 
     await removeEditor(id).expect(204);
 
-    await getApi().send('get', '/admin/api/session', undefined, headers).expect(401);
+    await getApi().sendRequest('get', '/admin/api/session', undefined, headers).expect(401);
   });
 
   it('is refused for the last active editor, even with an invitation pending', async () => {

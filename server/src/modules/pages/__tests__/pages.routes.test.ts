@@ -5,7 +5,7 @@ import { createEmail, PostgresTestApi } from '../../../__tests__/support/TestApi
 const getApi = setUpPostgresApi();
 
 function submitForm(path: string, fields: Record<string, string>) {
-  return getApi().send('post', path, String(new URLSearchParams(fields)));
+  return getApi().sendRequest('post', path, String(new URLSearchParams(fields)));
 }
 
 async function requestDeletion() {
@@ -22,23 +22,23 @@ describe('the deletion page', () => {
 
     await submitForm('/delete-account/confirm', { email, code }).expect(200);
 
-    await getApi().sendAs(session, 'get', '/me').expect(401);
+    await getApi().sendRequestAs(session, 'get', '/me').expect(401);
   });
 
   it('keeps the account when the e-mailed link is only opened', async () => {
     const { session, link } = await requestDeletion();
 
     await getApi()
-      .send('get', link.pathname + link.search)
+      .sendRequest('get', link.pathname + link.search)
       .expect(200);
 
-    await getApi().sendAs(session, 'get', '/me').expect(200);
+    await getApi().sendRequestAs(session, 'get', '/me').expect(200);
   });
 
   it('puts the link’s token into the confirmation form', async () => {
     const { link } = await requestDeletion();
 
-    const { text } = await getApi().send('get', link.pathname + link.search);
+    const { text } = await getApi().sendRequest('get', link.pathname + link.search);
 
     expect(text).toContain(`name="linkToken" value="${link.searchParams.get('linkToken')}"`);
   });
@@ -49,7 +49,7 @@ describe('the deletion page', () => {
 
     await submitForm('/delete-account/confirm', { email, code }).expect(400);
 
-    await getApi().sendAs(session, 'get', '/me').expect(200);
+    await getApi().sendRequestAs(session, 'get', '/me').expect(200);
   });
 
   it('shows invalid input again as text', async () => {
@@ -64,7 +64,7 @@ describe('the sign-in link page', () => {
     const { email } = await getApi().requestLink(createEmail());
     const { pathname, search } = getApi().getLatestLink(email);
 
-    const { text } = await getApi().send('get', pathname + search);
+    const { text } = await getApi().sendRequest('get', pathname + search);
 
     expect(text).toContain(`"rambla://sign-in${search.replaceAll('&', '&amp;')}"`);
   });
@@ -73,13 +73,15 @@ describe('the sign-in link page', () => {
     const { email } = await getApi().requestLink(createEmail());
     const { pathname, search } = getApi().getLatestLink(email);
 
-    const { text } = await getApi().send('get', pathname + search.slice(0, -1));
+    const { text } = await getApi().sendRequest('get', pathname + search.slice(0, -1));
 
     expect(text).toContain('This link is incomplete');
   });
 
   it('explains a link without a code', async () => {
-    const { text } = await getApi().send('get', '/auth/link?email=a%40example.com').expect(400);
+    const { text } = await getApi()
+      .sendRequest('get', '/auth/link?email=a%40example.com')
+      .expect(400);
 
     expect(text).toContain('This link is incomplete');
   });
@@ -87,7 +89,7 @@ describe('the sign-in link page', () => {
 
 describe.each(['/', '/privacy'])('the page at %s', (path) => {
   it('gives the contact address', async () => {
-    const { text } = await getApi().send('get', path);
+    const { text } = await getApi().sendRequest('get', path);
 
     expect(text).toContain('mailto:privacy@example.com');
   });
@@ -95,22 +97,25 @@ describe.each(['/', '/privacy'])('the page at %s', (path) => {
   it('names the operator and its postal address', async () => {
     const operator = { name: 'City Hall', postalAddress: '1 Main Street', email: 'a@example.com' };
 
-    const { text } = await new PostgresTestApi(getApi().pool, { operator }).send('get', path);
+    const { text } = await new PostgresTestApi(getApi().pool, { operator }).sendRequest(
+      'get',
+      path,
+    );
 
     expect(text).toMatch(/City Hall<\/b> runs Rambla.*1 Main Street/s);
   });
 
   it('leaves out the sentence about the operator if it has no name', async () => {
-    const { text } = await getApi().send('get', path);
+    const { text } = await getApi().sendRequest('get', path);
 
     expect(text).not.toContain('runs Rambla');
   });
 
   it('links to fonts that the server has', async () => {
-    const { text } = await getApi().send('get', path);
+    const { text } = await getApi().sendRequest('get', path);
 
     await getApi()
-      .send('get', text.match(/\/fonts\/[^)]+/)![0])
+      .sendRequest('get', text.match(/\/fonts\/[^)]+/)![0])
       .expect(200);
   });
 });

@@ -22,7 +22,7 @@ describe('purgeUnusedPhotos', () => {
   }
 
   it('deletes an old upload that was never saved', async () => {
-    await api.save('venues', { ...venue, photoUrl: undefined }).expect(200);
+    await api.saveRecord('venues', { ...venue, photoUrl: undefined }).expect(200);
 
     expect(await isPhotoKeptAfter(8)).toBe(false);
   });
@@ -39,21 +39,23 @@ describe('purgeUnusedPhotos', () => {
   });
 
   it('keeps the photo of a venue', async () => {
-    await api.save('venues', venue);
+    await api.saveRecord('venues', venue);
 
     expect(await isPhotoKeptAfter(8)).toBe(true);
   });
 
   it('keeps the photo of a deleted venue', async () => {
-    await api.save('venues', venue);
-    await api.remove('venues', venue.id).expect(200);
+    await api.saveRecord('venues', venue);
+    await api.deleteRecord('venues', venue.id).expect(200);
 
     expect(await isPhotoKeptAfter(8)).toBe(true);
   });
 
   it('keeps a photo that only the history refers to', async () => {
-    await api.save('venues', venue);
-    await api.save('venues', { ...venue, photoUrl: undefined }, { baseRevision: 1 }).expect(200);
+    await api.saveRecord('venues', venue);
+    await api
+      .saveRecord('venues', { ...venue, photoUrl: undefined }, { baseRevision: 1 })
+      .expect(200);
 
     expect(await isPhotoKeptAfter(8)).toBe(true);
   });
@@ -61,7 +63,7 @@ describe('purgeUnusedPhotos', () => {
 
 describe('updatePhotoUrls', () => {
   it('sends a phone the venue with only its photo’s URL changed', async () => {
-    await api.save('venues', venue);
+    await api.saveRecord('venues', venue);
     const { cursor, venues } = await api.readDeliveredContent();
 
     await updatePhotoUrls(api.getPool(), NEW_PUBLIC_URL);
@@ -71,7 +73,7 @@ describe('updatePhotoUrls', () => {
   });
 
   it('writes no version while the address is the same', async () => {
-    await api.save('venues', venue);
+    await api.saveRecord('venues', venue);
     const { cursor } = await api.readDeliveredContent();
 
     await updatePhotoUrls(api.getPool(), PUBLIC_URL);
@@ -81,7 +83,7 @@ describe('updatePhotoUrls', () => {
 
   it('leaves a link to a photo of another deployment', async () => {
     const photoUrl = getPhotoUrl('https://other.example.com', 'b'.repeat(64));
-    await api.save('venues', { ...venue, photoUrl });
+    await api.saveRecord('venues', { ...venue, photoUrl });
 
     await updatePhotoUrls(api.getPool(), NEW_PUBLIC_URL);
 
@@ -89,8 +91,8 @@ describe('updatePhotoUrls', () => {
   });
 
   it('updates a venue that is restored afterwards', async () => {
-    await api.save('venues', venue);
-    await api.remove('venues', venue.id);
+    await api.saveRecord('venues', venue);
+    await api.deleteRecord('venues', venue.id);
 
     await updatePhotoUrls(api.getPool(), NEW_PUBLIC_URL);
 
@@ -99,8 +101,8 @@ describe('updatePhotoUrls', () => {
   });
 
   it('leaves the history, and its offer to restore a venue, as it was', async () => {
-    await api.save('venues', venue);
-    await api.remove('venues', venue.id);
+    await api.saveRecord('venues', venue);
+    await api.deleteRecord('venues', venue.id);
     const { body } = await api.get('/history');
 
     await updatePhotoUrls(api.getPool(), NEW_PUBLIC_URL);
