@@ -13,7 +13,7 @@ function readRecords<Item>(filePath: string): Item[] {
   return existsSync(filePath) ? JSON.parse(readFileSync(filePath, 'utf8')) : [];
 }
 
-export function addSampleDetails(venue: Venue): Venue {
+function addSampleDetails(venue: Venue): Venue {
   return {
     ...venue,
     openingHours: venue.openingHours.length > 0 ? venue.openingHours : createSampleHours(venue),
