@@ -17,7 +17,7 @@ test('a venue gives a walking route in flight mode', async ({ phone, page }) => 
 
 test('the route appears once location access is granted', async ({ phone, page }) => {
   await phone.launch({ path: DIRECTIONS_PATH, content, settings: { permission: 'undetermined' } });
-  await phone.pressButton('Use my location');
+  await phone.pressButton('Continue');
   await expect(page.getByTestId('walk-summary')).toBeVisible();
 });
 

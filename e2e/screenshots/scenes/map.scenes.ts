@@ -75,7 +75,11 @@ export const scenes: Scene[] = [
     name: 'map-large-building',
     async prepare({ phone, page }) {
       const venues = [1, 2, 3].flatMap((floor) =>
-        VENUES_IN_ONE_BUILDING.map((venue) => ({ ...venue, id: `${venue.id}-${floor}` })),
+        VENUES_IN_ONE_BUILDING.map((venue) => ({
+          ...venue,
+          id: `${venue.id}-${floor}`,
+          name: `${venue.name}0${floor}`,
+        })),
       );
       await openMap(phone, { content: { venues } });
       await page.getByTestId('cluster-marker').click();

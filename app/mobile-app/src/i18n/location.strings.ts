@@ -1,5 +1,6 @@
 export const locationStrings = {
-  allow: 'Use my location',
+  /** App Review refuses a label that answers the system's prompt in advance, such as "Allow". */
+  continue: 'Continue',
   openSettings: 'Open settings',
   tryAgain: 'Try again',
   weakSignal: 'Your location signal is weak. Step into the open and give it a moment.',

@@ -1,4 +1,4 @@
-import { formatVenueCount } from './venue.strings';
+import { formatCount, formatVenueCount } from './venue.strings';
 
 export const mapStrings = {
   credit: '© OpenStreetMap contributors',
@@ -20,10 +20,11 @@ export const mapStrings = {
   clearFilters: 'Clear filters',
   noMatches: { title: 'No places match', message: 'Try fewer filters to see more of the city.' },
   details: 'Details',
-  getFiltersLabel: (count: number) => (count === 0 ? 'Filters' : `Filters, ${count} on`),
-  getShowPlaces: (count: number) => `Show ${formatVenueCount(count)}`,
-  getOpenCount: (count: number) => `${count.toLocaleString('en-GB')} open`,
-  getPlacesHere: (count: number) => `${formatVenueCount(count)} here`,
-  describeCluster: (count: number, openCount: number) =>
+  getSelectedLabel: (name: string): string => `${name}, selected`,
+  getFiltersLabel: (count: number): string => (count === 0 ? 'Filters' : `Filters, ${count} on`),
+  getShowPlaces: (count: number): string => `Show ${formatVenueCount(count)}`,
+  getOpenCount: (count: number): string => `${formatCount(count)} open`,
+  getPlacesHere: (count: number): string => `${formatVenueCount(count)} here`,
+  describeCluster: (count: number, openCount: number): string =>
     `${formatVenueCount(count)}, ${openCount} open`,
 } as const;

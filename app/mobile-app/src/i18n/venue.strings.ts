@@ -1,8 +1,13 @@
 import { formatStreetAddress, getVenueTypeLabel, type Venue } from '@rambla/core';
 import { joinStatusText, type StatusText } from './status.strings';
 
+/** Groups the digits without `Intl.NumberFormat`, whose first use is slow. */
+export function formatCount(count: number): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
 export function formatVenueCount(count: number): string {
-  return count === 1 ? '1 place' : `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} places`;
+  return count === 1 ? '1 place' : `${formatCount(count)} places`;
 }
 
 export const venueStrings = {

@@ -29,7 +29,7 @@ export function describeLocation(
         icon: 'near-me',
         title,
         message: strings.getRequestMessage(benefit),
-        action: { label: strings.allow, onPress: location.requestAccess },
+        action: { label: strings.continue, onPress: location.requestAccess },
       };
     case 'denied':
       return {

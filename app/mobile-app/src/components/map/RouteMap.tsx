@@ -69,7 +69,10 @@ export function RouteMap({
     [west, south, east, north, top, bottom],
   );
   return (
-    <View style={[StyleSheet.absoluteFill, !isInteractive && styles.inert]}>
+    <View
+      aria-hidden={!isInteractive}
+      style={[StyleSheet.absoluteFill, !isInteractive && styles.inert]}
+    >
       <CityMap target={target} isInteractive={isInteractive} creditInset={bottom}>
         {lines.map((line, index) => (
           <RouteLine key={`line-${index}`} {...line} />

@@ -63,7 +63,7 @@ export const OfferCard = memo(function OfferCard({
             <Text variant="section">{offer.title}</Text>
             {!isVenueHidden && (
               <>
-                <Text weight="bold" numberOfLines={2} style={styles.venueName}>
+                <Text weight="medium" numberOfLines={2} style={styles.venueName}>
                   {venue.name}
                 </Text>
                 <StatusLine {...statusText} />

@@ -32,6 +32,8 @@ export function ListRow({
   const isCompact = useIsCompactLayout();
   const content = (
     <XStack
+      // A row without a control is read as one item.
+      accessible={!onPress && !trailing}
       minHeight="$row"
       gap="$md"
       paddingHorizontal="$lg"

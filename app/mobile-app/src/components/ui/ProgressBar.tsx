@@ -27,7 +27,7 @@ export function ProgressBar({
       aria-valuemax={100}
       aria-valuenow={percentage}
     >
-      <Svg width="100%" height={HEIGHT}>
+      <Svg aria-hidden width="100%" height={HEIGHT}>
         <Rect width="100%" height={HEIGHT} rx={HEIGHT / 2} fill={colors.soft} />
         <Rect width={`${percentage}%`} height={HEIGHT} rx={HEIGHT / 2} fill={colors[color]} />
       </Svg>

@@ -16,6 +16,14 @@ const CATEGORY_ICONS: Record<VenueCategory, IconName> = {
   other: 'apartment',
 };
 
+function GroupHeading({ title }: Readonly<{ title: string }>): ReactElement {
+  return (
+    <Text weight="bold" role="heading" aria-level={2}>
+      {title}
+    </Text>
+  );
+}
+
 function MarkerLegend(): ReactElement {
   const images = markerImages[useScheme()];
   return (
@@ -33,7 +41,6 @@ function MarkerLegend(): ReactElement {
 }
 
 interface FilterSheetProps {
-  isOpen: boolean;
   filters: MapFilters;
   matchCount: number;
   onChange: (filters: MapFilters) => void;
@@ -41,7 +48,6 @@ interface FilterSheetProps {
 }
 
 export function FilterSheet({
-  isOpen,
   filters,
   matchCount,
   onChange,
@@ -58,7 +64,7 @@ export function FilterSheet({
 
   return (
     <Sheet
-      isOpen={isOpen}
+      isOpen
       title={mapStrings.filterTitle}
       onClose={onClose}
       testID="map-filter-sheet"
@@ -75,7 +81,7 @@ export function FilterSheet({
       }
     >
       <YStack alignItems="flex-start" gap="$xs">
-        <Text weight="bold">{mapStrings.availability}</Text>
+        <GroupHeading title={mapStrings.availability} />
         <Chip
           label={mapStrings.openNow}
           icon="schedule"
@@ -85,7 +91,7 @@ export function FilterSheet({
         />
       </YStack>
       <YStack gap="$xs">
-        <Text weight="bold">{mapStrings.categories}</Text>
+        <GroupHeading title={mapStrings.categories} />
         <XStack flexWrap="wrap" columnGap="$sm">
           {VENUE_CATEGORIES.map((category) => (
             <Chip
@@ -100,7 +106,7 @@ export function FilterSheet({
         </XStack>
       </YStack>
       <YStack>
-        <Text weight="bold">{mapStrings.legend}</Text>
+        <GroupHeading title={mapStrings.legend} />
         <MarkerLegend />
       </YStack>
     </Sheet>

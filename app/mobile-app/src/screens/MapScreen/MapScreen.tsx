@@ -91,13 +91,14 @@ export function MapScreen({ navigation, route }: Readonly<TabScreenProps<'Map'>>
           </MapPanel>
         )}
       </YStack>
-      <FilterSheet
-        isOpen={isFilterSheetOpen}
-        filters={filters}
-        matchCount={mapVenues.length}
-        onChange={map.setFilters}
-        onClose={() => setIsFilterSheetOpen(false)}
-      />
+      {isFilterSheetOpen && (
+        <FilterSheet
+          filters={filters}
+          matchCount={mapVenues.length}
+          onChange={map.setFilters}
+          onClose={() => setIsFilterSheetOpen(false)}
+        />
+      )}
       {map.listedVenues.length > 0 && (
         <ClusterSheet
           venues={map.listedVenues}

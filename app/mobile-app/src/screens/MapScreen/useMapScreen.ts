@@ -3,7 +3,7 @@ import { getBounds, getDistanceMeters, type Venue } from '@rambla/core';
 import type { CameraTarget } from '@/components/map/camera';
 import { useLocation, type UserLocation } from '@/hooks/useLocation';
 import { NO_FILTERS, useMapVenues, type MapFilters, type MapVenue } from '@/hooks/useMapVenues';
-import { BUILDING_ZOOM, STREET_ZOOM, useMapTarget } from './useMapTarget';
+import { BUILDING_ZOOM, useMapTarget } from './useMapTarget';
 
 /** Venues this close together can still be one cluster at the highest zoom. */
 const SAME_BUILDING_METERS = 30;
@@ -44,16 +44,23 @@ export function useMapScreen(
       selectedVenueId ? mapVenues.find(({ venue }) => venue.id === selectedVenueId) : undefined,
     [mapVenues, selectedVenueId],
   );
-  const { target, showPoints, uncoverPoint, showUser, isWaitingForUser, stopWaitingForUser } =
-    useMapTarget(location.fix);
+  const {
+    target,
+    showPoints,
+    showVenuePoint,
+    uncoverPoint,
+    showUser,
+    isWaitingForUser,
+    stopWaitingForUser,
+  } = useMapTarget(location.fix);
 
   useEffect(() => {
     if (!linkedVenue) return;
     setFilters(NO_FILTERS);
     setSelectedVenueId(linkedVenue.id);
-    showPoints([linkedVenue], STREET_ZOOM + 1);
+    showVenuePoint(linkedVenue);
     onLinkHandled();
-  }, [linkedVenue, showPoints, onLinkHandled]);
+  }, [linkedVenue, showVenuePoint, onLinkHandled]);
 
   const selectVenue = useCallback(
     (venue: Venue) => {

@@ -54,7 +54,7 @@ export const RoadSegment = memo(function RoadSegment({
 
 const styles = StyleSheet.create({
   segment: {
-    width: 50,
+    width: 46,
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingVertical: 6,
@@ -64,6 +64,11 @@ const styles = StyleSheet.create({
   roadStart: { borderTopLeftRadius: ROAD_WIDTH / 2, borderTopRightRadius: ROAD_WIDTH / 2 },
   roadEnd: { borderBottomLeftRadius: ROAD_WIDTH / 2, borderBottomRightRadius: ROAD_WIDTH / 2 },
   laneMark: { flex: 1, width: 2, opacity: 0.6, borderRadius: radii.pill },
-  plate: { alignSelf: 'stretch', paddingVertical: spacing.xs, borderRadius: spacing.sm },
+  plate: {
+    alignSelf: 'stretch',
+    marginHorizontal: -2,
+    paddingVertical: spacing.xs,
+    borderRadius: spacing.sm,
+  },
   dot: { width: 10, height: 10, marginVertical: spacing.sm, borderRadius: radii.pill },
 });

@@ -16,6 +16,6 @@ it.each<[string, Partial<PhoneSettings>]>([
 
 it('asks for permission when the user agrees to be asked', async () => {
   await renderApp({ path: 'location-settings', phone: { permission: 'undetermined' } });
-  fireEvent.press(screen.getByRole('button', { name: 'Use my location' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
   expect(await screen.findByText('Location is on')).toBeOnTheScreen();
 });

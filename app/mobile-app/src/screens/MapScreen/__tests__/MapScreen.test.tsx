@@ -198,6 +198,16 @@ describe('filters', () => {
     expect(getVenueMarkerIds()).toEqual(['venue-a']);
   });
 
+  it('offers to clear the filters only once one is on', async () => {
+    await renderMap([venueA]);
+    fireEvent.press(screen.getByRole('button', { name: 'Filters' }));
+    expect(screen.getByRole('button', { name: 'Clear filters' })).toBeDisabled();
+
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Open now' }));
+
+    expect(screen.getByRole('button', { name: 'Clear filters' })).toBeEnabled();
+  });
+
   it('says when no venue passes every filter', async () => {
     await renderMap([venueA, cafe]);
 

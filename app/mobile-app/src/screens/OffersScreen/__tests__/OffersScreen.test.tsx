@@ -83,7 +83,7 @@ describe('with location', () => {
   it('sorts a touched list by distance once access is granted', async () => {
     await renderOffers(undefined, { permission: 'undetermined' });
     fireEvent(getCard('Near offer'), 'touchStart');
-    fireEvent.press(screen.getByRole('button', { name: 'Use my location' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
     await flushAsyncWork();
     expect(getListedTitles()).toEqual(['Near offer', 'Far offer']);
   });
