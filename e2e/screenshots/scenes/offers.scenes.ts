@@ -27,6 +27,11 @@ export const scenes: Scene[] = [
       await page.getByTestId('skeleton').waitFor();
     },
   },
+  createLaunchScene(
+    'offers-first-launch-offline',
+    { path: 'offers', settings: { isOnline: false } },
+    'content-unavailable',
+  ),
   {
     name: 'offers-after-moving',
     async prepare({ page, phone }) {

@@ -52,6 +52,6 @@ export const directionsStrings = {
   graphFailedTitle: 'We couldn’t load the streets',
   graphFailedMessage: 'Try again, or use your maps app.',
   missingTitle: 'This place is no longer listed',
-  missingMessage: 'It has left the guide, so we can’t take you there.',
+  missingMessage: 'We can’t take you there any more.',
   goBack: 'Go back',
 } as const;

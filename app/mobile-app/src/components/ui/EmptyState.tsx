@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     maxWidth: sizes.formColumn,
     padding: spacing.xl,
   },
-  compactContainer: { paddingHorizontal: 0, paddingVertical: spacing.md },
+  compactContainer: { padding: spacing.md },
   action: { marginTop: spacing.md },
   wideAction: { paddingHorizontal: spacing.xxl },
 });

@@ -2,6 +2,7 @@ import { useCallback, type ReactElement } from 'react';
 import { ContentGate } from '@/components/content/ContentGate';
 import { OfferListSkeleton } from '@/components/offer/OfferListSkeleton';
 import { PageHeading, Screen, YStack } from '@/components/ui';
+import { useContent } from '@/hooks/useContent';
 import { offersStrings } from '@/i18n/offers.strings';
 import type { TabScreenProps } from '@/navigation/routes.types';
 import { OfferList } from './OfferList';
@@ -12,15 +13,11 @@ export function OffersScreen({ navigation }: Readonly<TabScreenProps<'Offers'>>)
     [navigation],
   );
   const heading = <PageHeading title={offersStrings.title} subtitle={offersStrings.subtitle} />;
-  const skeleton = (
-    <>
-      <YStack padding="$lg">{heading}</YStack>
-      <OfferListSkeleton />
-    </>
-  );
+  const isContentReady = useContent((state) => state.status === 'ready');
   return (
     <Screen testID="offers-screen">
-      <ContentGate skeleton={skeleton}>
+      {!isContentReady && <YStack padding="$lg">{heading}</YStack>}
+      <ContentGate skeleton={<OfferListSkeleton />}>
         <OfferList
           heading={heading}
           onOfferPress={openOffer}
