@@ -1,9 +1,18 @@
 import type { Page } from '@playwright/test';
 
+const DEFAULT_FONT_SIZE = 16;
+
 /** The status bar and home indicator of a phone with a notch. */
 export async function emulateSafeArea(page: Page): Promise<void> {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
+}
+
+/** Changes the default font size, as the browser's settings do. It scales `rem` and `em` units. */
+export async function emulateBrowserFontScale(page: Page, fontScale: number): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  const standard = Math.round(DEFAULT_FONT_SIZE * fontScale);
+  await session.send('Page.setFontSizes', { fontSizes: { standard } });
 }
 
 interface Fiber {
@@ -11,7 +20,7 @@ interface Fiber {
   memoizedProps: { maxFontSizeMultiplier?: number; allowFontScaling?: boolean } | null;
 }
 
-/** Scales text as the system's text size setting does, within each element's own limit. */
+/** Scales the app's text as the phone's text size setting does, within each element's own limit. */
 export async function emulateFontScale(page: Page, fontScale: number): Promise<void> {
   await page.addInitScript((scale) => {
     localStorage.setItem('fontScale', String(scale));

@@ -7,7 +7,7 @@ import { DESKTOP_VIEWPORT, getLaunchOptions, PHONE_VIEWPORT } from '../support/b
 import setUpPreview from '../support/globalSetup';
 import { Phone } from '../support/Phone';
 import { findAccessibilityViolations } from './accessibility';
-import { emulateFontScale, emulateSafeArea } from './emulation';
+import { emulateBrowserFontScale, emulateFontScale, emulateSafeArea } from './emulation';
 import { loadScenes, waitUntilSettled, type Scene } from './scene';
 
 const { values: options } = parseArgs({
@@ -15,7 +15,8 @@ const { values: options } = parseArgs({
     output: { type: 'string' },
     file: { type: 'string' },
     match: { type: 'string', default: '' },
-    width: { type: 'string', default: String(PHONE_VIEWPORT.width) },
+    width: { type: 'string' },
+    height: { type: 'string' },
     'font-scale': { type: 'string' },
     axe: { type: 'boolean', default: false },
   },
@@ -25,10 +26,9 @@ const { values: options } = parseArgs({
 async function captureScene(browser: Browser, scene: Scene, directory: string): Promise<string[]> {
   const problems: string[] = [];
   const apis = createApiPool();
+  const { width, height } = scene.isDesktop ? DESKTOP_VIEWPORT : PHONE_VIEWPORT;
   const context = await browser.newContext({
-    viewport: scene.isDesktop
-      ? DESKTOP_VIEWPORT
-      : { ...PHONE_VIEWPORT, width: Number(options.width) },
+    viewport: { width: Number(options.width ?? width), height: Number(options.height ?? height) },
     deviceScaleFactor: scene.isDesktop ? 1 : 2,
     locale: 'en-GB',
   });
@@ -37,7 +37,8 @@ async function captureScene(browser: Browser, scene: Scene, directory: string): 
   try {
     // tsx wraps named functions in `__name`, also those that Playwright sends to the page.
     await page.addInitScript('window.__name = (value) => value');
-    if (options['font-scale']) await emulateFontScale(page, Number(options['font-scale']));
+    const scaleText = scene.isWebPage ? emulateBrowserFontScale : emulateFontScale;
+    if (options['font-scale']) await scaleText(page, Number(options['font-scale']));
     if (!scene.isDesktop) await emulateSafeArea(page);
     await scene.prepare({ page, apis, phone: new Phone(page, apis.startApi) });
     for (const colorScheme of ['light', 'dark'] as const) {
@@ -58,7 +59,7 @@ async function captureScene(browser: Browser, scene: Scene, directory: string): 
 if (!options.output) {
   console.error(
     'Usage: npm run screenshots -- --output DIRECTORY [--file NAME] [--match REGEX] ' +
-      '[--width POINTS] [--font-scale FACTOR] [--axe]',
+      '[--width POINTS] [--height POINTS] [--font-scale FACTOR] [--axe]',
   );
   process.exit(1);
 }

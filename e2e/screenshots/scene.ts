@@ -16,6 +16,8 @@ export interface Scene {
   name: string;
   /** Uses a desktop window, for the back office and the workbench. */
   isDesktop?: boolean;
+  /** Shows a web page or an e-mail, whose text size is the browser's, instead of the app. */
+  isWebPage?: boolean;
   /** Leads to the state, and waits until it is visible. */
   prepare(context: SceneContext): Promise<unknown>;
 }

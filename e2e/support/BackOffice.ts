@@ -2,7 +2,6 @@ import type { Locator, Page } from '@playwright/test';
 import { MONDAY_MORNING } from '@rambla/dev/src/testing/contentFixtures';
 import { TEST_EDITOR } from '@rambla/dev/src/testLogins';
 import type { DevApi } from './apiPool';
-import { DESKTOP_VIEWPORT } from './browser';
 
 /** The back office in one browser context, with the clock at `MONDAY_MORNING`. */
 export class BackOffice {
@@ -13,7 +12,6 @@ export class BackOffice {
   /** Signs in and opens `path`. */
   async launch(server: Pick<DevApi, 'url'>, path: string, login = TEST_EDITOR): Promise<void> {
     this.serverUrl = server.url;
-    await this.page.setViewportSize(DESKTOP_VIEWPORT);
     await this.page.clock.setSystemTime(MONDAY_MORNING);
     await this.page.request.post(`${server.url}/admin/api/session`, { data: login });
     await this.open(path);
@@ -56,6 +54,14 @@ export class BackOffice {
   /** `position` is in pixels from the map's top left corner. */
   async clickMap(position: { x: number; y: number }): Promise<void> {
     await this.page.getByRole('application').click({ position });
+  }
+
+  /** `name` is a stop's or a clue's, such as "stop 2". */
+  async expandWaypoint(name: string): Promise<void> {
+    await this.page
+      .getByRole('listitem', { name })
+      .getByRole('button', { expanded: false })
+      .click();
   }
 
   async deleteRecord(): Promise<void> {

@@ -1,5 +1,5 @@
 import type { Browser } from '@playwright/test';
-import type { Content, ContentUpdate } from '@rambla/core';
+import type { Content, ContentUpdate, Venue } from '@rambla/core';
 import {
   CITY_CENTER,
   createDailyHours,
@@ -9,6 +9,7 @@ import {
 import { TEST_EDITOR } from '@rambla/dev/src/testLogins';
 import type { DevApi } from './apiPool';
 import { BackOffice } from './BackOffice';
+import { DESKTOP_VIEWPORT } from './browser';
 import { test as baseTest } from './fixtures';
 import type { Phone } from './Phone';
 
@@ -39,7 +40,7 @@ async function provideOffice(
   browser: Browser,
   provide: (office: BackOffice) => Promise<void>,
 ): Promise<void> {
-  const context = await browser.newContext();
+  const context = await browser.newContext({ viewport: DESKTOP_VIEWPORT });
   const errors: Error[] = [];
   context.on('weberror', (webError) => errors.push(webError.error()));
   await provide(new BackOffice(await context.newPage()));
@@ -64,6 +65,10 @@ export const test = baseTest.extend<Fixtures>({
 /** Returns what a newly installed phone would receive. */
 export async function fetchContent(server: DevApi): Promise<ContentUpdate> {
   return (await fetch(`${server.url}/content`)).json();
+}
+
+export async function fetchVenue(server: DevApi, name: string): Promise<Venue | undefined> {
+  return (await fetchContent(server)).venues.find((venue) => venue.name === name);
 }
 
 /** Launches the app and waits until it has loaded the current content. */

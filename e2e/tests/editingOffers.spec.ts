@@ -104,6 +104,19 @@ test('Enter in a field saves a draft without publishing it', async ({ office, se
   expect((await fetchContent(server)).offers).toEqual([]);
 });
 
+test('an offer added from a venue’s page is listed on that page', async ({ office, server }) => {
+  await office.launch(server, `venues/${cafe.id}`);
+  await office.page.getByRole('link', { name: 'Add offer' }).click();
+  await office.fillFields({ Title: 'Two for one', Terms: 'Any coffee.', 'Last day': '2027-01-31' });
+  await office.save('Publish');
+
+  await office.page.getByRole('link', { name: 'Back to the venue' }).click();
+
+  await expect(office.page.getByRole('region', { name: 'Offers' })).toContainText(
+    'Two for oneLive',
+  );
+});
+
 test.describe('with a published offer', () => {
   const offer = createOffer({ venueId: bookshop.id });
   test.use({ content: { offers: [offer] } });

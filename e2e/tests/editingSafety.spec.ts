@@ -10,13 +10,13 @@ async function fetchBookshop(server: DevApi) {
 
 test.beforeEach(async ({ office, server }) => {
   await office.launch(server, venuePath);
-  await office.fillFields({ Name: 'My name', Number: '7' });
+  await office.fillFields({ Name: 'My name', 'Number (optional)': '7' });
 });
 
 test.describe('after a colleague saved the same venue', () => {
   test.beforeEach(async ({ office, secondOffice, server }) => {
     await secondOffice.launch(server, venuePath, COLLEAGUE);
-    await secondOffice.fillFields({ Name: 'Their name', Postcode: '11000' });
+    await secondOffice.fillFields({ Name: 'Their name', 'Postcode (optional)': '11000' });
     await secondOffice.save();
     await office.pressButton('Save');
   });
@@ -125,13 +125,13 @@ test('an edit survives a lost connection', async ({ office, server }) => {
 
 test('text typed while a save is in flight stays, as unsaved', async ({ office }) => {
   await office.page.route(`**/api/${venuePath}`, async (route) => {
-    await office.fillFields({ Postcode: '11200' });
+    await office.fillFields({ 'Postcode (optional)': '11200' });
     await route.continue();
   });
 
   await office.pressButton('Save');
   await office.page.getByRole('heading', { name: 'My name' }).waitFor();
 
-  await expect(office.getField('Postcode')).toHaveValue('11200');
+  await expect(office.getField('Postcode (optional)')).toHaveValue('11200');
   await expect(office.page.getByText('Unsaved changes')).toBeVisible();
 });

@@ -1,7 +1,10 @@
-import { createVenue } from '@rambla/dev/src/testing/contentFixtures';
+import { createOffer, createVenue } from '@rambla/dev/src/testing/contentFixtures';
 import { TEST_EDITOR } from '@rambla/dev/src/testLogins';
 import { BackOffice } from '../support/BackOffice';
+import { DESKTOP_VIEWPORT } from '../support/browser';
 import { expect, test } from '../support/fixtures';
+
+test.use({ viewport: DESKTOP_VIEWPORT });
 
 const content = { venues: [createVenue()] };
 
@@ -49,4 +52,30 @@ test("a venue's History link lists only that venue", async ({ page, apis }) => {
   await page.getByRole('main').getByRole('link', { name: 'History' }).click();
 
   await expect(page.getByRole('link', { name: /^Venue \d$/ })).toHaveText(['Venue 2']);
+});
+
+test('filters survive opening a record and going back', async ({ page, apis }) => {
+  await new BackOffice(page).launch(await apis.startServer({ content }), 'history');
+  await page.getByRole('searchbox').fill('venue a');
+  await page.getByRole('link', { name: 'Venue A' }).click();
+  await page.getByRole('heading', { name: 'Venue A' }).waitFor();
+
+  await page.goBack();
+
+  await expect(page.getByRole('searchbox')).toHaveValue('venue a');
+});
+
+test('an offer’s last day is listed as it was entered', async ({ page, apis }) => {
+  const offer = createOffer();
+  const backOffice = new BackOffice(page);
+  await backOffice.launch(
+    await apis.startServer({ content: { ...content, offers: [offer] } }),
+    `offers/${offer.id}`,
+  );
+  await backOffice.fillFields({ 'Last day': '2027-03-31' });
+  await backOffice.save('Publish changes');
+
+  await backOffice.open('history');
+
+  await expect(page.getByRole('insertion')).toHaveText('31 Mar 2027');
 });

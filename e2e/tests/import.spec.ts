@@ -2,8 +2,11 @@ import { readFile } from 'node:fs/promises';
 import { createVenue } from '@rambla/dev/src/testing/contentFixtures';
 import { writeRecord } from '@rambla/server/src/modules/content/writeContent';
 import { BackOffice } from '../support/BackOffice';
+import { DESKTOP_VIEWPORT } from '../support/browser';
 import { expect, test } from '../support/fixtures';
 import { chooseCsv, createVenueLine, VENUE_HEADINGS } from '../support/importFile';
+
+test.use({ viewport: DESKTOP_VIEWPORT });
 
 const content = { venues: [createVenue()] };
 

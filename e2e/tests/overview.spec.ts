@@ -1,9 +1,12 @@
 import { createDailyHours, createVenue } from '@rambla/dev/src/testing/contentFixtures';
 import { BackOffice } from '../support/BackOffice';
+import { DESKTOP_VIEWPORT } from '../support/browser';
 import { expect, test } from '../support/fixtures';
 
 const STOP = { id: 'stop', order: 1, name: 'Stop', lat: -34.9, lng: -56.19, text: '' };
 const TRAIL = { theme: 'art', description: '', lengthMeters: 0 } as const;
+
+test.use({ viewport: DESKTOP_VIEWPORT });
 
 const content = {
   venues: [

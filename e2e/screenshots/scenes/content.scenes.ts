@@ -47,6 +47,7 @@ function createScene(name: string, expectedText: string, open: Scene['prepare'])
   return {
     name: `admin-${name}`,
     isDesktop: true,
+    isWebPage: true,
     async prepare(context) {
       await open(context);
       await context.page.getByText(expectedText).first().waitFor();

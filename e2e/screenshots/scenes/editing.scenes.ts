@@ -6,6 +6,7 @@ import { writeRecord } from '@rambla/server/src/modules/content/writeContent';
 import type { DevApi } from '../../support/apiPool';
 import { BackOffice } from '../../support/BackOffice';
 import { PHONE_VIEWPORT } from '../../support/browser';
+import { longestContent, longestVenue } from '../longestContent';
 import type { Scene } from '../scene';
 
 const samples = createSampleContent(new Date(MONDAY_MORNING));
@@ -25,6 +26,7 @@ function createScene(name: string, path: string, { content, act }: SceneOptions 
   return {
     name: `admin-${name}`,
     isDesktop: true,
+    isWebPage: true,
     async prepare({ page, apis }) {
       const server = await apis.startServer({ content });
       const office = new BackOffice(page);
@@ -50,13 +52,68 @@ async function createConflict(office: BackOffice, { pool }: DevApi): Promise<voi
   await office.page.getByRole('dialog').waitFor();
 }
 
+async function uploadPhoto({ page }: BackOffice): Promise<void> {
+  const buffer = await page.getByRole('application').screenshot();
+  await page
+    .locator('input[type=file]')
+    .setInputFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
+  await page.getByRole('button', { name: 'Remove photo' }).scrollIntoViewIfNeeded();
+}
+
 async function addUnreachableClue(office: BackOffice): Promise<void> {
-  await office.clickMap({ x: 120, y: 640 });
+  const map = office.page.getByRole('application');
+  // The river is south of the first view of the map.
+  for (let index = 0; index < 5; index++) await map.press('ArrowDown', { delay: 300 });
+  await map.press('Enter');
   await office.pressButton('Publish');
   await office.page.getByText('The nearest street or path').waitFor();
 }
 
+const longestVenuePath = `venues/${longestVenue.id}`;
+const longestOptions = { content: longestContent };
+
 export const scenes: Scene[] = [
+  createScene('page-not-found', 'unknown'),
+  createScene('menu', '', {
+    async act(office) {
+      await office.page.setViewportSize(PHONE_VIEWPORT);
+      await office.pressButton('Open menu');
+    },
+  }),
+  createScene('venues-longest', 'venues', {
+    ...longestOptions,
+    act: ({ page }) => page.getByRole('button', { name: 'change today’s status' }).last().click(),
+  }),
+  createScene('venue-longest', longestVenuePath, longestOptions),
+  createScene('venue-delete-longest', longestVenuePath, {
+    ...longestOptions,
+    act: (office) => office.pressButton('Delete'),
+  }),
+  createScene('offers-longest', 'offers', longestOptions),
+  createScene('offer-longest', `offers/${longestContent.offers[0]!.id}`, longestOptions),
+  createScene('history-longest', 'history', longestOptions),
+  createScene('history-photo', venuePath, {
+    async act(office) {
+      await uploadPhoto(office);
+      await office.save();
+      await office.page.getByRole('main').getByRole('link', { name: 'History' }).click();
+      await office.page.getByRole('img', { name: 'Photo' }).waitFor();
+    },
+  }),
+  createScene('venues-loading', 'offers', {
+    async act(office) {
+      await office.page.route('**/api/venues?*', () => undefined);
+      await office.open('venues');
+      await office.page.getByRole('grid').waitFor();
+    },
+  }),
+  createScene('offer-invalid', 'offers/new', { act: (office) => office.pressButton('Publish') }),
+  createScene('offer-unsaved', 'offers/new', {
+    async act(office) {
+      await office.fillFields({ Title: 'Two for one' });
+      await office.page.getByRole('link', { name: 'Back to offers' }).click();
+    },
+  }),
   createScene('venues', 'venues'),
   createScene('venues-filtered', 'venues?search=cafe&category=food&missing=photo'),
   createScene('venues-no-matches', 'venues?search=zzzz'),
@@ -65,10 +122,10 @@ export const scenes: Scene[] = [
     act: ({ page }) => page.setViewportSize(PHONE_VIEWPORT),
   }),
   createScene('venues-error', 'offers', {
-    async act({ page }) {
-      await page.route('**/api/venues?*', (route) => route.abort());
-      await page.getByRole('link', { name: 'Venues' }).click();
-      await page.getByRole('button', { name: 'Retry' }).waitFor();
+    async act(office) {
+      await office.page.route('**/api/venues?*', (route) => route.abort());
+      await office.open('venues');
+      await office.page.getByRole('button', { name: 'Retry' }).waitFor();
     },
   }),
   createScene('venue-not-found', 'venues/unknown'),
@@ -89,9 +146,8 @@ export const scenes: Scene[] = [
     },
   }),
   createScene('venue', venuePath),
-  createScene('venue-hours', venuePath, {
-    act: ({ page }) =>
-      page.getByRole('main').evaluate((main) => main.scrollTo(0, main.scrollHeight)),
+  createScene('venue-photo', venuePath, {
+    act: uploadPhoto,
   }),
   createScene('venue-narrow', venuePath, {
     async act({ page }) {
@@ -113,8 +169,7 @@ export const scenes: Scene[] = [
   createScene('offer', `offers/${samples.offers[0]!.id}`),
   createScene('trails', 'trails'),
   createScene('trail', trailPath, {
-    act: ({ page }) =>
-      page.getByRole('listitem', { name: 'stop 2' }).getByRole('button').first().click(),
+    act: (office) => office.expandWaypoint('stop 2'),
   }),
   createScene('trail-new', 'trails/new'),
   createScene('trail-route-error', trailPath, {
@@ -126,8 +181,7 @@ export const scenes: Scene[] = [
   }),
   createScene('hunts', 'hunts'),
   createScene('hunt', huntPath, {
-    act: ({ page }) =>
-      page.getByRole('listitem', { name: 'clue 1' }).getByRole('button').first().click(),
+    act: (office) => office.expandWaypoint('clue 1'),
   }),
   createScene('hunt-invalid', 'hunts/new', { act: addUnreachableClue }),
 ];

@@ -6,10 +6,19 @@ import type { Scene, SceneContext } from '../scene';
 
 const INVITED_EMAIL = 'trails@example.com';
 
-async function openPortal({ page, apis }: SceneContext, path: string): Promise<void> {
+async function openPortal({ page, apis }: SceneContext, path: string): Promise<DevApi> {
   const server = await apis.startServer({ content: {} });
   await page.goto(`${server.url}/admin/${path}`);
   await page.getByRole('heading').waitFor();
+  return server;
+}
+
+async function requestPasswordReset(context: SceneContext): Promise<DevApi> {
+  const server = await openPortal(context, 'reset-password');
+  await context.page.getByLabel('E-mail').fill(TEST_EDITOR.email);
+  await context.page.getByRole('button', { name: 'Send the link' }).click();
+  await context.page.getByText('Check your e-mail').waitFor();
+  return server;
 }
 
 async function openEditorsWithInvitation({ page, apis }: SceneContext): Promise<DevApi> {
@@ -30,11 +39,9 @@ const preparations: Record<string, Scene['prepare']> = {
     await context.page.getByRole('alert').waitFor();
   },
   'reset-password': (context) => openPortal(context, 'reset-password'),
-  async 'reset-password-sent'(context) {
-    await openPortal(context, 'reset-password');
-    await context.page.getByLabel('E-mail').fill(TEST_EDITOR.email);
-    await context.page.getByRole('button', { name: 'Send the link' }).click();
-    await context.page.getByText('Check your e-mail').waitFor();
+  'reset-password-sent': requestPasswordReset,
+  async 'reset-password-mail'(context) {
+    await openLatestMail(context.page, await requestPasswordReset(context), TEST_EDITOR.email);
   },
   async 'link-expired'(context) {
     await openPortal(context, 'set-password#expired');
@@ -62,5 +69,6 @@ const preparations: Record<string, Scene['prepare']> = {
 export const scenes: Scene[] = Object.entries(preparations).map(([name, prepare]) => ({
   name: `admin-${name}`,
   isDesktop: true,
+  isWebPage: true,
   prepare,
 }));

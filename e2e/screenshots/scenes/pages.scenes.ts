@@ -36,6 +36,9 @@ const preparations: Record<string, Scene['prepare']> = {
   },
   'sign-in-link-incomplete': (context) => openPage(context, '/auth/link'),
   'delete-account': (context) => openPage(context, '/delete-account'),
+  async 'delete-account-mail'(context) {
+    await openLatestMail(context.page, await requestDeletionMail(context), email);
+  },
   async 'delete-account-wrong-code'(context) {
     await requestDeletionMail(context);
     await context.page.getByLabel('Code from the e-mail').fill('1234');
@@ -51,5 +54,6 @@ const preparations: Record<string, Scene['prepare']> = {
 
 export const scenes: Scene[] = Object.entries(preparations).map(([name, prepare]) => ({
   name: `web-${name}`,
+  isWebPage: true,
   prepare,
 }));

@@ -4,6 +4,8 @@ import { CATEGORY_LABELS, isSubcategory, SUBCATEGORIES } from './subcategories';
 import type { OpeningPeriod, VenueCategory } from './venue.schema';
 
 export interface FieldChangeDescription {
+  /** The record's field, or the field of one of its stops or steps. */
+  field: string;
   label: string;
   /** Empty if the field had no value. */
   before: string;
@@ -25,6 +27,16 @@ const FIELD_LABELS: Record<string, string> = {
   lengthMeters: 'Length in metres',
 };
 
+/** The back office's labels for the fields of a stop or a step. */
+const ITEM_FIELD_LABELS: Record<string, string> = {
+  text: 'Story',
+  clue: 'Text',
+  targetLat: 'Latitude',
+  targetLng: 'Longitude',
+  choices: 'Answers',
+  correctIndex: 'Correct answer',
+};
+
 function toSentenceCase(camelCaseText: string): string {
   const words = camelCaseText.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
   return words.charAt(0).toUpperCase() + words.slice(1);
@@ -39,6 +51,7 @@ function formatValue(field: string, value: unknown): string {
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (field === 'openingHours') return formatOpeningHours(value as OpeningPeriod[]);
   if (field === 'category') return CATEGORY_LABELS[value as VenueCategory];
+  if (field === 'correctIndex') return `Answer ${Number(value) + 1}`;
   if (Array.isArray(value)) return value.join(', ');
 
   const text = String(value);
@@ -52,7 +65,7 @@ type ListItem = { id: string; name?: string; clue?: string } & Record<string, un
 function describeListChange({ field, before, after }: FieldChange): FieldChangeDescription[] {
   const previousItems = (before ?? []) as ListItem[];
   const nextItems = (after ?? []) as ListItem[];
-  const itemLabel = field === 'stops' ? 'Stop' : 'Step';
+  const itemLabel = field === 'stops' ? 'Stop' : 'Clue';
 
   const descriptions = nextItems.flatMap((item, index) => {
     const previousItem = previousItems.find(({ id }) => id === item.id);
@@ -60,7 +73,8 @@ function describeListChange({ field, before, after }: FieldChange): FieldChangeD
     return Object.keys({ ...previousItem, ...item })
       .filter((key) => key !== 'order')
       .map((key) => ({
-        label: `${itemLabel} ${index + 1}: ${getFieldLabel(key).toLowerCase()}`,
+        field: key,
+        label: `${itemLabel} ${index + 1}: ${(ITEM_FIELD_LABELS[key] ?? getFieldLabel(key)).toLowerCase()}`,
         before: formatValue(key, previousItem[key]),
         after: formatValue(key, item[key]),
       }))
@@ -72,9 +86,13 @@ function describeListChange({ field, before, after }: FieldChange): FieldChangeD
 
   const formatItems = (items: ListItem[]): string =>
     items.map(({ name, clue }, index) => `${index + 1}. ${name ?? clue ?? ''}`).join('\n');
-  const label = getFieldLabel(field);
   return [
-    { label, before: formatItems(previousItems), after: formatItems(nextItems) },
+    {
+      field,
+      label: `${itemLabel}s`,
+      before: formatItems(previousItems),
+      after: formatItems(nextItems),
+    },
     ...descriptions,
   ];
 }
@@ -85,6 +103,7 @@ export function describeFieldChange(change: FieldChange): FieldChangeDescription
   if (field === 'stops' || field === 'steps') return describeListChange(change);
   return [
     {
+      field,
       label: getFieldLabel(field),
       before: formatValue(field, before),
       after: formatValue(field, after),

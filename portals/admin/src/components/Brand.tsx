@@ -1,12 +1,13 @@
-import { Stack, Typography } from '@mui/material';
+import { Box, Stack, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import logoUrl from '../../../../app/mobile-app/assets/brand/logo.svg';
+import { toRem } from '../theme/units';
 
 export function Brand(): ReactElement {
   return (
     <Stack direction="row" spacing={1.25} sx={{ alignItems: 'center' }}>
       <link rel="icon" href={logoUrl} />
-      <img src={logoUrl} alt="" width={40} height={40} />
+      <Box component="img" src={logoUrl} alt="" sx={{ width: toRem(40), height: toRem(40) }} />
       <div>
         <Typography variant="h3" component="p">
           Rambla

@@ -2,29 +2,24 @@ import ArrowIcon from '@mui/icons-material/ArrowForwardRounded';
 import { Box, Typography } from '@mui/material';
 import { describeFieldChange, type FieldChange } from '@rambla/core';
 import { Fragment, type ReactElement } from 'react';
-import { useInstantFormatter } from '../hooks/useInstantFormatter';
-
-const INSTANT_FIELDS = ['startsAt', 'endsAt'];
+import { toRem } from '../theme/units';
+import { FieldValue } from './FieldValue';
 
 const valueStyle = { whiteSpace: 'pre-line', overflowWrap: 'anywhere' };
 
 /** Lists each changed field with its old and new value. */
 export function FieldChangeList({ changes }: Readonly<{ changes: FieldChange[] }>): ReactElement {
-  const formatInstant = useInstantFormatter();
-  const descriptions = changes
-    .map(({ field, before, after }) =>
-      INSTANT_FIELDS.includes(field) && before && after
-        ? { field, before: formatInstant(String(before)), after: formatInstant(String(after)) }
-        : { field, before, after },
-    )
-    .flatMap(describeFieldChange);
-
   return (
     <Box
       component="dl"
-      sx={{ display: 'grid', gridTemplateColumns: { sm: '132px 1fr' }, gap: '4px 12px', m: 0 }}
+      sx={{
+        display: 'grid',
+        gridTemplateColumns: { sm: `${toRem(132)} 1fr` },
+        gap: '4px 12px',
+        m: 0,
+      }}
     >
-      {descriptions.map(({ label, before, after }) => (
+      {changes.flatMap(describeFieldChange).map(({ field, label, before, after }) => (
         <Fragment key={label}>
           <Typography component="dt" variant="subtitle2" color="textSecondary">
             {label}
@@ -36,14 +31,14 @@ export function FieldChangeList({ changes }: Readonly<{ changes: FieldChange[] }
           >
             {before && (
               <Box component="del" sx={{ ...valueStyle, color: 'text.secondary' }}>
-                {before}
+                <FieldValue field={field} text={before} />
               </Box>
             )}
             {before && after && (
               <ArrowIcon fontSize="inherit" color="action" titleAccess="changed to" />
             )}
             <Box component="ins" sx={{ ...valueStyle, textDecoration: 'none' }}>
-              {after || '(removed)'}
+              {after ? <FieldValue field={field} text={after} /> : '(removed)'}
             </Box>
           </Typography>
         </Fragment>

@@ -2,7 +2,7 @@ import { MenuItem, Select } from '@mui/material';
 import { fontWeights, radii } from '@rambla/tokens';
 import type { ReactElement } from 'react';
 
-interface FilterSelectProps {
+export interface FilterProps {
   label: string;
   /** The text of the option that turns the filter off. */
   allLabel: string;
@@ -12,7 +12,7 @@ interface FilterSelectProps {
   onChange: (value: string) => void;
 }
 
-export function FilterSelect(props: Readonly<FilterSelectProps>): ReactElement {
+export function FilterSelect(props: Readonly<FilterProps>): ReactElement {
   const { label, allLabel, options, value = '', onChange } = props;
   return (
     <Select
@@ -23,6 +23,8 @@ export function FilterSelect(props: Readonly<FilterSelectProps>): ReactElement {
       onChange={({ target }) => onChange(target.value)}
       inputProps={{ 'aria-label': label }}
       sx={{
+        flexGrow: { xs: 1, sm: 0 },
+        maxWidth: '100%',
         borderRadius: `${radii.pill}px`,
         fontWeight: fontWeights.bold,
         color: value ? 'primary.main' : 'text.primary',

@@ -6,9 +6,9 @@ import {
   DialogContent,
   DialogTitle,
   Stack,
-  type DialogProps,
 } from '@mui/material';
 import type { ReactElement, ReactNode, SyntheticEvent } from 'react';
+import { toRem } from '../theme/units';
 
 export interface FormDialogProps {
   isOpen: boolean;
@@ -19,7 +19,7 @@ export interface FormDialogProps {
   isDestructive?: boolean;
   /** Whether Escape and a click on the backdrop call `onClose`. */
   isDismissible?: boolean;
-  maxWidth?: DialogProps['maxWidth'];
+  isWide?: boolean;
   error?: Error | null;
   onSubmit: () => void;
   onClose: () => void;
@@ -27,7 +27,7 @@ export interface FormDialogProps {
 }
 
 export function FormDialog(props: Readonly<FormDialogProps>): ReactElement {
-  const { isOpen, title, submitLabel, cancelLabel = 'Cancel', maxWidth = 'xs' } = props;
+  const { isOpen, title, submitLabel, cancelLabel = 'Cancel', isWide } = props;
   const { isBusy, isDestructive, isDismissible = true, error, onSubmit, onClose } = props;
 
   function handleSubmit(event: SyntheticEvent): void {
@@ -41,8 +41,7 @@ export function FormDialog(props: Readonly<FormDialogProps>): ReactElement {
     <Dialog
       open={isOpen}
       onClose={isDismissible && !isBusy ? onClose : undefined}
-      fullWidth
-      maxWidth={maxWidth}
+      slotProps={{ paper: { sx: { maxWidth: toRem(isWide ? 600 : 444) } } }}
     >
       <Stack component="form" noValidate onSubmit={handleSubmit} sx={{ minHeight: 0 }}>
         <DialogTitle>{title}</DialogTitle>

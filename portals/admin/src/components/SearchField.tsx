@@ -2,6 +2,7 @@ import SearchIcon from '@mui/icons-material/SearchRounded';
 import { OutlinedInput } from '@mui/material';
 import { radii } from '@rambla/tokens';
 import { useState, type ReactElement } from 'react';
+import { toRem } from '../theme/units';
 
 interface SearchFieldProps {
   label: string;
@@ -25,7 +26,11 @@ export function SearchField({ label, value, onChange }: Readonly<SearchFieldProp
       onBlur={() => setTypedValue(undefined)}
       startAdornment={<SearchIcon fontSize="small" color="action" sx={{ mr: 1 }} />}
       inputProps={{ 'aria-label': label, maxLength: 200 }}
-      sx={{ flex: '1 1 240px', maxWidth: { sm: 360 }, borderRadius: `${radii.pill}px` }}
+      sx={{
+        flex: `1 1 ${toRem(260)}`,
+        maxWidth: { sm: toRem(360) },
+        borderRadius: `${radii.pill}px`,
+      }}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { Box, Stack, Typography } from '@mui/material';
 import { radii } from '@rambla/tokens';
 import { useId, type ReactElement, type ReactNode } from 'react';
+import { toRem } from '../theme/units';
 
 interface SectionProps {
   title: string;
@@ -25,7 +26,7 @@ export function Section(props: Readonly<SectionProps>): ReactElement {
       }}
     >
       <Stack direction="row" sx={{ alignItems: 'flex-start', flexWrap: 'wrap', gap: 1 }}>
-        <Box sx={{ flex: '1 1 160px' }}>
+        <Box sx={{ flex: `1 1 ${toRem(160)}`, minWidth: 0 }}>
           <Typography id={titleId} variant="h3" component="h2">
             {title}
           </Typography>

@@ -1,9 +1,10 @@
 import { Button, Snackbar } from '@mui/material';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { SnackbarContext, type ShowSnackbar, type SnackbarAction } from '../hooks/useSnackbar';
+import { toRem } from '../theme/units';
 
 const DISPLAY_DURATION_MS = 6000;
-const SAVE_BAR_CLEARANCE = { xs: '104px', sm: '64px' };
+const SAVE_BAR_CLEARANCE = { xs: toRem(104), sm: toRem(64) };
 
 interface Notification {
   key: number;

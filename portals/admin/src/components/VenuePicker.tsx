@@ -1,7 +1,8 @@
 import { Autocomplete, Stack, TextField, Typography, type TextFieldProps } from '@mui/material';
-import { formatStreetAddress, type Venue } from '@rambla/core';
+import type { Venue } from '@rambla/core';
 import { useState, type KeyboardEvent, type ReactElement } from 'react';
 import { useVenuePage } from '../api/records';
+import { formatVenueLocation } from '../pages/venues/venueLabels';
 import { VenueThumbnail } from './VenueThumbnail';
 
 const MAX_OPTION_COUNT = 20;
@@ -50,10 +51,10 @@ export function VenuePicker(props: Readonly<VenuePickerProps>): ReactElement {
       renderOption={({ key, ...optionProps }, venue) => (
         <li key={key} {...optionProps}>
           <VenueThumbnail venue={venue} />
-          <Stack sx={{ ml: 1.5 }}>
+          <Stack sx={{ minWidth: 0, ml: 1.5 }}>
             <Typography variant="subtitle1">{venue.name}</Typography>
             <Typography variant="body2" color="textSecondary">
-              {formatStreetAddress(venue)} · {venue.district}
+              {formatVenueLocation(venue)}
             </Typography>
           </Stack>
         </li>

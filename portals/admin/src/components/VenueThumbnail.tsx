@@ -1,6 +1,7 @@
 import { Avatar } from '@mui/material';
 import type { Venue } from '@rambla/core';
 import type { ReactElement } from 'react';
+import { toRem } from '../theme/units';
 import { getVenueArtworkUrl } from '../theme/venueArtwork';
 
 interface VenueThumbnailProps {
@@ -15,9 +16,14 @@ export function VenueThumbnail({ venue, size = 36 }: Readonly<VenueThumbnailProp
       src={venue.photoUrl}
       alt=""
       variant="rounded"
-      sx={{ width: size, height: size, borderRadius: '30%', bgcolor: 'background.soft' }}
+      sx={{
+        width: toRem(size),
+        height: toRem(size),
+        borderRadius: '30%',
+        bgcolor: 'background.soft',
+      }}
     >
-      <img src={getVenueArtworkUrl(venue)} alt="" width={size * 0.66} height={size * 0.66} />
+      <img src={getVenueArtworkUrl(venue)} alt="" width="66%" />
     </Avatar>
   );
 }

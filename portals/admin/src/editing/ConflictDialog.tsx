@@ -55,7 +55,7 @@ export function ConflictDialog<Kind extends ContentKind, Values extends FieldVal
   return (
     <FormDialog
       isOpen
-      maxWidth="sm"
+      isWide
       title={`This ${noun} was ${isDeleted ? 'deleted' : 'changed'} while you were editing`}
       submitLabel={isDeleted ? 'Restore it' : 'Combine changes'}
       isBusy={isPending}

@@ -13,11 +13,11 @@ interface DeleteButtonProps {
   kind: ContentKind;
   record: RecordOf;
   notice: string;
-  listPath: string;
+  returnPath: string;
 }
 
 export function DeleteButton(props: Readonly<DeleteButtonProps>): ReactElement {
-  const { kind, record, notice, listPath } = props;
+  const { kind, record, notice, returnPath } = props;
   const [isConfirming, setIsConfirming] = useState(false);
   const showSnackbar = useSnackbar();
   const navigate = useNavigate();
@@ -25,7 +25,7 @@ export function DeleteButton(props: Readonly<DeleteButtonProps>): ReactElement {
 
   function undoDeletion(): void {
     restoreRecord(kind, record.id).then(
-      () => showSnackbar(`${title} restored.`),
+      () => showSnackbar(`${title} is restored.`),
       (error: Error) => showSnackbar(error.message),
     );
   }
@@ -33,8 +33,8 @@ export function DeleteButton(props: Readonly<DeleteButtonProps>): ReactElement {
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => deleteRecord(kind, record.id, record.revision),
     onSuccess() {
-      showSnackbar(`${title} deleted.`, { label: 'Undo', onClick: undoDeletion });
-      void navigate(listPath, { state: { isDeletion: true } });
+      showSnackbar(`${title} is deleted.`, { label: 'Undo', onClick: undoDeletion });
+      void navigate(returnPath, { state: { isDeletion: true } });
     },
   });
   const conflictError =

@@ -1,5 +1,6 @@
 import { Box, Stack } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
+import { toRem } from '../theme/units';
 
 interface EditorColumnsProps {
   children: ReactNode;
@@ -18,9 +19,9 @@ export function EditorColumns(props: Readonly<EditorColumnsProps>): ReactElement
         display: 'grid',
         gap: 2,
         alignItems: 'start',
-        gridTemplateColumns: { lg: template },
+        gridTemplateColumns: { xs: '100%', lg: template },
         // Keeps a focused control clear of the sticky save bar.
-        '& :is(input, textarea, button, li)': { scrollMarginBlock: '40px 96px' },
+        '& :is(input, textarea, button, li)': { scrollMarginBlock: `${toRem(40)} ${toRem(112)}` },
       }}
     >
       <Stack sx={{ gap: 2, minWidth: 0 }}>{children}</Stack>

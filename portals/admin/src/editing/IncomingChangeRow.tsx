@@ -1,6 +1,7 @@
 import { Box, FormControlLabel, Radio, RadioGroup, Stack, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import { StatusChip } from '../components/StatusChip';
+import { toRem } from '../theme/units';
 import type { IncomingChange, Versions } from './mergeEdits';
 
 interface IncomingChangeRowProps<Values> {
@@ -16,7 +17,7 @@ const SIDES = [
 ] as const;
 
 const optionStyle = {
-  flex: '1 1 200px',
+  flex: `1 1 ${toRem(200)}`,
   alignItems: 'flex-start',
   m: 0,
   p: 0.5,
@@ -45,7 +46,7 @@ export function IncomingChangeRow<Values>(
   const { unit, isConflict } = change;
   return (
     <Stack sx={{ gap: 1, p: 2, borderRadius: 1, bgcolor: 'background.default' }}>
-      <Stack direction="row" sx={{ justifyContent: 'space-between', gap: 1 }}>
+      <Stack direction="row" sx={{ justifyContent: 'space-between', flexWrap: 'wrap', gap: 1 }}>
         <Typography variant="subtitle1">{unit.label}</Typography>
         <StatusChip
           label={isConflict ? 'You both changed this' : 'Their change'}

@@ -12,6 +12,7 @@ import { RecordHeader } from './RecordHeader';
 import { isDraftRecord } from './recordState';
 import { SaveBar } from './SaveBar';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
+import { ListedRecordIdContext } from './useListedRecordId';
 import { useRecordEditor } from './useRecordEditor';
 
 interface RecordEditorProps<Kind extends ContentKind, Values extends FieldValues> {
@@ -45,22 +46,24 @@ export function RecordEditor<Kind extends ContentKind, Values extends FieldValue
 
   function handleSubmit(event: SyntheticEvent): void {
     event.preventDefault();
-    editor.save(isDraft);
+    editor.saveForm(isDraft);
   }
 
   return (
     <FormProvider {...form}>
       <RecordHeader definition={definition} record={record} isDraft={isDraft} />
-      {record?.isDeleted && <DeletedRecordAlert record={record} onRestore={editor.restore} />}
+      {record?.isDeleted && <DeletedRecordAlert record={record} onRestore={editor.undoDeletion} />}
       <Stack component="form" noValidate onSubmit={handleSubmit} sx={{ flex: 1, gap: 2 }}>
-        {children}
+        <ListedRecordIdContext value={record?.isDeleted ? undefined : record?.id}>
+          {children}
+        </ListedRecordIdContext>
         <SaveBar
           hasDrafts={definition.hasDrafts}
           isDraft={isDraft}
           isNew={!record}
           isSaving={editor.isSaving}
           error={editor.saveError}
-          onSave={editor.save}
+          onSave={editor.saveForm}
         />
       </Stack>
       <UnsavedChangesGuard />
@@ -69,7 +72,7 @@ export function RecordEditor<Kind extends ContentKind, Values extends FieldValue
           definition={definition}
           conflict={conflict}
           wasDraft={isDraft}
-          onMerged={editor.rebase}
+          onMerged={editor.rebaseForm}
           onClose={editor.dismissConflict}
         />
       )}

@@ -3,7 +3,7 @@ import { Button } from '@mui/material';
 import { getRecordTitle, type ContentKind } from '@rambla/core';
 import type { ReactElement } from 'react';
 import { createSearchParams, Link, useLocation } from 'react-router';
-import type { RecordOf } from '../api/records';
+import { getRecordPath, type RecordOf } from '../api/records';
 import { PageHeader } from '../components/PageHeader';
 import { useInstantFormatter } from '../hooks/useInstantFormatter';
 import { DeleteButton } from './DeleteButton';
@@ -19,8 +19,10 @@ export function RecordHeader(props: Readonly<RecordHeaderProps>): ReactElement {
   const { definition, record, isDraft } = props;
   const { kind, noun, hasDrafts, deletionNotice } = definition;
   const formatInstant = useInstantFormatter();
-  const listPath = `/${kind}${useLocation().state?.listSearch ?? ''}`;
-  const backLink = { path: listPath, label: `Back to ${kind}` };
+  const { listSearch = '', venueId } = useLocation().state ?? {};
+  const backLink = venueId
+    ? { path: getRecordPath('venues', venueId), label: 'Back to the venue' }
+    : { path: `/${kind}${listSearch}`, label: `Back to ${kind}` };
 
   if (!record) return <PageHeader title={`New ${noun}`} backLink={backLink} />;
   return (
@@ -39,7 +41,12 @@ export function RecordHeader(props: Readonly<RecordHeaderProps>): ReactElement {
             History
           </Button>
           {!record.isDeleted && (
-            <DeleteButton kind={kind} record={record} notice={deletionNotice} listPath={listPath} />
+            <DeleteButton
+              kind={kind}
+              record={record}
+              notice={deletionNotice}
+              returnPath={backLink.path}
+            />
           )}
         </>
       }

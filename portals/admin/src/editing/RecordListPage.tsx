@@ -1,16 +1,16 @@
 import type { SvgIconComponent } from '@mui/icons-material';
-import { ToggleButton, ToggleButtonGroup } from '@mui/material';
-import type { GridColDef } from '@mui/x-data-grid';
 import { normalizeSearchText } from '@rambla/core';
 import type { ReactElement } from 'react';
 import { useRecordList, type RecordOf } from '../api/records';
-import { DataTable } from '../components/DataTable';
+import { FilterTabs } from '../components/FilterTabs';
+import { DataTable } from '../components/table/DataTable';
 import { EmptyState } from '../components/EmptyState';
 import { PageHeader } from '../components/PageHeader';
 import { QueryGate } from '../components/QueryGate';
 import { SearchField } from '../components/SearchField';
 import { useUrlFilters } from '../hooks/useUrlFilters';
-import { AddButton, NoMatchesState, useRowClickHandler } from './listParts';
+import type { RecordTable } from './createRecordTable';
+import { AddButton, NoMatchesState, useRecordOpener } from './listParts';
 
 export interface StatusFilter<Row> {
   label: string;
@@ -22,7 +22,7 @@ interface RecordListPageProps<Row extends RecordOf> {
   title: string;
   subtitle: string;
   addLabel: string;
-  columns: GridColDef<Row>[];
+  table: RecordTable<Row>;
   /** By the value of the `status` query parameter. */
   statusFilters: Record<string, StatusFilter<Row>>;
   getSearchText(row: Row): string;
@@ -38,11 +38,11 @@ export const DRAFT_FILTERS: Record<string, StatusFilter<RecordOf>> = {
 export function RecordListPage<Row extends RecordOf>(
   props: Readonly<RecordListPageProps<Row>>,
 ): ReactElement {
-  const { kind, title, subtitle, addLabel, columns, statusFilters, getSearchText, emptyState } =
+  const { kind, title, subtitle, addLabel, table, statusFilters, getSearchText, emptyState } =
     props;
   const [{ search = '', status }, updateFilters] = useUrlFilters();
   const query = useRecordList<Row>(kind);
-  const handleRowClick = useRowClickHandler(kind);
+  const openRecord = useRecordOpener(kind);
   const filterEntries = Object.entries(statusFilters);
   const statusFilter = filterEntries.find(([key]) => key === status)?.[1];
 
@@ -62,18 +62,13 @@ export function RecordListPage<Row extends RecordOf>(
         value={search}
         onChange={(text) => updateFilters({ search: text })}
       />
-      <ToggleButtonGroup
-        aria-label="Status"
-        value={statusFilter ? status : ''}
-        onChange={(_, value) => updateFilters({ status: value })}
-      >
-        <ToggleButton value="">All</ToggleButton>
-        {filterEntries.map(([key, { label }]) => (
-          <ToggleButton key={key} value={key}>
-            {label}
-          </ToggleButton>
-        ))}
-      </ToggleButtonGroup>
+      <FilterTabs
+        label="Status"
+        allLabel={`All ${kind}`}
+        options={Object.fromEntries(filterEntries.map(([key, { label }]) => [key, label]))}
+        value={statusFilter && status}
+        onChange={(value) => updateFilters({ status: value })}
+      />
     </>
   );
 
@@ -89,9 +84,9 @@ export function RecordListPage<Row extends RecordOf>(
               label={title}
               toolbar={toolbar}
               emptyState={<NoMatchesState kind={kind} />}
-              columns={columns}
+              {...table}
               rows={selectRows(rows)}
-              onRowClick={handleRowClick}
+              onRowOpen={openRecord}
             />
           )
         }

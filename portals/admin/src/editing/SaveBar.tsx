@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { hasStatus } from '../api/ApiError';
 import { useIsUploadingPhoto } from '../api/photos';
+import { toRem } from '../theme/units';
 
 interface SaveBarProps {
   hasDrafts: boolean;
@@ -29,6 +30,8 @@ const barStyle = {
   borderTop: 1,
   borderColor: 'divider',
   bgcolor: 'background.paper',
+  // In a window that is small for its text, the bar would cover most of the form.
+  '@media (max-height: 24em), (max-width: 16em)': { position: 'static' },
 };
 
 /** The submit button, which Enter also triggers, never changes whether the record is published. */
@@ -52,10 +55,15 @@ export function SaveBar(props: Readonly<SaveBarProps>): ReactElement {
 
   return (
     <Stack direction="row" sx={barStyle}>
-      <Typography role="status" variant="subtitle1" color={status.color} sx={{ flex: '1 1 160px' }}>
+      <Typography
+        role="status"
+        variant="subtitle1"
+        color={status.color}
+        sx={{ flex: `1 1 ${toRem(160)}` }}
+      >
         {status.text}
       </Typography>
-      <Stack direction="row" sx={{ gap: 1 }}>
+      <Stack direction="row" sx={{ justifyContent: 'flex-end', flexWrap: 'wrap', gap: 1 }}>
         {hasDrafts && !isDraft && (
           <Button variant="outlined" disabled={isSaving} onClick={() => onSave(true)}>
             Unpublish

@@ -7,7 +7,7 @@ import { memo, type ReactElement } from 'react';
 import { Link, useNavigate } from 'react-router';
 import { getRecordPath, type RecordOf } from '../api/records';
 import { EmptyState } from '../components/EmptyState';
-import { TextCell } from '../components/TextCell';
+import { TextCell } from '../components/table/TextCell';
 import { useInstantFormatter } from '../hooks/useInstantFormatter';
 
 export function AddButton(props: Readonly<{ kind: ContentKind; label: string }>): ReactElement {
@@ -51,8 +51,8 @@ export function createLastChangeColumn<Row extends RecordOf>(): GridColDef<Row> 
 }
 
 /** Passes the list's filters along, so that the editor's back link returns to them. */
-export function useRowClickHandler(kind: ContentKind): (row: { id: string | number }) => void {
+export function useRecordOpener(kind: ContentKind): (id: string) => void {
   const navigate = useNavigate();
-  return ({ id }) =>
-    navigate(getRecordPath(kind, String(id)), { state: { listSearch: window.location.search } });
+  return (id) =>
+    navigate(getRecordPath(kind, id), { state: { listSearch: window.location.search } });
 }

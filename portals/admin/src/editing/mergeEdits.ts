@@ -31,9 +31,10 @@ export function findIncomingChanges<Values>(
   { base, mine, theirs }: Versions<Values>,
 ): IncomingChange<Values>[] {
   return units.flatMap((unit) => {
-    const differs = (a: Values, b: Values): boolean => !isSameValue(unit.read(a), unit.read(b));
-    const isIncoming = differs(base, theirs) && differs(mine, theirs);
-    return isIncoming ? [{ unit, isConflict: differs(base, mine) }] : [];
+    const isUnitDifferent = (a: Values, b: Values): boolean =>
+      !isSameValue(unit.read(a), unit.read(b));
+    const isIncoming = isUnitDifferent(base, theirs) && isUnitDifferent(mine, theirs);
+    return isIncoming ? [{ unit, isConflict: isUnitDifferent(base, mine) }] : [];
   });
 }
 

@@ -42,10 +42,10 @@ interface RecordEditorState<Kind extends ContentKind, Values extends FieldValues
   conflict: Conflict<Kind, Values> | undefined;
   isSaving: boolean;
   saveError: Error | null;
-  save(isDraft: boolean): void;
+  saveForm(isDraft: boolean): void;
   /** Makes `record` the base, and shows `values`, if given, as unsaved edits to it. */
-  rebase(record: RecordOf<Kind>, values?: Values): void;
-  restore(): void;
+  rebaseForm(record: RecordOf<Kind>, values?: Values): void;
+  undoDeletion(): void;
   dismissConflict(): void;
 }
 
@@ -73,7 +73,7 @@ export function useRecordEditor<Kind extends ContentKind, Values extends FieldVa
   };
   const form = useForm<Values>({ defaultValues: baseValues as DefaultValues<Values>, resolver });
 
-  function rebase(nextRecord: RecordOf<Kind>, values?: Values): void {
+  function rebaseForm(nextRecord: RecordOf<Kind>, values?: Values): void {
     setRecord(nextRecord);
     setConflict(undefined);
     form.reset(toValues(nextRecord.data));
@@ -99,7 +99,7 @@ export function useRecordEditor<Kind extends ContentKind, Values extends FieldVa
       });
       // Keeps whatever was typed while the request was in flight.
       const currentValues = structuredClone(form.getValues());
-      rebase(savedRecord, isSameValue(currentValues, sentValues) ? undefined : currentValues);
+      rebaseForm(savedRecord, isSameValue(currentValues, sentValues) ? undefined : currentValues);
       return savedRecord;
     } catch (error) {
       if (!hasStatus(error, 409)) throw error;
@@ -123,7 +123,7 @@ export function useRecordEditor<Kind extends ContentKind, Values extends FieldVa
     },
   });
 
-  function save(isDraft: boolean): void {
+  function saveForm(isDraft: boolean): void {
     if (isSubmitting.current) return;
     isSubmitting.current = true;
     isSavingDraft.current = isDraft;
@@ -143,9 +143,9 @@ export function useRecordEditor<Kind extends ContentKind, Values extends FieldVa
     conflict,
     isSaving: mutation.isPending,
     saveError: mutation.error ?? restoration.error,
-    save,
-    rebase,
-    restore: restoration.mutate,
+    saveForm,
+    rebaseForm,
+    undoDeletion: restoration.mutate,
     dismissConflict: () => setConflict(undefined),
   };
 }

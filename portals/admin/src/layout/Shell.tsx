@@ -39,7 +39,13 @@ export function Shell(): ReactElement {
         <Button
           variant="contained"
           href="#main"
-          sx={{ position: 'absolute', zIndex: 'tooltip', top: -80, left: 8, '&:focus': { top: 8 } }}
+          sx={{
+            position: 'absolute',
+            zIndex: 'tooltip',
+            top: '-100%',
+            left: 8,
+            '&:focus': { top: 8 },
+          }}
         >
           Skip to content
         </Button>

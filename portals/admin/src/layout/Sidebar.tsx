@@ -2,15 +2,22 @@ import { Box, ListItemButton, Stack, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import { NavLink } from 'react-router';
 import { Brand } from '../components/Brand';
+import { toRem } from '../theme/units';
 import { EditorBadge } from './EditorBadge';
 import { NAVIGATION_GROUPS } from './navigationItems';
 
-export const SIDEBAR_WIDTH = 248;
+const sidebarStyle = {
+  width: toRem(248),
+  maxWidth: '85vw',
+  height: '100%',
+  p: 1.5,
+  bgcolor: 'background.default',
+};
 
 const linkStyle = {
   gap: 1.5,
   px: 1.5,
-  minHeight: 40,
+  minHeight: toRem(40),
   flexGrow: 0,
   borderRadius: 1,
   typography: 'subtitle1',
@@ -21,7 +28,7 @@ const linkStyle = {
 
 export function Sidebar({ onNavigate }: Readonly<{ onNavigate?: () => void }>): ReactElement {
   return (
-    <Stack sx={{ width: SIDEBAR_WIDTH, height: '100%', p: 1.5, bgcolor: 'background.default' }}>
+    <Stack sx={sidebarStyle}>
       <Box sx={{ px: 1, pt: 1.5, pb: 2.5 }}>
         <Brand />
       </Box>

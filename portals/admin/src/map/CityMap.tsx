@@ -13,6 +13,7 @@ import {
 } from 'react-leaflet';
 import { useCity } from '../api/city';
 import { API_BASE_PATH } from '../api/client';
+import { toRem } from '../theme/units';
 import { roundCoordinates, toLatLngBounds } from './latLng';
 import { mapStyle } from './mapStyle';
 
@@ -27,11 +28,14 @@ interface MapBehaviourProps {
   label: string;
   /** The map pans to this point when it changes and is out of view. */
   focusPoint: Coordinates | undefined;
+  /** Brings the map into view and focuses it. */
+  isAwaitingPick?: boolean;
   /** Called for a click, and with the centre for Enter. */
   onPick: (point: Coordinates) => void;
 }
 
-function MapBehaviour({ label, focusPoint, onPick }: Readonly<MapBehaviourProps>): null {
+function MapBehaviour(props: Readonly<MapBehaviourProps>): null {
+  const { label, focusPoint, isAwaitingPick, onPick } = props;
   const map = useMapEvents({
     click({ latlng, originalEvent }) {
       const isRepeatedClick = originalEvent.detail > 1;
@@ -54,12 +58,16 @@ function MapBehaviour({ label, focusPoint, onPick }: Readonly<MapBehaviourProps>
     if (!map.getBounds().contains([lat, lng])) map.panTo([lat, lng]);
   }, [map, lat, lng]);
 
+  useEffect(() => {
+    if (isAwaitingPick) map.getContainer().focus();
+  }, [map, isAwaitingPick]);
+
   return null;
 }
 
 interface CityMapProps extends MapBehaviourProps {
   hint: string;
-  height: number | { xs: number; lg: string };
+  height: string | { xs: string; lg: string };
   /** The points that the first view fits. Without any, it shows the city centre. */
   initialPoints: readonly Coordinates[];
   /** Off by default, so that the wheel scrolls the page past the map. */
@@ -72,7 +80,7 @@ const hintStyle = {
   zIndex: 'appBar',
   top: 10,
   left: 10,
-  maxWidth: 'calc(100% - 70px)',
+  maxWidth: `calc(100% - 30px - ${toRem(32)})`,
   px: 1.5,
   py: 0.75,
   boxShadow: 2,

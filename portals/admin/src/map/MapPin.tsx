@@ -1,9 +1,11 @@
 import type { Coordinates } from '@rambla/core';
-import { divIcon } from 'leaflet';
+import { divIcon, point } from 'leaflet';
 import { useMemo, type ReactElement } from 'react';
 import { Marker } from 'react-leaflet';
+import { getFontScale } from '../theme/units';
 import { roundCoordinates } from './latLng';
-import { PIN_SIZE } from './mapStyle';
+
+const PIN_SIZE = 30;
 
 interface MapPinProps {
   position: Coordinates;
@@ -24,7 +26,7 @@ export function MapPin(props: Readonly<MapPinProps>): ReactElement {
       divIcon({
         className: `map-pin ${isSelected ? 'is-selected' : ''} ${hasWarning ? 'has-warning' : ''}`,
         html: String(number ?? '●'),
-        iconSize: [PIN_SIZE, PIN_SIZE],
+        iconSize: point(PIN_SIZE, PIN_SIZE).multiplyBy(getFontScale()),
       }),
     [number, isSelected, hasWarning],
   );

@@ -1,6 +1,5 @@
 import { fontSizes, fontWeights, radii } from '@rambla/tokens';
-
-export const PIN_SIZE = 30;
+import { toRem } from '../theme/units';
 
 /** Themes Leaflet's own elements, and the pins and lines that this directory draws. */
 export const mapStyle = {
@@ -24,11 +23,17 @@ export const mapStyle = {
       inset: 0,
       display: 'grid',
       placeItems: 'center',
-      fontSize: fontSizes.heading,
+      fontSize: toRem(fontSizes.heading),
       pointerEvents: 'none',
     },
   },
   '& .leaflet-touch .leaflet-bar': { overflow: 'hidden', border: 0, borderRadius: 1, boxShadow: 2 },
+  '& .leaflet-touch .leaflet-bar a': {
+    width: toRem(32),
+    height: toRem(32),
+    lineHeight: toRem(32),
+    fontSize: toRem(fontSizes.section),
+  },
   '& .leaflet-bar a': {
     color: 'text.primary',
     bgcolor: 'background.paper',
@@ -53,7 +58,7 @@ export const mapStyle = {
     borderColor: 'brand.contrastText',
     boxShadow: 3,
     cursor: 'grab',
-    fontSize: fontSizes.meta,
+    fontSize: toRem(fontSizes.meta),
     fontWeight: fontWeights.bold,
     color: 'brand.contrastText',
     bgcolor: 'brand.main',

@@ -2,8 +2,10 @@ import type { Components, Theme } from '@mui/material';
 import type {} from '@mui/material/themeCssVarsAugmentation';
 import { fontSizes, fontWeights, radii } from '@rambla/tokens';
 import { getTonalFill } from './palette';
+import { toRem } from './units';
 
-const CONTROL_HEIGHT = 40;
+const CONTROL_HEIGHT = toRem(40);
+const DIALOG_MARGIN = 12;
 const POPUP_STYLE = {
   marginBlock: 4,
   border: '1px solid var(--mui-palette-divider)',
@@ -22,7 +24,7 @@ const fieldComponents: Components<Theme> = {
         marginBottom: 6,
         transform: 'none !important',
         pointerEvents: 'auto',
-        fontSize: fontSizes.meta,
+        fontSize: toRem(fontSizes.meta),
         fontWeight: fontWeights.bold,
         color: theme.vars.palette.text.primary,
       }),
@@ -44,7 +46,11 @@ const fieldComponents: Components<Theme> = {
       }),
     },
   },
-  MuiFormHelperText: { styleOverrides: { root: { marginInline: 2, fontSize: fontSizes.meta } } },
+  // The room for the arrow is fixed in pixels, so the arrow is too.
+  MuiSelect: { styleOverrides: { icon: { width: 24, height: 24, top: 'calc(50% - 12px)' } } },
+  MuiFormHelperText: {
+    styleOverrides: { root: { marginInline: 2, fontSize: toRem(fontSizes.meta) } },
+  },
 };
 
 const controlComponents: Components<Theme> = {
@@ -63,11 +69,12 @@ const controlComponents: Components<Theme> = {
     styleOverrides: {
       root: ({ theme }) => ({
         minHeight: CONTROL_HEIGHT,
-        paddingInline: 18,
+        paddingInline: toRem(18),
+        maxWidth: '100%',
         flexShrink: 0,
         borderRadius: radii.pill,
         variants: [
-          { props: { size: 'small' }, style: { minHeight: 32, paddingInline: 12 } },
+          { props: { size: 'small' }, style: { minHeight: toRem(32), paddingInline: toRem(12) } },
           {
             props: { variant: 'contained', color: 'primary' },
             style: {
@@ -78,8 +85,10 @@ const controlComponents: Components<Theme> = {
           },
         ],
       }),
+      startIcon: { '& > :nth-of-type(1)': { fontSize: toRem(fontSizes.section) } },
     },
   },
+  MuiMenuItem: { styleOverrides: { root: { whiteSpace: 'normal' } } },
   MuiToggleButtonGroup: {
     defaultProps: { size: 'small', exclusive: true },
     styleOverrides: {
@@ -87,15 +96,12 @@ const controlComponents: Components<Theme> = {
         gap: 2,
         padding: 3,
         maxWidth: '100%',
-        overflowX: 'auto',
         borderRadius: radii.pill,
         backgroundColor: theme.vars.palette.background.soft,
         '& .MuiToggleButton-root': {
           margin: 0,
           border: 0,
-          padding: '6px 14px',
-          flexShrink: 0,
-          whiteSpace: 'nowrap',
+          padding: `${toRem(6)} ${toRem(14)}`,
           borderRadius: radii.pill,
           color: theme.vars.palette.text.secondary,
           '&.Mui-selected, &.Mui-selected:hover': {
@@ -106,7 +112,18 @@ const controlComponents: Components<Theme> = {
       }),
     },
   },
-  MuiChip: { styleOverrides: { root: { fontWeight: fontWeights.bold } } },
+  MuiChip: {
+    styleOverrides: {
+      root: {
+        height: 'auto',
+        minHeight: toRem(24),
+        borderRadius: toRem(12),
+        fontWeight: fontWeights.bold,
+        lineHeight: 'normal',
+      },
+      label: { paddingInline: toRem(8), whiteSpace: 'normal' },
+    },
+  },
   MuiLink: {
     defaultProps: { underline: 'hover' },
     styleOverrides: { root: { fontWeight: fontWeights.bold } },
@@ -116,26 +133,39 @@ const controlComponents: Components<Theme> = {
 const surfaceComponents: Components<Theme> = {
   MuiPaper: { styleOverrides: { root: { backgroundImage: 'none' } } },
   MuiPopover: { styleOverrides: { paper: POPUP_STYLE } },
-  MuiDialog: { styleOverrides: { paper: { borderRadius: radii.dialog } } },
+  MuiDialog: {
+    styleOverrides: {
+      paper: {
+        width: `calc(100% - ${2 * DIALOG_MARGIN}px)`,
+        maxHeight: `calc(100% - ${2 * DIALOG_MARGIN}px)`,
+        margin: DIALOG_MARGIN,
+        borderRadius: radii.dialog,
+      },
+    },
+  },
   MuiDialogTitle: {
     defaultProps: { variant: 'h2' },
     styleOverrides: { root: { padding: '24px 24px 12px' } },
   },
-  MuiDialogActions: { styleOverrides: { root: { padding: '8px 24px 24px', flexWrap: 'wrap' } } },
-  MuiTooltip: { styleOverrides: { tooltip: { borderRadius: 8, fontSize: fontSizes.meta } } },
-  MuiTableCell: {
+  MuiDialogActions: {
+    defaultProps: { disableSpacing: true },
     styleOverrides: {
-      root: ({ theme }) => ({ borderColor: theme.vars.palette.divider }),
-      head: ({ theme }) => ({
-        fontWeight: fontWeights.bold,
-        color: theme.vars.palette.text.secondary,
+      root: ({ theme }) => ({
+        padding: '8px 24px 24px',
+        flexWrap: 'wrap',
+        gap: theme.spacing(1),
+        [theme.breakpoints.down('sm')]: { '& > *': { flexGrow: 1 } },
       }),
     },
   },
+  MuiTooltip: { styleOverrides: { tooltip: { borderRadius: 8, fontSize: toRem(fontSizes.meta) } } },
   MuiAlert: {
     styleOverrides: {
+      icon: { fontSize: toRem(22) },
+      message: { flex: `1 1 ${toRem(150)}` },
       action: { alignItems: 'center', paddingTop: 0 },
       root: ({ theme, ownerState: { severity = 'success' } }) => ({
+        flexWrap: 'wrap',
         borderRadius: radii.tile,
         fontWeight: fontWeights.medium,
         color: theme.vars.palette.text.primary,
@@ -146,6 +176,7 @@ const surfaceComponents: Components<Theme> = {
   },
   MuiCssBaseline: {
     styleOverrides: {
+      body: { overflowWrap: 'break-word' },
       '@media (prefers-reduced-motion: reduce)': {
         '*, *::before, *::after': { transitionDuration: '0s !important' },
       },

@@ -28,6 +28,8 @@ export function createPalette(tokens: Tokens): PaletteOptions {
     text: { primary: tokens.text, secondary: tokens.muted },
     action: {
       active: tokens.muted,
+      disabled: tokens.outline,
+      disabledBackground: tokens.soft,
       hover: applyOpacity(tokens.accent, 0.05),
       selected: getTonalColor(tokens.accent),
     },

@@ -10,10 +10,11 @@ import {
 } from '@rambla/tokens';
 import { components } from './components';
 import { createPalette } from './palette';
+import { toRem } from './units';
 
 function createTextStyle(variant: TextVariant, weight: keyof typeof fontWeights): CSSProperties {
   return {
-    fontSize: `${fontSizes[variant] / 16}rem`,
+    fontSize: toRem(fontSizes[variant]),
     lineHeight: lineHeights[variant] / fontSizes[variant],
     fontWeight: fontWeights[weight],
   };
@@ -25,6 +26,10 @@ export const theme = createTheme({
     light: { palette: createPalette(palettes.light) },
     dark: { palette: createPalette(palettes.dark) },
   },
+  // In em, so that large text gets the layout of a narrower window.
+  breakpoints: { unit: 'em', values: { xs: 0, sm: 37.5, md: 56.25, lg: 75, xl: 96 } },
+  // Grows with the text, as far as the window has room for it.
+  spacing: `clamp(8px, ${toRem(8)}, 2.5vw)`,
   shape: { borderRadius: radii.input },
   typography: {
     fontFamily: `${FONT_FAMILY}, system-ui, sans-serif`,

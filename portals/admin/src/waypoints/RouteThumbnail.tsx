@@ -1,6 +1,7 @@
 import { Box } from '@mui/material';
 import { getBounds, type Coordinates } from '@rambla/core';
 import type { ReactElement } from 'react';
+import { toRem } from '../theme/units';
 
 const SIZE = 36;
 const DRAWING_SIZE = 22;
@@ -21,10 +22,11 @@ export function RouteThumbnail(props: Readonly<{ points: readonly Coordinates[] 
     <Box
       component="svg"
       aria-hidden
+      viewBox={`0 0 ${SIZE} ${SIZE}`}
       sx={{
         flex: 'none',
-        width: SIZE,
-        height: SIZE,
+        width: toRem(SIZE),
+        height: toRem(SIZE),
         borderRadius: '30%',
         color: 'primary.main',
         bgcolor: 'action.selected',

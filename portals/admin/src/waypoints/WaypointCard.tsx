@@ -15,13 +15,15 @@ import {
 import { formatDistance, type WalkLeg } from '@rambla/core';
 import { radii } from '@rambla/tokens';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { twoLineStyle } from '../theme/twoLineStyle';
+import { toRem } from '../theme/units';
 import type { Waypoint } from './waypoint.types';
 
 interface WaypointCardProps {
   waypoint: Waypoint;
   noun: string;
   index: number;
-  isLast: boolean;
+  lastIndex: number;
   /** The leg that arrives at this waypoint. */
   leg: WalkLeg | undefined;
   isSelected: boolean;
@@ -34,21 +36,28 @@ interface WaypointCardProps {
 }
 
 function describeLeg(leg: WalkLeg | undefined, index: number): string {
-  if (!leg) return index === 0 ? 'Start' : '\u00a0';
+  if (!leg) return index === 0 ? 'Start' : 'Distance not known yet';
   const distance = formatDistance(leg.distanceMeters);
   return leg.isRouted ? `${distance} walk` : `${distance} in a straight line: no walking route`;
 }
 
 export function WaypointCard(props: Readonly<WaypointCardProps>): ReactElement {
-  const { waypoint, noun, index, isLast, leg, isSelected, isMoving, onReorder } = props;
+  const { waypoint, noun, index, lastIndex, leg, isSelected, isMoving } = props;
   const { title, warning, error } = waypoint;
   const cardRef = useRef<HTMLLIElement>(null);
+  const toggleRef = useRef<HTMLButtonElement>(null);
   const name = `${noun} ${index + 1}`;
   const tone = warning ? 'warning' : 'brand';
 
   useEffect(() => {
     if (isSelected) cardRef.current?.scrollIntoView({ block: 'nearest' });
   }, [isSelected]);
+
+  function moveTo(toIndex: number): void {
+    // At either end of the list, the pressed button becomes disabled and would lose the focus.
+    if (toIndex === 0 || toIndex === lastIndex) toggleRef.current?.focus();
+    props.onReorder(toIndex);
+  }
 
   return (
     <Box
@@ -62,17 +71,28 @@ export function WaypointCard(props: Readonly<WaypointCardProps>): ReactElement {
         bgcolor: 'background.paper',
       }}
     >
-      <Stack direction="row" sx={{ alignItems: 'center', pr: 0.5 }}>
+      <Stack
+        direction="row"
+        sx={{ alignItems: 'center', justifyContent: 'flex-end', flexWrap: 'wrap', pr: 0.5 }}
+      >
         <ButtonBase
+          ref={toggleRef}
           aria-expanded={isSelected}
           onClick={props.onToggle}
-          sx={{ flex: 1, minWidth: 0, gap: 1.5, p: 1.25, borderRadius: 1, textAlign: 'left' }}
+          sx={{
+            flex: `1 1 ${toRem(150)}`,
+            minWidth: 0,
+            gap: 1.5,
+            p: 1.25,
+            borderRadius: 1,
+            textAlign: 'left',
+          }}
         >
           <Avatar
             component="span"
             sx={{
-              width: 28,
-              height: 28,
+              width: toRem(28),
+              height: toRem(28),
               typography: 'subtitle2',
               color: `${tone}.contrastText`,
               bgcolor: `${tone}.main`,
@@ -81,7 +101,7 @@ export function WaypointCard(props: Readonly<WaypointCardProps>): ReactElement {
             {index + 1}
           </Avatar>
           <Stack component="span" sx={{ flex: 1, minWidth: 0 }}>
-            <Typography component="span" variant="subtitle1" noWrap>
+            <Typography component="span" variant="subtitle1" sx={twoLineStyle}>
               {title}
             </Typography>
             <Typography component="span" variant="body2" color={error ? 'error' : 'textSecondary'}>
@@ -92,14 +112,14 @@ export function WaypointCard(props: Readonly<WaypointCardProps>): ReactElement {
         <IconButton
           aria-label={`Move ${name} up`}
           disabled={index === 0}
-          onClick={() => onReorder(index - 1)}
+          onClick={() => moveTo(index - 1)}
         >
           <ArrowUpIcon fontSize="small" />
         </IconButton>
         <IconButton
           aria-label={`Move ${name} down`}
-          disabled={isLast}
-          onClick={() => onReorder(index + 1)}
+          disabled={index === lastIndex}
+          onClick={() => moveTo(index + 1)}
         >
           <ArrowDownIcon fontSize="small" />
         </IconButton>

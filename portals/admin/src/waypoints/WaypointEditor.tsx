@@ -73,6 +73,7 @@ export function WaypointEditor(props: Readonly<WaypointEditorProps>): ReactEleme
   const map = (
     <WaypointMap
       hint={getMapHint()}
+      isAwaitingPick={movingIndex >= 0}
       waypoints={waypoints}
       legs={walk?.legs ?? []}
       radiusMeters={radiusMeters}
@@ -105,7 +106,7 @@ export function WaypointEditor(props: Readonly<WaypointEditorProps>): ReactEleme
                 waypoint={waypoint}
                 noun={noun}
                 index={index}
-                isLast={index === waypoints.length - 1}
+                lastIndex={waypoints.length - 1}
                 leg={walk?.legs[index - 1]}
                 isSelected={waypoint.id === selectedId}
                 isMoving={waypoint.id === movingId}

@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { Circle, Polyline } from 'react-leaflet';
 import { CityMap } from '../map/CityMap';
 import { MapPin } from '../map/MapPin';
+import { toRem } from '../theme/units';
 import type { Waypoint, WaypointActions } from './waypoint.types';
 
 interface WaypointMapProps extends Pick<WaypointActions, 'onMove'> {
   hint: string;
+  isAwaitingPick: boolean;
   waypoints: readonly Waypoint[];
   legs: readonly WalkLeg[];
   radiusMeters: number;
@@ -23,8 +25,9 @@ export function WaypointMap(props: Readonly<WaypointMapProps>): ReactElement {
     <CityMap
       label="Map of the route"
       hint={hint}
+      isAwaitingPick={props.isAwaitingPick}
       hasWheelZoom
-      height={{ xs: 420, lg: 'max(420px, 100dvh - 216px)' }}
+      height={{ xs: `min(${toRem(420)}, 60dvh)`, lg: `max(420px, 100dvh - ${toRem(216)})` }}
       initialPoints={waypoints.map(({ position }) => position)}
       focusPoint={selectedPosition}
       onPick={onPick}

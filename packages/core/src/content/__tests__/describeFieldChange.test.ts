@@ -8,7 +8,7 @@ it('writes hours as text', () => {
   const after = [1, 2].map((day) => ({ day, opens: '09:00', closes: '00:00' }));
 
   expect(describeFieldChange({ field: 'openingHours', before: [], after })).toEqual([
-    { label: 'Opening hours', before: '', after: 'Mo-Tu 09:00-24:00' },
+    { field: 'openingHours', label: 'Opening hours', before: '', after: 'Mo-Tu 09:00-24:00' },
   ]);
 });
 
@@ -20,12 +20,31 @@ it('names the stop and the field that changed', () => {
   };
 
   expect(describeFieldChange(change)).toEqual([
-    { label: 'Stop 1: text', before: 'Old', after: 'New' },
+    { field: 'text', label: 'Stop 1: story', before: 'Old', after: 'New' },
+  ]);
+});
+
+it('numbers the correct answer of a clue from 1', () => {
+  const change = {
+    field: 'steps',
+    before: [{ id: 'a', correctIndex: 0 }],
+    after: [{ id: 'a', correctIndex: 2 }],
+  };
+
+  expect(describeFieldChange(change)).toEqual([
+    {
+      field: 'correctIndex',
+      label: 'Clue 1: correct answer',
+      before: 'Answer 1',
+      after: 'Answer 3',
+    },
   ]);
 });
 
 it('lists the stops if their order changed', () => {
   expect(
     describeFieldChange({ field: 'stops', before: [GATE, SQUARE], after: [SQUARE, GATE] }),
-  ).toEqual([{ label: 'Stops', before: '1. Gate\n2. Square', after: '1. Square\n2. Gate' }]);
+  ).toEqual([
+    { field: 'stops', label: 'Stops', before: '1. Gate\n2. Square', after: '1. Square\n2. Gate' },
+  ]);
 });

@@ -1,11 +1,13 @@
-import { Avatar, Box, Button, Stack, Typography } from '@mui/material';
+import { Box, Button, Stack, Typography } from '@mui/material';
 import type { EditorSummary } from '@rambla/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { inviteEditor } from '../../api/editors';
+import { EditorAvatar } from '../../components/EditorAvatar';
 import { StatusChip } from '../../components/StatusChip';
 import { useInstantFormatter, type FormatInstant } from '../../hooks/useInstantFormatter';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { toRem } from '../../theme/units';
 
 interface EditorRowProps {
   editor: EditorSummary;
@@ -47,42 +49,44 @@ export function EditorRow({
         borderRadius: 1,
       }}
     >
-      <Avatar
-        aria-hidden
-        sx={{ typography: 'subtitle1', color: 'primary.main', bgcolor: 'action.selected' }}
-      >
-        {email.charAt(0).toUpperCase()}
-      </Avatar>
-      <Box sx={{ flex: '1 1 160px', minWidth: 0 }}>
-        <Typography variant="subtitle1" sx={{ overflowWrap: 'anywhere' }}>
-          {email}
-        </Typography>
+      <EditorAvatar email={email} />
+      <Box sx={{ flex: `1 1 ${toRem(160)}`, minWidth: 0 }}>
+        <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', columnGap: 1 }}>
+          <Typography variant="subtitle1" sx={{ overflowWrap: 'anywhere' }}>
+            {email}
+          </Typography>
+          {isCurrentEditor && <StatusChip label="You" tone="primary" />}
+          {status === 'invitationExpired' && <StatusChip label="Expired" tone="warning" />}
+        </Stack>
         <Typography variant="body2" color="textSecondary">
           {describeActivity(editor, formatInstant)}
         </Typography>
       </Box>
-      {isCurrentEditor && <StatusChip label="You" tone="primary" />}
-      {status === 'invitationExpired' && <StatusChip label="Expired" tone="warning" />}
-      {status !== 'active' && (
-        <Button
-          size="small"
-          aria-label={`Send again to ${email}`}
-          loading={invitation.isPending}
-          onClick={() => invitation.mutate(email)}
-        >
-          Send again
-        </Button>
-      )}
-      {!isCurrentEditor && (
-        <Button
-          size="small"
-          color="error"
-          aria-label={`${removeLabel} ${email}`}
-          onClick={() => onRemove(editor)}
-        >
-          {removeLabel}
-        </Button>
-      )}
+      <Stack
+        direction="row"
+        sx={{ flexWrap: 'wrap', gap: 0.5, ml: 'auto', '&:empty': { display: 'none' } }}
+      >
+        {status !== 'active' && (
+          <Button
+            size="small"
+            aria-label={`Send again to ${email}`}
+            loading={invitation.isPending}
+            onClick={() => invitation.mutate(email)}
+          >
+            Send again
+          </Button>
+        )}
+        {!isCurrentEditor && (
+          <Button
+            size="small"
+            color="error"
+            aria-label={`${removeLabel} ${email}`}
+            onClick={() => onRemove(editor)}
+          >
+            {removeLabel}
+          </Button>
+        )}
+      </Stack>
     </Stack>
   );
 }

@@ -3,6 +3,7 @@ import { Alert, Box, Button, Stack, Typography } from '@mui/material';
 import type { ChangeSet } from '@rambla/core';
 import { useState, type ReactElement } from 'react';
 import { useInstantFormatter } from '../../hooks/useInstantFormatter';
+import { toRem } from '../../theme/units';
 import { HistoryEntryRow } from './HistoryEntryRow';
 import { useLaterEntries, type HistoryFilter } from './useHistory';
 
@@ -22,7 +23,7 @@ export function ChangeSetItem({ changeSet, filter }: Readonly<ChangeSetItemProps
 
   return (
     <Stack component="li" direction={{ md: 'row' }} sx={{ gap: '8px 16px', py: 2 }}>
-      <Box sx={{ width: { md: 190 }, flexShrink: 0, overflowWrap: 'anywhere' }}>
+      <Box sx={{ width: { md: toRem(190) }, flexShrink: 0, overflowWrap: 'anywhere' }}>
         <Typography component="time" dateTime={createdAt} variant="subtitle1">
           {formatInstant(createdAt, 'HH:mm')}
         </Typography>

@@ -3,8 +3,10 @@ import { Box, Button, Link, Stack, Typography } from '@mui/material';
 import type { HistoryEntry } from '@rambla/core';
 import type { ReactElement } from 'react';
 import { Link as RouterLink } from 'react-router';
+import { getRecordPath } from '../../api/records';
 import { FieldChangeList } from '../../components/FieldChangeList';
 import { StatusChip } from '../../components/StatusChip';
+import { toRem } from '../../theme/units';
 import { ACTION_CHIPS, KIND_LABELS } from './historyLabels';
 import { useRestore } from './useHistory';
 
@@ -13,7 +15,7 @@ export function HistoryEntryRow({ entry }: Readonly<{ entry: HistoryEntry }>): R
   const restore = useRestore(entry);
   return (
     <Stack direction={{ sm: 'row' }} sx={{ alignItems: 'flex-start', gap: '4px 12px' }}>
-      <Box sx={{ width: { sm: 104 }, flexShrink: 0 }}>
+      <Box sx={{ width: { sm: toRem(104) }, flexShrink: 0 }}>
         <StatusChip {...ACTION_CHIPS[action]} />
       </Box>
       <Stack sx={{ flex: 1, minWidth: 0, gap: 0.75, pt: 0.125 }}>
@@ -21,7 +23,7 @@ export function HistoryEntryRow({ entry }: Readonly<{ entry: HistoryEntry }>): R
           {isDeleted ? (
             title
           ) : (
-            <Link component={RouterLink} to={`/${kind}/${encodeURIComponent(recordId)}`}>
+            <Link component={RouterLink} to={getRecordPath(kind, recordId)}>
               {title}
             </Link>
           )}

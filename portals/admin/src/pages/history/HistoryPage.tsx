@@ -1,12 +1,14 @@
 import HistoryIcon from '@mui/icons-material/HistoryRounded';
 import { Alert, Button } from '@mui/material';
 import { CONTENT_KINDS } from '@rambla/core';
-import { useState, type ReactElement } from 'react';
-import { Link, useSearchParams } from 'react-router';
+import type { ReactElement } from 'react';
+import { Link } from 'react-router';
 import { useCity } from '../../api/city';
+import { getRecordPath } from '../../api/records';
 import { EmptyState } from '../../components/EmptyState';
 import { PageHeader } from '../../components/PageHeader';
 import { QueryGate } from '../../components/QueryGate';
+import { useUrlFilters } from '../../hooks/useUrlFilters';
 import { HistoryDays } from './HistoryDays';
 import { KIND_LABELS } from './historyLabels';
 import { HistoryToolbar } from './HistoryToolbar';
@@ -14,14 +16,14 @@ import { NO_FILTER, useChangeSets } from './useHistory';
 
 export function HistoryPage(): ReactElement {
   const city = useCity();
-  const [searchParams] = useSearchParams();
-  const [toolbarFilter, setToolbarFilter] = useState(NO_FILTER);
-
+  const [{ search = '', ...parameters }, updateFilters] = useUrlFilters();
+  const kind = CONTENT_KINDS.find((value) => value === parameters.kind);
   // A record's own page links here with its kind and id.
-  const kind = CONTENT_KINDS.find((value) => value === searchParams.get('kind'));
-  const recordId = searchParams.get('recordId');
-  const record = kind && recordId ? { kind, recordId } : undefined;
-  const filter = record ? { ...NO_FILTER, ...record } : toolbarFilter;
+  const record = kind && parameters.recordId ? { kind, recordId: parameters.recordId } : undefined;
+  const action = parameters.action === 'deleted' ? parameters.action : '';
+  const filter = record
+    ? { ...NO_FILTER, ...record }
+    : { ...NO_FILTER, search, kind: kind ?? '', action };
   const query = useChangeSets(filter);
 
   const subject = record ? `this ${KIND_LABELS[record.kind].singular.toLowerCase()}` : 'what';
@@ -31,7 +33,11 @@ export function HistoryPage(): ReactElement {
         Icon={HistoryIcon}
         title="No changes match"
         description="Try another name, or look at everything."
-        action={<Button onClick={() => setToolbarFilter(NO_FILTER)}>Clear filters</Button>}
+        action={
+          <Button variant="outlined" onClick={() => updateFilters(NO_FILTER)}>
+            Clear filters
+          </Button>
+        }
       />
     ) : (
       <EmptyState
@@ -46,6 +52,12 @@ export function HistoryPage(): ReactElement {
       <PageHeader
         title="History"
         subtitle={`Who changed ${subject}, in ${city.name} time. Anything deleted can be restored.`}
+        backLink={
+          record && {
+            path: getRecordPath(record.kind, record.recordId),
+            label: `Back to ${subject}`,
+          }
+        }
         actions={
           record && (
             <Button component={Link} to="/history" variant="outlined">
@@ -54,7 +66,7 @@ export function HistoryPage(): ReactElement {
           )
         }
       />
-      {!record && <HistoryToolbar filter={filter} onChange={setToolbarFilter} />}
+      {!record && <HistoryToolbar filter={filter} onChange={updateFilters} />}
       <QueryGate query={query}>
         {(changeSets) =>
           changeSets.length > 0 ? (

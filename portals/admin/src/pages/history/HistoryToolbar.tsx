@@ -1,13 +1,18 @@
-import { Stack, ToggleButton, ToggleButtonGroup } from '@mui/material';
+import { Stack } from '@mui/material';
 import { CONTENT_KINDS } from '@rambla/core';
 import type { ReactElement } from 'react';
+import { FilterTabs } from '../../components/FilterTabs';
 import { SearchField } from '../../components/SearchField';
 import { KIND_LABELS } from './historyLabels';
 import type { HistoryFilter } from './useHistory';
 
+const KIND_OPTIONS = Object.fromEntries(
+  CONTENT_KINDS.map((kind) => [kind, KIND_LABELS[kind].plural]),
+);
+
 interface HistoryToolbarProps {
   filter: HistoryFilter;
-  onChange: (filter: HistoryFilter) => void;
+  onChange: (changes: Partial<HistoryFilter>) => void;
 }
 
 export function HistoryToolbar({ filter, onChange }: Readonly<HistoryToolbarProps>): ReactElement {
@@ -16,28 +21,22 @@ export function HistoryToolbar({ filter, onChange }: Readonly<HistoryToolbarProp
       <SearchField
         label="Search by name or editor"
         value={filter.search}
-        onChange={(search) => onChange({ ...filter, search })}
+        onChange={(search) => onChange({ search })}
       />
-      <ToggleButtonGroup
-        aria-label="Kind of content"
+      <FilterTabs
+        label="Kind of content"
+        allLabel="All content"
+        options={KIND_OPTIONS}
         value={filter.kind}
-        onChange={(_event, kind) => onChange({ ...filter, kind: kind ?? '' })}
-      >
-        <ToggleButton value="">All</ToggleButton>
-        {CONTENT_KINDS.map((kind) => (
-          <ToggleButton key={kind} value={kind}>
-            {KIND_LABELS[kind].plural}
-          </ToggleButton>
-        ))}
-      </ToggleButtonGroup>
-      <ToggleButtonGroup
-        aria-label="Kind of change"
+        onChange={(kind) => onChange({ kind })}
+      />
+      <FilterTabs
+        label="Kind of change"
+        allLabel="Any change"
+        options={{ deleted: 'Deletions' }}
         value={filter.action}
-        onChange={(_event, action) => onChange({ ...filter, action: action ?? '' })}
-      >
-        <ToggleButton value="">Any change</ToggleButton>
-        <ToggleButton value="deleted">Deletions</ToggleButton>
-      </ToggleButtonGroup>
+        onChange={(action) => onChange({ action })}
+      />
     </Stack>
   );
 }

@@ -3,11 +3,11 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useMutation,
-  useQueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
 } from '@tanstack/react-query';
 import { requestJson } from '../../api/client';
+import { restoreRecord } from '../../api/records';
 import { useSnackbar } from '../../hooks/useSnackbar';
 
 /** An empty value doesn't filter. */
@@ -50,16 +50,11 @@ export function useLaterEntries(
   });
 }
 
-export function useRestore(entry: HistoryEntry): UseMutationResult<void, Error, void> {
-  const queryClient = useQueryClient();
+export function useRestore(entry: HistoryEntry): UseMutationResult<unknown, Error, void> {
   const showSnackbar = useSnackbar();
-  const body = { kind: entry.kind, id: entry.recordId };
   return useMutation({
-    mutationFn: () => requestJson('/history/restore', { method: 'POST', body }),
-    onSuccess: async () => {
-      await queryClient.invalidateQueries();
-      showSnackbar(`“${entry.title}” is restored.`);
-    },
+    mutationFn: () => restoreRecord(entry.kind, entry.recordId),
+    onSuccess: () => showSnackbar(`“${entry.title}” is restored.`),
     onError: ({ message }) => showSnackbar(message),
   });
 }

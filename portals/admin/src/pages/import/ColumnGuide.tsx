@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useCity } from '../../api/city';
 import { Section } from '../../components/Section';
 import { StatusChip } from '../../components/StatusChip';
+import { toRem } from '../../theme/units';
 
 const SUBCATEGORY_LIST = Object.values(SUBCATEGORIES)
   .map(({ label }) => label)
@@ -12,7 +13,7 @@ const SUBCATEGORY_LIST = Object.values(SUBCATEGORIES)
 
 const gridStyle = {
   display: 'grid',
-  gridTemplateColumns: 'repeat(auto-fill, minmax(min(260px, 100%), 1fr))',
+  gridTemplateColumns: `repeat(auto-fill, minmax(min(${toRem(260)}, 100%), 1fr))`,
   gap: '16px 24px',
   m: 0,
 };

@@ -25,7 +25,7 @@ export function PreviewPanel({ preview, flow }: Readonly<PreviewPanelProps>): Re
     </Button>
   ) : (
     <FileButton variant="contained" onFileChosen={flow.previewFile}>
-      {isRefused ? 'Choose the corrected file' : 'Choose another file'}
+      {isRefused ? 'Choose it again' : 'Choose another file'}
     </FileButton>
   );
 
@@ -36,7 +36,7 @@ export function PreviewPanel({ preview, flow }: Readonly<PreviewPanelProps>): Re
         subtitle="This is a preview. Nothing has been imported yet."
         actions={
           <>
-            <Button disabled={flow.isImporting} onClick={flow.reset}>
+            <Button disabled={flow.isImporting} onClick={flow.clearPreview}>
               Cancel
             </Button>
             {mainAction}

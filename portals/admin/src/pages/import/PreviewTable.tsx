@@ -2,8 +2,9 @@ import { Box, Stack, ToggleButton, ToggleButtonGroup, Typography } from '@mui/ma
 import type { GridColDef } from '@mui/x-data-grid';
 import type { ImportReport, ImportRowResult } from '@rambla/core';
 import { useState, type ReactElement } from 'react';
-import { DataTable } from '../../components/DataTable';
+import { DataTable } from '../../components/table/DataTable';
 import { FieldChangeList } from '../../components/FieldChangeList';
+import { getAutoRowHeight } from '../../components/table/FittedGrid';
 
 /** Ordered by how much each needs the editor's attention. */
 const OUTCOME_LABELS = {
@@ -28,6 +29,17 @@ function RowDetails({ detail, fieldChanges, problems }: Readonly<ImportRowResult
         </Typography>
       ))}
     </Stack>
+  );
+}
+
+function renderCompactRow(result: ImportRowResult): ReactElement {
+  return (
+    <>
+      <Typography variant="subtitle1" sx={{ mb: 0.5 }}>
+        Row {result.row}: {result.title || 'No name'}
+      </Typography>
+      <RowDetails {...result} />
+    </>
   );
 }
 
@@ -99,8 +111,9 @@ export function PreviewTable({ report }: Readonly<{ report: ImportReport }>): Re
       toolbar={toolbar}
       rows={rows}
       columns={createColumns(outcome)}
+      renderCompactRow={renderCompactRow}
       getRowId={({ row }) => row}
-      getRowHeight={() => 'auto'}
+      getRowHeight={getAutoRowHeight}
     />
   );
 }

@@ -23,7 +23,7 @@ export interface ImportFlow {
   errorMessage: string | undefined;
   previewFile(file: File): void;
   confirmImport(): void;
-  reset(): void;
+  clearPreview(): void;
 }
 
 async function requestPreview(fileName: string, body: Blob): Promise<ImportPreview> {
@@ -39,9 +39,9 @@ async function readAndPreview(file: File): Promise<ImportPreview> {
 export function useImport(): ImportFlow {
   const queryClient = useQueryClient();
   const [preview, setPreview] = useState<ImportPreview>();
-  const check = useMutation({ mutationFn: readAndPreview, onSuccess: setPreview });
+  const previewMutation = useMutation({ mutationFn: readAndPreview, onSuccess: setPreview });
 
-  const apply = useMutation({
+  const importMutation = useMutation({
     mutationFn: ({ fileName, body, report: { fingerprint } }: ImportPreview) =>
       requestJson<ImportReport>('/import', {
         method: 'POST',
@@ -53,32 +53,33 @@ export function useImport(): ImportFlow {
       void queryClient.invalidateQueries();
     },
     onError: (error, { fileName, body }) => {
-      if (hasStatus(error, 409)) check.mutate(new File([body], fileName));
+      if (hasStatus(error, 409)) previewMutation.mutate(new File([body], fileName));
     },
   });
 
-  function reset(): void {
+  function clearPreview(): void {
     setPreview(undefined);
-    check.reset();
-    apply.reset();
+    previewMutation.reset();
+    importMutation.reset();
   }
 
   function getErrorMessage(): string | undefined {
-    if (check.isError) return `${check.variables.name}: ${check.error.message}`;
-    const message = apply.error?.message;
-    return hasStatus(apply.error, 409) ? `${message} Check the new preview.` : message;
+    if (previewMutation.isError)
+      return `${previewMutation.variables.name}: ${previewMutation.error.message}`;
+    const message = importMutation.error?.message;
+    return hasStatus(importMutation.error, 409) ? `${message} Check the new preview.` : message;
   }
 
   return {
     preview,
-    pendingFileName: check.isPending ? check.variables.name : undefined,
-    isImporting: apply.isPending,
+    pendingFileName: previewMutation.isPending ? previewMutation.variables.name : undefined,
+    isImporting: importMutation.isPending,
     errorMessage: getErrorMessage(),
     previewFile(file) {
-      reset();
-      check.mutate(file);
+      clearPreview();
+      previewMutation.mutate(file);
     },
-    confirmImport: () => preview && apply.mutate(preview),
-    reset,
+    confirmImport: () => preview && importMutation.mutate(preview),
+    clearPreview,
   };
 }

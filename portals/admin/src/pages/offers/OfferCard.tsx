@@ -8,6 +8,8 @@ import { useCity } from '../../api/city';
 import { StatusChip } from '../../components/StatusChip';
 import { VenueThumbnail } from '../../components/VenueThumbnail';
 import { useCityTime } from '../../hooks/useCityTime';
+import { twoLineStyle } from '../../theme/twoLineStyle';
+import { toRem } from '../../theme/units';
 import { describeCurrentStatus } from '../venues/currentStatus';
 
 interface OfferCardProps {
@@ -37,15 +39,8 @@ const stubStyle = {
   '&::after': { ...notchStyle, right: -26 },
 };
 
-const termsStyle = {
-  display: '-webkit-box',
-  WebkitBoxOrient: 'vertical',
-  WebkitLineClamp: 2,
-  overflow: 'hidden',
-};
-
 function describeExpiry(offer: Pick<Offer, 'endsAt'>, today: string, timeZone: string): string {
-  if (!offer.endsAt) return 'Until …';
+  if (!offer.endsAt) return 'No last day yet';
   const { remainingDayCount, lastDayLabel } = getOfferExpiry(offer, today, timeZone);
   return ['Ends today', 'Ends tomorrow'][remainingDayCount] ?? `Until ${lastDayLabel}`;
 }
@@ -54,7 +49,7 @@ function StatusLine({ venue }: Readonly<{ venue: Venue }>): ReactElement {
   const { label, tone } = describeCurrentStatus(venue, useCityTime());
   return (
     <Typography variant="subtitle2" color={tone === 'neutral' ? 'textSecondary' : tone}>
-      <DotIcon sx={{ mr: 0.75, width: 9, height: 9 }} />
+      <DotIcon sx={{ mr: 0.75, width: toRem(9), height: toRem(9) }} />
       {label}
     </Typography>
   );
@@ -67,7 +62,7 @@ export function OfferCard({ offer, venue }: Readonly<OfferCardProps>): ReactElem
     <Box
       sx={{
         alignSelf: 'center',
-        width: 'min(358px, 100%)',
+        width: `min(${toRem(358)}, 100%)`,
         my: 1,
         overflowWrap: 'anywhere',
         borderRadius: `${radii.card}px`,
@@ -89,7 +84,7 @@ export function OfferCard({ offer, venue }: Readonly<OfferCardProps>): ReactElem
           </Stack>
           <VenueThumbnail venue={venue ?? { category: 'shop' }} size={68} />
         </Stack>
-        <Typography variant="body2" color="textSecondary" sx={termsStyle}>
+        <Typography variant="body2" color="textSecondary" sx={twoLineStyle}>
           {offer.terms || 'The first two lines of the terms show here.'}
         </Typography>
       </Stack>

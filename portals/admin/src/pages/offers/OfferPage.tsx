@@ -1,4 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
+import { useLocation } from 'react-router';
 import { useCity } from '../../api/city';
 import { FormTextField } from '../../components/FormTextField';
 import { Section } from '../../components/Section';
@@ -7,17 +8,20 @@ import { RecordEditorPage } from '../../editing/RecordEditorPage';
 import { DateTimeFields } from './DateTimeFields';
 import { createOfferEditor } from './offerEditor';
 import { OfferPreview } from './OfferPreview';
+import { OfferTitleField } from './OfferTitleField';
 import { OfferVenueField } from './OfferVenueField';
 
 export function OfferPage(): ReactElement {
   const { name: cityName, timeZone } = useCity();
-  const definition = useMemo(() => createOfferEditor(timeZone), [timeZone]);
+  // A venue's page links here with its id.
+  const venueId: string = useLocation().state?.venueId ?? '';
+  const definition = useMemo(() => createOfferEditor(timeZone, venueId), [timeZone, venueId]);
   return (
     <RecordEditorPage definition={definition}>
       <EditorColumns isAsideSticky aside={<OfferPreview />}>
         <Section title="Details">
           <OfferVenueField />
-          <FormTextField name="title" label="Title" placeholder="What people get" />
+          <OfferTitleField />
           <FormTextField
             name="terms"
             label="Terms"

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { formatStreetAddress } from '@rambla/core';
 import { useVenueRecord } from '../../api/records';
 import { VenuePicker } from '../../components/VenuePicker';
+import { formatVenueLocation } from '../venues/venueLabels';
 import type { OfferValues } from './offerEditor';
 
 export function OfferVenueField(): ReactElement {
@@ -19,9 +19,7 @@ export function OfferVenueField(): ReactElement {
       onChange={(venue) => field.onChange(venue?.id ?? '')}
       inputRef={field.ref}
       error={Boolean(errorMessage)}
-      helperText={
-        errorMessage ?? (record && `${formatStreetAddress(record.data)} · ${record.data.district}`)
-      }
+      helperText={errorMessage ?? (record && formatVenueLocation(record.data))}
     />
   );
 }

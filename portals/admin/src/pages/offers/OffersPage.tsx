@@ -9,7 +9,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useCity } from '../../api/city';
 import { RecordListPage, type StatusFilter } from '../../editing/RecordListPage';
 import { useNow } from '../../hooks/useNow';
-import { createOfferColumns } from './offerColumns';
+import { createOfferTable } from './createOfferTable';
 
 function createStatusFilters(now: Date): Record<string, StatusFilter<OfferListItem>> {
   const createFilter = (label: string, state: OfferState): StatusFilter<OfferListItem> => ({
@@ -29,14 +29,14 @@ function createStatusFilters(now: Date): Record<string, StatusFilter<OfferListIt
 export function OffersPage(): ReactElement {
   const now = useNow();
   const { timeZone } = useCity();
-  const columns = useMemo(() => createOfferColumns(now, timeZone), [now, timeZone]);
+  const table = useMemo(() => createOfferTable(now, timeZone), [now, timeZone]);
   return (
     <RecordListPage
       kind="offers"
       title="Offers"
       subtitle="Deals and discounts, shown nearest first in the app."
       addLabel="Add offer"
-      columns={columns}
+      table={table}
       statusFilters={createStatusFilters(now)}
       getSearchText={({ data, venueName = '' }) => `${data.title} ${venueName}`}
       emptyState={{

@@ -1,4 +1,5 @@
 import { toCityTime } from '@rambla/core';
+import { format, parseISO } from 'date-fns';
 import { fromZonedTime } from 'date-fns-tz';
 import { parseTime } from '../../components/parseTime';
 
@@ -37,4 +38,9 @@ export function toCityDateTime(
   if (time !== '00:00') return { date, time };
   const lastMinute = new Date(instantMs - 60_000);
   return { date: boundary === 'end' ? toCityTime(lastMinute, timeZone).date : date, time: '' };
+}
+
+/** For example "31 Jan 2027" or "31 Jan 2027, 18:30". */
+export function formatCityDateTime({ date, time }: CityDateTime): string {
+  return [date && format(parseISO(date), 'd MMM yyyy'), time].filter(Boolean).join(', ');
 }

@@ -1,7 +1,7 @@
 import { createOfferInputSchema, toCityTime, type Offer } from '@rambla/core';
 import type { EditorDefinition } from '../../editing/editor.types';
 import { createFieldUnit } from '../../editing/mergeUnits';
-import { toCityDateTime, toInstant, type CityDateTime } from './offerDates';
+import { formatCityDateTime, toCityDateTime, toInstant, type CityDateTime } from './offerDates';
 
 export interface OfferValues {
   venueId: string;
@@ -19,18 +19,17 @@ export function toOfferData(values: OfferValues, timeZone: string): Omit<Offer, 
   };
 }
 
-function describeDateTime({ date, time }: CityDateTime): string {
-  return `${date} ${time}`.trim();
-}
-
-export function createOfferEditor(timeZone: string): EditorDefinition<'offers', OfferValues> {
+export function createOfferEditor(
+  timeZone: string,
+  initialVenueId: string,
+): EditorDefinition<'offers', OfferValues> {
   return {
     kind: 'offers',
     noun: 'offer',
     hasDrafts: true,
     deletionNotice: 'It disappears from the app.',
     emptyValues: {
-      venueId: '',
+      venueId: initialVenueId,
       title: '',
       terms: '',
       startsAt: { date: toCityTime(new Date(), timeZone).date, time: '' },
@@ -55,8 +54,8 @@ export function createOfferEditor(timeZone: string): EditorDefinition<'offers', 
       ),
       createFieldUnit('Title', ['title']),
       createFieldUnit('Terms', ['terms']),
-      createFieldUnit('First day', ['startsAt'], ({ startsAt }) => describeDateTime(startsAt)),
-      createFieldUnit('Last day', ['endsAt'], ({ endsAt }) => describeDateTime(endsAt)),
+      createFieldUnit('First day', ['startsAt'], ({ startsAt }) => formatCityDateTime(startsAt)),
+      createFieldUnit('Last day', ['endsAt'], ({ endsAt }) => formatCityDateTime(endsAt)),
     ],
   };
 }

@@ -5,6 +5,7 @@ import { radii } from '@rambla/tokens';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import { getTonalFill } from '../../theme/palette';
+import { toRem } from '../../theme/units';
 
 export interface FigureCardProps {
   path: string;
@@ -34,7 +35,14 @@ export function FigureCard(props: Readonly<FigureCardProps>): ReactElement {
   return (
     <ButtonBase component={Link} to={path} sx={cardStyle}>
       <Stack direction="row" sx={{ alignItems: 'center', gap: 1.5 }}>
-        <Avatar sx={{ width: 44, height: 44, color: `${tone}.main`, bgcolor: getTonalFill(tone) }}>
+        <Avatar
+          sx={{
+            width: toRem(44),
+            height: toRem(44),
+            color: `${tone}.main`,
+            bgcolor: getTonalFill(tone),
+          }}
+        >
           <Icon />
         </Avatar>
         <Stack sx={{ flex: 1, minWidth: 0 }}>
@@ -52,7 +60,12 @@ export function FigureCard(props: Readonly<FigureCardProps>): ReactElement {
           aria-hidden
           variant="determinate"
           value={completedPercentage}
-          sx={{ height: 6, borderRadius: `${radii.pill}px`, bgcolor: 'background.soft' }}
+          sx={{
+            height: toRem(6),
+            mt: 'auto',
+            borderRadius: `${radii.pill}px`,
+            bgcolor: 'background.soft',
+          }}
         />
       )}
       {note && (

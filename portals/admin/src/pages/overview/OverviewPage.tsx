@@ -10,13 +10,15 @@ import { EmptyState } from '../../components/EmptyState';
 import { PageHeader } from '../../components/PageHeader';
 import { QueryGate } from '../../components/QueryGate';
 import { Section } from '../../components/Section';
+import { toRem } from '../../theme/units';
 import { FigureCard, type FigureCardProps } from './FigureCard';
 import { getPublishedFigures, getUrgentFigures, getVenueGapFigures } from './overviewFigures';
 
 const gridStyle = {
-  display: 'grid',
-  gridTemplateColumns: 'repeat(auto-fit, minmax(min(200px, 100%), 1fr))',
+  display: 'flex',
+  flexWrap: 'wrap',
   gap: 1.5,
+  '& > *': { flex: `1 1 ${toRem(200)}` },
 };
 
 function FigureGrid({ figures }: Readonly<{ figures: FigureCardProps[] }>): ReactElement {

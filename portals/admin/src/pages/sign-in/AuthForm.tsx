@@ -1,6 +1,7 @@
 import { Alert, Button, Stack } from '@mui/material';
 import { sizes } from '@rambla/tokens';
 import type { ReactElement, ReactNode, SyntheticEvent } from 'react';
+import { toRem } from '../../theme/units';
 
 interface AuthFormProps {
   submitLabel: string;
@@ -17,7 +18,7 @@ export function AuthForm(props: Readonly<AuthFormProps>): ReactElement {
       component="form"
       noValidate
       onSubmit={onSubmit}
-      sx={{ gap: 2, '& .MuiInputBase-root, & [type=submit]': { minHeight: sizes.control } }}
+      sx={{ gap: 2, '& .MuiInputBase-root, & [type=submit]': { minHeight: toRem(sizes.control) } }}
     >
       {children}
       {error && <Alert severity="error">{error.message}</Alert>}

@@ -2,6 +2,7 @@ import { Box, Stack, Typography } from '@mui/material';
 import { radii, sizes } from '@rambla/tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { Brand } from '../../components/Brand';
+import { toRem } from '../../theme/units';
 import { PromenadeArtwork } from './PromenadeArtwork';
 
 interface AuthLayoutProps {
@@ -30,7 +31,9 @@ export function AuthLayout({
         }}
       >
         <Brand />
-        <Stack sx={{ width: '100%', maxWidth: sizes.formColumn, m: 'auto', pt: 4, pb: 8, gap: 3 }}>
+        <Stack
+          sx={{ width: '100%', maxWidth: toRem(sizes.formColumn), m: 'auto', pt: 4, pb: 8, gap: 3 }}
+        >
           <div>
             <Typography variant="h1">{title}</Typography>
             <Typography color="textSecondary" sx={{ mt: 1, overflowWrap: 'anywhere' }}>
@@ -59,7 +62,7 @@ export function AuthLayout({
           <Typography
             variant="h3"
             component="p"
-            sx={{ mt: 1.5, maxWidth: 400, fontWeight: 'regular' }}
+            sx={{ mt: 1.5, maxWidth: toRem(400), fontWeight: 'regular' }}
           >
             Keep its venues, offers, trails and hunts up to date, for everyone out walking.
           </Typography>

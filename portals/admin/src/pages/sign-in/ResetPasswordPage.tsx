@@ -8,6 +8,7 @@ import { useForm } from 'react-hook-form';
 import { Link as RouterLink, useLocation } from 'react-router';
 import { requestPasswordReset } from '../../api/editors';
 import { FormTextField } from '../../components/FormTextField';
+import { toRem } from '../../theme/units';
 import { AuthForm } from './AuthForm';
 import { AuthLayout } from './AuthLayout';
 
@@ -31,7 +32,7 @@ export function ResetPasswordPage(): ReactElement {
         title="Check your e-mail"
         description={`If ${request.variables.email} is an editor’s address, a link to choose a new password is on its way.`}
       >
-        <Button variant="outlined" onClick={request.reset} sx={{ minHeight: sizes.control }}>
+        <Button variant="outlined" onClick={request.reset} sx={{ minHeight: toRem(sizes.control) }}>
           It didn’t arrive
         </Button>
         {signInLink}

@@ -5,6 +5,7 @@ import { Link as RouterLink, useLocation, useNavigate } from 'react-router';
 import { hasStatus } from '../../api/ApiError';
 import { usePasswordLink } from '../../api/editors';
 import { QueryGate } from '../../components/QueryGate';
+import { toRem } from '../../theme/units';
 import { AuthLayout } from './AuthLayout';
 import { SetPasswordForm } from './SetPasswordForm';
 
@@ -24,7 +25,7 @@ export function SetPasswordPage(): ReactElement {
           component={RouterLink}
           to="/sign-in"
           variant="contained"
-          sx={{ minHeight: sizes.control }}
+          sx={{ minHeight: toRem(sizes.control) }}
         >
           Go to sign-in
         </Button>

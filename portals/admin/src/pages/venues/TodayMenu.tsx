@@ -1,3 +1,4 @@
+import CheckIcon from '@mui/icons-material/CheckRounded';
 import ExpandIcon from '@mui/icons-material/ExpandMoreRounded';
 import { ButtonBase, Menu, MenuItem } from '@mui/material';
 import type { CityTime } from '@rambla/core';
@@ -44,7 +45,7 @@ export const TodayMenu = memo(function TodayMenu({
         aria-haspopup="menu"
         aria-label={`${label}: change today’s status of ${venue.name}`}
         onClick={({ currentTarget }) => setAnchor(currentTarget)}
-        sx={{ py: 1, borderRadius: 1, font: 'inherit', '& *': { cursor: 'inherit' } }}
+        sx={{ py: 0.5, borderRadius: 1, font: 'inherit', '& *': { cursor: 'inherit' } }}
       >
         <StatusChip label={label} tone={tone} />
         <ExpandIcon fontSize="small" color="action" />
@@ -60,6 +61,12 @@ export const TodayMenu = memo(function TodayMenu({
                 mutate(override);
               }}
             >
+              <CheckIcon
+                fontSize="small"
+                color="primary"
+                titleAccess="Current:"
+                sx={{ mr: 1, visibility: override === activeOverride ? 'visible' : 'hidden' }}
+              />
               {OVERRIDE_LABELS[override]}
             </MenuItem>
           ))}

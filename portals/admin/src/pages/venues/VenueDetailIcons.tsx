@@ -5,6 +5,7 @@ import ClockIcon from '@mui/icons-material/ScheduleRounded';
 import { styled } from '@mui/material';
 import { isVenueDetailMissing, VENUE_DETAILS, type Venue, type VenueDetail } from '@rambla/core';
 import { memo, type ReactElement } from 'react';
+import { toRem } from '../../theme/units';
 
 const DETAILS: Record<VenueDetail, { label: string; Icon: SvgIconComponent }> = {
   hours: { label: 'opening hours', Icon: ClockIcon },
@@ -17,7 +18,7 @@ const IconRow = styled('div')(({ theme: { vars } }) => ({
   alignItems: 'center',
   gap: 4,
   height: '100%',
-  '& svg': { width: 28, height: 28, padding: 5, borderRadius: '50%' },
+  '& svg': { width: toRem(28), height: toRem(28), padding: toRem(5), borderRadius: '50%' },
   '& .is-present': { color: vars.palette.primary.main, background: vars.palette.action.selected },
   '& .is-missing': { color: vars.palette.outline, opacity: 0.55 },
 }));

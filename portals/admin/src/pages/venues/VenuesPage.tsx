@@ -2,17 +2,17 @@ import StorefrontIcon from '@mui/icons-material/StorefrontOutlined';
 import { Button } from '@mui/material';
 import { useGridApiRef } from '@mui/x-data-grid';
 import { venueQuerySchema, VENUE_PAGE_SIZE, type VenuePage } from '@rambla/core';
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { Link } from 'react-router';
-import { useVenuePage } from '../../api/records';
-import { DataTable } from '../../components/DataTable';
+import { useVenuePage, type RecordOf } from '../../api/records';
+import { DataTable } from '../../components/table/DataTable';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { PageHeader } from '../../components/PageHeader';
-import { AddButton, NoMatchesState, useRowClickHandler } from '../../editing/listParts';
+import { AddButton, NoMatchesState, useRecordOpener } from '../../editing/listParts';
 import { useCityTime } from '../../hooks/useCityTime';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
-import { createVenueColumns } from './venueColumns';
+import { createVenueColumns, renderCompactVenue } from './venueColumns';
 import { VenueFilters } from './VenueFilters';
 
 const EMPTY_PAGE: VenuePage = { records: [], matchCount: 0, totalCount: 0, districts: [] };
@@ -45,7 +45,11 @@ export function VenuesPage(): ReactElement {
   const venuePage = data ?? EMPTY_PAGE;
   const cityTime = useCityTime();
   const columns = useMemo(() => createVenueColumns(cityTime), [cityTime]);
-  const handleRowClick = useRowClickHandler('venues');
+  const renderCompactRow = useCallback(
+    (record: RecordOf<'venues'>) => renderCompactVenue(record, cityTime),
+    [cityTime],
+  );
+  const openRecord = useRecordOpener('venues');
   // The grid returns to its first page when it gets a new sort model.
   const sortModel = useMemo(
     () => (sort ? [{ field: sort, sort: direction }] : []),
@@ -59,11 +63,6 @@ export function VenuesPage(): ReactElement {
     gridRef.current?.scroll({ top: 0 });
   }
 
-  function renderEmptyState(): ReactElement {
-    if (error) return <ErrorState error={error} onRetry={() => refetch()} />;
-    return venuePage.totalCount === 0 ? <NoVenuesState /> : <NoMatchesState kind="venues" />;
-  }
-
   return (
     <>
       <PageHeader
@@ -71,29 +70,40 @@ export function VenuesPage(): ReactElement {
         subtitle={<span role="status">{data ? describeCount(data) : '\u00a0'}</span>}
         actions={<AddButton kind="venues" label="Add venue" />}
       />
-      <DataTable
-        label="Venues"
-        apiRef={gridRef}
-        toolbar={
-          <VenueFilters query={query} districts={venuePage.districts} onChange={changeFilters} />
-        }
-        emptyState={renderEmptyState()}
-        columns={columns}
-        rows={venuePage.records}
-        rowCount={isPending ? page * VENUE_PAGE_SIZE : venuePage.matchCount}
-        loading={isPending}
-        paginationMode="server"
-        paginationModel={{ page: page - 1, pageSize: VENUE_PAGE_SIZE }}
-        onPaginationModelChange={(model) =>
-          updateFilters({ page: model.page > 0 ? `${model.page + 1}` : undefined })
-        }
-        sortingMode="server"
-        sortModel={sortModel}
-        onSortModelChange={([item]) =>
-          changeFilters({ sort: item?.field, direction: item?.sort ?? undefined })
-        }
-        onRowClick={handleRowClick}
-      />
+      {data?.totalCount === 0 ? (
+        <NoVenuesState />
+      ) : (
+        <DataTable
+          label="Venues"
+          apiRef={gridRef}
+          toolbar={
+            <VenueFilters query={query} districts={venuePage.districts} onChange={changeFilters} />
+          }
+          emptyState={
+            error ? (
+              <ErrorState error={error} onRetry={() => refetch()} />
+            ) : (
+              <NoMatchesState kind="venues" />
+            )
+          }
+          columns={columns}
+          renderCompactRow={renderCompactRow}
+          rows={venuePage.records}
+          rowCount={isPending ? page * VENUE_PAGE_SIZE : venuePage.matchCount}
+          loading={isPending}
+          paginationMode="server"
+          paginationModel={{ page: page - 1, pageSize: VENUE_PAGE_SIZE }}
+          onPaginationModelChange={(model) =>
+            updateFilters({ page: model.page > 0 ? `${model.page + 1}` : undefined })
+          }
+          sortingMode="server"
+          sortModel={sortModel}
+          onSortModelChange={([item]) =>
+            changeFilters({ sort: item?.field, direction: item?.sort ?? undefined })
+          }
+          onRowOpen={openRecord}
+        />
+      )}
     </>
   );
 }

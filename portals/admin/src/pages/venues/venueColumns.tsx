@@ -2,11 +2,12 @@ import type { GridColDef } from '@mui/x-data-grid';
 import { formatStreetAddress, getVenueTypeLabel, type CityTime } from '@rambla/core';
 import { memo, type ReactElement } from 'react';
 import { getRecordPath, type RecordOf } from '../../api/records';
-import { TextCell } from '../../components/TextCell';
+import { TextCell } from '../../components/table/TextCell';
 import { VenueThumbnail } from '../../components/VenueThumbnail';
 import { createLastChangeColumn } from '../../editing/listParts';
 import { TodayMenu } from './TodayMenu';
 import { VenueDetailIcons } from './VenueDetailIcons';
+import { formatVenueLocation } from './venueLabels';
 
 const NameCell = memo(function NameCell({
   record: { id, data },
@@ -20,6 +21,20 @@ const NameCell = memo(function NameCell({
     />
   );
 });
+
+export function renderCompactVenue(record: RecordOf<'venues'>, cityTime: CityTime): ReactElement {
+  const { id, data } = record;
+  return (
+    <TextCell
+      text={data.name}
+      detail={formatVenueLocation(data)}
+      path={getRecordPath('venues', id)}
+      leading={<VenueThumbnail venue={data} />}
+    >
+      <TodayMenu record={record} cityTime={cityTime} />
+    </TextCell>
+  );
+}
 
 /** The grid renders every cell again for each change of the query, so the cells are memoised. */
 export function createVenueColumns(cityTime: CityTime): GridColDef<RecordOf<'venues'>>[] {

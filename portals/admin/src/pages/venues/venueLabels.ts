@@ -1,3 +1,5 @@
+import { formatStreetAddress, type Venue } from '@rambla/core';
+
 export const DAY_NAMES = [
   'Sunday',
   'Monday',
@@ -14,3 +16,7 @@ export const OVERRIDE_LABELS = {
   openToday: 'Open today',
 } as const;
 export type StatusOverride = keyof typeof OVERRIDE_LABELS;
+
+export function formatVenueLocation(venue: Venue): string {
+  return `${formatStreetAddress(venue)} · ${venue.district}`;
+}

@@ -51,7 +51,7 @@ export function CopyHoursButton({ day, onCopy }: Readonly<CopyHoursButtonProps>)
         >
           <Stack sx={{ p: 2 }}>
             <Typography variant="subtitle1">{title}</Typography>
-            <Stack direction="row" sx={{ gap: 1, my: 1 }}>
+            <Stack direction="row" sx={{ flexWrap: 'wrap', gap: 1, my: 1 }}>
               {Object.entries(PRESETS).map(([label, presetDays]) => (
                 <Button
                   key={label}
@@ -70,11 +70,20 @@ export function CopyHoursButton({ day, onCopy }: Readonly<CopyHoursButtonProps>)
                 control={<Checkbox size="small" />}
                 checked={days.includes(otherDay)}
                 onChange={(_, isChecked) =>
-                  setDays(isChecked ? [...days, otherDay] : days.filter((d) => d !== otherDay))
+                  setDays(
+                    isChecked
+                      ? [...days, otherDay]
+                      : days.filter((chosenDay) => chosenDay !== otherDay),
+                  )
                 }
               />
             ))}
-            <Button variant="contained" onClick={copyHours} sx={{ mt: 1 }}>
+            <Button
+              variant="contained"
+              disabled={days.length === 0}
+              onClick={copyHours}
+              sx={{ mt: 1 }}
+            >
               Copy
             </Button>
           </Stack>

@@ -73,7 +73,7 @@ export function DetailsSection(): ReactElement {
           name="websiteUrl"
           label="Website (optional)"
           type="url"
-          placeholder="https://"
+          placeholder="example.com"
         />
       </FieldRow>
     </Section>

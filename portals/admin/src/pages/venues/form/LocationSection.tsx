@@ -1,15 +1,17 @@
 import { InputAdornment } from '@mui/material';
 import { isWithinBounds, type Coordinates } from '@rambla/core';
-import type { ReactElement } from 'react';
+import type { ClipboardEvent, ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useCity } from '../../../api/city';
 import { FieldRow } from '../../../components/FieldRow';
 import { FormTextField } from '../../../components/FormTextField';
 import { Section } from '../../../components/Section';
 import { CityMap } from '../../../map/CityMap';
+import { roundCoordinates } from '../../../map/latLng';
 import { MapPin } from '../../../map/MapPin';
+import { toRem } from '../../../theme/units';
 import { DistrictField } from './DistrictField';
-import { parsePosition, type VenueValues } from './venueEditor';
+import { parseCoordinatePair, parsePosition, type VenueValues } from './venueEditor';
 
 export function LocationSection(): ReactElement {
   const { control, setValue, trigger } = useFormContext<VenueValues>();
@@ -23,12 +25,19 @@ export function LocationSection(): ReactElement {
     void trigger(['lat', 'lng']);
   }
 
+  function handlePaste(event: ClipboardEvent): void {
+    const position = parseCoordinatePair(event.clipboardData.getData('text'));
+    if (!position) return;
+    event.preventDefault();
+    movePin(roundCoordinates(position));
+  }
+
   return (
     <Section title="Location">
       <CityMap
         label="Map of the venue"
         hint={pin ? 'Click or drag to move the pin' : 'Click the entrance to place the pin'}
-        height={280}
+        height={`min(${toRem(280)}, 50dvh)`}
         initialPoints={pin ? [pin] : []}
         focusPoint={pin}
         onPick={movePin}
@@ -37,16 +46,17 @@ export function LocationSection(): ReactElement {
       </CityMap>
       <FieldRow template="2fr 1fr">
         <FormTextField control={control} name="street" label="Street" />
-        <FormTextField control={control} name="buildingNumber" label="Number" />
+        <FormTextField control={control} name="buildingNumber" label="Number (optional)" />
         <DistrictField />
-        <FormTextField control={control} name="postcode" label="Postcode" />
+        <FormTextField control={control} name="postcode" label="Postcode (optional)" />
       </FieldRow>
       <FieldRow>
-        <FormTextField control={control} name="lat" label="Latitude" />
+        <FormTextField control={control} name="lat" label="Latitude" onPaste={handlePaste} />
         <FormTextField
           control={control}
           name="lng"
           label="Longitude"
+          onPaste={handlePaste}
           onBlur={() => trigger('lat')}
         />
       </FieldRow>

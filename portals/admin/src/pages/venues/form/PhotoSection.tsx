@@ -6,12 +6,13 @@ import { useRef, type ChangeEvent, type DragEvent, type ReactElement } from 'rea
 import { useFormContext, useWatch } from 'react-hook-form';
 import { usePhotoUpload } from '../../../api/photos';
 import { Section } from '../../../components/Section';
+import { toRem } from '../../../theme/units';
 import { getVenueArtworkUrl } from '../../../theme/venueArtwork';
 import type { VenueValues } from './venueEditor';
 
 const previewStyle = {
   width: '100%',
-  height: 190,
+  height: toRem(190),
   borderRadius: `${radii.tile}px`,
   bgcolor: 'background.soft',
 };

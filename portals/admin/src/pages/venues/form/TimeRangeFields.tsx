@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { parseTime } from '../../../components/parseTime';
 import { StatusChip } from '../../../components/StatusChip';
 import { TimeField } from '../../../components/TimeField';
+import { toRem } from '../../../theme/units';
 import { ALL_DAY_RANGE, isOvernight, type TimeRange } from './weeklyHoursEdits';
 
 interface TimeRangeFieldsProps {
@@ -13,7 +14,7 @@ interface TimeRangeFieldsProps {
   onRemove: () => void;
 }
 
-const inputStyle = { width: 84, '& input': { px: 1, textAlign: 'center' } };
+const inputStyle = { width: toRem(84), '& input': { px: 1, textAlign: 'center' } };
 
 export function TimeRangeFields(props: Readonly<TimeRangeFieldsProps>): ReactElement {
   const { range, isInvalid, onChange, onRemove } = props;
@@ -38,7 +39,7 @@ export function TimeRangeFields(props: Readonly<TimeRangeFieldsProps>): ReactEle
   return (
     <Stack
       direction="row"
-      sx={{ alignItems: 'center', flexWrap: 'wrap', gap: 0.75, minHeight: 40 }}
+      sx={{ alignItems: 'center', flexWrap: 'wrap', gap: 0.75, minHeight: toRem(40) }}
     >
       {isAllDay && !hasFocus ? (
         <StatusChip label="Open 24 hours" tone="success" />

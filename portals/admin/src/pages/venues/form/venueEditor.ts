@@ -42,6 +42,17 @@ export function parsePosition({ lat, lng }: Pick<VenueValues, 'lat' | 'lng'>): C
   return { lat: parseDegrees(lat), lng: parseDegrees(lng) };
 }
 
+/** Reads "-34.9068, -56.2012", as map websites copy a position. */
+export function parseCoordinatePair(text: string): Coordinates | undefined {
+  const [, lat, lng] = /^\s*(-?\d+\.\d+)[,;\s]+(-?\d+\.\d+)\s*$/.exec(text) ?? [];
+  return lat && lng ? parsePosition({ lat, lng }) : undefined;
+}
+
+/** Prefixes `https://` to text that starts with a host name. */
+function completeWebUrl(text: string): string {
+  return /^[\p{L}\d-]+(\.[\p{L}\d-]+)+([/?#]|$)/u.test(text) ? `https://${text}` : text;
+}
+
 function toOptionalText(text: string): string | undefined {
   return text.trim() || undefined;
 }
@@ -60,7 +71,7 @@ function toData(values: VenueValues): object {
     buildingNumber: toOptionalText(values.buildingNumber),
     threeWordAddress: toOptionalText(threeWords),
     phone: toOptionalText(values.phone),
-    websiteUrl: toOptionalText(values.websiteUrl),
+    websiteUrl: toOptionalText(completeWebUrl(values.websiteUrl.trim())),
     photoUrl: toOptionalText(values.photoUrl),
     statusOverride: values.statusOverride === 'none' ? undefined : values.statusOverride,
     statusOverrideDate: toOptionalText(values.statusOverrideDate),

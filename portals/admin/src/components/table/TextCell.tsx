@@ -8,6 +8,8 @@ interface TextCellProps {
   /** Makes `text` a link to the page that a click on its row opens. */
   path?: string;
   leading?: ReactNode;
+  /** A third line, for a compact row. */
+  children?: ReactNode;
 }
 
 // Cells mount while the table scrolls, so they use one static style instead of `sx`.
@@ -20,6 +22,7 @@ const CellRoot = styled('div')(({ theme }) => ({
   '& > div:last-of-type': { minWidth: 0 },
   '& p': { margin: 0, overflow: 'hidden', textOverflow: 'ellipsis' },
   '& p + p': { color: theme.vars.palette.text.secondary },
+  '& footer': { marginTop: theme.spacing(0.5) },
   '& a': {
     ...theme.typography.subtitle1,
     color: 'inherit',
@@ -34,13 +37,14 @@ function handleLinkClick(event: MouseEvent): void {
   else event.preventDefault();
 }
 
-/** A table cell of two lines. */
-export function TextCell({ text, detail, path, leading }: Readonly<TextCellProps>): ReactElement {
+/** Two lines, each cut to the cell's width. */
+export function TextCell(props: Readonly<TextCellProps>): ReactElement {
+  const { text, detail, path, leading, children } = props;
   return (
     <CellRoot>
       {leading}
       <div>
-        <p>
+        <p title={text}>
           {path ? (
             <Link to={path} onClick={handleLinkClick}>
               {text}
@@ -49,7 +53,8 @@ export function TextCell({ text, detail, path, leading }: Readonly<TextCellProps
             text
           )}
         </p>
-        <p>{detail}</p>
+        <p title={detail}>{detail}</p>
+        {children && <footer>{children}</footer>}
       </div>
     </CellRoot>
   );
