@@ -28,7 +28,7 @@ export function createPalette(tokens: Tokens): PaletteOptions {
     text: { primary: tokens.text, secondary: tokens.muted },
     action: {
       active: tokens.muted,
-      disabled: tokens.outline,
+      disabled: applyOpacity(tokens.muted, 0.45),
       disabledBackground: tokens.soft,
       hover: applyOpacity(tokens.accent, 0.05),
       selected: getTonalColor(tokens.accent),
