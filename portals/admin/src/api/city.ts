@@ -1,17 +1,15 @@
 import type { CityInfo } from '@rambla/core';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryOptions } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
 import { requestJson } from './client';
 
 export const CityContext = createContext<CityInfo | undefined>(undefined);
 
-export function useCityQuery(): UseQueryResult<CityInfo> {
-  return useQuery({
-    queryKey: ['city'],
-    queryFn: () => requestJson<CityInfo>('/city'),
-    staleTime: 'static',
-  });
-}
+export const cityQuery = queryOptions({
+  queryKey: ['city'],
+  queryFn: () => requestJson<CityInfo>('/city'),
+  staleTime: 'static',
+});
 
 export function useCity(): CityInfo {
   const city = useContext(CityContext);

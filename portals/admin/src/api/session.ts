@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { hasStatus } from './ApiError';
 import { requestJson } from './client';
 import { queryClient } from './queryClient';
@@ -13,9 +13,11 @@ async function fetchSession(): Promise<Session | null> {
   }
 }
 
+export const sessionQuery = queryOptions({ queryKey: SESSION_QUERY_KEY, queryFn: fetchSession });
+
 /** Refetched on window focus, which picks up the CSRF token of a sign-in in another tab. */
 export function useSession(): UseQueryResult<Session | null> {
-  return useQuery({ queryKey: SESSION_QUERY_KEY, queryFn: fetchSession, refetchOnMount: false });
+  return useQuery({ ...sessionQuery, refetchOnMount: false });
 }
 
 export async function signIn(credentials: { email: string; password: string }): Promise<void> {

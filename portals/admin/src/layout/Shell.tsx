@@ -1,9 +1,10 @@
 import MenuIcon from '@mui/icons-material/MenuRounded';
 import { Box, Button, Drawer, IconButton, Stack } from '@mui/material';
 import { radii } from '@rambla/tokens';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Outlet, useLocation } from 'react-router';
-import { CityContext, useCityQuery } from '../api/city';
+import { CityContext, cityQuery } from '../api/city';
 import { Brand } from '../components/Brand';
 import { QueryGate } from '../components/QueryGate';
 import { Sidebar } from './Sidebar';
@@ -25,7 +26,7 @@ export function Shell(): ReactElement {
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
   const mainRef = useRef<HTMLElement>(null);
   const { pathname } = useLocation();
-  const cityQuery = useCityQuery();
+  const cityResult = useQuery(cityQuery);
   const closeDrawer = (): void => setIsDrawerOpen(false);
 
   useEffect(() => {
@@ -72,7 +73,7 @@ export function Shell(): ReactElement {
       <Box sx={panelStyle}>
         <Box component="main" id="main" ref={mainRef} tabIndex={-1} sx={mainStyle}>
           <Stack spacing={3} useFlexGap sx={{ minHeight: '100%', p: { xs: 2, md: 4 } }}>
-            <QueryGate query={cityQuery}>
+            <QueryGate query={cityResult}>
               {(city) => (
                 <CityContext value={city}>
                   <Outlet />
