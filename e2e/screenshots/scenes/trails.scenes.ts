@@ -84,7 +84,8 @@ export const scenes: Scene[] = [
     name: 'trails-progress-offline',
     async prepare(context) {
       const { page, phone } = context;
-      await phone.launch({ path: `trails/${artTrail.id}` });
+      // The default position is at a stop of the second trail, and would check in there.
+      await phone.launch({ path: `trails/${artTrail.id}`, settings: { position: null } });
       await markStops(context, artTrail, artTrail.stops.length);
       await phone.restart(`trails/${cityTrails[1]!.id}`);
       await markStops(context, cityTrails[1]!, 2);

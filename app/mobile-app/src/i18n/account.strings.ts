@@ -173,8 +173,8 @@ export const aboutStrings = {
   privacyPolicy: 'Privacy policy',
   credits: 'Credits',
   openStreetMap: {
-    title: '© OpenStreetMap contributors',
-    subtitle: 'Map, places and routes\nOpen Database Licence (ODbL)',
+    title: 'Map, places and routes',
+    subtitle: '© OpenStreetMap contributors\nOpen Database Licence (ODbL)',
   },
   fluentEmoji: { title: 'Fluent Emoji artwork', subtitle: '© Microsoft\nMIT Licence' },
   quicksand: {

@@ -44,7 +44,7 @@ export const locationStrings = {
     precise: 'Precise location',
     on: 'On',
     off: 'Off',
-    privacyHeading: 'How Rambla uses it',
+    privacyHeading: 'How we use it',
     deviceTitle: 'It stays on your phone',
     deviceMessage: 'Distances, routes and check-ins are all worked out on this device.',
     foregroundTitle: 'Only while you’re looking',

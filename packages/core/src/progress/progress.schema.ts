@@ -18,7 +18,7 @@ const attemptSchema = z.object({
 });
 export type Attempt = z.infer<typeof attemptSchema>;
 
-export const trailProgressSchema = attemptSchema.extend({
+const trailProgressSchema = attemptSchema.extend({
   trailId: idSchema,
   /** Copied at the start, like `title`. */
   theme: trailSchema.shape.theme.optional(),
@@ -32,7 +32,7 @@ export const trailProgressSchema = attemptSchema.extend({
 });
 export type TrailProgress = z.infer<typeof trailProgressSchema>;
 
-export const huntProgressSchema = attemptSchema.extend({
+const huntProgressSchema = attemptSchema.extend({
   huntId: idSchema,
   solvedStepIds: idListSchema,
   hintedStepIds: idListSchema,

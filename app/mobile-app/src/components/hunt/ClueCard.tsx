@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { HuntStep, HuntSummary } from '@rambla/core';
 import { useStampColors } from '@/components/passport/stampStyle';
 import { Card, Icon, Reveal, Text, XStack } from '@/components/ui';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { huntsStrings as strings } from '@/i18n/hunts.strings';
 import { StepIndicator } from './StepIndicator';
 
@@ -19,6 +20,7 @@ export function ClueCard({
   hasJustSolved,
   onHintLayout,
 }: Readonly<ClueCardProps>): ReactElement {
+  const isCompact = useIsCompactLayout();
   const { tint } = useStampColors('hunt');
   return (
     <Card gap="$md" aria-live="polite" testID="clue-card">
@@ -48,7 +50,7 @@ export function ClueCard({
             borderRadius="$tile"
             style={{ backgroundColor: tint }}
           >
-            <Icon name="lightbulb" color="reward" />
+            {!isCompact && <Icon name="lightbulb" color="reward" />}
             <Text>{step.hint}</Text>
           </XStack>
         </Reveal>

@@ -31,7 +31,7 @@ function OpenSheet({
   return (
     <Sheet
       isOpen
-      isBodyInset={false}
+      isBodyInset={itineraries.length === 0}
       title={strings.title}
       onClose={onClose}
       testID="add-to-itinerary-sheet"

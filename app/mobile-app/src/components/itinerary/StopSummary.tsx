@@ -25,7 +25,8 @@ export function StopSummary({
 }: Readonly<StopSummaryProps>): ReactElement {
   const isCompact = useIsCompactLayout();
   const { venue, stopNumber } = stop;
-  const labels = [itineraryStrings.getStopLabel(stopNumber, venue.name), detailLabel];
+  const address = formatStreetAddress(venue);
+  const labels = [itineraryStrings.getStopLabel(stopNumber, venue.name), address, detailLabel];
   return (
     <Touchable
       isCard
@@ -39,7 +40,7 @@ export function StopSummary({
           {isCompact ? `${stopNumber}. ${venue.name}` : venue.name}
         </Text>
         <Text variant="meta" color="muted">
-          {formatStreetAddress(venue)}
+          {address}
         </Text>
         {children}
       </YStack>

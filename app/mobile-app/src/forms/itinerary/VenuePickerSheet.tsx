@@ -115,11 +115,13 @@ export function VenuePickerSheet({
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
-          <EmptyState
-            illustration={query ? illustrations.magnifier : illustrations.pin}
-            title={query ? strings.noResultsTitle : strings.promptTitle}
-            message={query ? strings.noResultsMessage : strings.promptMessage}
-          />
+          <YStack paddingHorizontal="$lg">
+            <EmptyState
+              illustration={query ? illustrations.magnifier : illustrations.pin}
+              title={query ? strings.noResultsTitle : strings.promptTitle}
+              message={query ? strings.noResultsMessage : strings.promptMessage}
+            />
+          </YStack>
         }
       />
     </Sheet>

@@ -17,8 +17,8 @@ describe('allowBreaksInEmail', () => {
     expect(allowBreaksInEmail('visitor@example.com')).toBe('visitor@example.com');
   });
 
-  it('lets a long address wrap before its "@" and its dots', () => {
+  it('lets a long address wrap before its "@" and any dot but the last', () => {
     const parts = allowBreaksInEmail('maria.fernandez@example.com').split('\u200b');
-    expect(parts).toEqual(['maria', '.fernandez', '@example', '.com']);
+    expect(parts).toEqual(['maria', '.fernandez', '@example.com']);
   });
 });

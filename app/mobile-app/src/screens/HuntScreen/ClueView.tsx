@@ -13,7 +13,7 @@ import { Compass } from '@/components/hunt/Compass';
 import { describeLocation } from '@/components/location/describeLocation';
 import { LocationExplanation } from '@/components/location/LocationExplanation';
 import { StartAgainButton } from '@/components/passport/StartAgainButton';
-import { Banner, Button, Reveal, Screen, ScreenScrollView, YStack } from '@/components/ui';
+import { Banner, Button, Reveal, Screen, ScreenScrollView, XStack, YStack } from '@/components/ui';
 import { useServices } from '@/hooks/useAppContext';
 import type { HuntPlay } from '@/hooks/useHuntPlay';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
@@ -39,6 +39,7 @@ export function ClueView({ title, step, play, onBack }: Readonly<ClueViewProps>)
   const scrollViewRef = useRef<ScrollView>(null);
   const cardOffsetY = useRef(0);
   const { summary } = play;
+  const canStartAgain = summary.doneCount > 0;
   const { trustedFix, fix } = location;
   const position = trustedFix ?? fix;
   const target = getStepTarget(step);
@@ -100,7 +101,8 @@ export function ClueView({ title, step, play, onBack }: Readonly<ClueViewProps>)
       title={title}
       onBack={onBack}
       headerActions={
-        summary.doneCount > 0 && <StartAgainButton variant="icon" onConfirm={play.startAgain} />
+        canStartAgain &&
+        !isCompact && <StartAgainButton variant="icon" onConfirm={play.startAgain} />
       }
       footer={footer}
       testID="hunt-screen"
@@ -120,6 +122,11 @@ export function ClueView({ title, step, play, onBack }: Readonly<ClueViewProps>)
           <YStack flexGrow={1} justifyContent="center">
             {problem ? <LocationExplanation {...problem} /> : compass}
           </YStack>
+        )}
+        {canStartAgain && isCompact && (
+          <XStack>
+            <StartAgainButton variant="labelled" onConfirm={play.startAgain} />
+          </XStack>
         )}
       </ScreenScrollView>
     </Screen>

@@ -14,6 +14,7 @@ import {
 import { useServices } from '@/hooks/useAppContext';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useLocation } from '@/hooks/useLocation';
+import { preventBreaksInDetails } from '@/i18n/lineBreaks';
 import { locationStrings } from '@/i18n/location.strings';
 import type { RootScreenProps } from '@/navigation/routes.types';
 
@@ -62,7 +63,7 @@ export function LocationSettingsScreen({
           <LocationExplanation
             icon="my-location"
             title={strings.readyTitle}
-            message={strings.getReadyMessage(accuracy)}
+            message={preventBreaksInDetails(strings.getReadyMessage(accuracy))}
             action={settingsAction}
           />
         )}

@@ -36,7 +36,7 @@ describe('adding stops', () => {
 
 it("opens a stop's venue", async () => {
   await renderEditor();
-  await pressButton('Stop 2, Shop 03');
+  await pressButton(/^Stop 2, Shop 03/);
   expect(screen.getByTestId('venue-screen')).toHaveTextContent(/Shop 03/);
 });
 
