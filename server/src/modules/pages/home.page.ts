@@ -13,7 +13,6 @@ export function createHomePage(cityName: string, operator: Operator): Page {
           Rambla is the phone guide to ${cityName}. See what’s open, find offers nearby, follow
           trails and play treasure hunts.
         </p>
-        <a class="button" href="rambla://">Open the app</a>
       </section>
       ${renderContactCard(operator)}`,
   };
