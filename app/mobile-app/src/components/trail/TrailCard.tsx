@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@rambla/tokens';
 import { Stamp } from '@/components/passport/Stamp';
 import { Card, Text, Touchable, YStack } from '@/components/ui';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { TrailEntry } from '@/hooks/useProgress';
 import { trailsStrings } from '@/i18n/trails.strings';
 import { ThemeLabel } from './ThemeLabel';
@@ -15,6 +16,8 @@ interface TrailCardProps extends TrailEntry {
 }
 
 export function TrailCard({ trail, summary, onPress }: Readonly<TrailCardProps>): ReactElement {
+  // An enlarged theme label needs the space below the sketch.
+  const stampBottom = useIsCompactLayout() ? spacing.sm : -spacing.xxl;
   const facts = getTrailFacts(trail).map(({ label }) => label);
   const labels = [
     trail.title,
@@ -33,7 +36,7 @@ export function TrailCard({ trail, summary, onPress }: Readonly<TrailCardProps>)
         <View>
           <TrailSketch trail={trail} visitedStopIds={summary.visitedStopIds} />
           {summary.stampedAt && (
-            <View style={styles.stamp}>
+            <View style={[styles.stamp, { bottom: stampBottom }]}>
               <Stamp kind={trail.theme} size={84} stampedAt={summary.stampedAt} />
             </View>
           )}
@@ -55,7 +58,6 @@ const styles = StyleSheet.create({
   stamp: {
     position: 'absolute',
     right: spacing.sm,
-    bottom: -spacing.xxl,
     transform: [{ rotate: '10deg' }],
   },
 });
