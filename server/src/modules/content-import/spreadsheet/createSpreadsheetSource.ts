@@ -11,7 +11,7 @@ import { findHeaderRow, readHeader, type Header } from './header';
 import { listVenueSummaries } from './listVenueSummaries';
 import { matchVenues, type VenueMatch } from './matchVenues';
 import { applyVenueRow, readVenueRow, type VenueRow } from './readVenueRow';
-import { unifySpellings } from './unifySpellings';
+import { hasGroupingText, unifySpellings } from './unifySpellings';
 
 interface MatchedRow extends VenueMatch {
   venueRow: VenueRow;
@@ -42,7 +42,8 @@ async function matchRows(
   rows: VenueRow[],
   header: Header,
 ): Promise<MatchedRow[]> {
-  const venues = await listVenueSummaries(database);
+  const needsOtherVenues = rows.some((row) => !row.texts.id || hasGroupingText(row));
+  const venues = needsOtherVenues ? await listVenueSummaries(database) : [];
   const matches = matchVenues(rows, header, venues);
   unifySpellings(
     rows,

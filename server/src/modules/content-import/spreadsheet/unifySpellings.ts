@@ -5,6 +5,10 @@ import type { VenueRow } from './readVenueRow';
 /** The app groups venues by these, so a second spelling would split a street or a district. */
 const GROUPING_FIELDS = ['street', 'district'] as const;
 
+export function hasGroupingText({ texts }: VenueRow): boolean {
+  return GROUPING_FIELDS.some((field) => texts[field]);
+}
+
 function findCommonestSpellings(texts: string[]): Map<string, string> {
   const counts = new Map<string, number>();
   for (const text of texts) counts.set(text, (counts.get(text) ?? 0) + 1);
