@@ -51,7 +51,7 @@ test('a first launch without a network shows the empty state with Retry', async 
 }) => {
   await phone.launch({ content, settings: { isOnline: false } });
 
-  await expect(page.getByText("You're offline")).toBeVisible();
+  await expect(page.getByText('You’re offline')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
 });
 

@@ -64,10 +64,10 @@ export function useTrailPlay(
   });
 
   const { trustedFix } = location;
-  const attemptNumber = progress?.attemptNumber;
+  // Depends on `progress`, because `start` does not always change `attemptNumber`.
   useEffect(() => {
     if (isInProgress && trustedFix) void checkIn(trustedFix);
-  }, [isInProgress, attemptNumber, trustedFix]);
+  }, [isInProgress, progress, trustedFix]);
 
   return {
     summary,

@@ -69,10 +69,10 @@ export const syncStrings = {
 export const favouriteStrings = {
   title: 'Favourites',
   toggle: 'Favourite',
-  remove: (name: string) => `Remove ${name} from favourites`,
+  getRemoveLabel: (name: string) => `Remove ${name} from favourites`,
   added: 'Saved to favourites',
   removed: 'Removed from favourites',
-  summary: (count: number, openCount: number) =>
+  getSummary: (count: number, openCount: number) =>
     `${count === 1 ? '1 place' : `${count} places`} · ${openCount} open now`,
   empty: {
     title: 'No favourites yet',

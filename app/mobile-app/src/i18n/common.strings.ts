@@ -10,8 +10,8 @@ export const commonStrings = {
   loading: 'Loading',
   retry: 'Retry',
   undo: 'Undo',
-  saveFailed: "We couldn't save that. Free up some space on your phone and try again.",
-  linkFailed: "We couldn't open that link on this phone.",
+  saveFailed: 'We couldn’t save that. Free up some space on your phone and try again.',
+  linkFailed: 'We couldn’t open that link on this phone.',
   tabs: { Explore: 'Explore', Map: 'Map', Offers: 'Offers', Trails: 'Trails', Me: 'Me' },
   crash: {
     title: 'Something went wrong',

@@ -13,3 +13,8 @@ export function allowBreaksInEmail(email: string): string {
   if (email.length <= MAX_UNBROKEN_EMAIL_LENGTH) return email;
   return email.replace(/@|\.(?=.*\.)/g, `${ZERO_WIDTH_SPACE}$&`);
 }
+
+/** Lets `address` wrap after each dot, rather than inside a word. */
+export function allowBreaksInThreeWordAddress(address: string): string {
+  return address.replaceAll('.', `.${ZERO_WIDTH_SPACE}`);
+}

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { Icon, ListRow } from '@/components/ui';
 import { useServices } from '@/hooks/useAppContext';
 import { useToast } from '@/hooks/useToast';
+import { allowBreaksInThreeWordAddress } from '@/i18n/lineBreaks';
 import { formatThreeWordAddress, venueStrings } from '@/i18n/venue.strings';
-
-const ZERO_WIDTH_SPACE = '\u200b';
 
 /** Shows a three-word address, and copies it when pressed. */
 export function ThreeWordRow({ address }: Readonly<{ address: string }>): ReactElement {
@@ -22,8 +21,7 @@ export function ThreeWordRow({ address }: Readonly<{ address: string }>): ReactE
   return (
     <ListRow
       icon="grid-4x4"
-      // Lets a line break between the words, instead of inside one.
-      title={formattedAddress.replaceAll('.', `.${ZERO_WIDTH_SPACE}`)}
+      title={allowBreaksInThreeWordAddress(formattedAddress)}
       accessibilityLabel={venueStrings.getCopyLabel(address)}
       subtitle={venueStrings.threeWordHint}
       trailing={<Icon name="content-copy" size={18} color="muted" />}

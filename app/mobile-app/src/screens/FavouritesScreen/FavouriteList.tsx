@@ -57,7 +57,7 @@ export function FavouriteList({
             icon="favorite"
             color="accent"
             fill={null}
-            accessibilityLabel={strings.remove(venue.name)}
+            accessibilityLabel={strings.getRemoveLabel(venue.name)}
             onPress={() => removeFavourite(favourite)}
           />
         }
@@ -77,7 +77,7 @@ export function FavouriteList({
       ListHeaderComponent={
         <YStack gap="$sm" paddingBottom="$md">
           <Text variant="meta" color="muted">
-            {strings.summary(favourites.length, openCount)}
+            {strings.getSummary(favourites.length, openCount)}
           </Text>
           <LastUpdatedLabel />
         </YStack>

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import {
   CommonActions,
+  StackActions,
   useNavigation,
   usePreventRemove,
   type NavigationAction,
@@ -21,9 +22,16 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChang
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const [approvedAction, setApprovedAction] = useState<NavigationAction>();
 
-  usePreventRemove(hasUnsavedChanges && !approvedAction, ({ data }) =>
-    setBlockedAction(data.action),
-  );
+  usePreventRemove(hasUnsavedChanges && !approvedAction, ({ data }) => {
+    setBlockedAction(data.action);
+    // The dialog renders only while focused. `target` selects this editor if the stack has two.
+    if (!navigation.isFocused()) {
+      navigation.dispatch({
+        ...StackActions.popTo('ItineraryEditor', undefined, { merge: true }),
+        target: navigation.getState()?.key,
+      });
+    }
+  });
 
   // Dispatched after the render that lifts the guard and closes the dialog.
   useEffect(() => {

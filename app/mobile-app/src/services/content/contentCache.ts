@@ -50,7 +50,7 @@ export function createContentCache(storage: RecordStorage): ContentCache {
         storedContent = snapshot.content;
         return snapshot;
       } catch {
-        // If the reset fails too, the app still runs on the content that it downloads.
+        // If `deleteDatabase` fails too, the app still runs on the content that it downloads.
         await storage.deleteDatabase().catch(() => undefined);
         return null;
       }

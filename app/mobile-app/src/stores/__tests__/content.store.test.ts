@@ -193,11 +193,11 @@ describe('storage failures', () => {
   it("resets an unreadable database and leaves the user's own", async () => {
     const { services, launch } = createPhone();
     jest.spyOn(services.contentStorage, 'readCollection').mockRejectedValue(new Error('malformed'));
-    const resetContent = jest.spyOn(services.contentStorage, 'deleteDatabase');
-    const resetUserData = jest.spyOn(services.userStorage, 'deleteDatabase');
+    const deleteContentDatabase = jest.spyOn(services.contentStorage, 'deleteDatabase');
+    const deleteUserDatabase = jest.spyOn(services.userStorage, 'deleteDatabase');
     await launch();
-    expect(resetContent).toHaveBeenCalled();
-    expect(resetUserData).not.toHaveBeenCalled();
+    expect(deleteContentDatabase).toHaveBeenCalled();
+    expect(deleteUserDatabase).not.toHaveBeenCalled();
   });
 
   it('shows the downloaded content on a full disk', async () => {

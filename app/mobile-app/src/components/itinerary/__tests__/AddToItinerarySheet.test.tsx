@@ -34,7 +34,7 @@ it('reports a failed write inside the sheet', async () => {
   const app = await openSheet([]);
   jest.spyOn(app.services.userStorage, 'applyOperations').mockRejectedValue(new Error('disk full'));
   await pressButton(/^Day out/);
-  expect(screen.getByTestId('add-to-itinerary-sheet')).toHaveTextContent(/couldn.t save/);
+  expect(screen.getByTestId('add-to-itinerary-sheet')).toHaveTextContent(/couldn’t save/);
 });
 
 it('starts a new itinerary with the venue', async () => {

@@ -100,7 +100,7 @@ describe('FavouriteButton', () => {
 
     fireEvent.press(screen.getByRole('checkbox', { name: 'Favourite' }));
 
-    expect(await screen.findByText(/We couldn't save that/)).toBeOnTheScreen();
+    expect(await screen.findByText(/We couldn’t save that/)).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: 'Favourite' })).not.toBeChecked();
   });
 });

@@ -59,7 +59,7 @@ describe('saving', () => {
       .mockRejectedValue(new Error('disk full'));
     await typeText('Name', 'Renamed');
     await pressButton('Save');
-    expect(screen.getByTestId('toast')).toHaveTextContent(/couldn.t save/);
+    expect(screen.getByTestId('toast')).toHaveTextContent(/couldn’t save/);
     expect(screen.getByDisplayValue('Renamed')).toBeOnTheScreen();
   });
 });
@@ -155,6 +155,32 @@ describe('the unsaved-changes guard', () => {
     expect(props.preventNativeDismiss).toBe(true);
     await act(async () => props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } }));
     expect(screen.getByText(DISCARD_TITLE)).toBeOnTheScreen();
+  });
+});
+
+describe("leaving unsaved changes through a stop's map", () => {
+  async function pressStopMap() {
+    await renderEditor();
+    await typeText('Name', 'Renamed');
+    await pressButton(/^Stop 2, Shop 03/);
+    await pressButton('Show on map');
+  }
+
+  it('returns to the editor and asks', async () => {
+    await pressStopMap();
+    expect(screen.getByText(DISCARD_TITLE)).toBeOnTheScreen();
+  });
+
+  it('keeps the edits on "Keep editing"', async () => {
+    await pressStopMap();
+    await pressButton('Keep editing');
+    expect(screen.getByDisplayValue('Renamed')).toBeOnTheScreen();
+  });
+
+  it('opens the map on "Discard"', async () => {
+    await pressStopMap();
+    await pressButton('Discard');
+    expect(await screen.findByTestId('map-screen')).toBeOnTheScreen();
   });
 });
 

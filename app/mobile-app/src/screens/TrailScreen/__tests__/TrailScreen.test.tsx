@@ -89,6 +89,15 @@ describe('automatic check-in', () => {
     expect(await screen.findByText('1 of 3 stops')).toBeOnTheScreen();
   });
 
+  it('marks the first stop when the user starts again there after a revoked completion', async () => {
+    await startWalk({ position: firstStop });
+    await pressButton('Mark as visited: Stop 2');
+    await pressButton('Mark as visited: Stop 3');
+    await pressButton('Undo visit to Stop 3');
+    await startAgain();
+    expect(await screen.findByText('1 of 3 stops')).toBeOnTheScreen();
+  });
+
   it('does not mark a later stop when the user starts again there', async () => {
     await startWalk({ position: createTrailStop(3) });
     await startAgain();
