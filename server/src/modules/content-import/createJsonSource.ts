@@ -18,12 +18,28 @@ const LINKED_FIELDS = [
   ['stops', 'lengthMeters'],
 ];
 
+/** A valid file averages over 20 bytes per object or array, so 20 MB holds fewer than this. */
+const MAX_CONTAINER_COUNT = 1_050_000;
+const OPENING_BRACE = '{'.charCodeAt(0);
+const OPENING_BRACKET = '['.charCodeAt(0);
+
+/** Runs before `JSON.parse`, which needs hundreds of megabytes for millions of empty objects. */
+function assertContainerCount(bytes: Uint8Array): void {
+  let containerCount = 0;
+  for (let index = 0; index < bytes.length; index++) {
+    if (bytes[index] === OPENING_BRACE || bytes[index] === OPENING_BRACKET) containerCount++;
+  }
+  if (containerCount <= MAX_CONTAINER_COUNT) return;
+  throw new FileError('This file has over a million entries. Split it into smaller files.');
+}
+
 function isJsonObject(value: unknown): value is JsonObject {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
 function parseItems(bytes: Uint8Array): JsonObject[] {
   assertUtf8(bytes);
+  assertContainerCount(bytes);
   let items: unknown;
   try {
     items = JSON.parse(new TextDecoder().decode(bytes).normalize());

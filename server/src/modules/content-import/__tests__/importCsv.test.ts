@@ -155,6 +155,7 @@ it.each([
   ['Only .xlsx, .csv and .json', 'a.xls', CLEAN_CSV],
   ["can't be opened as an .xlsx", 'a.xlsx', CLEAN_CSV],
   ['larger than 20 MB', 'a.csv', Buffer.alloc(20 * 1024 * 1024 + 1)],
+  ['a row longer than 1 MB', 'a.csv', `Name,Street\n${','.repeat(1024 * 1024 + 1)}`],
   ['more than 50,000 rows', 'a.csv', `Name,Street${'\na,b'.repeat(50_001)}`],
 ])('refuses a file and says "%s"', async (message, fileName, content) => {
   await expect(importAs(fileName, content)).rejects.toThrow(message);

@@ -188,4 +188,10 @@ describe('a JSON file', () => {
   ])('is refused if it is %s', async (text, expectedMessage) => {
     await expect(importAs('a.json', text)).rejects.toThrow(expectedMessage);
   });
+
+  it('is refused before parsing if it has millions of objects', async () => {
+    const unterminatedList = `[${'{},'.repeat(2_000_000)}`;
+
+    await expect(importAs('a.json', unterminatedList)).rejects.toThrow('over a million entries');
+  });
 });

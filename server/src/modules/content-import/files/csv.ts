@@ -7,6 +7,10 @@ import { assertUtf8 } from './assertUtf8';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 
+const MAX_LINE_BYTES = 1024 * 1024;
+const LINE_FEED = '\n'.charCodeAt(0);
+const CARRIAGE_RETURN = '\r'.charCodeAt(0);
+
 /** Text that a spreadsheet would run as a formula, after any apostrophes of its own. */
 const FORMULA = /^'*[=+\-@\t\r]/;
 
@@ -16,6 +20,18 @@ function escapeFormula(text: string): string {
 
 function unescapeFormula(text: string): string {
   return text.startsWith("'") && FORMULA.test(text) ? text.slice(1) : text;
+}
+
+/** The parser holds all cells of a row at once, and its `max_record_size` ignores empty cells. */
+function assertLineLengths(bytes: Uint8Array): void {
+  let lineStartIndex = 0;
+  for (let index = 0; index < bytes.length; index++) {
+    if (bytes[index] === LINE_FEED || bytes[index] === CARRIAGE_RETURN) {
+      lineStartIndex = index + 1;
+    } else if (index - lineStartIndex >= MAX_LINE_BYTES) {
+      throw new FileError('This file has a row longer than 1 MB. Put each venue on its own row.');
+    }
+  }
 }
 
 function parseRows(bytes: Uint8Array, options: Options): SheetRow[] {
@@ -48,6 +64,7 @@ function findDelimiter(bytes: Uint8Array): string | undefined {
 
 export function readCsv(bytes: Uint8Array): SheetRow[] {
   assertUtf8(bytes);
+  assertLineLengths(bytes);
   const delimiter = findDelimiter(bytes);
   try {
     return delimiter ? parseRows(bytes, { delimiter }) : [];
