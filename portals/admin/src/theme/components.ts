@@ -46,7 +46,7 @@ const fieldComponents: Components<Theme> = {
       }),
     },
   },
-  // The room for the arrow is fixed in pixels, so the arrow is too.
+  // The padding for the arrow is fixed in pixels, so the arrow is too.
   MuiSelect: { styleOverrides: { icon: { width: 24, height: 24, top: 'calc(50% - 12px)' } } },
   MuiFormHelperText: {
     styleOverrides: { root: { marginInline: 2, fontSize: toRem(fontSizes.meta) } },

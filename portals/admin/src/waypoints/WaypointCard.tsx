@@ -53,7 +53,7 @@ export function WaypointCard(props: Readonly<WaypointCardProps>): ReactElement {
     if (isSelected) cardRef.current?.scrollIntoView({ block: 'nearest' });
   }, [isSelected]);
 
-  function moveTo(toIndex: number): void {
+  function moveWaypoint(toIndex: number): void {
     // At either end of the list, the pressed button becomes disabled and would lose the focus.
     if (toIndex === 0 || toIndex === lastIndex) toggleRef.current?.focus();
     props.onReorder(toIndex);
@@ -112,14 +112,14 @@ export function WaypointCard(props: Readonly<WaypointCardProps>): ReactElement {
         <IconButton
           aria-label={`Move ${name} up`}
           disabled={index === 0}
-          onClick={() => moveTo(index - 1)}
+          onClick={() => moveWaypoint(index - 1)}
         >
           <ArrowUpIcon fontSize="small" />
         </IconButton>
         <IconButton
           aria-label={`Move ${name} down`}
           disabled={index === lastIndex}
-          onClick={() => moveTo(index + 1)}
+          onClick={() => moveWaypoint(index + 1)}
         >
           <ArrowDownIcon fontSize="small" />
         </IconButton>

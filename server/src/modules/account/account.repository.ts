@@ -74,7 +74,7 @@ export function createPostgresAccountRepository(pool: Pool): AccountRepository {
 
   // Concurrent writes also share one commit, and so one flush to disk.
   const writeOneDocument = batchQueries(async (requests: readonly WriteRequest[]) => {
-    // The bodies go apart, one a line, so that PostgreSQL parses each only once.
+    // The bodies are a separate, newline-delimited parameter, so PostgreSQL parses each only once.
     const bodies = requests.map(({ body }) => JSON.stringify(body)).join('\n');
     const metadata = requests.map((request) => ({ ...request, body: undefined }));
     const { rows } = await pool.query<{ result: WriteResult }>({

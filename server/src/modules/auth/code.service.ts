@@ -49,7 +49,7 @@ export function createCodeService(dependencies: CodeServiceDependencies): CodeSe
     throw createInvalidCodeError();
   }
 
-  async function checkDigits(requester: Requester, code: string): Promise<string> {
+  async function checkTypedCode(requester: Requester, code: string): Promise<string> {
     await attemptLimit.countRequest(requester);
     const { email } = requester;
     const codeHash = await repository.claimCodeAttempt(email, MAX_CODE_ATTEMPT_COUNT, getNow());
@@ -89,7 +89,7 @@ export function createCodeService(dependencies: CodeServiceDependencies): CodeSe
       const requester = { email, clientKey };
       const secretHash = await (linkToken
         ? checkLinkToken(email, linkToken)
-        : checkDigits(requester, code));
+        : checkTypedCode(requester, code));
       // Using a code deletes every link, so the owner must be able to ask for another.
       for (const limit of Object.values(requestLimits)) await limit.clearCounts(requester);
       return secretHash;
