@@ -1,9 +1,14 @@
-import type { ContentUpdate, Session } from '@rambla/core';
+import type { ContentUpdate, Session, SyncedItinerary } from '@rambla/core';
 import { createVenue } from '@rambla/dev/src/testing/contentFixtures';
+import { addHours } from 'date-fns/addHours';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { applyMigrations } from '../../database/applyMigrations';
 import { writeRecord } from '../../modules/content/writeContent';
-import { createFavouriteChange } from '../support/accountFixtures';
+import {
+  createFavouriteChange,
+  createItinerary,
+  createItineraryChange,
+} from '../support/accountFixtures';
 import {
   copyTestDatabase,
   createTestDatabase,
@@ -13,11 +18,13 @@ import { PostgresTestApi } from '../support/TestApi';
 import { addFavourite, listFavouriteIds } from './support/favourites';
 
 const changeAfterBackup = createFavouriteChange('after');
+const itinerary = createItinerary();
 
 let databases: TestDatabase[];
 let restoredApi: PostgresTestApi;
 let sessions: Record<'beforeBackup' | 'afterBackup', Session>;
 let cursors: Record<'beforeBackup' | 'afterBackup', string>;
+let revisions: Record<'beforeBackup' | 'afterBackup', number>;
 
 async function readContent(api: PostgresTestApi, cursor = ''): Promise<ContentUpdate> {
   return (await api.sendRequest('get', `/content?since=${cursor}`)).body;
@@ -36,6 +43,16 @@ async function addVenue(api: PostgresTestApi, id: string): Promise<string> {
   return (await readContent(api)).cursor;
 }
 
+async function saveItinerary(
+  api: PostgresTestApi,
+  session: Session,
+  name: string,
+  baseRevision: number,
+): Promise<SyncedItinerary[]> {
+  const changes = [createItineraryChange({ ...itinerary, name }, baseRevision)];
+  return (await api.sendRequestAs(session, 'put', '/me/itineraries', { changes })).body.itineraries;
+}
+
 // The backup is a copy made by PostgreSQL, because the tests do not require pg_dump.
 beforeAll(async () => {
   const original = await createTestDatabase();
@@ -44,6 +61,7 @@ beforeAll(async () => {
   await addFavourite(api, session, createFavouriteChange('before'));
   const cursor = await addVenue(api, 'first');
   await addVenue(api, 'second');
+  const [savedItinerary] = await saveItinerary(api, session, 'Saved', 0);
 
   const backup = await copyTestDatabase(original);
   databases = [original, backup];
@@ -51,9 +69,12 @@ beforeAll(async () => {
   await addFavourite(api, session, changeAfterBackup).expect(200);
   sessions = { beforeBackup: session, afterBackup: await api.signIn(session.user.email) };
   cursors = { beforeBackup: cursor, afterBackup: await addVenue(api, 'lost') };
+  const [lostItinerary] = await saveItinerary(api, session, 'Lost', savedItinerary!.revision);
+  revisions = { beforeBackup: savedItinerary!.revision, afterBackup: lostItinerary!.revision };
 
   await applyMigrations(backup.pool);
   restoredApi = new PostgresTestApi(backup.pool);
+  restoredApi.now = addHours(api.now, 1);
   // Takes the version number that `cursors.afterBackup` had.
   await addVenue(restoredApi, 'third');
 });
@@ -86,5 +107,14 @@ describe('after a restore from backup', () => {
     await addFavourite(restoredApi, sessions.beforeBackup, changeAfterBackup);
 
     expect(await listFavouriteIds(restoredApi, sessions.beforeBackup)).toEqual(['after', 'before']);
+  });
+
+  it('an edit of a revision that the backup lacks does not overwrite another phone’s', async () => {
+    const session = sessions.beforeBackup;
+    await saveItinerary(restoredApi, session, 'A', revisions.beforeBackup);
+
+    const itineraries = await saveItinerary(restoredApi, session, 'B', revisions.afterBackup);
+
+    expect(itineraries.map(({ name }) => name)).toEqual(['A', 'B (copy)']);
   });
 });

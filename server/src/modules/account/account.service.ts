@@ -11,6 +11,7 @@ import {
   type SyncedItinerary,
 } from '@rambla/core';
 import { addDays } from 'date-fns/addDays';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { HttpError } from '../../http/HttpError';
 import { createUnauthorizedError } from '../auth/auth.errors';
 import type { AccountDocuments, AccountRepository, DocumentKind } from './account.types';
@@ -20,6 +21,9 @@ const MAX_ITINERARY_COUNT = 500;
 
 /** Twice a session's idle timeout, so that a phone that was away long can repeat a request. */
 export const CHANGE_ID_RETENTION_DAYS = 180;
+
+/** The seconds since this instant fit a revision, an int32, until 2094. */
+const REVISION_EPOCH = new Date('2026-01-01T00:00:00Z');
 
 const EMPTY_DOCUMENTS: AccountDocuments = {
   favourites: [],
@@ -104,7 +108,11 @@ export function createAccountService(dependencies: {
 
     async syncItineraries(userId, changes) {
       const body = await updateDocument(userId, 'itineraries', changes, (storedSet, newChanges) => {
-        const set = applyItineraryChanges(storedSet, newChanges);
+        if (newChanges.length === 0) return storedSet;
+        // A restore from backup rewinds `lastRevision` to values that phones already hold.
+        const minRevision = differenceInSeconds(getNow(), REVISION_EPOCH);
+        const lastRevision = Math.max(storedSet.lastRevision, minRevision);
+        const set = applyItineraryChanges({ ...storedSet, lastRevision }, newChanges);
         if (set.itineraries.length <= MAX_ITINERARY_COUNT) return set;
         throw createLimitError(`${MAX_ITINERARY_COUNT} itineraries`);
       });
