@@ -5,7 +5,7 @@ import type { Operator } from './config/settings';
 import type { Pool } from './database/pool';
 import { createErrorHandler, rejectUnknownRoute } from './http/errorHandler';
 import { logRequests } from './http/logRequests';
-import { parseJsonBody } from './http/parseJsonBody';
+import { parseLargeJsonBody } from './http/parseJsonBody';
 import { preventCaching } from './http/preventCaching';
 import { servePortal } from './http/servePortal';
 import { setSecurityHeaders } from './http/setSecurityHeaders';
@@ -60,6 +60,7 @@ function createAdminApiRouter(
     preventCaching,
     createEditorAuthRouter(editorsDependencies),
     requireEditor(pool),
+    parseLargeJsonBody,
     createEditorsRouter(editorsDependencies),
     createAdminRouter({ pool, tasks, city, cityDirectory, publicUrl }),
     rejectUnknownRoute,
@@ -82,7 +83,7 @@ export function createApp(dependencies: AppDependencies): Express {
   const app = express().set('trust proxy', dependencies.trustedProxyCount);
   // Dynamic responses are either uncacheable or immutable, and static files have their own ETags.
   app.disable('etag');
-  app.use(logRequests(logger), setSecurityHeaders(publicUrl), compression(), parseJsonBody);
+  app.use(logRequests(logger), setSecurityHeaders(publicUrl), compression());
   app.use(['/me', '/auth', '/health'], preventCaching);
   app.use(
     createAccountRouter(authService, accountService),

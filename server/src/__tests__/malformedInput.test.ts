@@ -21,6 +21,8 @@ const SESSION_ENDING_ROUTES = ['post /auth/signout', 'delete /me', 'delete /admi
 
 /** Every field gets these, and then generated values. */
 const VALUES_FOR_EVERY_FIELD = ['a\u0000b', '\ud800', 2 ** 53 - 1, { toString: null }];
+/** Path and query parameters get these as well. */
+const VALUES_FOR_URL_FIELDS = ['99999999999999999999', '-1', '1.5', '__proto__'];
 const GENERATED_VALUE_COUNT = 4;
 
 const MALFORMED_BODIES: Body[] = [
@@ -125,10 +127,12 @@ describe.each(cases)('%s (%#)', (routeName, validRequest) => {
           const input = replaceField(validRequest, fieldPath, value);
           return expectNoServerError(encodeUrl(routePath, input), encodeBody(input));
         });
+        const isUrlField = fieldPath[0] === 'params' || fieldPath[0] === 'query';
+        const values = [...VALUES_FOR_EVERY_FIELD, ...(isUrlField ? VALUES_FOR_URL_FIELDS : [])];
         await fc.assert(property, {
           seed: SEED + index,
-          examples: VALUES_FOR_EVERY_FIELD.map((value) => [value]),
-          numRuns: VALUES_FOR_EVERY_FIELD.length + GENERATED_VALUE_COUNT,
+          examples: values.map((value) => [value]),
+          numRuns: values.length + GENERATED_VALUE_COUNT,
         });
       }
     });

@@ -1,6 +1,6 @@
 import express, { type Express, type Router } from 'express';
 import { createErrorHandler, rejectUnknownRoute } from '../../http/errorHandler';
-import { parseJsonBody } from '../../http/parseJsonBody';
+import { parseLargeJsonBody } from '../../http/parseJsonBody';
 import { createLogger } from '../../logger';
 
 export const TEST_EDITOR = {
@@ -11,7 +11,7 @@ export const TEST_EDITOR = {
 /** Serves one router as `createApp` does, with `TEST_EDITOR` signed in. */
 export function createRouterApp(router: Router): Express {
   return express()
-    .use(parseJsonBody, (_request, response, next) => {
+    .use(parseLargeJsonBody, (_request, response, next) => {
       response.locals.editor = TEST_EDITOR;
       next();
     })

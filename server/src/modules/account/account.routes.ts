@@ -4,11 +4,29 @@ import {
   progressSchema,
   type UserProfile,
 } from '@rambla/core';
-import { Router, type Request } from 'express';
-import { parseInput } from '../../http/parseInput';
+import { Router, type Request, type RequestHandler } from 'express';
+import * as z from 'zod';
+import { HttpError } from '../../http/HttpError';
+import { parseLargeJsonBody } from '../../http/parseJsonBody';
 import type { AuthService } from '../auth/auth.service';
 import { getBearerToken } from '../auth/getBearerToken';
 import type { AccountService } from './account.service';
+
+declare module 'express-serve-static-core' {
+  interface Locals {
+    /** Set by `requireUser`. */
+    user: UserProfile;
+  }
+}
+
+/** Clears `request.body`, so that unknown fields don't stay on the heap while the request waits. */
+function consumeBody<Body>(schema: z.ZodType<Body>, request: Request): Body {
+  const body: unknown = request.body;
+  request.body = undefined;
+  // `validate` stops early; `parse` collects every issue, which for 1 MB can exhaust the heap.
+  if (z.validate(schema, body)) return schema.parse(body);
+  throw new HttpError(400, 'invalid_request', 'The request is not valid.');
+}
 
 export function createAccountRouter(
   authService: AuthService,
@@ -16,37 +34,37 @@ export function createAccountRouter(
 ): Router {
   const router = Router();
 
-  async function authenticateUser(request: Request): Promise<UserProfile> {
+  const requireUser: RequestHandler = async (request, response, next) => {
     const session = await authService.authenticate(getBearerToken(request));
-    return session.user;
-  }
+    response.locals.user = session.user;
+    next();
+  };
 
-  router.get('/me', async (request, response) => {
-    const user = await authenticateUser(request);
+  router.get('/me', requireUser, async (_request, response) => {
+    const { user } = response.locals;
     response.json({ user, ...(await accountService.getRecords(user.uid)) });
   });
 
-  router.put('/me/favourites', async (request, response) => {
-    const { uid } = await authenticateUser(request);
-    const { changes } = parseInput(favouritesRequestSchema, request.body);
+  router.put('/me/favourites', requireUser, parseLargeJsonBody, async (request, response) => {
+    const { uid } = response.locals.user;
+    const { changes } = consumeBody(favouritesRequestSchema, request);
     response.json({ favourites: await accountService.syncFavourites(uid, changes) });
   });
 
-  router.put('/me/itineraries', async (request, response) => {
-    const { uid } = await authenticateUser(request);
-    const { changes } = parseInput(itinerariesRequestSchema, request.body);
+  router.put('/me/itineraries', requireUser, parseLargeJsonBody, async (request, response) => {
+    const { uid } = response.locals.user;
+    const { changes } = consumeBody(itinerariesRequestSchema, request);
     response.json({ itineraries: await accountService.syncItineraries(uid, changes) });
   });
 
-  router.put('/me/progress', async (request, response) => {
-    const { uid } = await authenticateUser(request);
-    const progress = parseInput(progressSchema, request.body);
+  router.put('/me/progress', requireUser, parseLargeJsonBody, async (request, response) => {
+    const { uid } = response.locals.user;
+    const progress = consumeBody(progressSchema, request);
     response.json(await accountService.syncProgress(uid, progress));
   });
 
-  router.delete('/me', async (request, response) => {
-    const { email } = await authenticateUser(request);
-    await authService.deleteAccount(email);
+  router.delete('/me', requireUser, async (_request, response) => {
+    await authService.deleteAccount(response.locals.user.email);
     response.sendStatus(204);
   });
 

@@ -2,11 +2,12 @@ import { emailLinkRequestSchema, passwordRequestSchema, verifyRequestSchema } fr
 import { Router } from 'express';
 import { getClientKey } from '../../http/getClientKey';
 import { parseInput } from '../../http/parseInput';
+import { parseSmallJsonBody } from '../../http/parseJsonBody';
 import type { AuthService } from './auth.service';
 import { getBearerToken } from './getBearerToken';
 
 export function createAuthRouter(authService: AuthService): Router {
-  const router = Router();
+  const router = Router().use('/auth', parseSmallJsonBody);
 
   router.post('/auth/email-link', async (request, response) => {
     const { email } = parseInput(emailLinkRequestSchema, request.body);

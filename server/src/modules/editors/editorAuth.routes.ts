@@ -6,6 +6,7 @@ import {
 import { Router, type Response } from 'express';
 import { getClientKey } from '../../http/getClientKey';
 import { parseInput } from '../../http/parseInput';
+import { parseSmallJsonBody } from '../../http/parseJsonBody';
 import { hashToken } from '../../security/tokens';
 import { createEditorAuthService, type EditorSession } from './editorAuth.service';
 import type { EditorsDependencies } from './editors.types';
@@ -28,7 +29,7 @@ export function createEditorAuthRouter(dependencies: EditorsDependencies): Route
   const { pool, publicUrl } = dependencies;
   const service = createEditorAuthService(dependencies);
   const cookieOptions = getSessionCookieOptions(publicUrl);
-  const router = Router();
+  const router = Router().use(['/session', '/password'], parseSmallJsonBody);
 
   function sendSession(response: Response, { editor, token }: EditorSession): void {
     response.cookie(SESSION_COOKIE_NAME, token, cookieOptions);
