@@ -1,12 +1,4 @@
-import {
-  memo,
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-  type ReactElement,
-} from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
@@ -16,11 +8,12 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { Street } from '@rambla/core';
 import { spacing } from '@rambla/tokens';
 import { EmptyState, useBottomPadding } from '@/components/ui';
 import { useContent } from '@/hooks/useContent';
 import { useContentRefresh } from '@/hooks/useContentRefresh';
-import { useStagedItems } from '@/hooks/useStagedItems';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { exploreStrings } from '@/i18n/explore.strings';
 import { getStreetIndex } from '@/stores/venueIndexes';
 import { illustrations } from '@/theme/illustrations';
@@ -31,7 +24,9 @@ import { StreetListRow } from './StreetListRow';
 
 const AnimatedFlashList = Animated.createAnimatedComponent(FlashList<StreetListItem>);
 
-const DRAW_DISTANCE = 250;
+const DRAW_DISTANCE = 150;
+const STREET_ROW_DELAY_MS = 0;
+const NO_STREETS: readonly Street[] = [];
 
 /** Keeps the letter index out of view until the list header is measured. */
 const UNMEASURED_HEADER_HEIGHT = 10_000;
@@ -50,12 +45,12 @@ export const BrowseList = memo(function BrowseList({
   ...headerProps
 }: Readonly<BrowseListProps>): ReactElement {
   const streets = useContent((state) => getStreetIndex(state.venues));
+  // The header fills the screen, so the rows can wait for the first frame.
+  const listedStreets = useDebouncedValue(streets, NO_STREETS, STREET_ROW_DELAY_MS);
   const { items, letters, letterIndices } = useMemo(
-    () => createStreetListModel(streets),
-    [streets],
+    () => createStreetListModel(listedStreets),
+    [listedStreets],
   );
-  const stagedLetters = useStagedItems(letters, 0);
-  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   const paddingBottom = useBottomPadding();
   const refreshProps = useContentRefresh();
   const listRef = useRef<FlashListRef<StreetListItem>>(null);
@@ -86,7 +81,7 @@ export const BrowseList = memo(function BrowseList({
         ref={listRef}
         data={items}
         renderItem={renderItem}
-        drawDistance={drawDistance}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         stickyHeaderIndices={letterIndices}
@@ -96,15 +91,16 @@ export const BrowseList = memo(function BrowseList({
             style={{ paddingTop: topInset }}
             onLayout={({ nativeEvent }) => headerHeight.set(nativeEvent.layout.height)}
           >
-            {streets.length > 0 && <BrowseHeader {...headerProps} />}
+            {streets.length > 0 ? (
+              <BrowseHeader {...headerProps} />
+            ) : (
+              <EmptyState
+                illustration={illustrations.cityscape}
+                title={exploreStrings.noVenuesTitle}
+                message={exploreStrings.noVenuesMessage}
+              />
+            )}
           </View>
-        }
-        ListEmptyComponent={
-          <EmptyState
-            illustration={illustrations.cityscape}
-            title={exploreStrings.noVenuesTitle}
-            message={exploreStrings.noVenuesMessage}
-          />
         }
         onScroll={handleScroll}
         scrollEventThrottle={16}
@@ -116,10 +112,10 @@ export const BrowseList = memo(function BrowseList({
         testID="street-list"
         {...refreshProps}
       />
-      {stagedLetters.length > 1 && (
+      {letters.length > 1 && (
         <View style={[styles.indexFrame, { bottom: paddingBottom }]}>
           <Animated.View style={[styles.index, indexStyle]}>
-            <LetterIndex letters={stagedLetters} onSelect={scrollToLetter} />
+            <LetterIndex letters={letters} onSelect={scrollToLetter} />
           </Animated.View>
         </View>
       )}

@@ -2,25 +2,31 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@rambla/tokens';
 import { Text } from '@/components/ui';
+import { useContent } from '@/hooks/useContent';
 import type { SearchResults } from '@/hooks/useVenueSearch';
 import { exploreStrings } from '@/i18n/explore.strings';
 import { formatVenueCount } from '@/i18n/venue.strings';
 import { ResultRow, type SharedResultRowProps } from './ResultRow';
 
 /** The rows that fit above the keyboard. */
-export const TOP_RESULT_COUNT = 4;
+export const TOP_RESULT_COUNT = 3;
 
 type TopResultsProps = SharedResultRowProps & Pick<SearchResults, 'venues' | 'order'>;
 
-/** The result count and the first rows. Index keys let a keystroke reuse the rows. */
+/**
+ * The result count and the first rows. Without results, hidden rows stay mounted,
+ * because a keystroke can update rows faster than it can mount them.
+ */
 export function TopResults({
   venues,
   order,
   ...rowProps
-}: Readonly<TopResultsProps>): ReactElement | null {
-  if (venues.length === 0) return null;
+}: Readonly<TopResultsProps>): ReactElement {
+  const allVenues = useContent((state) => state.venues);
+  const hasResults = venues.length > 0;
+  const topVenues = (hasResults ? venues : allVenues).slice(0, TOP_RESULT_COUNT);
   return (
-    <>
+    <View style={!hasResults && styles.hidden}>
       <View style={styles.summary}>
         <Text variant="title" aria-live="polite" testID="result-count">
           {formatVenueCount(venues.length)}
@@ -29,7 +35,7 @@ export function TopResults({
           {exploreStrings.orders[order]}
         </Text>
       </View>
-      {venues.slice(0, TOP_RESULT_COUNT).map((venue, index) => (
+      {topVenues.map((venue, index) => (
         <ResultRow
           key={index}
           venue={venue}
@@ -38,11 +44,12 @@ export function TopResults({
           {...rowProps}
         />
       ))}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  hidden: { display: 'none' },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',
