@@ -80,6 +80,8 @@ export function useTrailPlay(
     },
     markStop: (stop) => void markStops([stop.id]),
     undoStop: (stop) => {
+      // A completed trail doesn't track the position, so the user may already be at this stop.
+      stopIdsInRange.current.push(stop.id);
       if (progress) void saveProgress({ trailProgress: [undoStopVisit(progress, stop.id)] });
     },
   };

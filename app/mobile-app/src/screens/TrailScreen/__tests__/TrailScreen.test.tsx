@@ -165,6 +165,14 @@ it('keeps the stamp in the passport after "Start again"', async () => {
 });
 
 describe('after an undo on a completed trail', () => {
+  it('leaves the stop unvisited when the user has walked back to it', async () => {
+    const app = await startWalk({ position: moveNorth(firstStop, -500) });
+    await markAllStops();
+    await app.updatePhone({ position: firstStop });
+    await pressButton('Undo visit to Stop 1');
+    expect(screen.getByRole('button', { name: 'Mark as visited: Stop 1' })).toBeOnTheScreen();
+  });
+
   async function undoCompletion() {
     const app = await startWalk();
     await markAllStops();
