@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { reportFontScale } from './src/browser/reportFontScale';
+import './src/browser/coveredScreens.css';
 import { Preview } from './src/Preview';
 
 reportFontScale();

@@ -1,0 +1,8 @@
+/*
+ * A phone keeps the layout of a covered screen. React Navigation's web stack sets `display: none`,
+ * so FlashList would measure every row as 0 high and mount them all.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
