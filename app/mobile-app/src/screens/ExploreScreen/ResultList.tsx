@@ -58,14 +58,15 @@ export function ResultList({
           {exploreStrings.keepTyping}
         </Text>
       )}
-      {!isQueryTooShort && venues.length === 0 && (
+      {!isQueryTooShort && venues.length === 0 ? (
         <NoResults
           query={criteria.query}
           isFilteredOut={isFilteredOut}
           onCriteriaChange={onCriteriaChange}
         />
+      ) : (
+        <TopResults venues={venues} order={order} {...rowProps} />
       )}
-      <TopResults venues={venues} order={order} {...rowProps} />
     </>
   );
   return (

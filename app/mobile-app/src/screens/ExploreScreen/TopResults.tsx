@@ -14,8 +14,8 @@ export const TOP_RESULT_COUNT = 3;
 type TopResultsProps = SharedResultRowProps & Pick<SearchResults, 'venues' | 'order'>;
 
 /**
- * The result count and the first rows. Without results, hidden rows stay mounted,
- * because a keystroke can update rows faster than it can mount them.
+ * The result count and the first rows. While the query is too short to have results, the rows are
+ * mounted but hidden, because the next keystroke can update them faster than it could mount them.
  */
 export function TopResults({
   venues,
