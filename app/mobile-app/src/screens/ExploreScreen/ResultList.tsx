@@ -40,6 +40,7 @@ export function ResultList({
   const { fix } = useLocation();
   const { venues, order, isFilteredOut } = useVenueSearch(criteria, useSortOrigin(fix));
   const debouncedVenues = useDebouncedValue(venues, NO_VENUES, REMAINING_RESULTS_DELAY_MS);
+  const hasRemainingResults = Math.min(venues.length, debouncedVenues.length) > TOP_RESULT_COUNT;
   const rowProps = { getRowDetails: useVenueRowDetails(fix), onVenuePress };
 
   const listRef = useRef<FlashListRef<Venue>>(null);
@@ -73,7 +74,7 @@ export function ResultList({
     <ResultHeaderContext value={header}>
       <RemainingResults
         ref={listRef}
-        venues={venues.length > TOP_RESULT_COUNT ? debouncedVenues : NO_VENUES}
+        venues={hasRemainingResults ? debouncedVenues : NO_VENUES}
         {...rowProps}
       />
     </ResultHeaderContext>
