@@ -4,7 +4,7 @@ import { build } from 'esbuild';
 
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: ['src/main.ts', 'src/taskWorker.ts'],
+  entryPoints: ['src/main.ts', 'src/workers/*.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -10,7 +10,7 @@ import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/mailer';
 import { purgeUnusedPhotos } from './modules/photos/photos.repository';
 import { updatePhotoUrls } from './modules/photos/updatePhotoUrls';
-import { PORTAL_BUILD_DIRECTORY, TASK_WORKER_PATH } from './paths';
+import { getWorkerPath, PORTAL_BUILD_DIRECTORY } from './paths';
 import { scheduleMaintenance } from './scheduleMaintenance';
 import { createPostgresStorage } from './storage';
 import { createWorkerTasks } from './tasks/createWorkerTasks';
@@ -38,7 +38,7 @@ await runCommand(async () => {
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     backOffice: {
       pool,
-      tasks: createWorkerTasks(TASK_WORKER_PATH, settings.DATABASE_URL),
+      tasks: createWorkerTasks(getWorkerPath, settings.DATABASE_URL),
       cityDirectory: settings.CITY_DIRECTORY,
       portalDirectory: PORTAL_BUILD_DIRECTORY,
     },

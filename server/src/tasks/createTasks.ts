@@ -1,7 +1,7 @@
 import type { Pool } from '../database/pool';
 import { exportTemplate, exportVenues } from '../modules/content-import/export.service';
 import { importFile } from '../modules/content-import/import.service';
-import { storePhoto } from '../modules/photos/photos.service';
+import { convertPhoto } from '../modules/photos/convertPhoto';
 import type { Tasks } from './tasks.types';
 
 /** Runs each task in the calling process. The server uses `createWorkerTasks` instead. */
@@ -10,6 +10,6 @@ export function createTasks(pool: Pool): Tasks {
     importFile: (request) => importFile(pool, request),
     exportVenues: (format) => exportVenues(pool, format),
     exportTemplate,
-    storePhoto: (upload) => storePhoto(pool, upload),
+    convertPhoto,
   };
 }

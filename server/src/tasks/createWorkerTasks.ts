@@ -29,19 +29,23 @@ async function runWorker(workerPath: string, request: WorkerRequest): Promise<un
 /**
  * Runs each task in a process of its own, one at a time. A large file takes seconds of CPU time and
  * tens of megabytes, which in the server's process would delay requests and not be released.
+ * Each task has its own entry point in `workers`, so that it loads only the libraries it uses.
  */
-export function createWorkerTasks(workerPath: string, databaseUrl: string): Tasks {
+export function createWorkerTasks(
+  getWorkerPath: (taskName: keyof Tasks) => string,
+  databaseUrl: string,
+): Tasks {
   const runExclusively = pLimit(1);
 
   function callWorker<Result>(taskName: keyof Tasks, argument: unknown): Promise<Result> {
-    const request = { databaseUrl, taskName, argument };
-    return runExclusively(runWorker, workerPath, request) as Promise<Result>;
+    const request = { databaseUrl, argument };
+    return runExclusively(runWorker, getWorkerPath(taskName), request) as Promise<Result>;
   }
 
   return {
     importFile: (request) => callWorker('importFile', request),
     exportVenues: (format) => callWorker('exportVenues', format),
     exportTemplate: (format) => callWorker('exportTemplate', format),
-    storePhoto: (upload) => callWorker('storePhoto', upload),
+    convertPhoto: (upload) => callWorker('convertPhoto', upload),
   };
 }

@@ -7,14 +7,12 @@ export interface Tasks {
   importFile(request: ImportRequest): Promise<ImportReport>;
   exportVenues(format: SpreadsheetFormat): Promise<Buffer>;
   exportTemplate(format: SpreadsheetFormat): Promise<Buffer>;
-  /** Resolves to the photo's id. */
-  storePhoto(upload: unknown): Promise<string>;
+  convertPhoto(upload: unknown): Promise<Buffer>;
 }
 
-export interface WorkerRequest {
+export interface WorkerRequest<Argument = unknown> {
   databaseUrl: string;
-  taskName: keyof Tasks;
-  argument: unknown;
+  argument: Argument;
 }
 
 export type WorkerResponse =

@@ -32,7 +32,7 @@ export function createAdminRouter(dependencies: AdminDependencies): Router {
     createHistoryRouter({ pool }),
     createImportRouter(tasks, city),
     createEditingRouter({ pool, bounds: city.bounds, graph }),
-    createPhotoUploadRouter(tasks, publicUrl),
+    createPhotoUploadRouter(pool, tasks, publicUrl),
     createTileRouter(city, createTileRepository(generatedDirectory)),
     createWalkRouter(graph),
   );

@@ -1,54 +1,45 @@
 import { getFieldLabel, type SpreadsheetFormat } from '@rambla/core';
-import type { Queryable } from '../../database/pool';
-import type { ContentRecord } from '../content/content.types';
-import { iterateRecords } from '../content/records.repository';
+import type { Pool } from '../../database/pool';
+import { runInTransaction } from '../../database/runInTransaction';
 import { writeCsv } from './files/csv';
-import { writeXlsx } from './files/xlsx';
+import { writeXlsx } from './files/writeXlsx';
+import type { OutputColumn, OutputRow } from './import.types';
 import { formatCell, VENUE_COLUMNS } from './spreadsheet/columns';
+import { fetchVenueBatches, type ExportedVenue } from './venues.repository';
 
-type VenueRecord = Pick<ContentRecord<'venues'>, 'data' | 'revision' | 'isDeleted'>;
+type VenueBatches = Iterable<ExportedVenue[]> | AsyncIterable<ExportedVenue[]>;
 
-const HEADINGS = VENUE_COLUMNS.map(({ field }) => getFieldLabel(field));
-const COLUMN_WIDTHS = VENUE_COLUMNS.map(({ width }) => width);
-const ID_COLUMN_WIDTH = 24;
-const REVISION_COLUMN_WIDTH = 10;
+const WRITERS = { csv: writeCsv, xlsx: writeXlsx };
 
-async function writeSpreadsheet(
-  format: SpreadsheetFormat,
-  rows: (string | number)[][],
-  columnWidths: number[],
-): Promise<Buffer> {
-  return format === 'csv' ? writeCsv(rows) : writeXlsx(rows, columnWidths);
-}
+const TEMPLATE_COLUMNS: OutputColumn[] = VENUE_COLUMNS.map(({ field, width }) => ({
+  heading: getFieldLabel(field),
+  width,
+}));
 
 /** The ID and revision come last: editors work on the other columns. */
-export async function writeVenueSheet(
-  format: SpreadsheetFormat,
-  records: Iterable<VenueRecord> | AsyncIterable<VenueRecord>,
-): Promise<Buffer> {
-  const venueRows: { name: string; cells: (string | number)[] }[] = [];
-  for await (const { data, revision, isDeleted } of records) {
-    if (isDeleted) continue;
-    const cells = VENUE_COLUMNS.map((column) => formatCell(column, data)).concat(data.id, revision);
-    venueRows.push({ name: data.name, cells });
-  }
+const EXPORT_COLUMNS: OutputColumn[] = [
+  ...TEMPLATE_COLUMNS,
+  { heading: getFieldLabel('id'), width: 24 },
+  { heading: getFieldLabel('revision'), width: 10 },
+];
 
-  const { compare } = new Intl.Collator('en');
-  const rows = venueRows
-    .sort((first, second) => compare(first.name, second.name))
-    .map(({ cells }) => cells);
-  return writeSpreadsheet(
-    format,
-    [[...HEADINGS, getFieldLabel('id'), getFieldLabel('revision')], ...rows],
-    [...COLUMN_WIDTHS, ID_COLUMN_WIDTH, REVISION_COLUMN_WIDTH],
-  );
+async function* formatRows(batches: VenueBatches): AsyncGenerator<OutputRow[]> {
+  for await (const venues of batches) {
+    yield venues.map(({ data, revision }) =>
+      VENUE_COLUMNS.map((column) => formatCell(column, data)).concat(data.id, revision),
+    );
+  }
 }
 
-export function exportVenues(database: Queryable, format: SpreadsheetFormat): Promise<Buffer> {
-  return writeVenueSheet(format, iterateRecords(database, 'venues'));
+export function writeVenueSheet(format: SpreadsheetFormat, batches: VenueBatches): Promise<Buffer> {
+  return WRITERS[format](EXPORT_COLUMNS, formatRows(batches));
+}
+
+export function exportVenues(pool: Pool, format: SpreadsheetFormat): Promise<Buffer> {
+  return runInTransaction(pool, (client) => writeVenueSheet(format, fetchVenueBatches(client)));
 }
 
 /** Has headings only, so that no example venue is imported by accident. */
 export function exportTemplate(format: SpreadsheetFormat): Promise<Buffer> {
-  return writeSpreadsheet(format, [HEADINGS], COLUMN_WIDTHS);
+  return WRITERS[format](TEMPLATE_COLUMNS, formatRows([]));
 }

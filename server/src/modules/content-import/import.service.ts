@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { Readable } from 'node:stream';
 import {
   IMPORT_FILE_TOO_LARGE_MESSAGE,
   MAX_IMPORT_FILE_BYTES,
@@ -12,7 +13,7 @@ import { createJsonSource } from './createJsonSource';
 import { createReportBuilder } from './createReportBuilder';
 import { FileError } from './FileError';
 import { readCsv } from './files/csv';
-import { readXlsx } from './files/xlsx';
+import { readXlsx } from './files/readXlsx';
 import type { ImportRequest, ImportSource } from './import.types';
 import { createSpreadsheetSource } from './spreadsheet/createSpreadsheetSource';
 
@@ -80,7 +81,8 @@ async function applyImport(
 
   try {
     const origin = { author, fileName, isFromCityFiles: source.isFromCityFiles };
-    await writeContentBatches(pool, origin, planChanges());
+    // The stream reads ahead, so that the next batch is planned while PostgreSQL stores this one.
+    await writeContentBatches(pool, origin, Readable.from(planChanges(), { highWaterMark: 1 }));
     return { ...getReport(), isApplied: true };
   } catch (error) {
     if (error instanceof RefusedRowsError) return getReport();

@@ -21,6 +21,14 @@ export interface SheetRow {
   cells: Cell[];
 }
 
+export interface OutputColumn {
+  heading: string;
+  /** In characters. */
+  width: number;
+}
+
+export type OutputRow = (string | number)[];
+
 export type PlanContext = Pick<ImportRequest, 'city' | 'author'>;
 
 export interface PlannedRow extends ImportRowResult {

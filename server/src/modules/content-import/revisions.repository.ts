@@ -13,13 +13,14 @@ export async function findLatestRevisions(
 ): Promise<Map<string, Revision>> {
   // Each revision has exactly one history entry.
   const { rows } = await database.query<Revision & { id: string }>(
-    `SELECT DISTINCT ON (id) id, revision, author FROM (
-       SELECT record_id AS id, author,
-              row_number() OVER (PARTITION BY record_id ORDER BY version)::integer AS revision
-       FROM content_history JOIN content_versions USING (version)
-       WHERE kind = 'venues' AND record_id = ANY($1)
-     ) revisions
-     WHERE author <> $2 ORDER BY id, revision DESC`,
+    `SELECT id, revision, author FROM unnest($1::text[]) AS id, LATERAL (
+       SELECT * FROM (
+         SELECT author, row_number() OVER (ORDER BY version)::integer AS revision
+         FROM content_history JOIN content_versions USING (version)
+         WHERE kind = 'venues' AND record_id = id
+       ) revisions
+       WHERE author <> $2 ORDER BY revision DESC LIMIT 1
+     ) latest`,
     [venueIds, excludedAuthor],
   );
   return new Map(rows.map((row) => [row.id, row]));

@@ -1,12 +1,11 @@
 import { CONTENT_KINDS, type ContentKind, type ContentUpdate } from '@rambla/core';
 import * as z from 'zod';
+import { fetchInBatches } from '../../database/fetchInBatches';
 import type { Pool, Queryable } from '../../database/pool';
 import { runInTransaction } from '../../database/runInTransaction';
 import type { ContentRepository } from './content.types';
 
 const CURRENT_CURSOR = 'SELECT cursor FROM content_versions ORDER BY version DESC LIMIT 1';
-
-const FETCH_ROW_COUNT = 100;
 
 const cursorSchema = z.uuid();
 
@@ -16,17 +15,17 @@ async function* readRecordsJson(
   kind: ContentKind,
   sinceVersion: number,
 ): AsyncGenerator<string> {
-  await client.query(
-    `DECLARE records CURSOR FOR SELECT data::text AS json FROM content_records
+  const batches = fetchInBatches<{ json: string }>(
+    client,
+    `SELECT data::text AS json FROM content_records
      WHERE kind = $1 AND version > $2 AND is_delivered ORDER BY id`,
     [kind, sinceVersion],
   );
-  for (let separator = ''; ; separator = ',') {
-    const { rows } = await client.query(`FETCH ${FETCH_ROW_COUNT} FROM records`);
-    if (rows.length === 0) break;
+  let separator = '';
+  for await (const rows of batches) {
     yield separator + rows.map(({ json }) => json).join(',');
+    separator = ',';
   }
-  await client.query('CLOSE records');
 }
 
 async function readDeletedIds(

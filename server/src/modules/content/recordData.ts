@@ -1,9 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { huntSchema, offerSchema, trailSchema, venueSchema, type FieldChange } from '@rambla/core';
+import * as z from 'zod';
 import type { ContentRecord } from './content.types';
 
 export const RECORD_SCHEMAS = {
-  venues: venueSchema,
+  // Compiled, because an import validates thousands of them.
+  venues: z.compile(venueSchema),
   offers: offerSchema,
   trails: trailSchema,
   hunts: huntSchema,

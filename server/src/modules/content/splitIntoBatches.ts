@@ -1,4 +1,4 @@
-/** How many records an import or export holds in memory at once. */
+/** How many records an import plans and writes at once. */
 export const BATCH_SIZE = 250;
 
 export function* splitIntoBatches<Item>(items: readonly Item[]): Generator<Item[]> {

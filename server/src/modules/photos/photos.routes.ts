@@ -1,15 +1,18 @@
+import { createHash } from 'node:crypto';
 import { MAX_PHOTO_MEGABYTES } from '@rambla/core';
 import express, { Router } from 'express';
 import type { Pool } from '../../database/pool';
 import type { Tasks } from '../../tasks/tasks.types';
-import { findPhoto, getPhotoUrl } from './photos.repository';
+import { findPhoto, getPhotoUrl, insertPhoto } from './photos.repository';
 
 const PHOTO_ID_PATTERN = /^[0-9a-f]{64}$/;
 
-export function createPhotoUploadRouter(tasks: Tasks, publicUrl: string): Router {
+export function createPhotoUploadRouter(pool: Pool, tasks: Tasks, publicUrl: string): Router {
   const parseUpload = express.raw({ limit: `${MAX_PHOTO_MEGABYTES}mb` });
   return Router().post('/photos', parseUpload, async (request, response) => {
-    const id = await tasks.storePhoto(request.body);
+    const image = await tasks.convertPhoto(request.body);
+    const id = createHash('sha256').update(image).digest('hex');
+    await insertPhoto(pool, id, image);
     response.status(201).json({ url: getPhotoUrl(publicUrl, id) });
   });
 }

@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { pathToFileURL } from 'node:url';
 import type { TileSetInfo } from '@rambla/core';
 import type { ColorScheme } from '@rambla/tokens';
-import initSqlJs, { type Database } from 'sql.js';
+import Database from 'libsql';
 
 export interface TileAddress {
   scheme: ColorScheme;
@@ -13,16 +14,18 @@ export interface TileAddress {
 
 export interface TileRepository {
   readInfo(): Promise<TileSetInfo>;
-  findTile(address: TileAddress): Promise<Buffer | undefined>;
+  findTile(address: TileAddress): Buffer | undefined;
 }
 
-/** Reads the MBTiles files that the app bundles. Each is loaded into memory on first use. */
+/** Reads the MBTiles files that the app bundles. Each is opened, read-only, on first use. */
 export function createTileRepository(generatedDirectory: string): TileRepository {
-  const databases: Partial<Record<ColorScheme, Promise<Database>>> = {};
+  const tileQueries: Partial<Record<ColorScheme, Database.Statement>> = {};
 
-  async function openDatabase(scheme: ColorScheme): Promise<Database> {
-    const sqlite = await initSqlJs();
-    return new sqlite.Database(await readFile(path.join(generatedDirectory, `tiles-${scheme}.db`)));
+  function prepareTileQuery(scheme: ColorScheme): Database.Statement {
+    const fileUrl = pathToFileURL(path.join(generatedDirectory, `tiles-${scheme}.db`));
+    return new Database(`${fileUrl}?mode=ro`).prepare(
+      'SELECT tile_data FROM tiles WHERE zoom_level = ? AND tile_column = ? AND tile_row = ?',
+    );
   }
 
   return {
@@ -30,15 +33,11 @@ export function createTileRepository(generatedDirectory: string): TileRepository
       return JSON.parse(await readFile(path.join(generatedDirectory, 'tiles.json'), 'utf8'));
     },
 
-    async findTile({ scheme, zoom, x, y }) {
-      const database = await (databases[scheme] ??= openDatabase(scheme));
+    findTile({ scheme, zoom, x, y }) {
+      const tileQuery = (tileQueries[scheme] ??= prepareTileQuery(scheme));
       // MBTiles counts rows from the south.
-      const [result] = database.exec(
-        'SELECT tile_data FROM tiles WHERE zoom_level = ? AND tile_column = ? AND tile_row = ?',
-        [zoom, x, 2 ** zoom - 1 - y],
-      );
-      const tileData = result?.values[0]?.[0];
-      return tileData instanceof Uint8Array ? Buffer.from(tileData) : undefined;
+      const row = tileQuery.get(zoom, x, 2 ** zoom - 1 - y) as { tile_data: Buffer } | undefined;
+      return row?.tile_data;
     },
   };
 }

@@ -19,8 +19,8 @@ export function createTileRouter(city: City, repository: TileRepository): Router
     response.json({ ...city, tiles: await repository.readInfo() } satisfies CityInfo);
   });
 
-  router.get('/tiles/:scheme/:zoom/:x/:y', async (request, response, next) => {
-    const tile = await repository.findTile(parseInput(tileAddressSchema, request.params));
+  router.get('/tiles/:scheme/:zoom/:x/:y', (request, response, next) => {
+    const tile = repository.findTile(parseInput(tileAddressSchema, request.params));
     if (!tile) return next();
     // The back office puts the tile set's version in the query string.
     response.type('png').set('Cache-Control', 'private, max-age=31536000, immutable').send(tile);

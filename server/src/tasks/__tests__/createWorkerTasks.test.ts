@@ -1,5 +1,6 @@
 import { devNull } from 'node:os';
 import path from 'node:path';
+import sharp from 'sharp';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { ANA } from '../../modules/content/__tests__/contentFixtures';
 import {
@@ -9,15 +10,19 @@ import {
 } from '../../modules/content-import/__tests__/importFixtures';
 import { createWorkerTasks } from '../createWorkerTasks';
 
-const WORKER_SOURCE_PATH = path.join(import.meta.dirname, '../../taskWorker.ts');
-
 const { database, importAs, listVenues } = setUpImport();
 
 beforeAll(() => void vi.stubEnv('NODE_OPTIONS', '--import tsx'));
 afterAll(() => void vi.unstubAllEnvs());
 
+function createSourceWorkerTasks() {
+  const getWorkerPath = (taskName: string) =>
+    path.join(import.meta.dirname, `../../workers/${taskName}.ts`);
+  return createWorkerTasks(getWorkerPath, database.url);
+}
+
 function importInWorker(csv: string) {
-  return createWorkerTasks(WORKER_SOURCE_PATH, database.url).importFile({
+  return createSourceWorkerTasks().importFile({
     fileName: 'venues.csv',
     bytes: Buffer.from(csv),
     city: CITY,
@@ -42,13 +47,27 @@ it('rejects with the status and message of a file error', async () => {
 
 it('returns an export as a buffer', async () => {
   await importAs('venues.csv', CLEAN_CSV);
-  const file = await createWorkerTasks(WORKER_SOURCE_PATH, database.url).exportVenues('csv');
+  const file = await createSourceWorkerTasks().exportVenues('csv');
 
   expect(file.toString()).toContain('Café Sol');
 });
 
+it('returns the template', async () => {
+  const file = await createSourceWorkerTasks().exportTemplate('csv');
+
+  expect(file.toString()).toContain('Name,Category');
+});
+
+it('converts a photo', async () => {
+  const create = { width: 8, height: 8, channels: 3, background: 'gray' } as const;
+  const upload = await sharp({ create }).png().toBuffer();
+  const image = await createSourceWorkerTasks().convertPhoto(upload);
+
+  expect(await sharp(image).metadata()).toMatchObject({ format: 'webp' });
+});
+
 it('rejects if the worker exits without a response', async () => {
-  const tasks = createWorkerTasks(devNull, database.url);
+  const tasks = createWorkerTasks(() => devNull, database.url);
 
   await expect(tasks.exportTemplate('csv')).rejects.toThrow('The task worker exited with 0');
 });

@@ -5,6 +5,8 @@ import { strFromU8, unzipSync } from 'fflate';
 import request from 'supertest';
 import { describe, expect, it } from 'vitest';
 import { createRouterApp } from '../../../__tests__/support/createRouterApp';
+import { ANA } from '../../content/__tests__/contentFixtures';
+import { writeRecord } from '../../content/writeContent';
 import { createImportRouter } from '../import.routes';
 import { createTasks } from '../../../tasks/createTasks';
 import { CAFE_ROW, CITY, CLEAN_CSV, HEADER, setUpImport } from './importFixtures';
@@ -24,6 +26,9 @@ const AWKWARD_NAMES = [
   '#N/A',
   '007',
   '_x0041_',
+  '<b>A &amp; B</b>',
+  'a\r\nb',
+  'a\uffffb',
 ];
 
 function createClient() {
@@ -102,6 +107,24 @@ describe.each(['csv', 'xlsx'])('a %s export', (format) => {
 
     expect(String(await downloadFile('/export?format=csv'))).toBe(String(expectedCsv));
   });
+});
+
+it('exports the venues by name, without the deleted ones', async () => {
+  await importJson(
+    ['Zeta', 'Ñandú', 'alfa', 'Gone'].map((name) => createVenue({ id: name, name })),
+  );
+  await writeRecord(database.pool, ANA, {
+    action: 'delete',
+    kind: 'venues',
+    id: 'Gone',
+    baseRevision: 1,
+  });
+  const rows = parse<{ Name: string }>(await downloadFile('/export?format=csv'), {
+    bom: true,
+    columns: true,
+  });
+
+  expect(rows.map(({ Name }) => Name)).toEqual(['alfa', 'Ñandú', 'Zeta']);
 });
 
 it('exports no CSV cell that starts a formula', async () => {

@@ -155,8 +155,28 @@ it.each([
   ['Only .xlsx, .csv and .json', 'a.xls', CLEAN_CSV],
   ["can't be opened as an .xlsx", 'a.xlsx', CLEAN_CSV],
   ['larger than 20 MB', 'a.csv', Buffer.alloc(20 * 1024 * 1024 + 1)],
-  ['a row longer than 1 MB', 'a.csv', `Name,Street\n${','.repeat(1024 * 1024 + 1)}`],
   ['more than 50,000 rows', 'a.csv', `Name,Street${'\na,b'.repeat(50_001)}`],
 ])('refuses a file and says "%s"', async (message, fileName, content) => {
   await expect(importAs(fileName, content)).rejects.toThrow(message);
+});
+
+it.each([
+  ['on one line', 'x'.repeat(1_100_000)],
+  ['of empty cells', ','.repeat(1_100_000)],
+  ['with quoted line breaks', `"${'x\n'.repeat(550_000)}"`],
+])('refuses a row of over 1 MB %s', async (_description, row) => {
+  await expect(importCsv(HEADER, CAFE_ROW, row)).rejects.toThrow('Row 3 is longer than 1 MB');
+});
+
+it('refuses a row of empty cells between quoted line breaks', async () => {
+  const row = `${','.repeat(10_000)}"\n"`.repeat(200);
+
+  await expect(importCsv(HEADER, CAFE_ROW, row)).rejects.toThrow('Row 3 has more than 16,384');
+});
+
+it('reads a row of just under 1 MB', async () => {
+  const notes = `"${'x\n'.repeat(500_000)}"`;
+  const { counts } = await importCsv(`${HEADER},Notes`, `${CAFE_ROW},${notes}`);
+
+  expect(counts.added).toBe(1);
 });

@@ -7,8 +7,8 @@ import { assertRowCount, FileError } from '../FileError';
 import type { ImportSource, PlanContext, PlannedRow, SheetRow } from '../import.types';
 import { createDuplicateCheck, planRow, refuseRow } from '../planRow';
 import { findLatestRevisions, type Revision } from '../revisions.repository';
+import { listVenueSummaries } from '../venues.repository';
 import { findHeaderRow, readHeader, type Header } from './header';
-import { listVenueSummaries } from './listVenueSummaries';
 import { matchVenues, type VenueMatch } from './matchVenues';
 import { applyVenueRow, readVenueRow, type VenueRow } from './readVenueRow';
 import { hasGroupingText, unifySpellings } from './unifySpellings';
@@ -22,14 +22,16 @@ const AMBIGUOUS_MATCH: ImportProblem = {
   message: 'Several venues have this name and address. Add the ID, which an export shows.',
 };
 
+function isOlderThan({ texts }: VenueRow, stored: { revision: number } | undefined): boolean {
+  return Boolean(stored && texts.revision && Number(texts.revision) < stored.revision);
+}
+
 /** An old export must not undo what another editor has changed since. */
 function findStaleRevision(
-  { texts }: VenueRow,
+  venueRow: VenueRow,
   revisionByOther: Revision | undefined,
 ): ImportProblem | undefined {
-  const isStale =
-    revisionByOther && texts.revision && Number(texts.revision) < revisionByOther.revision;
-  if (!isStale) return undefined;
+  if (!revisionByOther || !isOlderThan(venueRow, revisionByOther)) return undefined;
   return {
     column: 'Revision',
     message: `${revisionByOther.author} changed this venue after the export. Remove the row to keep their change, or empty this cell to overwrite it.`,
@@ -64,7 +66,11 @@ async function* planVenueRows(
   for (const batch of splitIntoBatches(await matchRows(database, rows, header))) {
     const ids = batch.map(({ id }) => id);
     const recordsById = await findRecords(database, 'venues', ids);
-    const revisionsByOthers = await findLatestRevisions(database, [...recordsById.keys()], author);
+    // Only a venue that has changed since the export can have been changed by another editor.
+    const changedIds = batch
+      .filter(({ id, venueRow }) => isOlderThan(venueRow, recordsById.get(id)))
+      .map(({ id }) => id);
+    const revisionsByOthers = await findLatestRevisions(database, changedIds, author);
 
     yield batch.map(({ id, isAmbiguous, venueRow }) => {
       const record = recordsById.get(id);

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { getDistanceMeters, type Coordinates } from '@rambla/core';
 import { CellError } from '../CellError';
 import type { Header } from './header';
-import type { VenueSummary } from './listVenueSummaries';
+import type { VenueSummary } from '../venues.repository';
 import { parseCoordinate, toMatchKey } from './parseCells';
 import { isEmptyText, type VenueRow } from './readVenueRow';
 
@@ -41,6 +41,13 @@ function readPosition({ lat = '', lng = '' }: VenueRow['texts']): Coordinates | 
 function deriveId(key: string, position: Coordinates | undefined): string {
   const source = `${key}|${position?.lat.toFixed(6)}|${position?.lng.toFixed(6)}`;
   return `venue-${createHash('sha256').update(source).digest('hex').slice(0, 16)}`;
+}
+
+/** Narrows the venues to those that `rows` can match, so that only they are hashed and grouped. */
+function filterByName(venues: VenueSummary[], rows: VenueRow[]): VenueSummary[] {
+  if (venues.length === 0 || rows.length === 0) return [];
+  const nameKeys = new Set(rows.map(({ texts }) => getKey(['name'], texts)));
+  return venues.filter((venue) => nameKeys.has(getKey(['name'], venue)));
 }
 
 function groupVenues(
@@ -82,18 +89,23 @@ export function matchVenues(
 
   const fields = ADDRESS_FIELDS.filter((field) => columnIndexes.has(field));
   const storedIds = new Set(venues.map(({ id }) => id));
-  const venuesByDerivedId = groupVenues(venues, (venue) => deriveId(getKey(fields, venue), venue));
-
   const derivedIds = rows.map(({ texts }) => deriveId(getKey(fields, texts), readPosition(texts)));
-  const exactMatches = rows.map(({ texts }, index) => {
-    const derivedId = derivedIds[index]!;
-    if (texts.id) return { id: texts.id };
-    if (!texts.name || storedIds.has(derivedId)) return { id: derivedId };
-    return chooseMatch(venuesByDerivedId.get(derivedId) ?? []);
+  const idMatches = rows.map(({ texts }, index) => {
+    const id = texts.id || derivedIds[index]!;
+    return texts.id || !texts.name || storedIds.has(id) ? { id } : undefined;
   });
 
+  const remainingRows = rows.filter((_, index) => !idMatches[index]);
+  const sameNameVenues = filterByName(venues, remainingRows);
+  const venuesByDerivedId = groupVenues(sameNameVenues, (venue) =>
+    deriveId(getKey(fields, venue), venue),
+  );
+  const exactMatches = derivedIds.map(
+    (derivedId, index) => idMatches[index] ?? chooseMatch(venuesByDerivedId.get(derivedId) ?? []),
+  );
+
   const matchedIds = new Set(exactMatches.map((match) => match?.id));
-  const unmatchedVenues = venues.filter(({ id }) => !matchedIds.has(id));
+  const unmatchedVenues = sameNameVenues.filter(({ id }) => !matchedIds.has(id));
   const venuesByKey = groupVenues(unmatchedVenues, (venue) => getKey(fields, venue));
   return rows.map((row, index) => {
     if (exactMatches[index]) return exactMatches[index];

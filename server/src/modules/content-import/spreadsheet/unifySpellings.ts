@@ -1,4 +1,4 @@
-import type { VenueSummary } from './listVenueSummaries';
+import type { VenueSummary } from '../venues.repository';
 import { toMatchKey } from './parseCells';
 import type { VenueRow } from './readVenueRow';
 

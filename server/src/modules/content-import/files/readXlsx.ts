@@ -1,16 +1,9 @@
-// The libraries' Node.js entry points load 20 MB of stream packages that a file in memory doesn't need.
+// The library's Node.js entry point loads 20 MB of stream packages that a file in memory doesn't need.
 import readXlsxFile from 'read-excel-file/universal';
-import writeXlsxFile, {
-  type CellObject,
-  type SheetData,
-} from 'write-excel-file/universal-single-thread';
 import { FileError } from '../FileError';
 import type { Cell, SheetRow } from '../import.types';
 import { findHeaderRow } from '../spreadsheet/header';
 import { prepareWorkbook } from './prepareWorkbook';
-
-/** Stops a spreadsheet from turning what is typed in the cell into a number, date or formula. */
-const TEXT_FORMAT = '@';
 
 function toCell(value: unknown): Cell {
   return value instanceof Date ? value : String(value ?? '');
@@ -43,31 +36,4 @@ export async function readXlsx(bytes: Uint8Array): Promise<SheetRow[]> {
     throw new FileError(`Several sheets list venues: ${names}. Import one sheet at a time.`);
   }
   return venueSheets[0]?.rows ?? [];
-}
-
-/** Cells with the same text share one object, which halves the memory that a large sheet takes. */
-function createCells(rows: (string | number)[][]): SheetData {
-  const cellsByText = new Map<string, CellObject>();
-  return rows.map((values, rowIndex) =>
-    values.map((value) => {
-      if (rowIndex === 0) return { value, fontWeight: 'bold' };
-      if (typeof value === 'number') return value;
-      const cell = cellsByText.get(value) ?? { value, type: String, format: TEXT_FORMAT };
-      cellsByText.set(value, cell);
-      return cell;
-    }),
-  );
-}
-
-export async function writeXlsx(
-  rows: (string | number)[][],
-  columnWidths: number[],
-): Promise<Buffer> {
-  const columns = columnWidths.map((width) => ({ width }));
-  const workbook = writeXlsxFile(createCells(rows), {
-    sheet: 'Venues',
-    columns,
-    stickyRowsCount: 1,
-  });
-  return Buffer.from(await workbook.toArrayBuffer());
 }

@@ -1,7 +1,5 @@
-import { createHash } from 'node:crypto';
-import type { Queryable } from '../../database/pool';
+import sharp from 'sharp';
 import { HttpError } from '../../http/HttpError';
-import { insertPhoto } from './photos.repository';
 
 const MAX_EDGE_PIXELS = 1600;
 const MAX_INPUT_MEGAPIXELS = 120;
@@ -12,9 +10,7 @@ function createUnreadableError(): HttpError {
 }
 
 /** sharp omits all metadata, the GPS position included, unless it is asked to keep it. */
-async function convertPhoto(upload: Buffer): Promise<Buffer> {
-  // Loaded here, so that the worker's other tasks don't hold it in memory.
-  const { default: sharp } = await import('sharp');
+async function encodePhoto(upload: Buffer): Promise<Buffer> {
   const image = sharp(upload, { autoOrient: true, limitInputPixels: false });
   const { format, width, height } = await image.metadata();
   if (!INPUT_FORMATS.includes(format)) throw createUnreadableError();
@@ -28,13 +24,10 @@ async function convertPhoto(upload: Buffer): Promise<Buffer> {
     .toBuffer();
 }
 
-/** Stores `upload` as an upright, resized WebP image without metadata, and returns its id. */
-export async function storePhoto(database: Queryable, upload: unknown): Promise<string> {
+/** Returns `upload` as an upright, resized WebP image without metadata. */
+export async function convertPhoto(upload: unknown): Promise<Buffer> {
   if (!Buffer.isBuffer(upload)) throw createUnreadableError();
-  const image = await convertPhoto(upload).catch((error: unknown) => {
+  return encodePhoto(upload).catch((error: unknown) => {
     throw error instanceof HttpError ? error : createUnreadableError();
   });
-  const id = createHash('sha256').update(image).digest('hex');
-  await insertPhoto(database, id, image);
-  return id;
 }
