@@ -4,6 +4,7 @@ import { palettes } from '@rambla/tokens';
 import { version } from './package.json';
 import { checkApiBaseUrl } from './plugins/checkApiBaseUrl';
 import { parseBuildNumber } from './plugins/parseBuildNumber';
+import { parseLinkScheme } from './plugins/parseLinkScheme';
 import { withGoogleMapsKeyCheck } from './plugins/withGoogleMapsKeyCheck';
 
 const LOCATION_PURPOSE =
@@ -59,7 +60,7 @@ export default function createConfig(): ExpoConfig {
   const config: ExpoConfig = {
     name: 'Rambla',
     slug: 'rambla',
-    scheme: 'rambla',
+    scheme: parseLinkScheme(process.env.LINK_SCHEME),
     version,
     platforms: ['ios', 'android'],
     orientation: 'portrait',

@@ -1,3 +1,4 @@
+import { linkSchemeSchema } from '@rambla/core';
 import { CommandError, runCommand } from '@rambla/server/src/cli/runCommand';
 import { waitForShutdownSignal } from '@rambla/server/src/cli/waitForShutdownSignal';
 import {
@@ -15,6 +16,7 @@ import { startDevApi } from './startDevApi';
 const devSettingsSchema = z.object({
   DATABASE_URL: databaseSettingsSchema.shape.DATABASE_URL.optional(),
   CITY_DIRECTORY: databaseSettingsSchema.shape.CITY_DIRECTORY,
+  LINK_SCHEME: linkSchemeSchema,
   API_PORT: portSchema.default(4000),
   REACT_NATIVE_PACKAGER_HOSTNAME: z.string().default(findNetworkAddress),
 });
@@ -26,6 +28,7 @@ await runCommand(async () => {
     databaseUrl: settings.DATABASE_URL,
     port: settings.API_PORT,
     cityDirectory: settings.CITY_DIRECTORY,
+    linkScheme: settings.LINK_SCHEME,
     networkAddress,
     createPortalMiddleware: settings.DATABASE_URL ? createPortalMiddleware : undefined,
   });

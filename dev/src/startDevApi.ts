@@ -20,6 +20,7 @@ export interface DevApiOptions {
   /** A free port by default. */
   port?: number;
   cityDirectory?: string;
+  linkScheme?: string;
   /** The city's samples by default. */
   content?: Content;
   /** This machine's address on the local network. By default only loopback is served. */
@@ -49,6 +50,7 @@ export async function startDevApi(options: DevApiOptions = {}): Promise<DevApi> 
     port = 0,
     cityDirectory = DEFAULT_CITY_DIRECTORY,
     content = createSampleContent(new Date(), cityDirectory),
+    linkScheme = 'rambla',
     networkAddress,
     portalDirectory = PORTAL_BUILD_DIRECTORY,
     logger = createLogger('warn'),
@@ -74,6 +76,7 @@ export async function startDevApi(options: DevApiOptions = {}): Promise<DevApi> 
     getNow,
     city: readCity(cityDirectory),
     publicUrl,
+    linkScheme,
     operator: {
       name: 'Example City Council',
       postalAddress: '1 Example Street',

@@ -42,6 +42,8 @@ export interface AppDependencies {
   city: City;
   /** The origin in links that leave the server. It never comes from a request's headers. */
   publicUrl: string;
+  /** The URL scheme that opens this city's app. */
+  linkScheme: string;
   operator: Operator;
   /** How many entries at the end of X-Forwarded-For come from the operator's own proxies. */
   trustedProxyCount: number;

@@ -34,6 +34,7 @@ await runCommand(async () => {
     getNow: () => new Date(),
     city,
     publicUrl: settings.PUBLIC_URL,
+    linkScheme: settings.LINK_SCHEME,
     operator: getOperator(settings),
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     backOffice: {

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { linkSchemeSchema } from '@rambla/core';
 import * as z from 'zod';
 import { CommandError } from '../cli/runCommand';
 import { DEFAULT_CITY_DIRECTORY } from '../paths';
@@ -35,6 +36,7 @@ export const serverSettingsSchema = databaseSettingsSchema.extend({
     .url({ protocol: /^https?$/, abort: true, error: 'must be an http:// or https:// URL' })
     .refine((url) => new URL(url).pathname === '/', 'must not have a path')
     .transform((url) => new URL(url).origin),
+  LINK_SCHEME: linkSchemeSchema,
   OPERATOR_NAME: z.string().optional(),
   OPERATOR_ADDRESS: z.string().optional(),
   CONTACT_EMAIL: z.email('must be an e-mail address').optional(),

@@ -35,7 +35,7 @@ export function AppNavigation(): ReactElement {
   useSessionExpiryToast(() => navigationRef.navigate('SignIn'));
 
   const openLink = (url: string): void => {
-    const path = getLinkPath(url);
+    const path = getLinkPath(url, linking.prefix);
     const state = path && getStateFromPath(path, linkingOptions.config);
     const action = state && getActionFromState(state, linkingOptions.config);
     if (action) navigationRef.dispatch(action);

@@ -2,8 +2,6 @@ import type { LinkingOptions } from '@react-navigation/native';
 import type { LinkingService } from '@/services/services.types';
 import type { RootParamList } from './routes.types';
 
-export const LINK_PREFIX = 'rambla://';
-
 const config: LinkingOptions<RootParamList>['config'] = {
   // A link opens above the tabs, so that Back leads into the app.
   initialRouteName: 'Tabs',
@@ -33,7 +31,7 @@ const config: LinkingOptions<RootParamList>['config'] = {
 
 export function createLinkingOptions(linking: LinkingService): LinkingOptions<RootParamList> {
   return {
-    prefixes: [LINK_PREFIX],
+    prefixes: [linking.prefix],
     config,
     getInitialURL: () => linking.getInitialUrl(),
     subscribe: (listener) => linking.subscribe(listener),
@@ -41,6 +39,6 @@ export function createLinkingOptions(linking: LinkingService): LinkingOptions<Ro
 }
 
 /** Returns the path of one of the app's own links, or `undefined` for any other URL. */
-export function getLinkPath(url: string): string | undefined {
-  return url.startsWith(LINK_PREFIX) ? `/${url.slice(LINK_PREFIX.length)}` : undefined;
+export function getLinkPath(url: string, prefix: string): string | undefined {
+  return url.startsWith(prefix) ? `/${url.slice(prefix.length)}` : undefined;
 }

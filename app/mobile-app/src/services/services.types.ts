@@ -33,6 +33,8 @@ export interface HapticsService {
 }
 
 export interface LinkingService {
+  /** The start of this build's own links, such as `rambla://`. */
+  prefix: string;
   /** Rejects if no installed app handles `url`. */
   openUrl(url: string): Promise<void>;
   openSettings(): Promise<void>;

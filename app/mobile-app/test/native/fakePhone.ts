@@ -7,8 +7,9 @@ import type { Coordinates } from '@rambla/core';
 import { closeDatabases, createDatabaseFile, databaseFiles, disk } from './fakeSqliteModule';
 
 jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
   __esModule: true,
-  default: { expoConfig: { scheme: 'rambla' } },
+  default: { expoConfig: { scheme: 'rambla-test' } },
 }));
 
 jest.mock('expo-asset', () => ({

@@ -33,7 +33,7 @@ function startProcess() {
 }
 
 export async function launchApp(path = '') {
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`rambla://${path}`);
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`rambla-test://${path}`);
   render(createElement(RootComponent));
   await flushAsyncWork();
   await flushAsyncWork();

@@ -56,6 +56,7 @@ export function createFakeServices(simulator: Simulator, onlineFetch: typeof fet
     },
     haptics: { playFeedback: (kind) => recordEvent(simulator, 'haptic', kind) },
     linking: {
+      prefix: 'rambla://',
       openUrl: async (url) => recordEvent(simulator, 'openUrl', url),
       openSettings: async () => recordEvent(simulator, 'openSettings'),
       getInitialUrl: async () => simulator.getState().incomingLink?.url ?? null,

@@ -18,6 +18,7 @@ const SETTINGS = {
   APPLICATION_ID: 'org.example.guide',
   APPLE_TEAM_ID: 'TEAM123456',
   BUILD_NUMBER: '42',
+  LINK_SCHEME: 'rambla-example',
 };
 const PREBUILD = ['prebuild', '--no-install'];
 
@@ -75,11 +76,16 @@ describe('expo prebuild', () => {
     ).toContain('addCustomFont(this, "material"');
   });
 
-  it('registers the link scheme on both platforms', () => {
+  it('registers LINK_SCHEME on both platforms', () => {
     expect(readInfoPlist()).toContain(
-      '<key>CFBundleURLSchemes</key><array><string>rambla</string>',
+      '<key>CFBundleURLSchemes</key><array><string>rambla-example</string>',
     );
-    expect(readManifest()).toContain('android:scheme="rambla"');
+    expect(readManifest()).toContain('android:scheme="rambla-example"');
+  });
+
+  it('leaves the default scheme to another city’s app', () => {
+    expect(readInfoPlist()).not.toContain('<string>rambla</string>');
+    expect(readManifest()).not.toContain('android:scheme="rambla"');
   });
 
   it.each([
@@ -151,6 +157,12 @@ describe('a build with a wrong setting', { timeout: TIMEOUT_MS }, () => {
     const config = runExpo(copyProject('build-number'), ['config'], { BUILD_NUMBER: '1.0.1' });
 
     await expect(config).rejects.toThrow('BUILD_NUMBER must be an integer');
+  });
+
+  it('stops on a link scheme that is a URL prefix', async () => {
+    const config = runExpo(copyProject('link-scheme'), ['config'], { LINK_SCHEME: 'aachen://' });
+
+    await expect(config).rejects.toThrow('LINK_SCHEME must be a custom URL scheme');
   });
 
   it.each([

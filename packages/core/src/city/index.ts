@@ -1,2 +1,3 @@
 export { citySchema } from './city.schema';
 export type * from './city.schema';
+export { linkSchemeSchema } from './linkScheme.schema';

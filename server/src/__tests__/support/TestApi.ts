@@ -39,6 +39,7 @@ export class TestApi {
       getNow: () => this.now,
       city: readCity(DEFAULT_CITY_DIRECTORY),
       publicUrl: 'https://rambla.example.com',
+      linkScheme: 'rambla',
       operator: { email: 'privacy@example.com' },
       trustedProxyCount: 0,
       ...overrides,

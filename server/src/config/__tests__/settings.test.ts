@@ -26,6 +26,8 @@ describe('readSettings', () => {
     ['PUBLIC_URL', 'https://example.com/rambla'],
     ['SMTP_URL', 'smtps://user:p@ss/word@smtp.example.com'],
     ['LISTEN_ADDRESS', 'everywhere'],
+    ['LINK_SCHEME', 'aachen://'],
+    ['LINK_SCHEME', 'https'],
     ['PORT', '70000'],
     ['TRUSTED_PROXY_COUNT', 'true'],
   ])('refuses %s=%s', (name, value) => {
@@ -34,6 +36,10 @@ describe('readSettings', () => {
 
   it('treats an empty variable as unset', () => {
     expect(readTestSettings({ PORT: '' }).PORT).toBe(4000);
+  });
+
+  it('links to rambla:// by default', () => {
+    expect(readTestSettings({}).LINK_SCHEME).toBe('rambla');
   });
 
   it('trusts no proxy by default', () => {

@@ -24,6 +24,7 @@ interface PagesDependencies {
   authService: AuthService;
   logger: Logger;
   city: City;
+  linkScheme: string;
   operator: Operator;
 }
 
@@ -41,7 +42,7 @@ const parseFormBody = express.urlencoded({ limit: '4kb' });
 
 /** No GET changes anything, because mail scanners open the links in e-mails. */
 export function createPagesRouter(dependencies: PagesDependencies): Router {
-  const { authService, logger, city, operator } = dependencies;
+  const { authService, logger, city, linkScheme, operator } = dependencies;
   const router = Router();
 
   function sendPage(response: Response, page: Page, status = 200): void {
@@ -70,7 +71,7 @@ export function createPagesRouter(dependencies: PagesDependencies): Router {
 
   router.get('/auth/link', (request, response) => {
     const link = mailLinkSchema.safeParse(request.query).data;
-    if (link) sendPage(response, createSignInLinkPage(link));
+    if (link) sendPage(response, createSignInLinkPage(link, linkScheme));
     else sendPage(response, INCOMPLETE_LINK_PAGE, 400);
   });
 

@@ -3,9 +3,9 @@ import { createHtml } from '../../html/createHtml';
 import { CODE_LIFETIME_MINUTES } from '../auth/auth.mail';
 import { renderIcon, type Page } from './pageLayout';
 
-export function createSignInLinkPage(link: MailLink): Page {
+export function createSignInLinkPage(link: MailLink, linkScheme: string): Page {
   const { email, code } = link;
-  const appUrl = `rambla://sign-in?${new URLSearchParams(link)}`;
+  const appUrl = `${linkScheme}://sign-in?${new URLSearchParams(link)}`;
   return {
     title: 'Sign in',
     body: createHtml`<section class="card">

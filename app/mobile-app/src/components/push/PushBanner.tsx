@@ -5,11 +5,9 @@ import { radii, spacing } from '@rambla/tokens';
 import { IconButton, IconDisc, Reveal, Text, Touchable, YStack } from '@/components/ui';
 import { usePushMessage } from '@/hooks/usePushMessage';
 import { pushStrings } from '@/i18n/account.strings';
-import { getLinkPath } from '@/navigation/linking';
 import { useColors } from '@/theme';
 
 interface PushBannerProps {
-  /** Receives only the app's own links. */
   onOpenUrl: (url: string) => void;
 }
 
@@ -27,7 +25,7 @@ export function PushBanner({ onOpenUrl }: Readonly<PushBannerProps>): ReactEleme
 
   const openMessage = (): void => {
     dismissMessage();
-    if (message.url && getLinkPath(message.url)) onOpenUrl(message.url);
+    if (message.url) onOpenUrl(message.url);
   };
 
   return (

@@ -2,18 +2,17 @@ import { formatStreetAddress, type Venue } from '@rambla/core';
 import { useServices } from '@/hooks/useAppContext';
 import { useToast } from '@/hooks/useToast';
 import { formatThreeWordAddress, venueStrings } from '@/i18n/venue.strings';
-import { LINK_PREFIX } from '@/navigation/linking';
 
 /** The text includes the address, so that it is useful to someone without the app. */
 export function useShareVenue(venue: Venue): () => void {
-  const { sharing, city } = useServices();
+  const { sharing, linking, city } = useServices();
   const showToast = useToast();
   return () => {
     const lines = [
       venue.name,
       `${formatStreetAddress(venue)}, ${city.name}`,
       venue.threeWordAddress && formatThreeWordAddress(venue.threeWordAddress),
-      `${LINK_PREFIX}venues/${encodeURIComponent(venue.id)}`,
+      `${linking.prefix}venues/${encodeURIComponent(venue.id)}`,
     ];
     sharing
       .shareText(lines.filter(Boolean).join('\n'))

@@ -58,6 +58,7 @@ export const hapticsService: HapticsService = {
 };
 
 export const linkingService: LinkingService = {
+  prefix: `${Linking.resolveScheme({})}://`,
   openUrl: async (url) => void (await Linking.openURL(url)),
   openSettings: () => Linking.openSettings(),
   getInitialUrl: () => Linking.getInitialURL(),

@@ -69,6 +69,16 @@ describe('the sign-in link page', () => {
     expect(text).toContain(`"rambla://sign-in${search.replaceAll('&', '&amp;')}"`);
   });
 
+  it('opens the app that has the configured link scheme', async () => {
+    const api = new PostgresTestApi(getApi().pool, { linkScheme: 'rambla-aachen' });
+    const { email } = await api.requestLink(createEmail());
+    const { pathname, search } = api.getLatestLink(email);
+
+    const { text } = await api.sendRequest('get', pathname + search);
+
+    expect(text).toContain('href="rambla-aachen://sign-in?');
+  });
+
   it('explains a link whose token is cut off', async () => {
     const { email } = await getApi().requestLink(createEmail());
     const { pathname, search } = getApi().getLatestLink(email);
