@@ -1,5 +1,6 @@
 import { createVenue } from '@rambla/dev/src/testing/contentFixtures';
 import { emulateFontScale } from '../screenshots/emulation';
+import { longestContent, longestVenue } from '../screenshots/longestContent';
 import { expect, test } from '../support/fixtures';
 
 const content = {
@@ -47,4 +48,32 @@ test('a notice in enlarged text stays above the tab bar of a small phone', async
   const buttonBox = (await settingsButton.boundingBox())!;
   const tabBarBox = (await page.getByTestId('tab-bar').boundingBox())!;
   expect(buttonBox.y + buttonBox.height).toBeLessThan(tabBarBox.y);
+});
+
+test('a venue card in enlarged text leaves its marker uncovered on a small phone', async ({
+  phone,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await emulateFontScale(page, 2);
+
+  await phone.launch({ path: `map?venueId=${longestVenue.id}`, content: longestContent });
+
+  await page.getByTestId('map-venue-card').waitFor();
+  await expect(async () => {
+    const markerBox = (await page.getByTestId('selected-marker').boundingBox())!;
+    const toolbarBox = (await page.getByRole('button', { name: 'Filters' }).boundingBox())!;
+    const cardBox = (await page.getByTestId('map-venue-card').boundingBox())!;
+    expect(markerBox.y).toBeGreaterThan(toolbarBox.y + toolbarBox.height);
+    expect(markerBox.y + markerBox.height).toBeLessThan(cardBox.y);
+  }).toPass();
+});
+
+test('the toolbar precedes the markers in reading order', async ({ phone, page }) => {
+  await phone.launch({ path: 'map', content });
+  await page.getByTestId('venue-marker-venue-a').waitFor();
+
+  expect(await page.getByTestId('map-screen').ariaSnapshot()).toMatch(
+    /Filters.*Show my position.*Venue A/s,
+  );
 });

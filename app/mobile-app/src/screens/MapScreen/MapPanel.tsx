@@ -4,12 +4,22 @@ import { radii } from '@rambla/tokens';
 import { Reveal } from '@/components/ui';
 import { useColors, useFloatingShadow } from '@/theme';
 
+interface MapPanelProps {
+  onHeightChange?: (height: number) => void;
+  children: ReactNode;
+}
+
 /** A card above the map. It scrolls if enlarged text makes it taller than the available space. */
-export function MapPanel({ children }: Readonly<{ children: ReactNode }>): ReactElement {
+export function MapPanel({ onHeightChange, children }: Readonly<MapPanelProps>): ReactElement {
   const backgroundColor = useColors().card;
   const boxShadow = useFloatingShadow();
   return (
-    <Reveal style={[styles.panel, { backgroundColor, boxShadow }]}>
+    <Reveal
+      style={[styles.panel, { backgroundColor, boxShadow }]}
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.height > 0 && onHeightChange?.(layout.height)
+      }
+    >
       <ScrollView alwaysBounceVertical={false} style={styles.panel}>
         {children}
       </ScrollView>

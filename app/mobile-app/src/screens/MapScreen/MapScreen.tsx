@@ -22,10 +22,12 @@ import { VenueMap } from './VenueMap';
 
 export function MapScreen({ navigation, route }: Readonly<TabScreenProps<'Map'>>): ReactElement {
   const clearLink = useCallback(() => navigation.setParams({ venueId: undefined }), [navigation]);
-  const map = useMapScreen(useVenue(route.params?.venueId), clearLink);
+  const bottomPadding = useBottomPadding();
+  const panelInset = bottomPadding + spacing.lg;
+  const [cardHeight, setCardHeight] = useState(0);
+  const map = useMapScreen(useVenue(route.params?.venueId), clearLink, panelInset + cardHeight);
   const { location, filters, mapVenues, selection } = map;
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
-  const bottomPadding = useBottomPadding();
   const topInset = useSafeAreaInsets().top;
   const boxShadow = useFloatingShadow();
   const isCompact = useIsCompactLayout();
@@ -37,22 +39,14 @@ export function MapScreen({ navigation, route }: Readonly<TabScreenProps<'Map'>>
 
   return (
     <Screen isEdgeToEdge testID="map-screen">
-      <MapOverlayContext value={{ userPosition: location.fix, selection }}>
-        <VenueMap
-          mapVenues={mapVenues}
-          target={map.target}
-          creditInset={bottomPadding - spacing.lg}
-          onVenuePress={map.selectVenue}
-          onClusterPress={map.openCluster}
-          onMapPress={map.clearSelection}
-        />
-      </MapOverlayContext>
+      {/* The controls precede the map, so that a screen reader reaches them before the markers. */}
       <YStack
         flex={1}
+        zIndex={1}
         gap="$sm"
         paddingHorizontal="$lg"
         paddingTop={topInset + spacing.sm}
-        paddingBottom={bottomPadding + spacing.lg}
+        paddingBottom={panelInset}
         pointerEvents="box-none"
       >
         <MapToolbar
@@ -80,7 +74,7 @@ export function MapScreen({ navigation, route }: Readonly<TabScreenProps<'Map'>>
           </MapPanel>
         )}
         {selection && (
-          <MapPanel key={selection.venue.id}>
+          <MapPanel key={selection.venue.id} onHeightChange={setCardHeight}>
             <VenueCard
               venue={selection.venue}
               userPosition={location.fix}
@@ -91,6 +85,16 @@ export function MapScreen({ navigation, route }: Readonly<TabScreenProps<'Map'>>
           </MapPanel>
         )}
       </YStack>
+      <MapOverlayContext value={{ userPosition: location.fix, selection }}>
+        <VenueMap
+          mapVenues={mapVenues}
+          target={map.target}
+          creditInset={bottomPadding - spacing.lg}
+          onVenuePress={map.selectVenue}
+          onClusterPress={map.openCluster}
+          onMapPress={map.clearSelection}
+        />
+      </MapOverlayContext>
       {isFilterSheetOpen && (
         <FilterSheet
           filters={filters}

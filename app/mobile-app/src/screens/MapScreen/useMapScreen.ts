@@ -29,10 +29,14 @@ interface MapScreenState {
   locateUser: () => void;
 }
 
-/** `linkedVenue` comes from "Show on map"; `onLinkHandled` lets the same link work again. */
+/**
+ * `linkedVenue` comes from "Show on map"; `onLinkHandled` lets the same link work again.
+ * `cardInset` is the distance from the bottom of the screen to the top of the venue card.
+ */
 export function useMapScreen(
   linkedVenue: Venue | undefined,
   onLinkHandled: () => void,
+  cardInset: number,
 ): MapScreenState {
   const location = useLocation();
   const [filters, setFilters] = useState(NO_FILTERS);
@@ -52,7 +56,7 @@ export function useMapScreen(
     showUser,
     isWaitingForUser,
     stopWaitingForUser,
-  } = useMapTarget(location.fix);
+  } = useMapTarget(location.fix, cardInset);
 
   useEffect(() => {
     if (!linkedVenue) return;

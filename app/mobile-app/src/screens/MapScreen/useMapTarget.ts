@@ -1,7 +1,6 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Coordinates } from '@rambla/core';
-import { maxFontScales } from '@rambla/tokens';
 import type { CameraTarget, MapPadding } from '@/components/map/camera';
 import { useServices } from '@/hooks/useAppContext';
 
@@ -13,14 +12,17 @@ export const BUILDING_ZOOM = 19.5;
 
 /** Keeps a target clear of the toolbar and the tab bar. */
 const PADDING = { top: 140, right: 48, bottom: 160, left: 48 };
-/** At the default text size. */
-const VENUE_CARD_HEIGHT = 180;
+/** From the top of the venue card to the centre of the selected marker. */
+const MARKER_CLEARANCE = 40;
 
-function getPaddingWithVenueCard(fontScale: number): MapPadding {
-  return {
-    ...PADDING,
-    bottom: PADDING.bottom + VENUE_CARD_HEIGHT * Math.min(fontScale, maxFontScales.body),
-  };
+interface CameraRequest extends Omit<CameraTarget, 'padding'> {
+  isAboveVenueCard?: boolean;
+}
+
+/** A tall card takes precedence over the toolbar's margin. */
+function getPaddingWithVenueCard(cardInset: number, windowHeight: number): MapPadding {
+  const bottom = cardInset + MARKER_CLEARANCE;
+  return { ...PADDING, top: Math.min(PADDING.top, windowHeight - bottom), bottom };
 }
 
 interface MapTarget {
@@ -37,45 +39,44 @@ interface MapTarget {
 }
 
 /** The map opens on the user's position if it is already known, and otherwise on the city. */
-export function useMapTarget(userPosition: Coordinates | null): MapTarget {
+export function useMapTarget(userPosition: Coordinates | null, cardInset: number): MapTarget {
   const { city } = useServices();
-  const { fontScale } = useWindowDimensions();
-  const [target, setTarget] = useState<CameraTarget>({
+  const { height } = useWindowDimensions();
+  const [request, setRequest] = useState<CameraRequest>({
     points: [userPosition ?? city.center],
     maxZoom: userPosition ? STREET_ZOOM : DISTRICT_ZOOM,
-    padding: PADDING,
   });
   const [isWaitingForUser, setIsWaitingForUser] = useState(false);
 
+  // The card is measured after the request, and the camera then moves again.
+  const activeCardInset = request.isAboveVenueCard ? cardInset : undefined;
+  const target = useMemo(
+    () => ({
+      ...request,
+      padding: activeCardInset ? getPaddingWithVenueCard(activeCardInset, height) : PADDING,
+    }),
+    [request, activeCardInset, height],
+  );
+
   const showPoints = useCallback((points: readonly Coordinates[], maxZoom: number) => {
     setIsWaitingForUser(false);
-    setTarget({ points, maxZoom, padding: PADDING });
+    setRequest({ points, maxZoom });
   }, []);
 
-  const showVenuePoint = useCallback(
-    (point: Coordinates) => {
-      setIsWaitingForUser(false);
-      setTarget({
-        points: [point],
-        maxZoom: VENUE_ZOOM,
-        padding: getPaddingWithVenueCard(fontScale),
-      });
-    },
-    [fontScale],
-  );
+  const showVenuePoint = useCallback((point: Coordinates) => {
+    setIsWaitingForUser(false);
+    setRequest({ points: [point], maxZoom: VENUE_ZOOM, isAboveVenueCard: true });
+  }, []);
 
-  const uncoverPoint = useCallback(
-    (point: Coordinates) => {
-      setIsWaitingForUser(false);
-      setTarget((previousTarget) => ({
-        ...previousTarget,
-        points: [point],
-        padding: getPaddingWithVenueCard(fontScale),
-        isPanOnly: true,
-      }));
-    },
-    [fontScale],
-  );
+  const uncoverPoint = useCallback((point: Coordinates) => {
+    setIsWaitingForUser(false);
+    setRequest(({ maxZoom }) => ({
+      points: [point],
+      maxZoom,
+      isAboveVenueCard: true,
+      isPanOnly: true,
+    }));
+  }, []);
 
   useEffect(() => {
     if (isWaitingForUser && userPosition) showPoints([userPosition], STREET_ZOOM);

@@ -43,10 +43,17 @@ describe('location', () => {
 });
 
 describe('camera', () => {
+  function measureVenueCard(height: number) {
+    fireEvent(screen.getByTestId('map-venue-card'), 'layout', {
+      nativeEvent: { layout: { height } },
+    });
+  }
+
   async function selectVenueAt(northMeters) {
     await renderMap([createVenue(moveNorth(CITY_CENTER, northMeters))]);
     jest.mocked(MapView.prototype.animateToRegion).mockClear();
     await pressMarker('venue-marker-venue-a');
+    measureVenueCard(170);
     return screen.UNSAFE_getByType(MapView).props.initialRegion;
   }
 
@@ -60,6 +67,14 @@ describe('camera', () => {
     await selectVenueAt(100);
 
     expect(getLastCameraMove()).toBeUndefined();
+  });
+
+  it('pans to the same marker once the venue card turns out to be tall', async () => {
+    const initialRegion = await selectVenueAt(100);
+
+    measureVenueCard(900);
+
+    expect(getLastCameraMove().latitude).toBeLessThan(initialRegion.latitude);
   });
 
   it('returns to the city after a drag out of it', async () => {
