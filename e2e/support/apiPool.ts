@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import express from 'express';
 import type { Content } from '@rambla/core';
 import { createSampleContent } from '@rambla/dev/src/samples/createSampleContent';
 import { startDevApi, type DevApi } from '@rambla/dev/src/startDevApi';
@@ -21,6 +24,8 @@ export interface ApiPool {
   startApi: StartApi;
   /** Starts the real server, with the back office, on a new PostgreSQL database. */
   startServer: (options?: ApiOptions) => Promise<DevApi & { database: TestDatabase }>;
+  /** Serves an SVG image, and resolves to its URL. */
+  serveImage: (svg: string) => Promise<string>;
   stopAll: () => Promise<void>;
 }
 
@@ -45,6 +50,14 @@ export function createApiPool(): ApiPool {
       });
       teardowns.push(() => api.stop());
       return { ...api, database };
+    },
+    async serveImage(svg) {
+      const server = express()
+        .get('/image.svg', (_request, response) => response.type('svg').send(svg))
+        .listen(0, '127.0.0.1');
+      await once(server, 'listening');
+      teardowns.push(async () => server.close().closeAllConnections());
+      return `http://127.0.0.1:${(server.address() as AddressInfo).port}/image.svg`;
     },
     async stopAll() {
       for (const tearDown of teardowns.reverse()) await tearDown();

@@ -20,7 +20,7 @@ export const meStrings = {
   getMemberSince: (month: string): string => `Exploring since ${month}`,
   loadFailed: {
     title: 'We couldn’t open your saved places',
-    message: 'Try again. If it keeps happening, Delete my data gives you a fresh start.',
+    message: 'Try again. If it keeps happening, “Delete my data” gives you a fresh start.',
   },
   favourites: 'Favourites',
   itineraries: 'Itineraries',

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { LoadFailedBanner } from '@/components/account/LoadFailedBanner';
+import { RecordsUnavailable } from '@/components/account/RecordsUnavailable';
 import { ContentGate } from '@/components/content/ContentGate';
-import { YStack } from '@/components/ui';
 import { VenueListSkeleton } from '@/components/venue/VenueListSkeleton';
 import { useAccount } from '@/hooks/useAccount';
 
@@ -9,12 +8,6 @@ import { useAccount } from '@/hooks/useAccount';
 export function ItineraryGate({ children }: Readonly<{ children: ReactNode }>): ReactNode {
   const loadStatus = useAccount((state) => state.loadStatus);
   if (loadStatus === 'loading') return <VenueListSkeleton />;
-  if (loadStatus === 'failed') {
-    return (
-      <YStack padding="$lg">
-        <LoadFailedBanner />
-      </YStack>
-    );
-  }
+  if (loadStatus === 'failed') return <RecordsUnavailable />;
   return <ContentGate>{children}</ContentGate>;
 }

@@ -52,6 +52,7 @@ export function DirectionsStatus({
       return (
         <Banner
           icon="error-outline"
+          tone="closed"
           title={strings.graphFailedTitle}
           message={strings.graphFailedMessage}
           action={{ label: commonStrings.retry, onPress: directions.retry }}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { LoadFailedBanner } from '@/components/account/LoadFailedBanner';
+import { RecordsUnavailable } from '@/components/account/RecordsUnavailable';
 import { ContentGate } from '@/components/content/ContentGate';
 import { EmptyState, Screen, ScreenScrollView } from '@/components/ui';
 import { VenueListSkeleton } from '@/components/venue/VenueListSkeleton';
@@ -17,6 +17,7 @@ export function FavouritesScreen({
 
   function renderBody(): ReactElement {
     if (loadStatus === 'loading') return <VenueListSkeleton />;
+    if (loadStatus === 'failed') return <RecordsUnavailable />;
     if (favourites.length > 0) {
       return (
         <ContentGate>
@@ -29,19 +30,15 @@ export function FavouritesScreen({
     }
     return (
       <ScreenScrollView>
-        {loadStatus === 'failed' ? (
-          <LoadFailedBanner />
-        ) : (
-          <EmptyState
-            illustration={illustrations.heart}
-            title={strings.empty.title}
-            message={strings.empty.message}
-            action={{
-              label: strings.empty.action,
-              onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
-            }}
-          />
-        )}
+        <EmptyState
+          illustration={illustrations.heart}
+          title={strings.empty.title}
+          message={strings.empty.message}
+          action={{
+            label: strings.empty.action,
+            onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
+          }}
+        />
       </ScreenScrollView>
     );
   }

@@ -1,15 +1,20 @@
 import type { ReactElement } from 'react';
-import { LoadFailedBanner } from '@/components/account/LoadFailedBanner';
-import { Skeleton, SkeletonGroup } from '@/components/ui';
+import { Banner, Skeleton, SkeletonGroup } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
+import { meStrings } from '@/i18n/account.strings';
+import { commonStrings } from '@/i18n/common.strings';
 import { GuestCard } from './GuestCard';
 import { ProfileCard } from './ProfileCard';
 
 export function IdentityCard({ onSignIn }: Readonly<{ onSignIn: () => void }>): ReactElement {
   const loadStatus = useAccount((state) => state.loadStatus);
   const user = useAccount((state) => state.user);
+  const loadRecords = useAccount((state) => state.loadRecords);
 
-  if (loadStatus === 'failed') return <LoadFailedBanner />;
+  if (loadStatus === 'failed') {
+    const action = { label: commonStrings.retry, onPress: loadRecords };
+    return <Banner icon="error-outline" tone="closed" {...meStrings.loadFailed} action={action} />;
+  }
   if (loadStatus === 'loading') {
     return (
       <SkeletonGroup>

@@ -18,6 +18,7 @@ import { SignOutButton } from './SignOutButton';
 export function MeScreen({ navigation, route }: Readonly<TabScreenProps<'Me'>>): ReactElement {
   const { city } = useServices();
   const isSignedIn = useAccount((state) => state.user !== null);
+  const hasLoadFailed = useAccount((state) => state.loadStatus === 'failed');
   const favouriteCount = useAccount((state) => state.favourites.length);
   const itineraryCount = useAccount((state) => state.itineraries.length);
   const scrollViewRef = useRef<ScrollView>(null);
@@ -33,34 +34,38 @@ export function MeScreen({ navigation, route }: Readonly<TabScreenProps<'Me'>>):
       <ScreenScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
         <PageHeading title={strings.title} subtitle={strings.getSubtitle(city.name)} />
         <IdentityCard onSignIn={() => navigation.navigate('SignIn')} />
-        <XStack gap="$md" alignItems="stretch">
-          <CountTile
-            label={strings.favourites}
-            count={favouriteCount}
-            illustration={illustrations.heart}
-            tint="blue"
-            onPress={() => navigation.navigate('Favourites')}
-            testID="favourites-tile"
-          />
-          <CountTile
-            label={strings.itineraries}
-            count={itineraryCount}
-            illustration={illustrations.calendar}
-            tint="violet"
-            onPress={() => navigation.navigate('Itineraries')}
-            testID="itineraries-tile"
-          />
-        </XStack>
-        <ScrollTarget
-          isRequested={route.params?.section === 'passport'}
-          onScrollRequest={scrollToSection}
-        >
-          <Passport
-            onTrailPress={(trailId) => navigation.navigate('Trail', { trailId })}
-            onHuntPress={(huntId) => navigation.navigate('Hunt', { huntId })}
-            onBrowsePress={() => navigation.navigate('Trails')}
-          />
-        </ScrollTarget>
+        {!hasLoadFailed && (
+          <>
+            <XStack gap="$md" alignItems="stretch">
+              <CountTile
+                label={strings.favourites}
+                count={favouriteCount}
+                illustration={illustrations.heart}
+                tint="blue"
+                onPress={() => navigation.navigate('Favourites')}
+                testID="favourites-tile"
+              />
+              <CountTile
+                label={strings.itineraries}
+                count={itineraryCount}
+                illustration={illustrations.calendar}
+                tint="violet"
+                onPress={() => navigation.navigate('Itineraries')}
+                testID="itineraries-tile"
+              />
+            </XStack>
+            <ScrollTarget
+              isRequested={route.params?.section === 'passport'}
+              onScrollRequest={scrollToSection}
+            >
+              <Passport
+                onTrailPress={(trailId) => navigation.navigate('Trail', { trailId })}
+                onHuntPress={(huntId) => navigation.navigate('Hunt', { huntId })}
+                onBrowsePress={() => navigation.navigate('Trails')}
+              />
+            </ScrollTarget>
+          </>
+        )}
         <Deferred>
           <SettingsRows onOpen={(screen) => navigation.navigate(screen)} />
           {isSignedIn && <SignOutButton />}

@@ -13,6 +13,7 @@ import { venueStrings } from '@/i18n/venue.strings';
 import type { RootScreenProps } from '@/navigation/routes.types';
 import { useColors } from '@/theme';
 import { AddressCard } from './AddressCard';
+import { StatusBarScrim } from './StatusBarScrim';
 import { useShareVenue } from './useShareVenue';
 import { VenueActions } from './VenueActions';
 import { VenueSummary } from './VenueSummary';
@@ -88,6 +89,7 @@ export function VenueDetail({ venue, navigation }: Readonly<VenueDetailProps>): 
           </Deferred>
         </YStack>
       </ScrollView>
+      {venue.photoUrl !== undefined && <StatusBarScrim />}
       {isCoverHidden && (
         <Reveal
           distance={0}

@@ -44,6 +44,15 @@ describe('for a guest', () => {
     expect(JSON.parse(file!.value)).toMatchObject({ favourites: [{ venueId: 'a' }] });
   });
 
+  it('does not report unreadable records as empty', async () => {
+    const userStorage = createInMemoryRecordStorage();
+    jest.spyOn(userStorage, 'readCollection').mockRejectedValue(new Error('IOERR'));
+
+    await renderApp({ path: 'me', services: { userStorage } });
+
+    expect(screen.getByTestId('me-screen')).not.toHaveTextContent(/Favourites|Passport/);
+  });
+
   it('recovers with Retry after storage could not be read', async () => {
     const userStorage = createInMemoryRecordStorage();
     const read = jest.spyOn(userStorage, 'readCollection').mockRejectedValue(new Error('IOERR'));
