@@ -6,9 +6,12 @@ import type {
   Simulator,
   SimulatorState,
 } from '@rambla/preview/src/simulator/simulator';
+import type { AppContextValue } from '@/hooks/useAppContext';
 import type { DevApi, StartApi } from './apiPool';
 
 type SimulatorWindow = Window & { simulator: Simulator };
+
+export type AppWindow = Window & { appContext: AppContextValue };
 
 export interface LaunchOptions {
   /** The screen's deep link, without its scheme: `venues/venue-a`. */

@@ -1,17 +1,10 @@
 import type { Itinerary } from '@rambla/core';
-import type { Phone } from './Phone';
-
-/** The part of the preview's `appContext` that these actions use. */
-interface PreviewWindow {
-  appContext: {
-    stores: { account: { getState(): { saveItinerary(itinerary: Itinerary): Promise<unknown> } } };
-  };
-}
+import type { AppWindow, Phone } from './Phone';
 
 /** Stores `itineraries` on a launched phone, as the editor would. */
 export async function storeItineraries(phone: Phone, itineraries: Itinerary[]): Promise<void> {
   await phone.page.evaluate(async (records) => {
-    const account = (window as unknown as PreviewWindow).appContext.stores.account.getState();
+    const account = (window as unknown as AppWindow).appContext.stores.account.getState();
     for (const itinerary of records) await account.saveItinerary(itinerary);
   }, itineraries);
 }

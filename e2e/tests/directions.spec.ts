@@ -12,7 +12,7 @@ test('a venue gives a walking route in flight mode', async ({ phone, page }) => 
   await phone.pressButton('Directions');
 
   await expect(page.getByTestId('walk-summary')).toHaveText(/^1\d min · 1\.\d km$/);
-  await expect(page.getByTestId('step-list')).toContainText('Sarandí');
+  await expect(page.getByTestId('route-panel')).toContainText('Sarandí');
 });
 
 test('the route appears once location access is granted', async ({ phone, page }) => {

@@ -1,11 +1,8 @@
 import { createSampleContent } from '@rambla/dev/src/samples/createSampleContent';
 import { MONDAY_MORNING } from '@rambla/dev/src/testing/contentFixtures';
-import type { AppContextValue } from '@/hooks/useAppContext';
 import { requestCode, signInWithPassword, submitPassword } from '../../support/accountFlows';
-import type { Phone } from '../../support/Phone';
+import type { AppWindow, Phone } from '../../support/Phone';
 import type { Scene, SceneContext } from '../scene';
-
-type AppWindow = Window & { appContext: AppContextValue };
 
 const EMAIL = 'visitor@example.com';
 const LONG_EMAIL = 'a.visitor.with.a.very.long.address@students.example.com';

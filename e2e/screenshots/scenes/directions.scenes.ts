@@ -26,7 +26,7 @@ export const scenes: Scene[] = [
     name: 'directions-step-list',
     async prepare({ phone, page }) {
       await phone.launch({ path: PATH_WITH_STAIRS });
-      await page.getByTestId('step-list').evaluate((list) => list.scrollIntoView());
+      await page.getByText('Step by step').evaluate((heading) => heading.scrollIntoView());
     },
   },
   createScene('directions-stairs', 'Includes steps', { path: PATH_WITH_STAIRS }),

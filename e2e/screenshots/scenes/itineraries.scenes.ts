@@ -88,6 +88,19 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'itinerary-add-sheet-long',
+    async prepare({ phone }) {
+      await launchWithItineraries(phone, `venues/${MARKET}`);
+      await storeItineraries(
+        phone,
+        Array.from({ length: 20 }, (_, index) =>
+          createItinerary({ id: randomUUID(), name: `Walk ${index + 1}`, venueIds: [CAFE] }),
+        ),
+      );
+      await phone.pressButton('Add to itinerary');
+    },
+  },
+  {
     name: 'itinerary-editor-empty-name',
     async prepare({ phone }) {
       await phone.launch({ path: 'itineraries/edit' });

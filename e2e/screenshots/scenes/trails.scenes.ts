@@ -1,4 +1,5 @@
-import type { Trail } from '@rambla/core';
+import { markStopsVisited, startTrail, type Trail } from '@rambla/core';
+import type { AppWindow } from '../../support/Phone';
 import { cityHunts, cityTrails, solveHunt } from '../../support/walks';
 import { longestTrail } from '../longestWalks';
 import type { Scene, SceneContext } from '../scene';
@@ -13,6 +14,25 @@ async function markStops({ phone }: SceneContext, trail: Trail, stopCount: numbe
     await phone.pressButton(`Mark as visited: ${name}`);
     await phone.page.getByRole('button', { name: `Undo visit to ${name}` }).waitFor();
   }
+}
+
+/** Eight trails are completed, and eight are under way. */
+async function launchWithFullPassport({ page, phone }: SceneContext): Promise<void> {
+  const trails = Array.from({ length: 16 }, (_, index) => ({
+    ...cityTrails[index % cityTrails.length]!,
+    id: `trail-${index}`,
+  }));
+  const trailProgress = trails.map((trail, index) => {
+    const now = new Date(Date.UTC(2026, 11, index + 1, 15));
+    const stopIds = trail.stops.slice(0, index < 8 ? undefined : 2).map(({ id }) => id);
+    return markStopsVisited(trail, startTrail(trail, undefined, now), stopIds, now);
+  });
+  await phone.launch({ path: 'me', content: { trails } });
+  await page.evaluate(
+    (progress) =>
+      (window as unknown as AppWindow).appContext.stores.account.getState().saveProgress(progress),
+    { trailProgress },
+  );
 }
 
 export const scenes: Scene[] = [
@@ -106,6 +126,27 @@ export const scenes: Scene[] = [
       await solveHunt(phone, hunt);
       await phone.pressButton('My passport');
       await page.getByTestId('passport-progress').waitFor();
+    },
+  },
+  {
+    name: 'passport-full',
+    async prepare(context) {
+      await launchWithFullPassport(context);
+      await context.page.getByText('See all 8 stamps').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'passport-all-stamps',
+    async prepare(context) {
+      await launchWithFullPassport(context);
+      await context.phone.pressButton('See all 8 stamps');
+    },
+  },
+  {
+    name: 'passport-all-under-way',
+    async prepare(context) {
+      await launchWithFullPassport(context);
+      await context.phone.pressButton('See all 8 under way');
     },
   },
 ];

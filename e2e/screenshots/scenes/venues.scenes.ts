@@ -1,5 +1,10 @@
 import { createSampleContent } from '@rambla/dev/src/samples/createSampleContent';
-import { createVenue, MONDAY_MORNING } from '@rambla/dev/src/testing/contentFixtures';
+import {
+  createDailyHours,
+  createOffer,
+  createVenue,
+  MONDAY_MORNING,
+} from '@rambla/dev/src/testing/contentFixtures';
 import type { LaunchOptions } from '../../support/Phone';
 import { createLaunchScene } from '../createLaunchScene';
 import { longestContent, longestVenue } from '../longestContent';
@@ -26,6 +31,13 @@ function createScrolledScene(name: string, options: LaunchOptions, testId: strin
 }
 
 const longestVenueLaunch = { path: `venues/${longestVenue.id}`, content: longestContent };
+const manyOffersLaunch = {
+  path: 'venues/venue-a',
+  content: {
+    venues: [createVenue({ name: 'Casa Mario', openingHours: createDailyHours('09:00', '20:00') })],
+    offers: offers.slice(0, 5).map(({ id, title, terms }) => createOffer({ id, title, terms })),
+  },
+};
 
 export const scenes: Scene[] = [
   createLaunchScene('street', { path: 'streets/Sarandí' }, 'venue-row'),
@@ -43,12 +55,25 @@ export const scenes: Scene[] = [
   createLaunchScene('venue', { path: `venues/${completeVenue?.id}` }, 'venue-status'),
   createScrolledScene('venue-hours', { path: `venues/${completeVenue?.id}` }, 'weekly-hours'),
   createLaunchScene('venue-longest-names', longestVenueLaunch, 'venue-status'),
+  createLaunchScene(
+    'venue-longest-word',
+    { ...longestVenueLaunch, path: 'venues/long-word' },
+    'venue-status',
+  ),
   createScrolledScene('venue-longest-address', longestVenueLaunch, 'three-word-address'),
   createLaunchScene(
     'venue-few-details',
     { path: 'venues/venue-a', content: { venues: [createVenue({ name: 'Casa Mario' })] } },
     'venue-status',
   ),
+  createScrolledScene('venue-many-offers', manyOffersLaunch, 'weekly-hours'),
+  {
+    name: 'venue-all-offers',
+    async prepare({ phone }) {
+      await phone.launch(manyOffersLaunch);
+      await phone.pressButton('See all 5 offers');
+    },
+  },
   {
     name: 'venue-loading',
     async prepare({ page, phone }) {

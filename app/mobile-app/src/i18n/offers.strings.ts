@@ -4,6 +4,7 @@ export const offersStrings = {
   title: 'Offers',
   subtitle: 'worth the walk',
   getCount: (count: number): string => (count === 1 ? '1 offer' : `${count} offers`),
+  getShowAll: (count: number): string => `See all ${count} offers`,
   nearestFirst: 'nearest first',
   alphabetical: 'A to Z',
   findingYou: 'finding you…',

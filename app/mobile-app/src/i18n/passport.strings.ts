@@ -1,8 +1,14 @@
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+
 export const passportStrings = {
   title: 'Passport',
   getStampCount: (count: number, total: number): string => `${count} of ${total} stamps collected`,
   emptyMessage: 'Finish a trail or a treasure hunt to earn your first stamp.',
   browse: 'Find a trail',
+  allStamps: 'Your stamps',
+  getShowAllStamps: (count: number): string => `See all ${count} stamps`,
+  allWalks: 'Under way',
+  getShowAllWalks: (count: number): string => `See all ${count} under way`,
   kinds: {
     art: 'Art trail',
     architecture: 'Architecture trail',
@@ -26,3 +32,7 @@ export const passportStrings = {
   startAgainMessage:
     'You’ll begin from the start. Any stamp you have earned stays in your passport.',
 } as const;
+
+export function formatStampDate(stampedAt: string, timeZone: string): string {
+  return formatInTimeZone(stampedAt, timeZone, 'd MMMM yyyy');
+}

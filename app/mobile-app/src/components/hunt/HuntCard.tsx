@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Stamp } from '@/components/passport/Stamp';
-import { Badge, Card, Text, Touchable, XStack, YStack } from '@/components/ui';
+import { Badge, Card, FittedText, Text, Touchable, XStack, YStack } from '@/components/ui';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { HuntEntry } from '@/hooks/useProgress';
 import { huntsStrings } from '@/i18n/hunts.strings';
@@ -39,7 +39,7 @@ export function HuntCard({ hunt, summary, onPress }: Readonly<HuntCardProps>): R
             <Stamp kind="hunt" size={88} stampedAt={stampedAt} />
           </View>
           <YStack flex={1} minWidth={isCompact ? '100%' : 0} gap="$sm">
-            <Text variant="section">{hunt.title}</Text>
+            <FittedText variant="section">{hunt.title}</FittedText>
             <XStack gap="$sm" flexWrap="wrap">
               <Badge label={stateLabel} {...STATE_BADGES[state]} />
               <Text variant="meta" color="muted">

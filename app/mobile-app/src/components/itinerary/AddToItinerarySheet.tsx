@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { sortItinerariesByDate } from '@rambla/core';
+import { sortItinerariesByDate, type Itinerary } from '@rambla/core';
 import { FormError } from '@/components/account/FormError';
-import { Button, EmptyState, Icon, ListRow, Sheet } from '@/components/ui';
+import { Button, EmptyState, Icon, ListRow, ListSheet } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useAddToItinerary } from '@/hooks/useAddToItinerary';
 import { useCityTimeSelector } from '@/hooks/useCityTime';
@@ -28,55 +28,51 @@ function OpenSheet({
   const today = useCityTimeSelector((cityTime) => cityTime.date);
   const { errorMessage, addVenue } = useAddToItinerary(venueId, onClose);
 
+  function renderRow(itinerary: Itinerary): ReactElement {
+    const { name, date, venueIds } = itinerary;
+    const isAdded = venueIds.includes(venueId);
+    const details = [date && formatShortDate(date, today), formatVenueCount(venueIds.length)];
+    return (
+      <ListRow
+        icon="route"
+        title={name}
+        subtitle={
+          isAdded
+            ? strings.alreadyAdded
+            : preventBreaksInDetails(details.filter(Boolean).join(' · '))
+        }
+        trailing={
+          <Icon name={isAdded ? 'check-circle' : 'add-circle-outline'} size={24} color="accent" />
+        }
+        onPress={() => addVenue(itinerary)}
+      />
+    );
+  }
+
   return (
-    <Sheet
-      isOpen
-      isBodyInset={itineraries.length === 0}
+    <ListSheet
       title={strings.title}
-      onClose={onClose}
-      testID="add-to-itinerary-sheet"
+      items={sortItinerariesByDate(itineraries, today)}
+      getKey={(itinerary) => itinerary.id}
+      renderRow={renderRow}
+      emptyContent={
+        <ItineraryGate>
+          <EmptyState
+            illustration={illustrations.calendar}
+            title={itineraryStrings.list.emptyTitle}
+            message={strings.empty}
+          />
+        </ItineraryGate>
+      }
       footer={
         <>
           <FormError message={errorMessage} />
           <Button label={itineraryStrings.create} icon="add" onPress={onCreateItinerary} />
         </>
       }
-    >
-      <ItineraryGate>
-        {itineraries.length === 0 && (
-          <EmptyState
-            illustration={illustrations.calendar}
-            title={itineraryStrings.list.emptyTitle}
-            message={strings.empty}
-          />
-        )}
-        {sortItinerariesByDate(itineraries, today).map((itinerary) => {
-          const { id, name, date, venueIds } = itinerary;
-          const isAdded = venueIds.includes(venueId);
-          const details = [date && formatShortDate(date, today), formatVenueCount(venueIds.length)];
-          return (
-            <ListRow
-              key={id}
-              icon="route"
-              title={name}
-              subtitle={
-                isAdded
-                  ? strings.alreadyAdded
-                  : preventBreaksInDetails(details.filter(Boolean).join(' · '))
-              }
-              trailing={
-                <Icon
-                  name={isAdded ? 'check-circle' : 'add-circle-outline'}
-                  size={24}
-                  color="accent"
-                />
-              }
-              onPress={() => addVenue(itinerary)}
-            />
-          );
-        })}
-      </ItineraryGate>
-    </Sheet>
+      onClose={onClose}
+      testID="add-to-itinerary-sheet"
+    />
   );
 }
 

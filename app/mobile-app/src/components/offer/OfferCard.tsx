@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { OfferListing } from '@rambla/core';
 import { spacing } from '@rambla/tokens';
-import { Icon, Text, Touchable } from '@/components/ui';
+import { FittedText, Icon, Text, Touchable } from '@/components/ui';
 import { VenueArtwork } from '@/components/venue/VenueArtwork';
 import { StatusLine } from '@/components/venue/VenueStatusLabel';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
@@ -60,7 +60,7 @@ export const OfferCard = memo(function OfferCard({
       <Ticket stub={stub}>
         <View style={styles.summary}>
           <View style={styles.details}>
-            <Text variant="section">{offer.title}</Text>
+            <FittedText variant="section">{offer.title}</FittedText>
             {!isVenueHidden && (
               <>
                 <Text weight="medium" numberOfLines={2} style={styles.venueName}>

@@ -1,11 +1,32 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { StampRecord } from '@rambla/core';
-import { Button, Card, RowGroup, SectionHeading, Text, XStack, YStack } from '@/components/ui';
+import {
+  Button,
+  Card,
+  ListRow,
+  ListSheet,
+  RowGroup,
+  SectionHeading,
+  Text,
+  XStack,
+  YStack,
+} from '@/components/ui';
 import { usePassport } from '@/hooks/usePassport';
 import { passportStrings as strings } from '@/i18n/passport.strings';
 import { PassportPage } from './PassportPage';
 import { PassportProgressRow } from './PassportProgressRow';
+import { PassportStampRow } from './PassportStampRow';
 import { Stamp } from './Stamp';
+
+/** The screen shows the latest stamps and the first entries under way. A sheet lists all of each. */
+const MAX_STAMP_COUNT = 6;
+const MAX_ACTIVE_ENTRY_COUNT = 4;
+
+type EntryIdentity = Pick<StampRecord, 'id' | 'kind'>;
+
+function getEntryKey({ kind, id }: EntryIdentity): string {
+  return `${kind}-${id}`;
+}
 
 interface PassportProps {
   onTrailPress: (trailId: string) => void;
@@ -20,8 +41,11 @@ export function Passport({
   onBrowsePress,
 }: Readonly<PassportProps>): ReactElement {
   const { stamps, totalCount, activeEntries } = usePassport();
+  const [openSheet, setOpenSheet] = useState<'stamps' | 'activeEntries'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
 
-  function openEntry({ id, kind }: Pick<StampRecord, 'id' | 'kind'>): void {
+  function openEntry({ id, kind }: EntryIdentity): void {
+    closeSheet();
     if (kind === 'hunt') onHuntPress(id);
     else onTrailPress(id);
   }
@@ -33,8 +57,16 @@ export function Passport({
         subtitle={totalCount > 0 ? strings.getStampCount(stamps.length, totalCount) : undefined}
       />
       {stamps.length > 0 && (
-        <Card>
-          <PassportPage stamps={stamps} onPress={openEntry} />
+        <Card gap="$lg">
+          <PassportPage stamps={stamps.slice(-MAX_STAMP_COUNT)} onPress={openEntry} />
+          {stamps.length > MAX_STAMP_COUNT && (
+            <Button
+              label={strings.getShowAllStamps(stamps.length)}
+              variant="soft"
+              size="medium"
+              onPress={() => setOpenSheet('stamps')}
+            />
+          )}
         </Card>
       )}
       {stamps.length === 0 && activeEntries.length === 0 && (
@@ -52,14 +84,42 @@ export function Passport({
       )}
       {activeEntries.length > 0 && (
         <RowGroup>
-          {activeEntries.map((entry) => (
+          {activeEntries.slice(0, MAX_ACTIVE_ENTRY_COUNT).map((entry) => (
             <PassportProgressRow
-              key={`${entry.kind}-${entry.id}`}
+              key={getEntryKey(entry)}
               entry={entry}
               onPress={() => openEntry(entry)}
             />
           ))}
+          {activeEntries.length > MAX_ACTIVE_ENTRY_COUNT && (
+            <ListRow
+              title={strings.getShowAllWalks(activeEntries.length)}
+              onPress={() => setOpenSheet('activeEntries')}
+            />
+          )}
         </RowGroup>
+      )}
+      {openSheet === 'stamps' && (
+        <ListSheet
+          title={strings.allStamps}
+          items={[...stamps].reverse()}
+          getKey={getEntryKey}
+          renderRow={(stamp) => <PassportStampRow stamp={stamp} onPress={() => openEntry(stamp)} />}
+          onClose={closeSheet}
+          testID="stamps-sheet"
+        />
+      )}
+      {openSheet === 'activeEntries' && (
+        <ListSheet
+          title={strings.allWalks}
+          items={activeEntries}
+          getKey={getEntryKey}
+          renderRow={(entry) => (
+            <PassportProgressRow entry={entry} onPress={() => openEntry(entry)} />
+          )}
+          onClose={closeSheet}
+          testID="active-entries-sheet"
+        />
       )}
     </YStack>
   );

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import type { StampRecord } from '@rambla/core';
 import { spacing } from '@rambla/tokens';
 import { Text, Touchable, XStack } from '@/components/ui';
 import { useServices } from '@/hooks/useAppContext';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
-import { passportStrings } from '@/i18n/passport.strings';
+import { formatStampDate, passportStrings } from '@/i18n/passport.strings';
 import { Stamp } from './Stamp';
 
 const TILT_DEGREES = [-8, 6, 4, -5, -3];
@@ -26,7 +25,7 @@ export function PassportPage({ stamps, onPress }: Readonly<PassportPageProps>): 
           key={`${stamp.kind}-${stamp.id}`}
           accessibilityLabel={passportStrings.getStampLabel(
             stamp.title,
-            formatInTimeZone(stamp.stampedAt, timeZone, 'd MMMM yyyy'),
+            formatStampDate(stamp.stampedAt, timeZone),
           )}
           onPress={() => onPress(stamp)}
           style={[styles.slot, { width: slotWidth }]}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@rambla/tokens';
 import { Stamp } from '@/components/passport/Stamp';
-import { Card, Text, Touchable, YStack } from '@/components/ui';
+import { Card, FittedText, Touchable, YStack } from '@/components/ui';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { TrailEntry } from '@/hooks/useProgress';
 import { trailsStrings } from '@/i18n/trails.strings';
@@ -43,7 +43,7 @@ export function TrailCard({ trail, summary, onPress }: Readonly<TrailCardProps>)
         </View>
         <YStack gap="$xs" padding="$sm" paddingTop="$md">
           <ThemeLabel theme={trail.theme} />
-          <Text variant="section">{trail.title}</Text>
+          <FittedText variant="section">{trail.title}</FittedText>
           <TrailFacts trail={trail} />
           <YStack marginTop="$xs">
             <TrailProgressLine summary={summary} />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { TrailStop } from '@rambla/core';
-import { Badge, Button, Text, XStack, YStack } from '@/components/ui';
+import { Badge, Button, FittedText, Text, XStack, YStack } from '@/components/ui';
 import { useVenue } from '@/hooks/useContent';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { commonStrings } from '@/i18n/common.strings';
@@ -58,14 +58,14 @@ export function TrailStopRow({
         {isCompact && state === 'visited' && (
           <Badge icon="check" tone="open" label={strings.visited} />
         )}
-        <Text
+        <FittedText
           variant="title"
           role="heading"
           aria-level={3}
           aria-label={strings.getPinLabel(stopNumber, stop.name, state === 'visited')}
         >
           {isCompact ? `${stopNumber}. ${stop.name}` : stop.name}
-        </Text>
+        </FittedText>
         {stop.text ? <Text color="muted">{stop.text}</Text> : null}
         {(isTracking || venue) && (
           <XStack columnGap="$xs" rowGap="$sm" flexWrap="wrap" marginTop="$xs">

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { sizes } from '@rambla/tokens';
-import { IconDisc, RowGroup, Text, XStack, YStack } from '@/components/ui';
+import { FittedText, IconDisc, RowGroup, Text, XStack, YStack } from '@/components/ui';
 import { ThreeWordRow } from '@/components/venue/ThreeWordRow';
 import { VenueArtwork } from '@/components/venue/VenueArtwork';
 import { VenueStatusLabel } from '@/components/venue/VenueStatusLabel';
@@ -21,9 +21,9 @@ export function DestinationCard({ name, subtitle, venue }: Readonly<Destination>
       <XStack gap="$md" paddingHorizontal="$lg" paddingVertical="$md">
         {!isCompact && picture}
         <YStack flex={1} gap={1}>
-          <Text variant="title" role="heading" aria-label={directionsStrings.getTitle(name)}>
+          <FittedText variant="title" role="heading" aria-label={directionsStrings.getTitle(name)}>
             {name}
-          </Text>
+          </FittedText>
           <Text variant="meta" color="muted">
             {subtitle}
           </Text>

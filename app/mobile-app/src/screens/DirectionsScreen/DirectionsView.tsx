@@ -1,8 +1,8 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { getRouteLines } from '@/components/route/getRouteLines';
 import { RoutePanelLayout } from '@/components/route/RoutePanelLayout';
-import { Button, Deferred, FOOTER_MAX_FONT_SCALE, Screen } from '@/components/ui';
+import { Button, FOOTER_MAX_FONT_SCALE, ListRow, Screen, SectionHeading } from '@/components/ui';
 import { useServices } from '@/hooks/useAppContext';
 import { useLocation } from '@/hooks/useLocation';
 import { useToast } from '@/hooks/useToast';
@@ -12,10 +12,13 @@ import { openMapsApp } from '@/services/openMapsApp';
 import { DestinationCard } from './DestinationCard';
 import { DirectionsStatus } from './DirectionsStatus';
 import { DESTINATION_ICON } from './getStepIcon';
+import { getStepRows } from './getStepRows';
 import { getMaxNextTurnCardHeight, NextTurnCard } from './NextTurnCard';
-import { StepList } from './StepList';
 import type { Destination } from './useDestination';
 import { useDirections } from './useDirections';
+
+/** A position fix changes only the first row. */
+const MemoizedListRow = memo(ListRow);
 
 interface DirectionsViewProps {
   destination: Destination;
@@ -83,14 +86,13 @@ export function DirectionsView({
             <NextTurnCard route={walk.route} progress={walk.progress} destinationName={name} />
           )
         }
+        items={walk ? getStepRows(walk.route, walk.progress, name) : []}
+        getKey={(row) => row.id}
+        renderRow={(row) => <MemoizedListRow {...row} />}
       >
         <DirectionsStatus directions={directions} location={location} venue={venue} />
         <DestinationCard {...destination} />
-        {walk && (
-          <Deferred>
-            <StepList route={walk.route} progress={walk.progress} destinationName={name} />
-          </Deferred>
-        )}
+        {walk && <SectionHeading title={directionsStrings.stepsHeading} />}
       </RoutePanelLayout>
     </Screen>
   );

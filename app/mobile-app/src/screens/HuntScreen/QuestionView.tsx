@@ -5,7 +5,7 @@ import { spacing } from '@rambla/tokens';
 import { AnswerChoice } from '@/components/hunt/AnswerChoice';
 import { TreasureGem } from '@/components/hunt/TreasureGem';
 import { useStampColors } from '@/components/passport/stampStyle';
-import { Reveal, Screen, ScreenScrollView, Text, YStack } from '@/components/ui';
+import { FittedText, Reveal, Screen, ScreenScrollView, Text, YStack } from '@/components/ui';
 import type { HuntPlay } from '@/hooks/useHuntPlay';
 import { huntsStrings as strings } from '@/i18n/hunts.strings';
 
@@ -51,9 +51,9 @@ export function QuestionView({
           <Text variant="meta" weight="bold" color="reward">
             {strings.getCluePosition(doneCount + 1, totalCount)}
           </Text>
-          <Text variant="section" align="center" role="heading" aria-level={2}>
+          <FittedText variant="section" align="center" role="heading" aria-level={2}>
             {step.question}
-          </Text>
+          </FittedText>
         </YStack>
         <Reveal style={styles.choices}>
           {step.choices.map((choice, index) => (

@@ -3,17 +3,9 @@ import type { PlannedStop } from '@rambla/core';
 import { ContentGate } from '@/components/content/ContentGate';
 import type { RoutePinProps } from '@/components/map/RoutePin';
 import { RoutePanelLayout } from '@/components/route/RoutePanelLayout';
-import {
-  EmptyState,
-  IconButton,
-  RowGroup,
-  Screen,
-  ScreenScrollView,
-  SectionHeading,
-} from '@/components/ui';
+import { EmptyState, IconButton, Screen, ScreenScrollView, SectionHeading } from '@/components/ui';
 import { useItineraryPlan } from '@/hooks/useItineraryPlan';
 import { useLocation } from '@/hooks/useLocation';
-import { useStagedItems } from '@/hooks/useStagedItems';
 import { formatStopsSummary } from '@/i18n/formatItinerary';
 import { itineraryStrings } from '@/i18n/itinerary.strings';
 import { formatVenueCount } from '@/i18n/venue.strings';
@@ -23,7 +15,6 @@ import { getItineraryLines } from './getItineraryLines';
 import { StopRow } from './StopRow';
 
 const strings = itineraryStrings.map;
-const FIRST_FRAME_STOP_COUNT = 4;
 
 export function ItineraryMapScreen({
   route,
@@ -32,7 +23,6 @@ export function ItineraryMapScreen({
   const { name = '', venueIds = [] } = route.params ?? {};
   const title = name.trim() || strings.untitled;
   const { stops, walk } = useItineraryPlan(venueIds);
-  const mountedStops = useStagedItems(stops, FIRST_FRAME_STOP_COUNT);
   const { fix } = useLocation();
   const [selectedStopNumber, setSelectedStopNumber] = useState<number>();
   const selectedStop = stops.find(({ stopNumber }) => stopNumber === selectedStopNumber);
@@ -89,24 +79,21 @@ export function ItineraryMapScreen({
           userPosition: fix,
           fitTo: selectedStop && (selectedStop.incomingLeg?.points ?? [selectedStop.venue]),
         }}
+        items={stops}
+        getKey={(stop) => stop.venue.id}
+        renderRow={(stop) => (
+          <StopRow
+            stop={stop}
+            isSelected={stop === selectedStop}
+            onPress={() => setSelectedStopNumber(stop.stopNumber)}
+            onDirectionsPress={() => navigation.navigate('Directions', { venueId: stop.venue.id })}
+          />
+        )}
       >
         <SectionHeading
           title={title}
           subtitle={formatStopsSummary(formatVenueCount(stops.length), walk)}
         />
-        <RowGroup>
-          {mountedStops.map((stop) => (
-            <StopRow
-              key={stop.venue.id}
-              stop={stop}
-              isSelected={stop === selectedStop}
-              onPress={() => setSelectedStopNumber(stop.stopNumber)}
-              onDirectionsPress={() =>
-                navigation.navigate('Directions', { venueId: stop.venue.id })
-              }
-            />
-          ))}
-        </RowGroup>
       </RoutePanelLayout>
     </Screen>
   );

@@ -4,7 +4,7 @@ import { formatOfferValidity, type OfferListing } from '@rambla/core';
 import { spacing } from '@rambla/tokens';
 import { ExpiryBadge } from '@/components/offer/ExpiryBadge';
 import { Ticket } from '@/components/offer/Ticket';
-import { Text, XStack, YStack } from '@/components/ui';
+import { FittedText, Text, XStack, YStack } from '@/components/ui';
 import { ArtworkBackdrop } from '@/components/venue/ArtworkBackdrop';
 import { VenueArtwork } from '@/components/venue/VenueArtwork';
 import { useServices } from '@/hooks/useAppContext';
@@ -36,9 +36,9 @@ export function OfferTicket({ offer, venue }: Readonly<OfferListing>): ReactElem
   return (
     <Ticket stub={stub}>
       <VenueArtwork venue={venue} size={132} backdrop={<ArtworkBackdrop />} style={styles.cover} />
-      <Text variant="heading" role="heading" aria-level={2}>
+      <FittedText variant="heading" role="heading" aria-level={2}>
         {offer.title}
-      </Text>
+      </FittedText>
       <ExpiryBadge expiry={expiry} />
     </Ticket>
   );

@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { getDistricts, getVenueStatus, type Venue } from '@rambla/core';
+import { spacing } from '@rambla/tokens';
 import { LastUpdatedLabel } from '@/components/content/LastUpdatedLabel';
-import { Card, PageHeading, ProgressBar, Text, XStack, YStack } from '@/components/ui';
+import { Card, FittedText, ProgressBar, Text, XStack, YStack } from '@/components/ui';
 import { useCityTime } from '@/hooks/useCityTime';
 import { streetStrings } from '@/i18n/street.strings';
 import { formatVenueCount } from '@/i18n/venue.strings';
@@ -46,7 +47,9 @@ export const StreetSummary = memo(function StreetSummary({
   return (
     <YStack gap="$md" paddingHorizontal="$lg" paddingTop="$xs" paddingBottom="$lg">
       <YStack gap={2}>
-        <PageHeading title={street} />
+        <FittedText variant="heading" inset={2 * spacing.lg} role="heading">
+          {street}
+        </FittedText>
         <Text color="muted" weight="medium">
           {getDistricts(venues).join(', ')}
         </Text>

@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { formatDistance, getDistanceMeters, type Trail, type TrailStop } from '@rambla/core';
 import { radii, spacing } from '@rambla/tokens';
 import { CompletionActions } from '@/components/passport/CompletionActions';
@@ -8,9 +9,8 @@ import { StartAgainButton } from '@/components/passport/StartAgainButton';
 import type { StopState } from '@/components/trail/TimelineRail';
 import { TrailMap } from '@/components/trail/TrailMap';
 import { TrailStopRow } from '@/components/trail/TrailStopRow';
-import { Button, Screen, ScreenScrollView, YStack } from '@/components/ui';
+import { Button, Screen, YStack } from '@/components/ui';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
-import { useStagedItems } from '@/hooks/useStagedItems';
 import { useToast } from '@/hooks/useToast';
 import { useTrailPlay } from '@/hooks/useTrailPlay';
 import { trailsStrings as strings } from '@/i18n/trails.strings';
@@ -20,7 +20,6 @@ import { TrailIntroduction } from './TrailIntroduction';
 
 const MAP_HEIGHT_RATIO = 0.36;
 const COMPACT_MAP_HEIGHT_RATIO = 0.28;
-const FIRST_FRAME_STOP_COUNT = 1;
 
 interface TrailDetailProps {
   trail: Trail;
@@ -32,15 +31,11 @@ export function TrailDetail({ trail, navigation }: Readonly<TrailDetailProps>): 
   const mapHeightRatio = useIsCompactLayout() ? COMPACT_MAP_HEIGHT_RATIO : MAP_HEIGHT_RATIO;
   const mapHeight = useWindowDimensions().height * mapHeightRatio + topInset;
   const showToast = useToast();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const timelineRef = useRef<View>(null);
-  const stopViews = useRef(new Map<string, View | null>());
+  const listRef = useRef<FlashListRef<TrailStop>>(null);
 
   function scrollToStop(stop: TrailStop): void {
-    if (!timelineRef.current) return;
-    stopViews.current
-      .get(stop.id)
-      ?.measureLayout(timelineRef.current, (_x, y) => scrollViewRef.current?.scrollTo({ y }));
+    const index = stops.findIndex(({ id }) => id === stop.id);
+    void listRef.current?.scrollToIndex({ index, animated: true, viewOffset: -spacing.sm });
   }
 
   const { summary, location, start, markStop, undoStop } = useTrailPlay(
@@ -52,19 +47,34 @@ export function TrailDetail({ trail, navigation }: Readonly<TrailDetailProps>): 
     },
   );
   const { state, stops, visitedStopIds } = summary;
-  const mountedStops = useStagedItems(stops, FIRST_FRAME_STOP_COUNT);
   const nextStop = state === 'inProgress' ? summary.nextStop : undefined;
   const position = location.trustedFix ?? location.fix;
   const distance =
     nextStop && position ? formatDistance(getDistanceMeters(position, nextStop)) : undefined;
 
   useEffect(() => {
-    if (state === 'completed') scrollViewRef.current?.scrollTo({ y: 0 });
+    if (state === 'completed') listRef.current?.scrollToTop({ animated: true });
   }, [state]);
 
   function getStopState(stop: TrailStop): StopState {
     if (visitedStopIds.has(stop.id)) return 'visited';
     return stop === nextStop ? 'next' : 'upcoming';
+  }
+
+  function renderStop({ item: stop, index }: ListRenderItemInfo<TrailStop>): ReactElement {
+    return (
+      <TrailStopRow
+        stop={stop}
+        stopNumber={index + 1}
+        state={getStopState(stop)}
+        isLast={index === stops.length - 1}
+        isTracking={state !== 'notStarted'}
+        distance={distance}
+        onMark={markStop}
+        onUndo={undoStop}
+        onVenuePress={(venueId) => navigation.navigate('Venue', { venueId })}
+      />
+    );
   }
 
   const footer = (
@@ -118,36 +128,25 @@ export function TrailDetail({ trail, navigation }: Readonly<TrailDetailProps>): 
         borderTopRightRadius="$dialog"
         backgroundColor="$background"
       >
-        <ScreenScrollView ref={scrollViewRef}>
-          <View ref={timelineRef} collapsable={false} style={styles.timeline}>
+        <FlashList
+          ref={listRef}
+          data={stops}
+          keyExtractor={(stop) => stop.id}
+          renderItem={renderStop}
+          ListHeaderComponent={
             <TrailIntroduction trail={trail} summary={summary} location={location} />
-            {mountedStops.map((stop, index) => (
-              <View
-                key={stop.id}
-                ref={(view) => void stopViews.current.set(stop.id, view)}
-                collapsable={false}
-              >
-                <TrailStopRow
-                  stop={stop}
-                  stopNumber={index + 1}
-                  state={getStopState(stop)}
-                  isLast={index === stops.length - 1}
-                  isTracking={state !== 'notStarted'}
-                  distance={distance}
-                  onMark={markStop}
-                  onUndo={undoStop}
-                  onVenuePress={(venueId) => navigation.navigate('Venue', { venueId })}
-                />
-              </View>
-            ))}
-          </View>
-        </ScreenScrollView>
+          }
+          // Anchoring to a stop would scroll the introduction away when its height changes.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{
+            paddingHorizontal: spacing.lg,
+            paddingTop: spacing.xl,
+            paddingBottom: spacing.lg,
+          }}
+        />
       </YStack>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  start: { flex: 1 },
-  timeline: { paddingTop: spacing.lg },
-});
+const styles = StyleSheet.create({ start: { flex: 1 } });

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { formatDistance, type Trail, type TrailSummary } from '@rambla/core';
+import { spacing } from '@rambla/tokens';
 import { LocationNotice } from '@/components/location/LocationNotice';
 import { CompletionStamp } from '@/components/passport/CompletionStamp';
 import { ThemeLabel } from '@/components/trail/ThemeLabel';
 import { TrailFacts } from '@/components/trail/TrailFacts';
 import { TrailProgressLine } from '@/components/trail/TrailProgressLine';
-import { Card, Text, YStack } from '@/components/ui';
+import { Card, FittedText, Text, YStack } from '@/components/ui';
 import type { UserLocation } from '@/hooks/useLocation';
 import { trailsStrings as strings } from '@/i18n/trails.strings';
 
@@ -25,9 +26,9 @@ export function TrailIntroduction({
     <YStack gap="$md" paddingBottom="$lg">
       <YStack gap="$xs">
         <ThemeLabel theme={trail.theme} />
-        <Text variant="heading" role="heading">
+        <FittedText variant="heading" inset={2 * spacing.lg} role="heading">
           {trail.title}
-        </Text>
+        </FittedText>
         <TrailFacts trail={trail} />
       </YStack>
       {state === 'notStarted' && trail.description ? <Text>{trail.description}</Text> : null}

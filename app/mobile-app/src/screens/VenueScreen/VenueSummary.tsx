@@ -10,7 +10,8 @@ import {
   CATEGORY_LABELS,
   type Venue,
 } from '@rambla/core';
-import { Badge, Button, Text, XStack, YStack, type IconName } from '@/components/ui';
+import { spacing } from '@rambla/tokens';
+import { Badge, Button, FittedText, Text, XStack, YStack, type IconName } from '@/components/ui';
 import { useCityTime } from '@/hooks/useCityTime';
 import { useLocation } from '@/hooks/useLocation';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
@@ -43,9 +44,9 @@ export function VenueSummary({ venue }: Readonly<{ venue: Venue }>): ReactElemen
   return (
     <YStack gap="$md">
       <YStack gap={2}>
-        <Text variant="heading" role="heading">
+        <FittedText variant="heading" inset={2 * spacing.lg} role="heading">
           {venue.name}
-        </Text>
+        </FittedText>
         <Text color="muted" weight="medium">
           {[...facts].join(' · ')}
         </Text>

@@ -1,6 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { createItinerary, createNumberedVenues } from '@rambla/dev/src/testing/itineraryFixtures';
 import { pressButton, renderItineraries } from '../../../../test/renderItineraries';
+import { scrollListToEnd } from '../../../../test/scrollList';
 
 async function openSheet(venueIds: string[]) {
   const app = await renderItineraries('venues/shop-2', [createItinerary({ venueIds })]);
@@ -41,4 +43,27 @@ it('starts a new itinerary with the venue', async () => {
   await openSheet([]);
   await pressButton('New itinerary');
   expect(screen.getByTestId('itinerary-stop-name')).toHaveTextContent('Shop 02');
+});
+
+describe('with 31 itineraries', () => {
+  async function openLongSheet() {
+    const itineraries = Array.from({ length: 30 }, () => createItinerary({ id: randomUUID() }));
+    await renderItineraries('venues/shop-2', [
+      ...itineraries.map((itinerary) => ({ ...itinerary, date: '2027-02-01' })),
+      createItinerary({ name: 'Last day', date: '2027-03-01' }),
+    ]);
+    await pressButton('Add to itinerary');
+  }
+
+  it('mounts only the first rows', async () => {
+    await openLongSheet();
+    expect(within(screen.getByTestId('sheet-list')).queryByText('Last day')).toBeNull();
+  });
+
+  it('appends the venue to the last one', async () => {
+    await openLongSheet();
+    scrollListToEnd('sheet-list', 31);
+    fireEvent.press(await within(screen.getByTestId('sheet-list')).findByText('Last day'));
+    expect(await screen.findByText(/Added to.*Last day/)).toBeOnTheScreen();
+  });
 });

@@ -54,9 +54,26 @@ describe('with a route', () => {
 
   it('lists the steps with their street names', async () => {
     await renderDirections();
-    expect(screen.getByTestId('step-list')).toHaveTextContent(
+    expect(screen.getByTestId('route-panel')).toHaveTextContent(
       /Head north along Florida400 m.*Continue along Andes400 m.*Arrive at Venue A/,
     );
+  });
+
+  it('mounts only the first steps of a long route', async () => {
+    const graphAsset = createNorthboundGraphAsset(
+      Array.from({ length: 40 }, (_, index) => ({
+        name: `Street ${index + 1}`,
+        kind: 'street',
+        lengthMeters: 50,
+      })),
+    );
+    await renderApp({
+      path: PATH,
+      content: { venues: [createVenue(moveNorth(CITY_CENTER, 2000))] },
+      services: { loadWalkingGraph: async () => graphAsset },
+    });
+    expect(await screen.findByText('Continue along Street 3')).toBeOnTheScreen();
+    expect(screen.queryByText('Continue along Street 39')).toBeNull();
   });
 
   it('says that a route includes steps', async () => {
@@ -80,7 +97,7 @@ describe('with a route', () => {
       content: { trails: [createTrail()] },
       services: { loadWalkingGraph },
     });
-    expect(await screen.findByTestId('step-list')).toHaveTextContent(/200 m.*Arrive at Stop 1/);
+    expect(await screen.findByTestId('route-panel')).toHaveTextContent(/200 m.*Arrive at Stop 1/);
   });
 });
 
@@ -94,7 +111,7 @@ describe('while walking', () => {
   it('drops the steps that are behind the walker', async () => {
     const app = await renderDirections();
     await app.updatePhone({ position: moveNorth(CITY_CENTER, 450) });
-    expect(within(screen.getByTestId('step-list')).queryByText(/Florida/)).toBeNull();
+    expect(within(screen.getByTestId('route-panel')).queryByText(/Florida/)).toBeNull();
   });
 
   it('keeps the route while the walker follows it', async () => {

@@ -5,15 +5,9 @@ import Supercluster from 'supercluster';
 import { CITY_CENTER, createVenue, moveNorth } from '@rambla/dev/src/testing/contentFixtures';
 import { flushAsyncWork } from '../../../../test/renderApp';
 import { getLastCameraMove, getMarker, pressMarker, renderMap } from '../../../../test/renderMap';
+import { scrollListToEnd } from '../../../../test/scrollList';
 
 const MONDAY_HOURS = [{ day: 1, opens: '09:00', closes: '17:00' }];
-
-/** The end of a list of 32 rows, with the sizes that the test setup gives FlashList. */
-const SCROLLED_TO_END = {
-  contentOffset: { x: 0, y: 32 * 72 - 844 },
-  contentSize: { width: 390, height: 32 * 72 },
-  layoutMeasurement: { width: 390, height: 844 },
-};
 
 const venueA = createVenue({ openingHours: MONDAY_HOURS });
 const cafe = createVenue({
@@ -135,7 +129,7 @@ describe('clusters', () => {
 
     await pressMarker('cluster-marker');
 
-    fireEvent.scroll(screen.getByTestId('cluster-list'), { nativeEvent: SCROLLED_TO_END });
+    scrollListToEnd('sheet-list', 32);
 
     expect(screen.getByText('32 places here')).toBeOnTheScreen();
     expect(await screen.findByText('Unit 31')).toBeOnTheScreen();

@@ -41,6 +41,13 @@ describe('before the start', () => {
     expect(screen.getAllByTestId(/^route-pin-/)).toHaveLength(3);
   });
 
+  it('mounts only the first stops of a long trail', async () => {
+    const stops = Array.from({ length: 50 }, (_, index) => createTrailStop(index + 1));
+    await renderApp({ path: 'trails/trail-a', content: { trails: [createTrail({ stops })] } });
+    expect(screen.getByText('Text 3')).toBeOnTheScreen();
+    expect(screen.queryByText('Text 50')).toBeNull();
+  });
+
   it('does not check in', async () => {
     const app = await renderTrail({ position: firstStop });
     expect(app.getStores().account.getState().progress.trailProgress).toEqual([]);
