@@ -1,4 +1,5 @@
-import { CommandError, runCommand } from '@rambla/server/src/cli/runCommand';
+import { CommandError } from '@rambla/server/src/cli/CommandError';
+import { runCommand } from '@rambla/server/src/cli/runCommand';
 import { databaseSettingsSchema, readSettings } from '@rambla/server/src/config/settings';
 import { connectToDatabase } from '@rambla/server/src/database/pool';
 import { createLogger } from '@rambla/server/src/logger';

@@ -1,4 +1,4 @@
-import { CommandError } from '@rambla/server/src/cli/runCommand';
+import { CommandError } from '@rambla/server/src/cli/CommandError';
 import which from 'which';
 
 const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];

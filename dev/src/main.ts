@@ -1,5 +1,6 @@
 import { linkSchemeSchema } from '@rambla/core';
-import { CommandError, runCommand } from '@rambla/server/src/cli/runCommand';
+import { CommandError } from '@rambla/server/src/cli/CommandError';
+import { runCommand } from '@rambla/server/src/cli/runCommand';
 import { waitForShutdownSignal } from '@rambla/server/src/cli/waitForShutdownSignal';
 import {
   databaseSettingsSchema,

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-import { CommandError } from '@rambla/server/src/cli/runCommand';
+import { CommandError } from '@rambla/server/src/cli/CommandError';
 import { REPOSITORY_DIRECTORY } from '@rambla/server/src/paths';
 import getPort, { portNumbers } from 'get-port';
 

@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Content, Venue } from '@rambla/core';
-import { CommandError } from '@rambla/server/src/cli/runCommand';
+import { CommandError } from '@rambla/server/src/cli/CommandError';
 import { readCity } from '@rambla/server/src/config/readCity';
 import { DEFAULT_CITY_DIRECTORY } from '@rambla/server/src/paths';
 import { createSampleHours } from './sampleHours';

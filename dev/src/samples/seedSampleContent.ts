@@ -1,5 +1,5 @@
 import { CONTENT_KINDS, type Content, type Offer } from '@rambla/core';
-import { CommandError } from '@rambla/server/src/cli/runCommand';
+import { CommandError } from '@rambla/server/src/cli/CommandError';
 import type { Pool } from '@rambla/server/src/database/pool';
 import type { ContentChange } from '@rambla/server/src/modules/content/content.types';
 import { listRecords } from '@rambla/server/src/modules/content/records.repository';

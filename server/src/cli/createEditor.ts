@@ -5,7 +5,8 @@ import { connectToDatabase } from '../database/pool';
 import { createLogger } from '../logger';
 import { createInvitationLink, INVITATION_LIFETIME_DAYS } from '../modules/editors/editorLinks';
 import { insertEditor, saveLink } from '../modules/editors/editors.repository';
-import { CommandError, runCommand } from './runCommand';
+import { CommandError } from './CommandError';
+import { runCommand } from './runCommand';
 
 // The command prints a link instead of taking a password, which would stay in the shell's history.
 await runCommand(async () => {

@@ -9,7 +9,8 @@ import { HttpError } from '../http/HttpError';
 import { createLogger } from '../logger';
 import { formatReport } from '../modules/content-import/formatReport';
 import { assertFileSize, importFile } from '../modules/content-import/import.service';
-import { CommandError, runCommand } from './runCommand';
+import { CommandError } from './CommandError';
+import { runCommand } from './runCommand';
 
 const USAGE = 'Usage: npm run content:import -- FILE [--dry-run]';
 const AUTHOR = 'Command line';

@@ -1,9 +1,5 @@
 import { config as loadDotenv } from 'dotenv';
-
-/** A failure that the operator can correct. It is printed as one line, without a stack trace. */
-export class CommandError extends Error {
-  override name = 'CommandError';
-}
+import { CommandError } from './CommandError';
 
 /** Runs an entry point with the variables of `.env`, and exits with status 1 if it fails. */
 export async function runCommand(command: () => Promise<void>): Promise<void> {

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { citySchema, type City } from '@rambla/core';
-import { CommandError } from '../cli/runCommand';
+import { CommandError } from '../cli/CommandError';
 
 export function readCity(cityDirectory: string): City {
   const configPath = path.join(cityDirectory, 'city.json');

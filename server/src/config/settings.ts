@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { linkSchemeSchema } from '@rambla/core';
 import * as z from 'zod';
-import { CommandError } from '../cli/runCommand';
+import { CommandError } from '../cli/CommandError';
 import { DEFAULT_CITY_DIRECTORY } from '../paths';
 
 const EMAIL_ADDRESS = /[^\s<>]+@[^\s<>]+/;

@@ -1,5 +1,5 @@
 import { runner } from 'node-pg-migrate';
-import { CommandError } from '../cli/runCommand';
+import { CommandError } from '../cli/CommandError';
 import { MIGRATIONS_DIRECTORY } from '../paths';
 import type { Pool } from './pool';
 

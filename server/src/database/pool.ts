@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { CommandError } from '../cli/runCommand';
+import { CommandError } from '../cli/CommandError';
 import type { Logger } from '../logger';
 
 export type Pool = pg.Pool;
@@ -7,13 +7,15 @@ export type Pool = pg.Pool;
 /** A pool, or the client of a transaction. */
 export type Queryable = Pick<pg.Pool, 'query'>;
 
+export type PoolLogger = Pick<Logger, 'warn' | 'debug'>;
+
 const CONNECTION_TIMEOUT_MS = 5000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 
 /** Throws a `CommandError` if the database refuses the first connection. */
 export async function connectToDatabase(
   databaseUrl: string,
-  logger: Logger,
+  logger: PoolLogger,
   queryTimeoutMs?: number,
 ): Promise<Pool> {
   const pool = new pg.Pool({

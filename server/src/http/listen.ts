@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { CommandError } from '../cli/runCommand';
+import { CommandError } from '../cli/CommandError';
 
 /** Longer than the idle timeout of common proxies, so that the proxy closes a connection first. */
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;

@@ -22,7 +22,8 @@ async function runWorker(workerPath: string, request: WorkerRequest): Promise<un
 
   if (!response) throw new Error(`The task worker exited with ${signal ?? exitCode}`);
   if ('result' in response) return response.result;
-  const { status, code, message, details } = response.error;
+  if ('failure' in response) throw Object.assign(new Error(), response.failure);
+  const { status, code, message, details } = response.refusal;
   throw new HttpError(status, code, message, details);
 }
 

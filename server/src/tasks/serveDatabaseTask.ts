@@ -1,20 +1,15 @@
-import { connectToDatabase, type Pool } from '../database/pool';
-import { toHttpError } from '../http/errorHandler';
-import { createLogger } from '../logger';
+import { connectToDatabase, type Pool, type PoolLogger } from '../database/pool';
 import { serveTask } from './serveTask';
 
-/** `serveTask` with a connection pool. It logs a failure, whose cause the server doesn't receive. */
+/** A lost connection fails the task, and the server logs that. */
+const SILENT_LOGGER: PoolLogger = { warn: () => undefined, debug: () => undefined };
+
+/** `serveTask` for a task that takes a connection pool. */
 export function serveDatabaseTask<Argument>(
   runTask: (pool: Pool, argument: Argument) => Promise<unknown>,
 ): void {
-  const logger = createLogger('warn');
   serveTask<Argument>(async ({ databaseUrl, argument }) => {
-    try {
-      const pool = await connectToDatabase(databaseUrl, logger);
-      return await runTask(pool, argument).finally(() => pool.end());
-    } catch (err) {
-      if (toHttpError(err).status >= 500) logger.error({ err }, 'Task failed');
-      throw err;
-    }
+    const pool = await connectToDatabase(databaseUrl, SILENT_LOGGER);
+    return runTask(pool, argument).finally(() => pool.end());
   });
 }

@@ -1,9 +1,14 @@
-import { toHttpError } from '../http/errorHandler';
+import { HttpError } from '../http/HttpError';
 import type { WorkerRequest, WorkerResponse } from './tasks.types';
 
-function createErrorResponse(error: unknown): WorkerResponse {
-  const { status, code, message, details } = toHttpError(error);
-  return { error: { status, code, message, details } };
+/** A message keeps neither an error's class nor its own properties, so they are copied. */
+function createErrorResponse(error: NodeJS.ErrnoException): WorkerResponse {
+  if (error instanceof HttpError) {
+    const { status, code, message, details } = error;
+    return { refusal: { status, code, message, details } };
+  }
+  const { name, code, message, stack } = error;
+  return { failure: { name, code, message, stack } };
 }
 
 /** The entry point of a worker process: answers the server's one request with `runTask`. */

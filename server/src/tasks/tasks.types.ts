@@ -16,4 +16,6 @@ export interface WorkerRequest<Argument = unknown> {
 }
 
 export type WorkerResponse =
-  { result: unknown } | { error: Pick<HttpError, 'status' | 'code' | 'message' | 'details'> };
+  | { result: unknown }
+  | { refusal: Pick<HttpError, 'status' | 'code' | 'message' | 'details'> }
+  | { failure: Pick<NodeJS.ErrnoException, 'name' | 'code' | 'message' | 'stack'> };

@@ -10,7 +10,7 @@ import {
   type WalkingGraph,
   type WalkLeg,
 } from '@rambla/core';
-import { CommandError } from '../../cli/runCommand';
+import { CommandError } from '../../cli/CommandError';
 
 export function readWalkingGraph(generatedDirectory: string): WalkingGraph {
   const graphPath = path.join(generatedDirectory, 'walking-graph.bin');

@@ -1,7 +1,7 @@
 import { devNull } from 'node:os';
 import path from 'node:path';
 import sharp from 'sharp';
-import { afterAll, beforeAll, expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 import { ANA } from '../../modules/content/__tests__/contentFixtures';
 import {
   CITY,
@@ -64,6 +64,18 @@ it('converts a photo', async () => {
   const image = await createSourceWorkerTasks().convertPhoto(upload);
 
   expect(await sharp(image).metadata()).toMatchObject({ format: 'webp' });
+});
+
+it('rejects with the code and stack of an unexpected error', async () => {
+  await database.pool.query('ALTER TABLE venue_index RENAME TO renamed_index');
+  onTestFinished(async () => {
+    await database.pool.query('ALTER TABLE renamed_index RENAME TO venue_index');
+  });
+
+  await expect(createSourceWorkerTasks().exportVenues('csv')).rejects.toMatchObject({
+    code: '42P01',
+    stack: expect.stringContaining('"venue_index" does not exist'),
+  });
 });
 
 it('rejects if the worker exits without a response', async () => {
