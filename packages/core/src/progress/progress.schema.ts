@@ -39,9 +39,32 @@ const huntProgressSchema = attemptSchema.extend({
 });
 export type HuntProgress = z.infer<typeof huntProgressSchema>;
 
+/**
+ * A list that reports only its first invalid item. `z.array` collects the issues of every item,
+ * and lists of lists in a 1 MB request can have enough of them to exhaust the server's heap.
+ */
+function createAttemptListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
+  return z
+    .array(z.unknown())
+    .max(MAX_ID_COUNT)
+    .transform((inputs, context) => {
+      const items: Item[] = [];
+      for (const [index, input] of inputs.entries()) {
+        const result = itemSchema.safeParse(input);
+        if (!result.success) {
+          const { message, path } = result.error.issues[0]!;
+          context.addIssue({ code: 'custom', message, path: [index, ...path] });
+          return z.NEVER;
+        }
+        items.push(result.data);
+      }
+      return items;
+    });
+}
+
 /** The request and response body of `PUT /me/progress`. */
 export const progressSchema = z.object({
-  trailProgress: z.array(trailProgressSchema).max(MAX_ID_COUNT),
-  huntProgress: z.array(huntProgressSchema).max(MAX_ID_COUNT),
+  trailProgress: createAttemptListSchema(trailProgressSchema),
+  huntProgress: createAttemptListSchema(huntProgressSchema),
 });
 export type Progress = z.infer<typeof progressSchema>;

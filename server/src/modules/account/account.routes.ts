@@ -5,8 +5,8 @@ import {
   type UserProfile,
 } from '@rambla/core';
 import { Router, type Request, type RequestHandler } from 'express';
-import * as z from 'zod';
-import { HttpError } from '../../http/HttpError';
+import type * as z from 'zod';
+import { parseInput } from '../../http/parseInput';
 import { parseLargeJsonBody } from '../../http/parseJsonBody';
 import type { AuthService } from '../auth/auth.service';
 import { getBearerToken } from '../auth/getBearerToken';
@@ -23,9 +23,7 @@ declare module 'express-serve-static-core' {
 function consumeBody<Body>(schema: z.ZodType<Body>, request: Request): Body {
   const body: unknown = request.body;
   request.body = undefined;
-  // `validate` stops early; `parse` collects every issue, which for 1 MB can exhaust the heap.
-  if (z.validate(schema, body)) return schema.parse(body);
-  throw new HttpError(400, 'invalid_request', 'The request is not valid.');
+  return parseInput(schema, body);
 }
 
 export function createAccountRouter(
