@@ -1,8 +1,8 @@
 import { constants, deflateRawSync } from 'node:zlib';
 import escapeHtml from 'escape-html';
 import { Zip, ZipPassThrough } from 'fflate';
-import { splitIntoBatches } from '../../content/splitIntoBatches';
-import type { OutputColumn, OutputRow } from '../import.types';
+import { splitIntoBatches } from '../../../content/splitIntoBatches';
+import type { OutputColumn, OutputRow } from '../../import.types';
 import {
   CELL_STYLES,
   FIXED_PARTS,
