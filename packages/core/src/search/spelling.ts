@@ -1,4 +1,6 @@
 import { distance as getEditDistance } from 'fastest-levenshtein';
+import type { Venue } from '../content';
+import { normalizeSearchText } from './normalizeSearchText';
 import type { SearchIndex } from './searchIndex';
 import { normalizeQuery, searchVenues } from './searchVenues';
 
@@ -35,6 +37,12 @@ function correctWord(word: string, dictionary: SpellingDictionary): string {
   return nearestWord;
 }
 
+/** Returns the normalised `word` as `venue` writes it, with its case and accents. */
+function restoreWord(word: string, { name, street, district }: Venue): string {
+  const venueWords = `${name} ${street} ${district}`.split(/[\s,-]+/);
+  return venueWords.find((venueWord) => normalizeSearchText(venueWord) === word) ?? word;
+}
+
 /** Returns the nearest other spelling of `query` that has results, if there is one. */
 export function suggestSpelling(
   index: SearchIndex,
@@ -42,11 +50,8 @@ export function suggestSpelling(
   query: string,
 ): string | undefined {
   const phrase = normalizeQuery(query);
-  const suggestion = phrase
-    .split(' ')
-    .map((word) => correctWord(word, dictionary))
-    .join(' ');
-  return suggestion !== phrase && searchVenues(index, suggestion).length > 0
-    ? suggestion
-    : undefined;
+  const words = phrase.split(' ').map((word) => correctWord(word, dictionary));
+  if (words.join(' ') === phrase) return undefined;
+  const [bestMatch] = searchVenues(index, words.join(' '));
+  return bestMatch && words.map((word) => restoreWord(word, bestMatch)).join(' ');
 }

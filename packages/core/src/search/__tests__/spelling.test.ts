@@ -13,16 +13,16 @@ const dictionary = createSpellingDictionary(index);
 
 describe('suggestSpelling', () => {
   it.each([
-    ['a wrong letter', 'sarandy', 'sarandi'],
-    ['transposed letters', 'taetro', 'teatro'],
-    ['one word of several', 'cafe brazilero', 'cafe brasilero'],
-    ['a word beside an unfinished one', 'tetro soli', 'teatro soli'],
+    ['a wrong letter', 'sarandy', 'Sarandí'],
+    ['transposed letters', 'taetro', 'Teatro'],
+    ['one word of several', 'cafe brazilero', 'Café Brasilero'],
+    ['a word beside an unfinished one', 'tetro soli', 'Teatro soli'],
   ])('corrects %s', (_description, query, expectedSuggestion) => {
     expect(suggestSpelling(index, dictionary, query)).toBe(expectedSuggestion);
   });
 
   it('prefers the more frequent of two equally near words', () => {
-    expect(suggestSpelling(index, dictionary, 'caza')).toBe('casa');
+    expect(suggestSpelling(index, dictionary, 'caza')).toBe('Casa');
   });
 
   it('suggests nothing when no word is near', () => {
