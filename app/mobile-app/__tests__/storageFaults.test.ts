@@ -5,10 +5,15 @@ import {
   pressControl,
   quitApp,
 } from '../test/native/nativeApp';
-import { screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { createFullSnapshot, createVenue } from '@rambla/dev/src/testing/contentFixtures';
+import { createJsonResponse } from '../test/createTestServices';
 import { databaseFiles, openDatabases } from '../test/native/fakeSqliteModule';
+import { flushAsyncWork } from '../test/renderApp';
 
 const SQLITE_PAGE_SIZE = 4096;
+const SQLITE_FREELIST_OFFSET = 32;
 
 let phone;
 
@@ -67,6 +72,32 @@ describe('a corrupt database', () => {
     await launchApp('favourites');
 
     expect(await screen.findByText('Venue A')).toBeOnTheScreen();
+  });
+
+  it('with cache damage that only a write detects is rebuilt', async () => {
+    await launchApp();
+    await quitApp();
+    // The header then lists one free page, past the end of the file.
+    databaseFiles
+      .get('/databases/content.db')
+      .set([0, 0, 1, 0, 0, 0, 0, 1], SQLITE_FREELIST_OFFSET);
+    const manyVenues = Array.from({ length: 200 }, (_, index) =>
+      createVenue({ id: `venue-${index}`, name: `Venue ${index}` }),
+    );
+    jest
+      .mocked(fetch)
+      .mockResolvedValue(createJsonResponse(createFullSnapshot({ venues: manyVenues })));
+    await launchApp();
+    await act(async () =>
+      within(screen.getByTestId('street-list')).UNSAFE_getByType(RefreshControl).props.onRefresh(),
+    );
+    await flushAsyncWork();
+    await quitApp();
+    failRequests();
+
+    await launchApp('venues/venue-199');
+
+    expect(await screen.findByRole('heading', { name: 'Venue 199' })).toBeOnTheScreen();
   });
 
   it("with the user's records is reported, and left as it is", async () => {

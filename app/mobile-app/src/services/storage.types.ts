@@ -12,7 +12,7 @@ export interface StoredRecord {
 export interface RecordStorage {
   /** Returns the records of `collection`, ordered by key. */
   readCollection(collection: string): Promise<StoredRecord[]>;
-  /** Applies `operations` in order, in one transaction. */
+  /** Applies `operations` in order, in one transaction. May reject with `StorageCorruptionError`. */
   applyOperations(operations: readonly StorageOperation[]): Promise<void>;
   /** Deletes the whole database, even a corrupt one. It is recreated on next use. */
   deleteDatabase(): Promise<void>;

@@ -1,11 +1,9 @@
 import * as z from 'zod';
+import type { ContentKind } from './contentKinds';
 import { huntSchema } from './hunt.schema';
 import { offerSchema } from './offer.schema';
 import { trailSchema } from './trail.schema';
 import { venueSchema } from './venue.schema';
-
-export const CONTENT_KINDS = ['venues', 'offers', 'trails', 'hunts'] as const;
-export type ContentKind = (typeof CONTENT_KINDS)[number];
 
 /** An array that drops its invalid records, so that one of them doesn't discard the others. */
 function createRecordListSchema<Item>(recordSchema: z.ZodType<Item>): z.ZodType<Item[]> {

@@ -1,4 +1,4 @@
-import type { ContentKind } from './contentUpdate.schema';
+import type { ContentKind } from './contentKinds';
 
 export const HISTORY_ACTIONS = [
   'added',

@@ -1,4 +1,4 @@
-import type { ContentKind } from './contentUpdate.schema';
+import type { ContentKind } from './contentKinds';
 import type { FieldChange } from './history.types';
 
 export const MAX_IMPORT_FILE_BYTES = 20 * 1024 * 1024;

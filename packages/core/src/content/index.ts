@@ -1,4 +1,5 @@
-export { CONTENT_KINDS, contentUpdateSchema } from './contentUpdate.schema';
+export * from './contentKinds';
+export { contentUpdateSchema } from './contentUpdate.schema';
 export type * from './contentUpdate.schema';
 export * from './describeFieldChange';
 export {

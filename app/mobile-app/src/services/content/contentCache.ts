@@ -1,9 +1,13 @@
 import { CONTENT_KINDS, type Content } from '@rambla/core';
 import { createPutOperation } from '../createPutOperation';
 import type { RecordStorage, StoredRecord } from '../storage.types';
+import { StorageCorruptionError } from '../StorageCorruptionError';
+import { decodeColumnTable, encodeColumnTable } from './columnTable';
 
-/** Increment when a content schema changes: a cache of another version is downloaded again. */
-const CACHE_FORMAT_VERSION = 1;
+/** Increment when a content schema changes. A cache of an unknown version is downloaded again. */
+const CACHE_FORMAT_VERSION = 2;
+/** Holds each content kind as a JSON array. The next write converts it. */
+const ARRAY_FORMAT_VERSION = 1;
 
 const COLLECTION = 'content';
 const METADATA_KEY = 'metadata';
@@ -14,40 +18,60 @@ export interface ContentSnapshot {
   refreshedAtMs: number;
 }
 
+interface StoredSnapshot extends ContentSnapshot {
+  formatVersion: number;
+}
+
 export interface ContentCache {
   /** Resolves to null if there is no usable cache. An unusable one is deleted. */
   readSnapshot(): Promise<ContentSnapshot | null>;
-  /** Writes in one transaction, skipping each list that is already stored. */
+  /** Writes in one transaction, skipping each list that is already stored. Rebuilds a corrupt file. */
   writeSnapshot(snapshot: ContentSnapshot): Promise<void>;
 }
 
 /** Checks only the outline: records were validated when downloaded, and this runs at launch. */
-function parseSnapshot(records: readonly StoredRecord[]): ContentSnapshot {
-  const { metadata, venues, offers, trails, hunts } = Object.fromEntries(
+function parseSnapshot(records: readonly StoredRecord[]): StoredSnapshot {
+  const { metadata, ...lists } = Object.fromEntries(
     records.map(({ key, value }) => [key, JSON.parse(value)]),
   );
   const { formatVersion, cursor, refreshedAtMs } = metadata;
-  const content: Content = { venues, offers, trails, hunts };
+  const contentEntries = CONTENT_KINDS.map((kind) => [
+    kind,
+    formatVersion === ARRAY_FORMAT_VERSION ? lists[kind] : decodeColumnTable(lists[kind]),
+  ]);
   const isValid =
-    formatVersion === CACHE_FORMAT_VERSION &&
+    [ARRAY_FORMAT_VERSION, CACHE_FORMAT_VERSION].includes(formatVersion) &&
     typeof cursor === 'string' &&
     typeof refreshedAtMs === 'number' &&
-    Object.values(content).every(Array.isArray);
-  if (!isValid) throw new Error(`The content cache is not in format ${CACHE_FORMAT_VERSION}.`);
-  return { content, cursor, refreshedAtMs };
+    contentEntries.every(([, list]) => Array.isArray(list));
+  if (!isValid) throw new Error(`The content cache of format ${formatVersion} is not readable.`);
+  return { content: Object.fromEntries(contentEntries), cursor, refreshedAtMs, formatVersion };
 }
 
-/** Stores one JSON array per content kind, so that a launch is one query and five `JSON.parse`s. */
+/** Stores one table per content kind, so that a launch is one query and five `JSON.parse`s. */
 export function createContentCache(storage: RecordStorage): ContentCache {
+  /** What the storage holds in the current format. */
   let storedContent: Content | undefined;
+
+  async function writeChanges({ content, cursor, refreshedAtMs }: ContentSnapshot): Promise<void> {
+    const changedKinds = CONTENT_KINDS.filter((kind) => content[kind] !== storedContent?.[kind]);
+    const metadata = { formatVersion: CACHE_FORMAT_VERSION, cursor, refreshedAtMs };
+    await storage.applyOperations([
+      ...changedKinds.map((kind) =>
+        createPutOperation(COLLECTION, kind, encodeColumnTable(content[kind])),
+      ),
+      createPutOperation(COLLECTION, METADATA_KEY, metadata),
+    ]);
+    storedContent = content;
+  }
 
   return {
     async readSnapshot() {
       try {
         const records = await storage.readCollection(COLLECTION);
         if (records.length === 0) return null;
-        const snapshot = parseSnapshot(records);
-        storedContent = snapshot.content;
+        const { formatVersion, ...snapshot } = parseSnapshot(records);
+        if (formatVersion === CACHE_FORMAT_VERSION) storedContent = snapshot.content;
         return snapshot;
       } catch {
         // If `deleteDatabase` fails too, the app still runs on the content that it downloads.
@@ -56,16 +80,15 @@ export function createContentCache(storage: RecordStorage): ContentCache {
       }
     },
 
-    async writeSnapshot({ content, ...metadata }) {
-      const changedKinds = CONTENT_KINDS.filter((kind) => content[kind] !== storedContent?.[kind]);
-      await storage.applyOperations([
-        ...changedKinds.map((kind) => createPutOperation(COLLECTION, kind, content[kind])),
-        createPutOperation(COLLECTION, METADATA_KEY, {
-          formatVersion: CACHE_FORMAT_VERSION,
-          ...metadata,
-        }),
-      ]);
-      storedContent = content;
+    async writeSnapshot(snapshot) {
+      try {
+        await writeChanges(snapshot);
+      } catch (error) {
+        if (!(error instanceof StorageCorruptionError)) throw error;
+        storedContent = undefined;
+        await storage.deleteDatabase();
+        await writeChanges(snapshot);
+      }
     },
   };
 }

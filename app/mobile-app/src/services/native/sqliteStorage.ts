@@ -1,5 +1,6 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import type { RecordStorage, StorageOperation, StoredRecord } from '../storage.types';
+import { StorageCorruptionError } from '../StorageCorruptionError';
 
 /** `PRAGMA user_version` counts the applied migrations. Append to this list; never edit it. */
 export const MIGRATIONS: readonly string[] = [
@@ -10,6 +11,14 @@ export const MIGRATIONS: readonly string[] = [
     PRIMARY KEY (collection, key)
   )`,
 ];
+
+/** SQLite's messages for `SQLITE_CORRUPT` and `SQLITE_NOTADB`. expo-sqlite exposes no result code. */
+const CORRUPTION_PATTERN = /database disk image is malformed|file is not a database/;
+
+function rethrowClassified(error: Error): never {
+  if (!CORRUPTION_PATTERN.test(error.message)) throw error;
+  throw new StorageCorruptionError(error.message, { cause: error });
+}
 
 async function applyMigrations(
   database: SQLiteDatabase,
@@ -63,7 +72,7 @@ export function createSqliteStorage(databaseName: string, migrations = MIGRATION
 
   /** A transaction includes every query on its connection, so tasks run one at a time. */
   function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queue.then(task);
+    const result = queue.then(task).catch(rethrowClassified);
     queue = result.catch(() => undefined);
     return result;
   }

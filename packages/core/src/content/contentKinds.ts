@@ -1,0 +1,2 @@
+export const CONTENT_KINDS = ['venues', 'offers', 'trails', 'hunts'] as const;
+export type ContentKind = (typeof CONTENT_KINDS)[number];
