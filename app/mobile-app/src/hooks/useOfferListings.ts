@@ -1,17 +1,11 @@
 import { useMemo } from 'react';
-import { getOfferListings, isOfferVisible, type OfferListing } from '@rambla/core';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
-import { useStores } from './useAppContext';
-import { useContent } from './useContent';
+import { getOfferListings, type OfferListing } from '@rambla/core';
+import { useVenuesById } from './useContent';
+import { useVisibleOffers } from './useVisibleOffers';
 
-/** The visible offers. They are checked each minute, and the result changes only if they do. */
+/** The visible offers with their venues. */
 export function useOfferListings(): OfferListing[] {
-  const offers = useContent((state) => state.offers);
-  const venuesById = useContent((state) => state.venuesById);
-  const visibleOffers = useStore(
-    useStores().clock,
-    useShallow(({ now }) => offers.filter((offer) => isOfferVisible(offer, now))),
-  );
-  return useMemo(() => getOfferListings(visibleOffers, venuesById), [visibleOffers, venuesById]);
+  const offers = useVisibleOffers();
+  const venuesById = useVenuesById();
+  return useMemo(() => getOfferListings(offers, venuesById), [offers, venuesById]);
 }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { useOfferListings } from './useOfferListings';
+import { useVisibleOffers } from './useVisibleOffers';
 
 export function useVenueIdsWithOffers(): ReadonlySet<string> {
-  const listings = useOfferListings();
-  return useMemo(() => new Set(listings.map(({ venue }) => venue.id)), [listings]);
+  const offers = useVisibleOffers();
+  return useMemo(() => new Set(offers.map(({ venueId }) => venueId)), [offers]);
 }

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { contentUpdateSchema, type Content, type ContentUpdate, type Venue } from '@rambla/core';
+import { contentUpdateSchema, type Content, type ContentUpdate } from '@rambla/core';
 import { createApiClient, type ResponseSchema } from '@/services/api/apiClient';
 import { applyContentUpdate, EMPTY_CONTENT } from '@/services/content/applyContentUpdate';
 import { createContentCache, type ContentSnapshot } from '@/services/content/contentCache';
@@ -13,7 +13,6 @@ const lazyUpdateSchema: ResponseSchema<ContentUpdate> = {
 };
 
 export interface ContentState extends Content {
-  venuesById: ReadonlyMap<string, Venue>;
   /** 'unavailable' means that there is no cache and that the download failed. */
   status: 'loading' | 'ready' | 'unavailable';
   /** The device time of the last successful download. */
@@ -47,12 +46,8 @@ export function createContentStore(services: ContentServices): ContentStore {
   return createStore<ContentState>()((set, get) => {
     function publishSnapshot(snapshot: ContentSnapshot): void {
       const { content, refreshedAtMs } = snapshot;
-      const venuesById =
-        content.venues === get().venues
-          ? get().venuesById
-          : new Map(content.venues.map((venue) => [venue.id, venue]));
       cursor = snapshot.cursor;
-      set({ ...content, venuesById, refreshedAtMs, status: 'ready', hasRefreshFailed: false });
+      set({ ...content, refreshedAtMs, status: 'ready', hasRefreshFailed: false });
     }
 
     function hydrateOnce(): Promise<void> {
@@ -102,7 +97,6 @@ export function createContentStore(services: ContentServices): ContentStore {
 
     return {
       ...EMPTY_CONTENT,
-      venuesById: new Map(),
       status: 'loading',
       refreshedAtMs: null,
       isRefreshing: false,

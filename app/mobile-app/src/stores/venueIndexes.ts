@@ -19,6 +19,10 @@ function memoizeByVenues<Result>(compute: VenueDerivation<Result>): VenueDerivat
   };
 }
 
+export const getVenuesById = memoizeByVenues(
+  (venues): ReadonlyMap<string, Venue> => new Map(venues.map((venue) => [venue.id, venue])),
+);
+
 export const getSearchIndex = memoizeByVenues(createSearchIndex);
 
 export const getStreetIndex = memoizeByVenues(createStreetIndex);

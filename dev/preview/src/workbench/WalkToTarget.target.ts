@@ -4,7 +4,7 @@ import type { AppStores } from '@/stores/createAppStores';
 /** Returns where the screen at `url` leads the user, if it leads anywhere. */
 export function findCurrentTarget(url: URL, stores: AppStores): Coordinates | undefined {
   const [, section, id] = url.pathname.split('/').map(decodeURIComponent);
-  const { hunts, trails, venuesById } = stores.content.getState();
+  const { hunts, trails, venues } = stores.content.getState();
   const { huntProgress, trailProgress } = stores.account.getState().progress;
 
   if (section === 'hunts') {
@@ -20,5 +20,5 @@ export function findCurrentTarget(url: URL, stores: AppStores): Coordinates | un
   }
   const { venueId = id ?? '', trailId, stopId } = Object.fromEntries(url.searchParams);
   const stops = trails.find((trail) => trail.id === trailId)?.stops;
-  return stops?.find((stop) => stop.id === stopId) ?? venuesById.get(venueId);
+  return stops?.find((stop) => stop.id === stopId) ?? venues.find(({ id }) => id === venueId);
 }

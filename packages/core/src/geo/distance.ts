@@ -2,6 +2,7 @@ import type { Coordinates } from './coordinates';
 
 export const EARTH_RADIUS_METERS = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const METERS_PER_LATITUDE_DEGREE = EARTH_RADIUS_METERS * RADIANS_PER_DEGREE;
 
 /** Haversine distance. */
 export function getDistanceMeters(from: Coordinates, to: Coordinates): number {

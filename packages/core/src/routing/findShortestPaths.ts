@@ -1,6 +1,5 @@
 import FlatQueue from 'flatqueue';
-import { RADIANS_PER_DEGREE, type Coordinates } from '../geo';
-import { METERS_PER_LATITUDE_DEGREE } from './polyline';
+import { METERS_PER_LATITUDE_DEGREE, RADIANS_PER_DEGREE, type Coordinates } from '../geo';
 import type { GraphPosition } from './snapToGraph';
 import { UNITS_PER_DEGREE, type WalkingGraph } from './walkingGraph.types';
 

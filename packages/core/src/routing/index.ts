@@ -4,7 +4,7 @@ export * from './createWalkingGraph';
 export { findRoute, findRouteThrough } from './findRoute';
 export * from './findWaysWithin';
 export * from './graphFormat';
-export { getLineLengthMeters, METERS_PER_LATITUDE_DEGREE } from './polyline';
+export { getLineLengthMeters } from './polyline';
 export * from './route.types';
 export * from './routeProgress';
 export { getDistanceToWalkableWay } from './snapToGraph';

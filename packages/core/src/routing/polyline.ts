@@ -1,11 +1,4 @@
-import {
-  EARTH_RADIUS_METERS,
-  getDistanceMeters,
-  RADIANS_PER_DEGREE,
-  type Coordinates,
-} from '../geo';
-
-export const METERS_PER_LATITUDE_DEGREE = EARTH_RADIUS_METERS * RADIANS_PER_DEGREE;
+import { getDistanceMeters, RADIANS_PER_DEGREE, type Coordinates } from '../geo';
 
 export interface LineProjection {
   /** The point of the line that is nearest to the projected position. */

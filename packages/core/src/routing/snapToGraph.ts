@@ -1,11 +1,6 @@
-import { RADIANS_PER_DEGREE, type Coordinates } from '../geo';
+import { METERS_PER_LATITUDE_DEGREE, RADIANS_PER_DEGREE, type Coordinates } from '../geo';
 import { getEdgePoints } from './graphEdges';
-import {
-  getDistanceAlongLine,
-  METERS_PER_LATITUDE_DEGREE,
-  projectOntoLine,
-  type LineProjection,
-} from './polyline';
+import { getDistanceAlongLine, projectOntoLine, type LineProjection } from './polyline';
 import { UNITS_PER_DEGREE, type WalkingGraph } from './walkingGraph.types';
 
 /** A position further than this from every walkable way has no route. */

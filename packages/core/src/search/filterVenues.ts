@@ -1,5 +1,5 @@
 import type { Subcategory, Venue, VenueCategory } from '../content';
-import { getDistanceMeters, type Coordinates } from '../geo';
+import { getDistanceMeters, METERS_PER_LATITUDE_DEGREE, type Coordinates } from '../geo';
 import { getVenueStatus, type CityTime } from '../status';
 import { compareSortKeys, normalizeSearchText } from './normalizeSearchText';
 
@@ -39,18 +39,26 @@ export function sortVenuesByDistance(venues: readonly Venue[], origin: Coordinat
     .map(({ venue }) => venue);
 }
 
-/** Returns the first `count` of `sortVenuesByDistance`, without sorting the others. */
+/**
+ * Returns the `count` nearest venues that satisfy `isCandidate`, nearest first. Only a venue that
+ * is near enough is tested, which is a small share of a city.
+ */
 export function findNearestVenues(
   venues: readonly Venue[],
   origin: Coordinates,
   count: number,
+  isCandidate: (venue: Venue) => boolean,
 ): Venue[] {
   const nearest: { venue: Venue; distanceMeters: number }[] = [];
+  let limitMeters = Infinity;
   for (const venue of venues) {
+    // The north-south distance is a lower bound that needs no trigonometry.
+    if (Math.abs(venue.lat - origin.lat) * METERS_PER_LATITUDE_DEGREE >= limitMeters) continue;
     const distanceMeters = getDistanceMeters(origin, venue);
-    if (distanceMeters >= (nearest[count - 1]?.distanceMeters ?? Infinity)) continue;
+    if (distanceMeters >= limitMeters || !isCandidate(venue)) continue;
     nearest.push({ venue, distanceMeters });
     nearest.sort((a, b) => a.distanceMeters - b.distanceMeters).splice(count);
+    limitMeters = nearest[count - 1]?.distanceMeters ?? Infinity;
   }
   return nearest.map(({ venue }) => venue);
 }

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { findShortestOrder, formatDistance, type WalkingGraph } from '@rambla/core';
 import { Button, type ButtonProps } from '@/components/ui';
-import { useContent } from '@/hooks/useContent';
+import { useVenuesById } from '@/hooks/useContent';
 import { useToast } from '@/hooks/useToast';
 import { itineraryStrings } from '@/i18n/itinerary.strings';
 
@@ -21,7 +21,7 @@ export function ShortestOrderButton({
   onChange,
 }: Readonly<ShortestOrderButtonProps>): ReactElement {
   const showToast = useToast();
-  const venuesById = useContent((state) => state.venuesById);
+  const venuesById = useVenuesById();
   const [isBusy, setIsBusy] = useState(false);
 
   const applyShortestOrder = useEffectEvent(() => {

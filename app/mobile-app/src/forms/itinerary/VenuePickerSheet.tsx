@@ -13,7 +13,7 @@ import { Button, EmptyState, IconButton, SearchField, Sheet, Text, YStack } from
 import { VenueRow } from '@/components/venue/VenueRow';
 import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useAppContext';
-import { useContent } from '@/hooks/useContent';
+import { useContent, useVenuesById } from '@/hooks/useContent';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { itineraryStrings } from '@/i18n/itinerary.strings';
 import { getSearchIndex } from '@/stores/venueIndexes';
@@ -24,7 +24,7 @@ const { picker: strings, editor: editorStrings, refusals } = itineraryStrings;
 /** Returns the search results, or the favourites while `query` is empty. */
 function useCandidateVenues(query: string): Venue[] {
   const venues = useContent((state) => state.venues);
-  const venuesById = useContent((state) => state.venuesById);
+  const venuesById = useVenuesById();
   const favourites = useAccount((state) => state.favourites);
   return useMemo(() => {
     if (query) return searchVenues(getSearchIndex(venues), query);

@@ -1,10 +1,10 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import {
-  filterVenues,
   findNearestVenues,
   formatDistance,
   getDistanceMeters,
+  getVenueStatus,
   type Coordinates,
   type Venue,
 } from '@rambla/core';
@@ -22,11 +22,13 @@ import { VenueCard } from './VenueCard';
 const CARD_COUNT = 6;
 const INITIAL_CARD_COUNT = 2;
 
-/** Leaves out offices and schools, which are open but take no casual visitors. */
-const FEATURED_CATEGORIES = ['food', 'attraction', 'shop', 'service'] as const;
-
 /** These are always open, and would fill the rail. */
 const OUTDOOR_SUBCATEGORIES: readonly Venue['subcategory'][] = ['monument', 'park'];
+
+/** The category `other` has offices and schools, which are open but take no casual visitors. */
+function isFeatured({ category, subcategory }: Venue): boolean {
+  return category !== 'other' && !OUTDOOR_SUBCATEGORIES.includes(subcategory);
+}
 
 interface OpenVenueRailProps {
   /** Without a position, the rail shows the venues nearest to the city centre. */
@@ -45,16 +47,15 @@ export const OpenVenueRail = memo(function OpenVenueRail({
   const venueIdsWithOffers = useVenueIdsWithOffers();
   const cityTime = useCityTime();
   const origin = useSortOrigin(position) ?? city.center;
-  const openVenues = useMemo(
-    () =>
-      filterVenues(venues, { categories: FEATURED_CATEGORIES, openAt: cityTime }).filter(
-        ({ subcategory }) => !OUTDOOR_SUBCATEGORIES.includes(subcategory),
-      ),
-    [venues, cityTime],
-  );
   const nearestVenues = useMemo(
-    () => findNearestVenues(openVenues, origin, CARD_COUNT),
-    [openVenues, origin],
+    () =>
+      findNearestVenues(
+        venues,
+        origin,
+        CARD_COUNT,
+        (venue) => isFeatured(venue) && getVenueStatus(venue, cityTime) === 'open',
+      ),
+    [venues, origin, cityTime],
   );
   const stagedVenues = useStagedItems(nearestVenues, INITIAL_CARD_COUNT);
   if (nearestVenues.length === 0) return null;

@@ -9,7 +9,7 @@ import { MissingVenueRow } from '@/components/venue/MissingVenueRow';
 import { VenueRow } from '@/components/venue/VenueRow';
 import { useAccount } from '@/hooks/useAccount';
 import { useCityTime } from '@/hooks/useCityTime';
-import { useContent } from '@/hooks/useContent';
+import { useContent, useVenuesById } from '@/hooks/useContent';
 import { useFavouriteActions } from '@/hooks/useFavouriteActions';
 import { useLocation } from '@/hooks/useLocation';
 import { useVenueRowDetails } from '@/hooks/useVenueRowDetails';
@@ -24,7 +24,7 @@ export function FavouriteList({
   favourites,
   onVenuePress,
 }: Readonly<FavouriteListProps>): ReactElement {
-  const venuesById = useContent((state) => state.venuesById);
+  const venuesById = useVenuesById();
   const refreshContent = useContent((state) => state.refresh);
   const syncNow = useAccount((state) => state.syncNow);
   const { removeFavourite } = useFavouriteActions();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Venue } from '@rambla/core';
 import { IconDisc, Text, XStack, type IconName } from '@/components/ui';
-import { useContent } from '@/hooks/useContent';
+import { useVenuesById } from '@/hooks/useContent';
 import { syncStrings } from '@/i18n/account.strings';
 import type { QueueEntry, RecordKind } from '@/services/sync/userRecords';
 
@@ -28,7 +28,7 @@ function getRecordName(entry: QueueEntry, venuesById: ReadonlyMap<string, Venue>
 export function RejectedChangeList({
   entries,
 }: Readonly<{ entries: readonly QueueEntry[] }>): ReactElement {
-  const venuesById = useContent((state) => state.venuesById);
+  const venuesById = useVenuesById();
   return (
     <>
       {entries.slice(0, MAX_ROW_COUNT).map((entry) => (

@@ -140,7 +140,7 @@ describe('refresh', () => {
       createDelta({ venues: [VENUE_B], deletedIds: { ...SNAPSHOT.deletedIds, venues: ['a'] } }),
     );
     await phone.store.getState().refresh();
-    expect([...(await phone.launch()).getState().venuesById.keys()]).toEqual(['b']);
+    expect((await phone.launch()).getState().venues.map(({ id }) => id)).toEqual(['b']);
   });
 
   it('replaces everything with a full snapshot', async () => {

@@ -1,5 +1,5 @@
-import type { Coordinates } from '../../geo';
-import { createWalkingGraph, METERS_PER_LATITUDE_DEGREE, type WayKind } from '..';
+import { METERS_PER_LATITUDE_DEGREE, type Coordinates } from '../../geo';
+import { createWalkingGraph, type WayKind } from '..';
 
 export type MetricPoint = [eastMeters: number, northMeters: number];
 
