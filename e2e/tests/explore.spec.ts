@@ -96,6 +96,22 @@ test('the letter index jumps to the streets of a letter', async ({ page, phone }
   await expect(page.getByRole('button', { name: /^San José,/ })).toBeInViewport();
 });
 
+test('clearing the search returns to the same streets', async ({ page, phone }) => {
+  await phone.launch();
+  await page.getByTestId('street-row').first().waitFor();
+  await page.mouse.move(160, 600);
+  await page.mouse.wheel(0, 1000);
+  await page.getByTestId('letter-index').getByText('S').click();
+  const street = page.getByRole('button', { name: /^San José,/ });
+  await expect(street).toBeInViewport();
+  await page.getByRole('searchbox').fill('cafe');
+  await expect(street).toBeHidden();
+
+  await phone.pressButton('Clear search');
+
+  await expect(street).toBeInViewport();
+});
+
 test('rows below the first screenful survive an update that follows a filter', async ({
   page,
   phone,

@@ -6,3 +6,8 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* A phone gives no focus to a hidden layer's controls. */
+[aria-hidden='true'][style*='opacity: 0;'] {
+  content-visibility: hidden;
+}

@@ -22,8 +22,10 @@ export const StatusLine = memo(function StatusLine({
   return (
     <View style={styles.line}>
       <View style={[styles.dot, { marginTop, backgroundColor: colors[status] }]} />
-      <Text variant="meta" weight="bold" color={status}>
-        {headline}
+      <Text variant="meta">
+        <Text variant="meta" weight="bold" color={status}>
+          {headline}
+        </Text>
         {detail !== undefined && <Text variant="meta" color="muted">{` · ${detail}`}</Text>}
       </Text>
     </View>

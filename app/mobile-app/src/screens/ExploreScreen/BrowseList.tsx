@@ -1,4 +1,4 @@
-import { memo, useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
@@ -56,7 +56,6 @@ export const BrowseList = memo(function BrowseList({
   const listRef = useRef<FlashListRef<StreetListItem>>(null);
   useScrollToTop(listRef);
 
-  useEffect(() => scrollOffset.set(0), [scrollOffset]);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
 
   // The index scrolls into view with the streets, and then stays.

@@ -1,23 +1,20 @@
-import { useCallback, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { spacing } from '@rambla/tokens';
 import { LastUpdatedLabel } from '@/components/content/LastUpdatedLabel';
 import { SearchField } from '@/components/ui';
-import { useContent } from '@/hooks/useContent';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { EMPTY_CRITERIA, hasActiveCriteria, type SearchCriteria } from '@/hooks/useVenueSearch';
 import { exploreStrings } from '@/i18n/explore.strings';
-import { getSearchIndex } from '@/stores/venueIndexes';
 import { BrowseList } from './BrowseList';
 import { CollapsingHeader } from './CollapsingHeader';
 import { DEFAULT_HEADING_HEIGHT, ExploreHeading } from './ExploreHeading';
 import { FilterChips } from './FilterChips';
+import { ListLayer } from './ListLayer';
 import { ResultList } from './ResultList';
+import { useSearchPreparation } from './useSearchPreparation';
 import { useSearchReset } from './useSearchReset';
-
-/** The search index is built after the first frames, and before the user is likely to type. */
-const INDEX_BUILD_DELAY_MS = 500;
 
 interface ExploreContentProps {
   onVenuePress: (venueId: string) => void;
@@ -25,14 +22,12 @@ interface ExploreContentProps {
 }
 
 export function ExploreContent(listProps: Readonly<ExploreContentProps>): ReactElement {
-  const venues = useContent((state) => state.venues);
   const isCompactLayout = useIsCompactLayout();
   const [criteria, setCriteria] = useState(EMPTY_CRITERIA);
   const [headingHeight, setHeadingHeight] = useState<number>(DEFAULT_HEADING_HEIGHT);
   const scrollOffset = useSharedValue(0);
   const isSearching = criteria.query !== '' || hasActiveCriteria(criteria);
-  // Replacing the list in a deferred render keeps it from delaying the first keystroke.
-  const areResultsShown = useDeferredValue(isSearching) && isSearching;
+  const isSearchPrepared = useSearchPreparation();
 
   const updateCriteria = useCallback(
     (changes: Partial<SearchCriteria>) => setCriteria((current) => ({ ...current, ...changes })),
@@ -40,11 +35,6 @@ export function ExploreContent(listProps: Readonly<ExploreContentProps>): ReactE
   );
   const resetCriteria = useCallback(() => setCriteria(EMPTY_CRITERIA), []);
   useSearchReset(isSearching, resetCriteria);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => getSearchIndex(venues), INDEX_BUILD_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [venues]);
 
   return (
     <View style={styles.container}>
@@ -77,16 +67,21 @@ export function ExploreContent(listProps: Readonly<ExploreContentProps>): ReactE
         />
         <LastUpdatedLabel marginHorizontal="$lg" marginTop="$xs" />
       </CollapsingHeader>
-      {areResultsShown ? (
-        <ResultList criteria={criteria} onCriteriaChange={updateCriteria} {...listProps} />
-      ) : (
-        <BrowseList
-          topInset={headingHeight}
-          scrollOffset={scrollOffset}
-          onCriteriaChange={updateCriteria}
-          {...listProps}
-        />
-      )}
+      <View style={styles.container}>
+        <ListLayer isShown={!isSearching}>
+          <BrowseList
+            topInset={headingHeight}
+            scrollOffset={scrollOffset}
+            onCriteriaChange={updateCriteria}
+            {...listProps}
+          />
+        </ListLayer>
+        {(isSearchPrepared || isSearching) && (
+          <ListLayer isShown={isSearching}>
+            <ResultList criteria={criteria} onCriteriaChange={updateCriteria} {...listProps} />
+          </ListLayer>
+        )}
+      </View>
     </View>
   );
 }

@@ -68,7 +68,10 @@ export const SubcategoryTiles = memo(function SubcategoryTiles({
       {isSheetOpen && (
         <SubcategorySheet
           subcategories={subcategories}
-          onSelect={(subcategory) => onCriteriaChange({ subcategory })}
+          onSelect={(subcategory) => {
+            setIsSheetOpen(false);
+            onCriteriaChange({ subcategory });
+          }}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

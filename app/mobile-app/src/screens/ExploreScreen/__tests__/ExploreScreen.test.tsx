@@ -31,6 +31,13 @@ describe('browsing', () => {
     expect(getListedNames()).toEqual(['San Roque']);
   });
 
+  it('closes the sheet of all types on a selection', async () => {
+    await renderApp({ content });
+    await pressControl(screen.getByRole('button', { name: 'All types' }));
+    await pressControl(within(screen.getByTestId('subcategory-sheet')).getByText('Pharmacy'));
+    expect(screen.queryByTestId('subcategory-sheet', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('does not ask for location at launch', async () => {
     const app = await renderApp({ content, phone: { permission: 'undetermined' } });
     expect(screen.getByText('Open in the centre')).toBeOnTheScreen();
@@ -44,8 +51,12 @@ describe('browsing', () => {
 });
 
 describe('pull to refresh', () => {
+  function getRefreshControl() {
+    return within(screen.getByTestId('street-list')).UNSAFE_getByType(RefreshControl);
+  }
+
   async function pullToRefresh() {
-    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    fireEvent(getRefreshControl(), 'refresh');
     await flushAsyncWork();
   }
 
@@ -61,7 +72,7 @@ describe('pull to refresh', () => {
     const app = await renderApp({ content });
     await app.updatePhone({ isOnline: false });
     await pullToRefresh();
-    expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
+    expect(getRefreshControl().props.refreshing).toBe(false);
   });
 });
 
