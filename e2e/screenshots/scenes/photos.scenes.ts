@@ -40,5 +40,5 @@ export const scenes: Scene[] = [
   createPhotoScene('photo-venue-day', 'venues/day'),
   createPhotoScene('photo-venue-night', 'venues/night'),
   createPhotoScene('photo-explore', ''),
-  createPhotoScene('photo-offers', 'offers'),
+  createPhotoScene('photo-offer', 'offers/night'),
 ];

@@ -8,9 +8,12 @@ export function preventBreaksInDetails(details: string): string {
   return details.replace(/(?<=\d|\d h) | (?=·)/g, NO_BREAK_SPACE);
 }
 
-/** Lets a long address wrap before its "@" and any dot but the last, rather than inside a word. */
-export function allowBreaksInEmail(email: string): string {
-  if (email.length <= MAX_UNBROKEN_EMAIL_LENGTH) return email;
+/**
+ * Lets a long address wrap before its "@" and any dot but the last, rather than inside a word.
+ * Pass `isTextLarge` for text that grows without a limit, in which any address is long.
+ */
+export function allowBreaksInEmail(email: string, isTextLarge = false): string {
+  if (!isTextLarge && email.length <= MAX_UNBROKEN_EMAIL_LENGTH) return email;
   return email.replace(/@|\.(?=.*\.)/g, `${ZERO_WIDTH_SPACE}$&`);
 }
 

@@ -47,7 +47,7 @@ export function HuntList({ heading, onHuntPress }: Readonly<HuntListProps>): Rea
           message={strings.emptyMessage}
         />
       }
-      contentContainerStyle={{ paddingBottom }}
+      contentContainerStyle={{ flexGrow: 1, paddingBottom }}
       testID="hunt-list"
       {...refreshProps}
     />

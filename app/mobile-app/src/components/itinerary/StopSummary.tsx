@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatStreetAddress, type PlannedStop } from '@rambla/core';
-import { spacing } from '@rambla/tokens';
-import { Text, Touchable, YStack } from '@/components/ui';
+import { sizes, spacing } from '@rambla/tokens';
+import { FittedText, Text, Touchable, YStack } from '@/components/ui';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { itineraryStrings } from '@/i18n/itinerary.strings';
 import { StopArtwork } from './StopArtwork';
+
+/** The gutters, the card's padding and the control beside the name. */
+const NAME_INSET = 4 * spacing.lg + sizes.touchTarget;
 
 interface StopSummaryProps {
   stop: PlannedStop;
@@ -36,9 +39,9 @@ export function StopSummary({
     >
       {!isCompact && <StopArtwork stop={stop} />}
       <YStack flex={1} gap={2}>
-        <Text weight="bold" testID="itinerary-stop-name">
+        <FittedText variant="body" weight="bold" inset={NAME_INSET} testID="itinerary-stop-name">
           {isCompact ? `${stopNumber}. ${venue.name}` : venue.name}
-        </Text>
+        </FittedText>
         <Text variant="meta" color="muted">
           {address}
         </Text>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button, IconDisc, Text, YStack } from '@/components/ui';
 import type { Tone } from '@/theme';
 import type { LocationDescription } from './describeLocation';
@@ -26,7 +27,9 @@ export function LocationExplanation({
           {message}
         </Text>
       </YStack>
-      {action && <Button {...action} />}
+      {action && <Button style={styles.action} {...action} />}
     </YStack>
   );
 }
+
+const styles = StyleSheet.create({ action: { minWidth: 160 } });

@@ -9,6 +9,8 @@ import { RoutePin, type RoutePinProps } from './RoutePin';
 import { UserMarker } from './UserMarker';
 
 const MARGIN = 36;
+/** Also keeps a pin above the map's credit. */
+const BOTTOM_MARGIN = 48;
 const MAX_FIT_ZOOM = 17;
 
 export interface RouteLineProps {
@@ -64,7 +66,7 @@ export function RouteMap({
         { lat: north, lng: east },
       ],
       maxZoom: MAX_FIT_ZOOM,
-      padding: { top: top + MARGIN, right: MARGIN, bottom: bottom + MARGIN, left: MARGIN },
+      padding: { top: top + MARGIN, right: MARGIN, bottom: bottom + BOTTOM_MARGIN, left: MARGIN },
     }),
     [west, south, east, north, top, bottom],
   );

@@ -29,7 +29,7 @@ export interface CameraTarget {
   points: readonly Coordinates[];
   maxZoom: number;
   padding: MapPadding;
-  /** Keeps the current zoom, and moves only if `padding.bottom` covers one of `points`. */
+  /** Keeps the current zoom, and moves only if the bottom or right `padding` covers one of `points`. */
   isPanOnly?: boolean;
 }
 
@@ -76,15 +76,24 @@ export function getZoomToFit(bounds: Bounds, size: ViewportSize): number {
   return Math.log2(worldSize / WORLD_SIZE);
 }
 
-/** Returns `region` moved until `points` are above `padding.bottom`, or `undefined` if they are. */
+/**
+ * Returns `region` moved until `points` are clear of the bottom and the right `padding`, or
+ * `undefined` if they are.
+ */
 export function panToUncover(
   region: MapRegion,
   { points, padding }: CameraTarget,
-  { height }: ViewportSize,
+  { width, height }: ViewportSize,
 ): MapRegion | undefined {
-  const lowestLatitude = region.latitude - region.latitudeDelta * (0.5 - padding.bottom / height);
-  const latitudeOffset = getBounds(points).south - lowestLatitude;
-  return latitudeOffset < 0 ? { ...region, latitude: region.latitude + latitudeOffset } : undefined;
+  const { south, east } = getBounds(points);
+  const minLatitude = region.latitude - region.latitudeDelta * (0.5 - padding.bottom / height);
+  const maxLongitude = region.longitude + region.longitudeDelta * (0.5 - padding.right / width);
+  if (south >= minLatitude && east <= maxLongitude) return undefined;
+  return {
+    ...region,
+    latitude: region.latitude - Math.max(0, minLatitude - south),
+    longitude: region.longitude + Math.max(0, east - maxLongitude),
+  };
 }
 
 /**

@@ -67,7 +67,7 @@ export function TrailList({ heading, onTrailPress }: Readonly<TrailListProps>): 
       ListEmptyComponent={<EmptyState illustration={illustrations.shoe} {...emptyText} />}
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom }}
+      contentContainerStyle={{ flexGrow: 1, paddingBottom }}
       testID="trail-list"
       {...refreshProps}
     />

@@ -30,7 +30,7 @@ interface FittedTextProps extends Omit<TextProps, 'style' | 'maxFontSizeMultipli
   children: string;
 }
 
-/** A heading from the content. It is only as large as keeps its longest word on one line. */
+/** A heading or a name from the content. It is only as large as keeps its longest word on one line. */
 export function FittedText({
   inset = CARD_INSET,
   ...textProps

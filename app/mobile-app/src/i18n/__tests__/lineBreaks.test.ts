@@ -17,6 +17,10 @@ describe('allowBreaksInEmail', () => {
     expect(allowBreaksInEmail('visitor@example.com')).toBe('visitor@example.com');
   });
 
+  it('lets a short address wrap in large text', () => {
+    expect(allowBreaksInEmail('visitor@example.com', true)).toBe('visitor\u200b@example.com');
+  });
+
   it('lets a long address wrap before its "@" and any dot but the last', () => {
     const parts = allowBreaksInEmail('maria.fernandez@example.com').split('\u200b');
     expect(parts).toEqual(['maria', '.fernandez', '@example.com']);

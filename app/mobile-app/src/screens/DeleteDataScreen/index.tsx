@@ -3,6 +3,7 @@ import { Button, Screen, ScreenScrollView } from '@/components/ui';
 import { DeleteDataForm } from '@/forms/delete-data/delete-data.form';
 import { useAccount } from '@/hooks/useAccount';
 import { useExportData } from '@/hooks/useExportData';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useToast } from '@/hooks/useToast';
 import { deleteDataStrings as strings } from '@/i18n/account.strings';
@@ -23,6 +24,7 @@ export function DeleteDataScreen({
 }: Readonly<RootScreenProps<'DeleteData'>>): ReactElement {
   const user = useAccount((state) => state.user);
   const deleteData = useAccount((state) => state.deleteData);
+  const isCompact = useIsCompactLayout();
   const isOnline = useIsOnline();
   const showToast = useToast();
   const { isExporting, shareExport } = useExportData();
@@ -44,7 +46,9 @@ export function DeleteDataScreen({
       <ScreenScrollView>
         <DataSummary
           message={
-            user ? strings.getAccountMessage(allowBreaksInEmail(user.email)) : strings.guestMessage
+            user
+              ? strings.getAccountMessage(allowBreaksInEmail(user.email, isCompact))
+              : strings.guestMessage
           }
         />
         <Button

@@ -18,7 +18,7 @@ const CATEGORY_ICONS: Record<VenueCategory, IconName> = {
 
 function GroupHeading({ title }: Readonly<{ title: string }>): ReactElement {
   return (
-    <Text weight="bold" role="heading" aria-level={2}>
+    <Text weight="bold" color="muted" role="heading" aria-level={2}>
       {title}
     </Text>
   );

@@ -14,6 +14,8 @@ export const BUILDING_ZOOM = 19.5;
 const PADDING = { top: 140, right: 48, bottom: 160, left: 48 };
 /** From the top of the venue card to the centre of the selected marker. */
 const MARKER_CLEARANCE = 40;
+/** Keeps the selected marker out from under the locate button. */
+const SIDE_CLEARANCE = 96;
 
 interface CameraRequest extends Omit<CameraTarget, 'padding'> {
   isAboveVenueCard?: boolean;
@@ -22,7 +24,8 @@ interface CameraRequest extends Omit<CameraTarget, 'padding'> {
 /** A tall card takes precedence over the toolbar's margin. */
 function getPaddingWithVenueCard(cardInset: number, windowHeight: number): MapPadding {
   const bottom = cardInset + MARKER_CLEARANCE;
-  return { ...PADDING, top: Math.min(PADDING.top, windowHeight - bottom), bottom };
+  const top = Math.min(PADDING.top, windowHeight - bottom);
+  return { top, right: SIDE_CLEARANCE, bottom, left: SIDE_CLEARANCE };
 }
 
 interface MapTarget {

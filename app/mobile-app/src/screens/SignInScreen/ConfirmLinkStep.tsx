@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { FormError } from '@/components/account/FormError';
 import { Button, Card, IconDisc, Text, YStack } from '@/components/ui';
 import { useUnsentChangeCount } from '@/hooks/useAccount';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { signInStrings } from '@/i18n/account.strings';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
 import { allowBreaksInEmail } from '@/i18n/lineBreaks';
@@ -27,6 +28,7 @@ export function ConfirmLinkStep({
   onResend,
   onCancel,
 }: Readonly<ConfirmLinkStepProps>): ReactElement {
+  const isCompact = useIsCompactLayout();
   const unsentCount = useUnsentChangeCount();
   const [isBusy, setIsBusy] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -55,7 +57,7 @@ export function ConfirmLinkStep({
         </Text>
         <Text color="muted">
           {currentEmail
-            ? strings.getSwitchMessage(allowBreaksInEmail(currentEmail))
+            ? strings.getSwitchMessage(allowBreaksInEmail(currentEmail, isCompact))
             : strings.message}
         </Text>
         {unsentCount > 0 && <Text color="reward">{strings.getUnsentChanges(unsentCount)}</Text>}

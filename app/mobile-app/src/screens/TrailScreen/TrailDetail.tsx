@@ -53,7 +53,7 @@ export function TrailDetail({ trail, navigation }: Readonly<TrailDetailProps>): 
     nextStop && position ? formatDistance(getDistanceMeters(position, nextStop)) : undefined;
 
   useEffect(() => {
-    if (state === 'completed') listRef.current?.scrollToTop({ animated: true });
+    if (state === 'completed') listRef.current?.scrollToTop({ animated: false });
   }, [state]);
 
   function getStopState(stop: TrailStop): StopState {

@@ -1,4 +1,4 @@
-import { constrainRegion, getTargetRegion, getZoomToFit } from '../camera';
+import { constrainRegion, getTargetRegion, getZoomToFit, panToUncover } from '../camera';
 
 const SIZE = { width: 400, height: 800 };
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -33,6 +33,25 @@ describe('getZoomToFit', () => {
     const bounds = { west: -180, south: -1, east: 180, north: 1 };
 
     expect(getZoomToFit(bounds, { width: 512, height: 800 })).toBeCloseTo(1);
+  });
+});
+
+describe('panToUncover', () => {
+  const region = { latitude: 50, longitude: 10, latitudeDelta: 8, longitudeDelta: 4 };
+  const target = { maxZoom: 16, padding: { ...NO_PADDING, right: 100, bottom: 300 } };
+
+  it('moves a point out of the bottom right corner', () => {
+    const points = [{ lat: 47, lng: 11.5 }];
+
+    expect(panToUncover(region, { ...target, points }, SIZE)).toEqual({
+      ...region,
+      latitude: 48,
+      longitude: 10.5,
+    });
+  });
+
+  it('leaves the region alone for a point that nothing covers', () => {
+    expect(panToUncover(region, { ...target, points: [POINT] }, SIZE)).toBeUndefined();
   });
 });
 

@@ -72,7 +72,8 @@ describe('with a route', () => {
       content: { venues: [createVenue(moveNorth(CITY_CENTER, 2000))] },
       services: { loadWalkingGraph: async () => graphAsset },
     });
-    expect(await screen.findByText('Continue along Street 3')).toBeOnTheScreen();
+    await flushAsyncWork();
+    expect(screen.getByText('Continue along Street 3')).toBeOnTheScreen();
     expect(screen.queryByText('Continue along Street 39')).toBeNull();
   });
 
@@ -97,7 +98,8 @@ describe('with a route', () => {
       content: { trails: [createTrail()] },
       services: { loadWalkingGraph },
     });
-    expect(await screen.findByTestId('route-panel')).toHaveTextContent(/200 m.*Arrive at Stop 1/);
+    await flushAsyncWork();
+    expect(screen.getByTestId('route-panel')).toHaveTextContent(/200 m.*Arrive at Stop 1/);
   });
 });
 
