@@ -77,7 +77,7 @@ test('Move down changes the order on screen', async ({ phone, page }) => {
   await phone.launch({ path: 'itineraries', content: { venues } });
   await openItinerary(phone, threeStopItinerary);
   const getTop = async (name: string) =>
-    (await page.getByText(name, { exact: true }).boundingBox())!.y;
+    (await page.getByTestId('itinerary-stop').getByText(name, { exact: true }).boundingBox())!.y;
   await phone.pressButton('Move down: Shop 01');
   await expect
     .poll(async () => (await getTop('Shop 01')) - (await getTop('Shop 02')))
