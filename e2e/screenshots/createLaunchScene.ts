@@ -11,7 +11,7 @@ export function createLaunchScene(
     name,
     async prepare({ page, phone }) {
       await phone.launch(options);
-      await page.getByTestId(expectedTestId).first().waitFor();
+      await page.getByTestId(expectedTestId).filter({ visible: true }).first().waitFor();
     },
   };
 }

@@ -140,7 +140,7 @@ export const scenes: Scene[] = [
   createEditorScene('itinerary-editor-search', async ({ phone, page }) => {
     await phone.pressButton('Add places');
     await page.getByRole('searchbox').fill('museo t');
-    await page.getByTestId('venue-row').first().waitFor();
+    await page.getByTestId('venue-picker').getByTestId('venue-row').first().waitFor();
   }),
   createEditorScene('itinerary-editor-discard', async ({ phone }) => {
     await phone.pressButton('Remove the date');

@@ -98,7 +98,7 @@ export const scenes: Scene[] = [
       }
       await phone.update({ isOnline: false });
       await phone.restart('favourites');
-      await page.getByTestId('venue-row').first().waitFor();
+      await page.getByTestId('favourites-screen').getByTestId('venue-row').first().waitFor();
     },
   },
 ];
