@@ -1,9 +1,10 @@
 import DataLoader from 'dataloader';
 
-const MAX_BATCH_SIZE = 50;
+/** With larger batches, the server and PostgreSQL spend more time waiting for each other. */
+const MAX_BATCH_SIZE = 16;
 
 /**
- * Combines the calls of one turn of the event loop into one query, so that concurrent requests
+ * Combines the calls of one turn of the event loop into a few queries, so that concurrent requests
  * share a round trip. Nothing is cached. `runBatch` returns one value per key, in order.
  */
 export function batchQueries<Key, Value>(
