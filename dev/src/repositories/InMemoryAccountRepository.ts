@@ -15,25 +15,24 @@ export class InMemoryAccountRepository implements AccountRepository {
   private readonly accounts = new Map<string, Account>();
   private readonly deletedUserIds = new Set<string>();
 
-  async readDocument<Kind extends DocumentKind>(
+  async readDocument(
     userId: string,
-    kind: Kind,
+    kind: DocumentKind,
     changeIds: string[],
-  ): Promise<DocumentSnapshot<Kind>> {
+  ): Promise<DocumentSnapshot> {
     const account = this.accounts.get(userId);
     const document = account?.documents[kind];
-    if (!account || !document) return { body: null, version: 0, appliedChangeIds: [] };
+    if (!account || !document) return { json: null, version: 0, appliedChangeIds: [] };
     return {
-      body: JSON.parse(document.json),
-      version: document.version,
+      ...document,
       appliedChangeIds: changeIds.filter((id) => account.expiryTimesByChangeId.has(id)),
     };
   }
 
-  async writeDocument<Kind extends DocumentKind>(
+  async writeDocument(
     userId: string,
-    kind: Kind,
-    { body, expectedVersion, changeIds, changeIdsExpireAt }: DocumentWrite<Kind>,
+    kind: DocumentKind,
+    { json, expectedVersion, changeIds, changeIdsExpireAt }: DocumentWrite,
   ): Promise<WriteResult> {
     if (this.deletedUserIds.has(userId)) return 'accountDeleted';
     const account: Account = this.accounts.get(userId) ?? {
@@ -42,7 +41,7 @@ export class InMemoryAccountRepository implements AccountRepository {
     };
     if ((account.documents[kind]?.version ?? 0) !== expectedVersion) return 'versionConflict';
 
-    account.documents[kind] = { json: JSON.stringify(body), version: expectedVersion + 1 };
+    account.documents[kind] = { json, version: expectedVersion + 1 };
     for (const id of changeIds) account.expiryTimesByChangeId.set(id, changeIdsExpireAt);
     this.accounts.set(userId, account);
     return 'written';

@@ -44,8 +44,8 @@ export class SimulatedServer {
         return new Response(null, { status: 204 });
       case '/me/favourites': {
         const { changes } = favouritesRequestSchema.parse(json);
-        const favourites = await this.accountService.syncFavourites(userId, changes);
-        return Response.json({ favourites });
+        const favouritesJson = await this.accountService.syncFavourites(userId, changes);
+        return Response.json({ favourites: JSON.parse(favouritesJson) });
       }
       case '/me/itineraries': {
         const { changes } = itinerariesRequestSchema.parse(json);

@@ -122,10 +122,13 @@ describeContract((createApi) => {
         ),
       );
 
-      const emptySnapshot = { body: null, appliedChangeIds: [] };
+      const emptySnapshot = { json: null, appliedChangeIds: [] };
       expect(snapshots).toMatchObject([
         emptySnapshot,
-        { body: [{ venueId: 'x' }], appliedChangeIds: [favouriteChange.changeId] },
+        {
+          json: expect.stringContaining('"venueId":"x"'),
+          appliedChangeIds: [favouriteChange.changeId],
+        },
         emptySnapshot,
       ]);
     });

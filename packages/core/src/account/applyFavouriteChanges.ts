@@ -5,15 +5,11 @@ export function applyFavouriteChanges(
   favourites: readonly Favourite[],
   changes: readonly FavouriteChange[],
 ): Favourite[] {
-  const favouritesByVenueId = new Map(
-    favourites.map((favourite) => [favourite.venueId, favourite]),
-  );
+  const result = [...favourites];
   for (const { venueId, createdAt, isDeleted } of changes) {
-    if (isDeleted) {
-      favouritesByVenueId.delete(venueId);
-    } else if (!favouritesByVenueId.has(venueId)) {
-      favouritesByVenueId.set(venueId, { venueId, createdAt });
-    }
+    const index = result.findIndex((favourite) => favourite.venueId === venueId);
+    if (isDeleted && index !== -1) result.splice(index, 1);
+    if (!isDeleted && index === -1) result.push({ venueId, createdAt });
   }
-  return [...favouritesByVenueId.values()];
+  return result;
 }

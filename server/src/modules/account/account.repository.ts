@@ -8,14 +8,14 @@ interface ReadRequest {
   changeIds: string[];
 }
 
-interface WriteRequest extends DocumentWrite<DocumentKind> {
+interface WriteRequest extends DocumentWrite {
   userId: string;
   kind: DocumentKind;
 }
 
 // Correlated subqueries keep each lookup on the whole primary key, whatever the statistics say.
 const READ_DOCUMENTS = `
-  SELECT body, COALESCE(version, 0) AS version, ARRAY(
+  SELECT body::text AS json, COALESCE(version, 0) AS version, ARRAY(
     SELECT id FROM unnest(request."changeIds") AS id
     WHERE (SELECT true FROM applied_changes WHERE user_id = request."userId" AND change_id = id)
   ) AS "appliedChangeIds"
@@ -75,8 +75,8 @@ export function createPostgresAccountRepository(pool: Pool): AccountRepository {
   // Concurrent writes also share one commit, and so one flush to disk.
   const writeOneDocument = batchQueries(async (requests: readonly WriteRequest[]) => {
     // The bodies are a separate, newline-delimited parameter, so PostgreSQL parses each only once.
-    const bodies = requests.map(({ body }) => JSON.stringify(body)).join('\n');
-    const metadata = requests.map((request) => ({ ...request, body: undefined }));
+    const bodies = requests.map(({ json }) => json).join('\n');
+    const metadata = requests.map((request) => ({ ...request, json: undefined }));
     const { rows } = await pool.query<{ result: WriteResult }>({
       name: 'write-account-documents',
       text: WRITE_DOCUMENTS,

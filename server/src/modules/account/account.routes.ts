@@ -46,7 +46,8 @@ export function createAccountRouter(
   router.put('/me/favourites', requireUser, parseLargeJsonBody, async (request, response) => {
     const { uid } = response.locals.user;
     const { changes } = consumeBody(favouritesRequestSchema, request);
-    response.json({ favourites: await accountService.syncFavourites(uid, changes) });
+    const favouritesJson = await accountService.syncFavourites(uid, changes);
+    response.type('json').send(`{"favourites":${favouritesJson}}`);
   });
 
   router.put('/me/itineraries', requireUser, parseLargeJsonBody, async (request, response) => {

@@ -4,7 +4,6 @@ import {
   mergeProgress,
   progressSchema,
   type AccountData,
-  type Favourite,
   type FavouriteChange,
   type ItineraryChange,
   type Progress,
@@ -33,7 +32,8 @@ const EMPTY_DOCUMENTS: AccountDocuments = {
 
 export interface AccountService {
   getRecords(userId: string): Promise<Omit<AccountData, 'user'>>;
-  syncFavourites(userId: string, changes: FavouriteChange[]): Promise<Favourite[]>;
+  /** Resolves to the stored JSON of the favourites, so that a response needn't serialise them again. */
+  syncFavourites(userId: string, changes: FavouriteChange[]): Promise<string>;
   syncItineraries(userId: string, changes: ItineraryChange[]): Promise<SyncedItinerary[]>;
   syncProgress(userId: string, progress: Progress): Promise<Progress>;
 }
@@ -61,42 +61,43 @@ export function createAccountService(dependencies: {
 }): AccountService {
   const { repository, getNow } = dependencies;
 
-  /** Runs `update` again whenever another request writes between the read and the write. */
+  /**
+   * Runs `update` again whenever another request writes between the read and the write.
+   * Resolves to the document's JSON.
+   */
   async function updateDocument<Kind extends DocumentKind, Change extends { changeId: string }>(
     userId: string,
     kind: Kind,
     changes: Change[],
     update: (body: AccountDocuments[Kind], newChanges: Change[]) => AccountDocuments[Kind],
-  ): Promise<AccountDocuments[Kind]> {
+  ): Promise<string> {
     const changeIds = changes.map(({ changeId }) => changeId);
     while (true) {
       const snapshot = await repository.readDocument(userId, kind, changeIds);
-      const storedBody = snapshot.body ?? EMPTY_DOCUMENTS[kind];
+      const storedJson = snapshot.json ?? JSON.stringify(EMPTY_DOCUMENTS[kind]);
       const newChanges = selectNewChanges(changes, snapshot.appliedChangeIds);
-      const body = update(storedBody, newChanges);
-      if (newChanges.length === 0 && JSON.stringify(body) === JSON.stringify(storedBody)) {
-        return body;
-      }
+      const json = JSON.stringify(update(JSON.parse(storedJson), newChanges));
+      if (newChanges.length === 0 && json === storedJson) return json;
 
       const result = await repository.writeDocument(userId, kind, {
-        body,
+        json,
         expectedVersion: snapshot.version,
         changeIds,
         changeIdsExpireAt: addDays(getNow(), CHANGE_ID_RETENTION_DAYS),
       });
-      if (result === 'written') return body;
+      if (result === 'written') return json;
       if (result === 'accountDeleted') throw createUnauthorizedError();
     }
   }
 
   const service: AccountService = {
     async getRecords(userId) {
-      const [favourites, itineraries, progress] = await Promise.all([
+      const [favouritesJson, itineraries, progress] = await Promise.all([
         service.syncFavourites(userId, []),
         service.syncItineraries(userId, []),
         service.syncProgress(userId, EMPTY_DOCUMENTS.progress),
       ]);
-      return { favourites, itineraries, ...progress };
+      return { favourites: JSON.parse(favouritesJson), itineraries, ...progress };
     },
 
     syncFavourites: (userId, changes) =>
@@ -107,7 +108,7 @@ export function createAccountService(dependencies: {
       }),
 
     async syncItineraries(userId, changes) {
-      const body = await updateDocument(userId, 'itineraries', changes, (storedSet, newChanges) => {
+      const json = await updateDocument(userId, 'itineraries', changes, (storedSet, newChanges) => {
         if (newChanges.length === 0) return storedSet;
         // A restore from backup rewinds `lastRevision` to values that phones already hold.
         const minRevision = differenceInSeconds(getNow(), REVISION_EPOCH);
@@ -116,16 +117,18 @@ export function createAccountService(dependencies: {
         if (set.itineraries.length <= MAX_ITINERARY_COUNT) return set;
         throw createLimitError(`${MAX_ITINERARY_COUNT} itineraries`);
       });
-      return body.itineraries;
+      return JSON.parse(json).itineraries;
     },
 
-    syncProgress: (userId, progress) =>
-      updateDocument(userId, 'progress', [], (storedProgress) => {
+    async syncProgress(userId, progress) {
+      const json = await updateDocument(userId, 'progress', [], (storedProgress) => {
         // Phones validate the response, so a union that exceeds the schema's limits is refused.
         const mergedProgress = progressSchema.safeParse(mergeProgress(storedProgress, progress));
         if (mergedProgress.success) return mergedProgress.data;
         throw new HttpError(422, 'limit_exceeded', 'That is more progress than an account holds.');
-      }),
+      });
+      return JSON.parse(json);
+    },
   };
   return service;
 }

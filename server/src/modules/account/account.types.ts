@@ -8,15 +8,16 @@ export interface AccountDocuments {
 }
 export type DocumentKind = keyof AccountDocuments;
 
-export interface DocumentSnapshot<Kind extends DocumentKind> {
+export interface DocumentSnapshot {
   /** `null`, with `version` 0, until the first write. */
-  body: AccountDocuments[Kind] | null;
+  json: string | null;
   version: number;
   appliedChangeIds: string[];
 }
 
-export interface DocumentWrite<Kind extends DocumentKind> {
-  body: AccountDocuments[Kind];
+export interface DocumentWrite {
+  /** On one line, as `JSON.stringify` writes it. */
+  json: string;
   expectedVersion: number;
   changeIds: string[];
   changeIdsExpireAt: Date;
@@ -27,17 +28,9 @@ export type WriteResult = 'written' | 'versionConflict' | 'accountDeleted';
 /** Each method is atomic. */
 export interface AccountRepository {
   /** The snapshot's `appliedChangeIds` are those of `changeIds` that a write has recorded. */
-  readDocument<Kind extends DocumentKind>(
-    userId: string,
-    kind: Kind,
-    changeIds: string[],
-  ): Promise<DocumentSnapshot<Kind>>;
-  /** Compare-and-swap: stores the body and records the change ids only at `expectedVersion`. */
-  writeDocument<Kind extends DocumentKind>(
-    userId: string,
-    kind: Kind,
-    write: DocumentWrite<Kind>,
-  ): Promise<WriteResult>;
+  readDocument(userId: string, kind: DocumentKind, changeIds: string[]): Promise<DocumentSnapshot>;
+  /** Compare-and-swap: stores the document and records the change ids only at `expectedVersion`. */
+  writeDocument(userId: string, kind: DocumentKind, write: DocumentWrite): Promise<WriteResult>;
   /** Deletes expired change ids. */
   purgeExpired(now: Date): Promise<void>;
 }

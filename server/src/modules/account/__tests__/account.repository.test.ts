@@ -16,10 +16,14 @@ async function createUser(): Promise<string> {
   return id;
 }
 
+function formatFavourites(venueId: string): string {
+  return JSON.stringify([{ venueId, createdAt: CREATED_AT }]);
+}
+
 /** Stores one favourite, under a change id that equals `venueId`. */
 function writeFavourite(userId: string, venueId: string, expectedVersion = 0, target = repository) {
   return target.writeDocument(userId, 'favourites', {
-    body: [{ venueId, createdAt: CREATED_AT }],
+    json: formatFavourites(venueId),
     expectedVersion,
     changeIds: [venueId],
     changeIdsExpireAt: new Date(CREATED_AT),
@@ -48,7 +52,7 @@ it('stores each body of a batch in its own account', async () => {
     userIds.map((userId) => repository.readDocument(userId, 'favourites', [])),
   );
 
-  expect(snapshots.map(({ body }) => body?.[0]?.venueId)).toEqual(expectedVenueIds);
+  expect(snapshots.map(({ json }) => json)).toEqual(expectedVenueIds.map(formatFavourites));
 });
 
 it('applies only the first of two writes to one document in a batch', async () => {
@@ -57,7 +61,7 @@ it('applies only the first of two writes to one document in a batch', async () =
 
   expect(results).toEqual(['written', 'versionConflict']);
   expect(await repository.readDocument(userId, 'favourites', ['a', 'b'])).toMatchObject({
-    body: [{ venueId: 'a' }],
+    json: formatFavourites('a'),
     appliedChangeIds: ['a'],
   });
 });
