@@ -41,7 +41,7 @@ export function ToastHost(): ReactElement | null {
       {action && (
         <Touchable
           accessibilityLabel={action.label}
-          style={styles.action}
+          style={[styles.action, flexDirection === 'column' && styles.stackedAction]}
           onPress={() => {
             dismissToast();
             action.onPress();
@@ -65,5 +65,6 @@ const styles = StyleSheet.create({
   },
   message: { flexGrow: 1, minWidth: 0, padding: spacing.lg },
   action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.lg },
+  stackedAction: { paddingBottom: spacing.lg },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -2,9 +2,10 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDistance, formatStreetAddress, getVenueTypeLabel, type Venue } from '@rambla/core';
 import { sizes, spacing } from '@rambla/tokens';
-import { Badge, Text, Touchable } from '@/components/ui';
+import { Badge, FittedText, Text, Touchable } from '@/components/ui';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useStatusText } from '@/hooks/useStatusText';
+import { preventBreaksInDetails } from '@/i18n/lineBreaks';
 import { formatVenueLabel, venueStrings } from '@/i18n/venue.strings';
 import { OfferBadge } from './OfferBadge';
 import { VenueArtwork } from './VenueArtwork';
@@ -12,6 +13,9 @@ import { StatusLine } from './VenueStatusLabel';
 
 /** With less width beside the distance, the name takes the whole line. */
 const MIN_NAME_WIDTH = 120;
+
+/** The gutters and the padding, and a button or a building number beside the row. */
+const LARGE_TEXT_INSET = 4 * spacing.lg + sizes.touchTarget;
 
 interface VenueRowProps {
   venue: Venue;
@@ -37,12 +41,13 @@ const VenueRowContent = memo(function VenueRowContent({
 }: Readonly<VenueRowContentProps>): ReactElement {
   const statusText = useStatusText(venue);
   const isTextLarge = useIsCompactLayout();
-  const isDistanceBesideName = distance !== undefined && !isTextLarge;
   const facts = [
     isTextLarge && distance,
     getVenueTypeLabel(venue),
     !isCompact && formatStreetAddress(venue),
-  ];
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const target = (
     <Touchable
       isCard
@@ -58,18 +63,24 @@ const VenueRowContent = memo(function VenueRowContent({
         </View>
       )}
       <View style={styles.details}>
-        <View style={styles.titleLine}>
-          <Text weight="bold" numberOfLines={isTextLarge ? 4 : 2} style={styles.name}>
+        {isTextLarge ? (
+          <FittedText variant="body" weight="bold" numberOfLines={4} inset={LARGE_TEXT_INSET}>
             {venue.name}
-          </Text>
-          {isDistanceBesideName && (
-            <Text variant="meta" color="muted" style={styles.distance}>
-              {distance}
+          </FittedText>
+        ) : (
+          <View style={styles.titleLine}>
+            <Text weight="bold" numberOfLines={2} style={styles.name}>
+              {venue.name}
             </Text>
-          )}
-        </View>
+            {distance !== undefined && (
+              <Text variant="meta" color="muted" style={styles.distance}>
+                {distance}
+              </Text>
+            )}
+          </View>
+        )}
         <Text variant="meta" color="muted" numberOfLines={isTextLarge ? 2 : 1}>
-          {facts.filter(Boolean).join(' · ')}
+          {isTextLarge ? preventBreaksInDetails(facts) : facts}
         </Text>
         <StatusLine {...statusText} />
         {hasOffer && isTextLarge && (

@@ -39,7 +39,7 @@ export function ExploreContent(listProps: Readonly<ExploreContentProps>): ReactE
   return (
     <View style={styles.container}>
       <CollapsingHeader
-        heading={<ExploreHeading />}
+        heading={<ExploreHeading hasSkyline />}
         headingHeight={headingHeight}
         onHeadingHeightChange={setHeadingHeight}
         scrollOffset={scrollOffset}

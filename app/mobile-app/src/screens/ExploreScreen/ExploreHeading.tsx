@@ -13,7 +13,14 @@ export const DEFAULT_HEADING_HEIGHT = spacing.md + 2 * lineHeights.heading + spa
 const MIN_WIDTH_FOR_SKYLINE = 375;
 const MAX_HEIGHT_FOR_SKYLINE = DEFAULT_HEADING_HEIGHT + 2;
 
-export const ExploreHeading = memo(function ExploreHeading(): ReactElement {
+interface ExploreHeadingProps {
+  /** The skyline stands on the search field, so it needs one below the heading. */
+  hasSkyline: boolean;
+}
+
+export const ExploreHeading = memo(function ExploreHeading({
+  hasSkyline,
+}: Readonly<ExploreHeadingProps>): ReactElement {
   const { city } = useServices();
   const [hasRoomForSkyline, setHasRoomForSkyline] = useState(true);
   return (
@@ -26,7 +33,7 @@ export const ExploreHeading = memo(function ExploreHeading(): ReactElement {
         );
       }}
     >
-      {hasRoomForSkyline && <Skyline style={styles.skyline} />}
+      {hasSkyline && hasRoomForSkyline && <Skyline style={styles.skyline} />}
       <PageHeading title={exploreStrings.getTitle(city.name)} subtitle={exploreStrings.subtitle} />
     </View>
   );

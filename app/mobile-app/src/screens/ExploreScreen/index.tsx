@@ -11,6 +11,7 @@ import { ExploreSkeleton } from './ExploreSkeleton';
 
 export function ExploreScreen({ navigation }: Readonly<TabScreenProps<'Explore'>>): ReactElement {
   const hasNoContent = useContent((state) => state.status !== 'ready' && !isReadingCache(state));
+  const isUnavailable = useContent((state) => state.status === 'unavailable');
   const openVenue = useCallback(
     (venueId: string) => {
       Keyboard.dismiss();
@@ -28,7 +29,7 @@ export function ExploreScreen({ navigation }: Readonly<TabScreenProps<'Explore'>
   return (
     <Screen testID="explore-screen">
       <YStack flex={1} paddingTop="$sm">
-        {hasNoContent && <ExploreHeading />}
+        {hasNoContent && <ExploreHeading hasSkyline={!isUnavailable} />}
         <ContentGate skeleton={<ExploreSkeleton />}>
           <ExploreContent onVenuePress={openVenue} onStreetPress={openStreet} />
         </ContentGate>
