@@ -16,10 +16,10 @@ import { SuggestionChips } from './SuggestionChips';
 import { TOP_RESULT_COUNT, TopResults } from './TopResults';
 
 /**
- * The rows under the keyboard follow after this delay. `useDeferredValue` can't replace it: FlashList
- * updates its cell indices while it renders, so an interrupted render would corrupt them.
+ * The rows under the keyboard wait for a pause in typing. `useDeferredValue` can't replace the delay:
+ * FlashList updates its cell indices while it renders, so an interrupted render would corrupt them.
  */
-const REMAINING_RESULTS_DELAY_MS = 50;
+const TYPING_PAUSE_MS = 300;
 
 const NO_VENUES: readonly Venue[] = [];
 
@@ -39,7 +39,8 @@ export function ResultList({
 }: Readonly<ResultListProps>): ReactElement {
   const { fix } = useLocation();
   const { venues, order, isFilteredOut } = useVenueSearch(criteria, useSortOrigin(fix));
-  const debouncedVenues = useDebouncedValue(venues, NO_VENUES, REMAINING_RESULTS_DELAY_MS);
+  const delayMs = criteria.query === '' ? 0 : TYPING_PAUSE_MS;
+  const debouncedVenues = useDebouncedValue(venues, NO_VENUES, delayMs);
   const hasRemainingResults = Math.min(venues.length, debouncedVenues.length) > TOP_RESULT_COUNT;
   const rowProps = { getRowDetails: useVenueRowDetails(fix), onVenuePress };
 
