@@ -60,6 +60,10 @@ export function FloatingTabBar({
             onPress={() => onSelect(index)}
             style={styles.tab}
           >
+            {tabWidth === 0 && index === selectedIndex && (
+              // Stands in for the sliding pill in the frame before the bar is measured.
+              <View style={[styles.staticPill, { backgroundColor: colors.accentTonal }]} />
+            )}
             <Icon name={icon} size={24} color={color} />
             <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {label}
@@ -88,5 +92,6 @@ const styles = StyleSheet.create({
     left: PADDING,
     borderRadius: radii.card - PADDING,
   },
+  staticPill: { ...StyleSheet.absoluteFill, borderRadius: radii.card - PADDING },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
 });
