@@ -10,14 +10,25 @@ import type { Tasks, WorkerRequest, WorkerResponse } from './tasks.types';
  */
 const WORKER_NODE_OPTIONS = ['--max-old-space-size=512', '--max-semi-space-size=2'];
 
-async function runWorker(workerPath: string, request: WorkerRequest): Promise<unknown> {
-  const worker = fork(workerPath, { serialization: 'advanced', execArgv: WORKER_NODE_OPTIONS });
+/** `input` goes to the worker's standard input. In `request` it would be copied to be sent. */
+async function runWorker(
+  workerPath: string,
+  request: WorkerRequest,
+  input?: Uint8Array,
+): Promise<unknown> {
+  const worker = fork(workerPath, {
+    serialization: 'advanced',
+    execArgv: WORKER_NODE_OPTIONS,
+    stdio: ['pipe', 'inherit', 'inherit', 'ipc'],
+  });
   let response: WorkerResponse | undefined;
   worker.once('message', (message: WorkerResponse) => {
     response = message;
     worker.disconnect();
   });
   worker.send(request);
+  // The write fails if the worker ends first, which its response or its exit code explains.
+  worker.stdin!.on('error', () => undefined).end(input);
   const [exitCode, signal] = await once(worker, 'exit');
 
   if (!response) throw new Error(`The task worker exited with ${signal ?? exitCode}`);
@@ -38,13 +49,17 @@ export function createWorkerTasks(
 ): Tasks {
   const runExclusively = pLimit(1);
 
-  function callWorker<Result>(taskName: keyof Tasks, argument: unknown): Promise<Result> {
+  function callWorker<Result>(
+    taskName: keyof Tasks,
+    argument: unknown,
+    input?: Uint8Array,
+  ): Promise<Result> {
     const request = { databaseUrl, argument };
-    return runExclusively(runWorker, getWorkerPath(taskName), request) as Promise<Result>;
+    return runExclusively(runWorker, getWorkerPath(taskName), request, input) as Promise<Result>;
   }
 
   return {
-    importFile: (request) => callWorker('importFile', request),
+    importFile: ({ bytes, ...request }) => callWorker('importFile', request, bytes),
     exportVenues: (format) => callWorker('exportVenues', format),
     exportTemplate: (format) => callWorker('exportTemplate', format),
     convertPhoto: (upload) => callWorker('convertPhoto', upload),

@@ -33,6 +33,12 @@ function assertCellCount(row: number, cellCount: number): void {
 
 function parseRows(bytes: Uint8Array, options: Options): SheetRow[] {
   const rows: SheetRow[] = [];
+  // Streets, districts, categories and hours repeat, so equal cells share one string.
+  const distinctTexts = new Map<string, string>();
+  const internText = (text: string): string => {
+    if (!distinctTexts.has(text)) distinctTexts.set(text, text);
+    return distinctTexts.get(text)!;
+  };
   parse(bytes, {
     ...options,
     bom: true,
@@ -47,7 +53,7 @@ function parseRows(bytes: Uint8Array, options: Options): SheetRow[] {
     on_record(record, { records, empty_lines: emptyLineCount }) {
       const row = records + emptyLineCount;
       assertCellCount(row, record.length);
-      const cells = record.map((cell) => unescapeFormula(cell.trim()));
+      const cells = record.map((cell) => internText(unescapeFormula(cell.trim())));
       if (cells.some(Boolean)) rows.push({ row, cells });
       assertRowCount(rows.length, HEADER_SEARCH_ROW_COUNT);
       return null;
