@@ -29,7 +29,7 @@ export interface CameraTarget {
   points: readonly Coordinates[];
   maxZoom: number;
   padding: MapPadding;
-  /** Keeps the current zoom, and moves only if the bottom or right `padding` covers one of `points`. */
+  /** Keeps the current zoom, and moves only as far as `panToUncover` needs. */
   isPanOnly?: boolean;
 }
 
@@ -77,8 +77,8 @@ export function getZoomToFit(bounds: Bounds, size: ViewportSize): number {
 }
 
 /**
- * Returns `region` moved until `points` are clear of the bottom and the right `padding`, or
- * `undefined` if they are.
+ * Returns `region` moved until `points` are clear of the bottom padding and of a square above its right
+ * end, whose side is `padding.right`. Returns `undefined` if they already are.
  */
 export function panToUncover(
   region: MapRegion,
@@ -88,7 +88,9 @@ export function panToUncover(
   const { south, east } = getBounds(points);
   const minLatitude = region.latitude - region.latitudeDelta * (0.5 - padding.bottom / height);
   const maxLongitude = region.longitude + region.longitudeDelta * (0.5 - padding.right / width);
-  if (south >= minLatitude && east <= maxLongitude) return undefined;
+  const squareTopLatitude = minLatitude + (region.latitudeDelta * padding.right) / height;
+  const isInSquare = east > maxLongitude && south < squareTopLatitude;
+  if (south >= minLatitude && !isInSquare) return undefined;
   return {
     ...region,
     latitude: region.latitude - Math.max(0, minLatitude - south),

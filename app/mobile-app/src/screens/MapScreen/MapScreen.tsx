@@ -39,10 +39,18 @@ export function MapScreen({ navigation, route }: Readonly<TabScreenProps<'Map'>>
 
   return (
     <Screen isEdgeToEdge testID="map-screen">
-      {/* The controls precede the map, so that a screen reader reaches them before the markers. */}
+      <MapOverlayContext value={{ userPosition: location.fix, selection }}>
+        <VenueMap
+          mapVenues={mapVenues}
+          target={map.target}
+          creditInset={bottomPadding - spacing.lg}
+          onVenuePress={map.selectVenue}
+          onClusterPress={map.openCluster}
+          onMapPress={map.clearSelection}
+        />
+      </MapOverlayContext>
       <YStack
         flex={1}
-        zIndex={1}
         gap="$sm"
         paddingHorizontal="$lg"
         paddingTop={topInset + spacing.sm}
@@ -74,7 +82,7 @@ export function MapScreen({ navigation, route }: Readonly<TabScreenProps<'Map'>>
           </MapPanel>
         )}
         {selection && (
-          <MapPanel key={selection.venue.id} onHeightChange={setCardHeight}>
+          <MapPanel key={selection.venue.id} onMeasure={setCardHeight}>
             <VenueCard
               venue={selection.venue}
               userPosition={location.fix}
@@ -85,16 +93,6 @@ export function MapScreen({ navigation, route }: Readonly<TabScreenProps<'Map'>>
           </MapPanel>
         )}
       </YStack>
-      <MapOverlayContext value={{ userPosition: location.fix, selection }}>
-        <VenueMap
-          mapVenues={mapVenues}
-          target={map.target}
-          creditInset={bottomPadding - spacing.lg}
-          onVenuePress={map.selectVenue}
-          onClusterPress={map.openCluster}
-          onMapPress={map.clearSelection}
-        />
-      </MapOverlayContext>
       {isFilterSheetOpen && (
         <FilterSheet
           filters={filters}

@@ -50,6 +50,12 @@ describe('panToUncover', () => {
     });
   });
 
+  it('leaves the region alone for a point at the right edge, far above the padding', () => {
+    const points = [{ lat: 52, lng: 11.5 }];
+
+    expect(panToUncover(region, { ...target, points }, SIZE)).toBeUndefined();
+  });
+
   it('leaves the region alone for a point that nothing covers', () => {
     expect(panToUncover(region, { ...target, points: [POINT] }, SIZE)).toBeUndefined();
   });

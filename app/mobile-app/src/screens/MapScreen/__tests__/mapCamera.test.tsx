@@ -49,11 +49,11 @@ describe('camera', () => {
     });
   }
 
-  async function selectVenueAt(northMeters) {
+  async function selectVenueAt(northMeters, cardHeight = 170) {
     await renderMap([createVenue(moveNorth(CITY_CENTER, northMeters))]);
     jest.mocked(MapView.prototype.animateToRegion).mockClear();
     await pressMarker('venue-marker-venue-a');
-    measureVenueCard(170);
+    measureVenueCard(cardHeight);
     return screen.UNSAFE_getByType(MapView).props.initialRegion;
   }
 
@@ -69,12 +69,18 @@ describe('camera', () => {
     expect(getLastCameraMove()).toBeUndefined();
   });
 
-  it('pans to the same marker once the venue card turns out to be tall', async () => {
-    const initialRegion = await selectVenueAt(100);
+  it('pans to the same marker if the venue card is tall', async () => {
+    const initialRegion = await selectVenueAt(100, 900);
+
+    expect(getLastCameraMove().latitude).toBeLessThan(initialRegion.latitude);
+  });
+
+  it("does not move when an open card's height changes", async () => {
+    await selectVenueAt(100);
 
     measureVenueCard(900);
 
-    expect(getLastCameraMove().latitude).toBeLessThan(initialRegion.latitude);
+    expect(getLastCameraMove()).toBeUndefined();
   });
 
   it('returns to the city after a drag out of it', async () => {
