@@ -108,6 +108,7 @@ export function VenuePickerSheet({
         )}
       </YStack>
       <FlashList
+        // A new list for each query, because a deferred render must not update a mounted one.
         key={query}
         data={candidates}
         keyExtractor={(venue) => venue.id}

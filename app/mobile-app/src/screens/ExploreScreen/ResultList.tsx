@@ -39,8 +39,9 @@ export function ResultList({
 }: Readonly<ResultListProps>): ReactElement {
   const { fix } = useLocation();
   const { venues, order, isFilteredOut } = useVenueSearch(criteria, useSortOrigin(fix));
-  const delayMs = criteria.query === '' ? 0 : TYPING_PAUSE_MS;
-  const debouncedVenues = useDebouncedValue(venues, NO_VENUES, delayMs);
+  const debouncedQuery = useDebouncedValue(criteria.query, '', TYPING_PAUSE_MS);
+  const isTyping = criteria.query !== '' && criteria.query !== debouncedQuery;
+  const debouncedVenues = useDebouncedValue(venues, NO_VENUES, isTyping ? TYPING_PAUSE_MS : 0);
   const hasRemainingResults = Math.min(venues.length, debouncedVenues.length) > TOP_RESULT_COUNT;
   const rowProps = { getRowDetails: useVenueRowDetails(fix), onVenuePress };
 
