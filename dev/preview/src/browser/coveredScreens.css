@@ -7,7 +7,7 @@
   visibility: hidden;
 }
 
-/* A phone gives no focus to a hidden layer's controls. */
+/* A browser's Tab key would reach the controls of a hidden layer. */
 [aria-hidden='true'][style*='opacity: 0;'] {
   content-visibility: hidden;
 }

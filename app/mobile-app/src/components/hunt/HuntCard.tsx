@@ -1,12 +1,24 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { spacing } from '@rambla/tokens';
 import { Stamp } from '@/components/passport/Stamp';
-import { Badge, Card, FittedText, Text, Touchable, XStack, YStack } from '@/components/ui';
+import {
+  Badge,
+  Card,
+  CARD_INSET,
+  FittedText,
+  Text,
+  Touchable,
+  XStack,
+  YStack,
+} from '@/components/ui';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { HuntEntry } from '@/hooks/useProgress';
 import { huntsStrings } from '@/i18n/hunts.strings';
 import { passportStrings } from '@/i18n/passport.strings';
 import { StepIndicator } from './StepIndicator';
+
+const STAMP_SIZE = 88;
 
 const STATE_BADGES = {
   notStarted: { tone: 'unknown' },
@@ -36,10 +48,15 @@ export function HuntCard({ hunt, summary, onPress }: Readonly<HuntCardProps>): R
       <Card gap="$md">
         <XStack gap="$lg" flexWrap="wrap">
           <View style={stampedAt ? styles.tilted : undefined}>
-            <Stamp kind="hunt" size={88} stampedAt={stampedAt} />
+            <Stamp kind="hunt" size={STAMP_SIZE} stampedAt={stampedAt} />
           </View>
           <YStack flex={1} minWidth={isCompact ? '100%' : 0} gap="$sm">
-            <FittedText variant="section">{hunt.title}</FittedText>
+            <FittedText
+              variant="section"
+              inset={CARD_INSET + (isCompact ? 0 : STAMP_SIZE + spacing.lg)}
+            >
+              {hunt.title}
+            </FittedText>
             <XStack gap="$sm" flexWrap="wrap">
               <Badge label={stateLabel} {...STATE_BADGES[state]} />
               <Text variant="meta" color="muted">

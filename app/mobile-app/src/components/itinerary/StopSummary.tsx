@@ -2,13 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatStreetAddress, type PlannedStop } from '@rambla/core';
 import { sizes, spacing } from '@rambla/tokens';
-import { FittedText, Text, Touchable, YStack } from '@/components/ui';
+import { CARD_INSET, FittedText, Text, Touchable, YStack } from '@/components/ui';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { itineraryStrings } from '@/i18n/itinerary.strings';
 import { StopArtwork } from './StopArtwork';
 
-/** The gutters, the card's padding and the control beside the name. */
-const NAME_INSET = 4 * spacing.lg + sizes.touchTarget;
+/** Allows for the control beside the name. */
+const NAME_INSET = CARD_INSET + sizes.touchTarget;
+const ARTWORK_INSET = sizes.control + spacing.md;
 
 interface StopSummaryProps {
   stop: PlannedStop;
@@ -39,7 +40,12 @@ export function StopSummary({
     >
       {!isCompact && <StopArtwork stop={stop} />}
       <YStack flex={1} gap={2}>
-        <FittedText variant="body" weight="bold" inset={NAME_INSET} testID="itinerary-stop-name">
+        <FittedText
+          variant="body"
+          weight="bold"
+          inset={NAME_INSET + (isCompact ? 0 : ARTWORK_INSET)}
+          testID="itinerary-stop-name"
+        >
           {isCompact ? `${stopNumber}. ${venue.name}` : venue.name}
         </FittedText>
         <Text variant="meta" color="muted">

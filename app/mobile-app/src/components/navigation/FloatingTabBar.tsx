@@ -61,7 +61,7 @@ export function FloatingTabBar({
             style={styles.tab}
           >
             {tabWidth === 0 && index === selectedIndex && (
-              // Stands in for the sliding pill in the frame before the bar is measured.
+              // Marks the selected tab until the bar is measured, which the sliding pill needs.
               <View style={[styles.staticPill, { backgroundColor: colors.accentTonal }]} />
             )}
             <Icon name={icon} size={24} color={color} />

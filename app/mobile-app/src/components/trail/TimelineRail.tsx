@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Icon, Text, YStack } from '@/components/ui';
 
-const DISC_SIZE = 32;
+export const DISC_SIZE = 32;
 
 export type StopState = 'upcoming' | 'next' | 'visited';
 

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import type { TrailStop } from '@rambla/core';
-import { Badge, Button, FittedText, Text, XStack, YStack } from '@/components/ui';
+import { spacing } from '@rambla/tokens';
+import { Badge, Button, CARD_INSET, FittedText, Text, XStack, YStack } from '@/components/ui';
 import { useVenue } from '@/hooks/useContent';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { commonStrings } from '@/i18n/common.strings';
 import { trailsStrings as strings } from '@/i18n/trails.strings';
-import { TimelineRail, type StopState } from './TimelineRail';
+import { DISC_SIZE, TimelineRail, type StopState } from './TimelineRail';
 
 interface TrailStopRowProps {
   stop: TrailStop;
@@ -60,6 +61,7 @@ export function TrailStopRow({
         )}
         <FittedText
           variant="title"
+          inset={CARD_INSET + (isCompact ? 0 : DISC_SIZE + spacing.sm)}
           role="heading"
           aria-level={3}
           aria-label={strings.getPinLabel(stopNumber, stop.name, state === 'visited')}

@@ -7,7 +7,7 @@ import { Text, type TextProps } from './Text';
 const MIN_FONT_SCALE = 0.75;
 
 /** The screen's gutters and a card's padding. */
-const CARD_INSET = 4 * spacing.lg;
+export const CARD_INSET = 4 * spacing.lg;
 
 /** Approximates the glyph's advance width in Quicksand Bold, in ems. */
 function getGlyphWidth(character: string): number {

@@ -9,7 +9,7 @@ interface ListSheetProps<Item> {
   title: string;
   items: readonly Item[];
   getKey: (item: Item) => string;
-  /** A row brings its own horizontal padding. */
+  /** The row must include its horizontal padding. */
   renderRow: (item: Item) => ReactElement;
   /** Shown while `items` is empty. */
   emptyContent?: ReactNode;

@@ -7,7 +7,7 @@ export { Chip, ChipRow } from './Chip';
 export { ConfirmDialog } from './ConfirmDialog';
 export { Deferred } from './Deferred';
 export { EmptyState } from './EmptyState';
-export { FittedText } from './FittedText';
+export { CARD_INSET, FittedText } from './FittedText';
 export { FormTextField } from './FormTextField';
 export { PageHeading, SectionHeading } from './Headings';
 export { Icon, IconDisc, type IconName } from './Icon';

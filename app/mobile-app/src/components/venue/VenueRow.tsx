@@ -2,7 +2,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDistance, formatStreetAddress, getVenueTypeLabel, type Venue } from '@rambla/core';
 import { sizes, spacing } from '@rambla/tokens';
-import { Badge, FittedText, Text, Touchable } from '@/components/ui';
+import { Badge, CARD_INSET, FittedText, Text, Touchable } from '@/components/ui';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useStatusText } from '@/hooks/useStatusText';
 import { preventBreaksInDetails } from '@/i18n/lineBreaks';
@@ -14,8 +14,8 @@ import { StatusLine } from './VenueStatusLabel';
 /** With less width beside the distance, the name takes the whole line. */
 const MIN_NAME_WIDTH = 120;
 
-/** The gutters and the padding, and a button or a building number beside the row. */
-const LARGE_TEXT_INSET = 4 * spacing.lg + sizes.touchTarget;
+/** Allows for a button or a building number beside the row. */
+const LARGE_TEXT_INSET = CARD_INSET + sizes.touchTarget;
 
 interface VenueRowProps {
   venue: Venue;

@@ -14,7 +14,7 @@ const MIN_WIDTH_FOR_SKYLINE = 375;
 const MAX_HEIGHT_FOR_SKYLINE = DEFAULT_HEADING_HEIGHT + 2;
 
 interface ExploreHeadingProps {
-  /** The skyline stands on the search field, so it needs one below the heading. */
+  /** The skyline has no baseline of its own, so it needs the search field below the heading. */
   hasSkyline: boolean;
 }
 

@@ -4,7 +4,7 @@ import type { RecordStorage, StoredRecord } from '../storage.types';
 import { StorageCorruptionError } from '../StorageCorruptionError';
 import { decodeColumnTable, encodeColumnTable } from './columnTable';
 
-/** Increment when a content schema changes. A cache of an unknown version is downloaded again. */
+/** When a content schema changes, increment it, and migrate the records of every earlier format. */
 const CACHE_FORMAT_VERSION = 2;
 /** Holds each content kind as a JSON array. The next write converts it. */
 const ARRAY_FORMAT_VERSION = 1;
