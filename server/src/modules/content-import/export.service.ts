@@ -2,7 +2,7 @@ import { getFieldLabel, type SpreadsheetFormat } from '@rambla/core';
 import type { Pool } from '../../database/pool';
 import { runInTransaction } from '../../database/runInTransaction';
 import { writeCsv } from './files/csv';
-import { writeXlsx } from './files/xlsx/writeXlsx';
+import { writeXlsx } from './files/writeXlsx';
 import type { OutputColumn, OutputRow } from './import.types';
 import { formatCell, VENUE_COLUMNS } from './spreadsheet/columns';
 import { fetchVenueBatches, type ExportedVenue } from './venues.repository';

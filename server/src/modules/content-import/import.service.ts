@@ -13,7 +13,7 @@ import { createJsonSource } from './createJsonSource';
 import { createReportBuilder } from './createReportBuilder';
 import { FileError } from './FileError';
 import { readCsv } from './files/csv';
-import { readXlsx } from './files/xlsx/readXlsx';
+import { readXlsx } from './files/readXlsx';
 import type { ImportRequest, ImportSource } from './import.types';
 import { createSpreadsheetSource } from './spreadsheet/createSpreadsheetSource';
 
@@ -24,7 +24,7 @@ export function assertFileSize(byteCount: number): void {
   if (byteCount > MAX_IMPORT_FILE_BYTES) throw new FileError(IMPORT_FILE_TOO_LARGE_MESSAGE);
 }
 
-function readSource({ fileName, bytes }: ImportRequest): ImportSource {
+async function readSource({ fileName, bytes }: ImportRequest): Promise<ImportSource> {
   assertFileSize(bytes.length);
   if (bytes.length === 0) throw new FileError('This file is empty.');
 
@@ -34,7 +34,7 @@ function readSource({ fileName, bytes }: ImportRequest): ImportSource {
     case '.txt':
       return createSpreadsheetSource(readCsv(bytes));
     case '.xlsx':
-      return createSpreadsheetSource(readXlsx(bytes));
+      return createSpreadsheetSource(await readXlsx(bytes));
     case '.json':
       return createJsonSource(bytes);
     default:
@@ -95,7 +95,7 @@ async function applyImport(
  * Throws a `FileError` if the file can't be read, and a 409 if content changed since the preview.
  */
 export async function importFile(pool: Pool, request: ImportRequest): Promise<ImportReport> {
-  const source = readSource(request);
+  const source = await readSource(request);
   return request.isDryRun
     ? previewImport(pool, source, request)
     : applyImport(pool, source, request);

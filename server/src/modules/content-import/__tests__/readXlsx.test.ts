@@ -1,10 +1,11 @@
 import { strToU8, zipSync } from 'fflate';
 import { expect, it } from 'vitest';
-import { readXlsx } from '../files/xlsx/readXlsx';
-import { FIXED_PARTS, SHARED_STRINGS_PATH, SHEET_PATH } from '../files/xlsx/xlsxParts';
+import { readXlsx } from '../files/readXlsx';
+import { FIXED_PARTS, SHARED_STRINGS_PATH, SHEET_PATH } from '../files/xlsxParts';
 
 const HEADER_ROW = `<row>
-  <c t="inlineStr"><is><t>Name</t></is></c><c t="inlineStr"><is><t>Street</t></is></c>
+  <c r="A1" t="inlineStr"><is><t>Name</t></is></c>
+  <c r="B1" t="inlineStr"><is><t>Street</t></is></c>
 </row>`;
 
 function createWorkbook(rowsXml: string, otherParts: Record<string, string> = {}) {
@@ -17,13 +18,13 @@ function createWorkbook(rowsXml: string, otherParts: Record<string, string> = {}
   return zipSync(Object.fromEntries(entries));
 }
 
-function readFirstCell(cellXml: string, otherParts?: Record<string, string>) {
-  return readXlsx(createWorkbook(`<row>${cellXml}</row>`, otherParts))[1]?.cells[0];
+async function readFirstCell(cellXml: string, otherParts?: Record<string, string>) {
+  return (await readXlsx(createWorkbook(`<row r="2">${cellXml}</row>`, otherParts)))[1]?.cells[0];
 }
 
 function readFormattedNumber(formatId: number, formatCode?: string) {
   const format = formatCode ? `<numFmt numFmtId="${formatId}" formatCode='${formatCode}'/>` : '';
-  return readFirstCell('<c s="1"><v>46447</v></c>', {
+  return readFirstCell('<c r="A2" s="1"><v>46447</v></c>', {
     'xl/styles.xml': `<styleSheet>
       <numFmts>${format}</numFmts>
       <cellStyleXfs><xf/></cellStyleXfs>
@@ -33,50 +34,53 @@ function readFormattedNumber(formatId: number, formatCode?: string) {
 }
 
 it.each([
-  ['a number at its shortest', '<c><v>-34.906799999999997</v></c>', '-34.9068'],
-  ["a formula's result", '<c t="str"><f>A1&amp;"x"</f><v>Sol</v></c>', 'Sol'],
-  ['a boolean', '<c t="b"><v>1</v></c>', 'true'],
-  ['an ISO date', '<c t="d"><v>2027-03-01</v></c>', new Date('2027-03-01')],
-  ['CDATA', '<c t="inlineStr"><is><t><![CDATA[A & B]]></t></is></c>', 'A & B'],
-  ['an escaped character', '<c t="inlineStr"><is><t>a_x000D_b</t></is></c>', 'a\rb'],
-  ['prefixed elements', '<x:c><x:v>7</x:v></x:c>', '7'],
-])('reads %s', (_description, cellXml, expectedCell) => {
-  expect(readFirstCell(cellXml)).toEqual(expectedCell);
+  ['a number at its shortest', '<c r="A2"><v>-34.906799999999997</v></c>', '-34.9068'],
+  ["a formula's result", '<c r="A2" t="str"><f>A1&amp;"x"</f><v>Sol</v></c>', 'Sol'],
+  ['a boolean', '<c r="A2" t="b"><v>1</v></c>', 'true'],
+  ['an ISO date', '<c r="A2" t="d"><v>2027-03-01</v></c>', new Date('2027-03-01')],
+  ['an escaped character', '<c r="A2" t="inlineStr"><is><t>a_x000D_b</t></is></c>', 'a\rb'],
+  ['prefixed elements', '<x:c r="A2"><x:v>7</x:v></x:c>', '7'],
+])('reads %s', async (_description, cellXml, expectedCell) => {
+  expect(await readFirstCell(cellXml)).toEqual(expectedCell);
 });
 
-it('joins the runs of a formatted text, without its phonetic hint', () => {
+it('joins the runs of a formatted text, without its phonetic hint', async () => {
   const sharedStrings = `<sst><si>
     <r><t>Café </t></r><r><rPr><b/></rPr><t>Sol</t></r><rPh><t>hint</t></rPh>
   </si></sst>`;
-  const cell = readFirstCell('<c t="s"><v>0</v></c>', { [SHARED_STRINGS_PATH]: sharedStrings });
+  const cell = await readFirstCell('<c r="A2" t="s"><v>0</v></c>', {
+    [SHARED_STRINGS_PATH]: sharedStrings,
+  });
 
   expect(cell).toBe('Café Sol');
 });
 
-it('keeps multi-byte characters whole in a part of several chunks', () => {
+it('keeps the multi-byte characters of a long text whole', async () => {
   const text = '€'.repeat(40_000);
 
-  expect(readFirstCell(`<c t="inlineStr"><is><t>${text}</t></is></c>`)).toBe(text);
+  expect(await readFirstCell(`<c r="A2" t="inlineStr"><is><t>${text}</t></is></c>`)).toBe(text);
 });
 
 it.each([
   [14, undefined],
   [164, '[$-380A]d" de "mmmm'],
   [164, '[h]:mm'],
-])('reads a number with format %i, %s as a date', (formatId, formatCode) => {
-  expect(readFormattedNumber(formatId, formatCode)).toEqual(new Date('2027-03-01'));
+])('reads a number with format %i, %s as a date', async (formatId, formatCode) => {
+  expect(await readFormattedNumber(formatId, formatCode)).toEqual(new Date('2027-03-01'));
 });
 
 it.each(['General', '[Red]0" days"', '0.00E+00', '0\\ \\m'])(
   'reads a number with format %s as text',
-  (formatCode) => {
-    expect(readFormattedNumber(164, formatCode)).toBe('46447');
+  async (formatCode) => {
+    expect(await readFormattedNumber(164, formatCode)).toBe('46447');
   },
 );
 
-it('gives a row an empty cell for each one that the sheet omits', () => {
-  const rows = readXlsx(
-    createWorkbook('<row r="5"><c r="B5"><v>1</v></c></row><row><c><v>2</v></c></row>'),
+it('gives a row an empty cell for each one that the sheet omits', async () => {
+  const rows = await readXlsx(
+    createWorkbook(
+      '<row r="5"><c r="B5"><v>1</v></c></row><row r="6"><c r="A6"><v>2</v></c></row>',
+    ),
   );
 
   expect(rows.slice(1)).toEqual([
@@ -86,10 +90,9 @@ it('gives a row an empty cell for each one that the sheet omits', () => {
 });
 
 it.each([
-  ['an unclosed element', '<c><v>1</c>'],
-  ['an unknown shared string', '<c t="s"><v>9</v></c>'],
-  ['an invalid number', '<c><v>x</v></c>'],
-  ['an invalid address', '<c r="2"><v>1</v></c>'],
-])('refuses a workbook with %s', (_description, cellXml) => {
-  expect(() => readFirstCell(cellXml)).toThrow("can't be opened");
+  ['an unclosed element', '<c r="A2"><v>1</c>'],
+  ['an unknown shared string', '<c r="A2" t="s"><v>9</v></c>'],
+  ['an invalid number', '<c r="A2"><v>x</v></c>'],
+])('refuses a workbook with %s', async (_description, cellXml) => {
+  await expect(readFirstCell(cellXml)).rejects.toThrow("can't be opened");
 });

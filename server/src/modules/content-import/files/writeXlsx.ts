@@ -1,8 +1,8 @@
 import { constants, deflateRawSync } from 'node:zlib';
 import escapeHtml from 'escape-html';
 import { Zip, ZipPassThrough } from 'fflate';
-import { splitIntoBatches } from '../../../content/splitIntoBatches';
-import type { OutputColumn, OutputRow } from '../../import.types';
+import { splitIntoBatches } from '../../content/splitIntoBatches';
+import type { OutputColumn, OutputRow } from '../import.types';
 import {
   CELL_STYLES,
   FIXED_PARTS,
@@ -97,7 +97,8 @@ async function addPart(
 
 /**
  * Writes one sheet of up to 26 columns. Each batch is compressed as it arrives, because the XML is
- * about eight times the size of the file.
+ * about eight times the size of the file. The XLSX libraries either hold the whole sheet, or write
+ * text inline, which makes importing the file take 80 MB more.
  */
 export async function writeXlsx(
   columns: OutputColumn[],
