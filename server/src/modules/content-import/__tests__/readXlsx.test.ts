@@ -1,7 +1,11 @@
-import { strToU8, zipSync } from 'fflate';
+import { strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, it } from 'vitest';
+import { exportTemplate } from '../export.service';
 import { readXlsx } from '../files/readXlsx';
-import { FIXED_PARTS, SHARED_STRINGS_PATH, SHEET_PATH } from '../files/xlsxParts';
+
+const SHEET_PATH = 'xl/worksheets/sheet1.xml';
+const SHARED_STRINGS_PATH = 'xl/sharedStrings.xml';
+const TEMPLATE_PARTS = unzipSync(await exportTemplate('xlsx'));
 
 const HEADER_ROW = `<row>
   <c r="A1" t="inlineStr"><is><t>Name</t></is></c>
@@ -10,12 +14,11 @@ const HEADER_ROW = `<row>
 
 function createWorkbook(rowsXml: string, otherParts: Record<string, string> = {}) {
   const parts = {
-    ...FIXED_PARTS,
     [SHEET_PATH]: `<worksheet><sheetData>${HEADER_ROW}${rowsXml}</sheetData></worksheet>`,
     ...otherParts,
   };
   const entries = Object.entries(parts).map(([partPath, xml]) => [partPath, strToU8(xml)]);
-  return zipSync(Object.fromEntries(entries));
+  return zipSync({ ...TEMPLATE_PARTS, ...Object.fromEntries(entries) });
 }
 
 async function readFirstCell(cellXml: string, otherParts?: Record<string, string>) {
@@ -91,7 +94,7 @@ it('gives a row an empty cell for each one that the sheet omits', async () => {
 
 it.each([
   ['an unclosed element', '<c r="A2"><v>1</c>'],
-  ['an unknown shared string', '<c r="A2" t="s"><v>9</v></c>'],
+  ['an unknown shared string', '<c r="A2" t="s"><v>999</v></c>'],
   ['an invalid number', '<c r="A2"><v>x</v></c>'],
 ])('refuses a workbook with %s', async (_description, cellXml) => {
   await expect(readFirstCell(cellXml)).rejects.toThrow("can't be opened");
