@@ -174,3 +174,20 @@ describe('a build with a wrong setting', { timeout: TIMEOUT_MS }, () => {
     );
   });
 });
+
+describe('expo prebuild without LINK_SCHEME', () => {
+  const directory = copyProject('default-scheme');
+  const readProjectFile = (filePath) => readFileSync(path.join(directory, filePath), 'utf8');
+  const { GOOGLE_MAPS_API_KEY } = SETTINGS;
+
+  beforeAll(() => runExpo(directory, PREBUILD, { GOOGLE_MAPS_API_KEY }), TIMEOUT_MS);
+
+  it('registers the default link scheme on both platforms', () => {
+    expect(readProjectFile('ios/Rambla/Info.plist').replace(/>\s+</g, '><')).toContain(
+      '<key>CFBundleURLSchemes</key><array><string>rambla</string>',
+    );
+    expect(readProjectFile('android/app/src/main/AndroidManifest.xml')).toContain(
+      'android:scheme="rambla"',
+    );
+  });
+});
