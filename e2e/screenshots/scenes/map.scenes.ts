@@ -65,6 +65,13 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'map-list',
+    async prepare({ phone }) {
+      await openMap(phone);
+      await phone.pressButton(/Show as a list$/);
+    },
+  },
+  {
     name: 'map-same-building',
     async prepare({ phone, page }) {
       await openMap(phone, { content: { venues: VENUES_IN_ONE_BUILDING } });

@@ -9,7 +9,6 @@ export const mapStrings = {
     title: 'We couldn’t load the places',
     message: 'Connect to the internet once, and they will be on the map offline too.',
   },
-  youAreHere: 'Your position',
   locate: 'Show my position',
   filterTitle: 'Filter the map',
   openNow: 'Open now',
@@ -20,11 +19,12 @@ export const mapStrings = {
   clearFilters: 'Clear filters',
   noMatches: { title: 'No places match', message: 'Try fewer filters to see more of the city.' },
   details: 'Details',
-  getSelectedLabel: (name: string): string => `${name}, selected`,
   getFiltersLabel: (count: number): string => (count === 0 ? 'Filters' : `Filters, ${count} on`),
   getShowPlaces: (count: number): string => `Show ${formatVenueCount(count)}`,
   getOpenCount: (count: number): string => `${formatCount(count)} open`,
   getPlacesHere: (count: number): string => `${formatVenueCount(count)} here`,
-  describeCluster: (count: number, openCount: number): string =>
-    `${formatVenueCount(count)}, ${openCount} open`,
+  getListTitle: (count: number, isNearestFirst: boolean): string =>
+    `${formatVenueCount(count)}, ${isNearestFirst ? 'nearest first' : 'A–Z'}`,
+  getListLabel: (count: number, openCount: number): string =>
+    `${formatVenueCount(count)}, ${formatCount(openCount)} open. Show as a list`,
 } as const;

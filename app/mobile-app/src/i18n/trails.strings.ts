@@ -23,7 +23,7 @@ export const trailsStrings = {
   getUndoLabel: (name: string): string => `Undo visit to ${name}`,
   viewVenue: 'Details',
   getVenueLabel: (name: string): string => `Details of ${name}`,
-  getPinLabel: (number: number, name: string, isVisited: boolean): string =>
+  getStopLabel: (number: number, name: string, isVisited: boolean): string =>
     `Stop ${number}, ${name}${isVisited ? ', visited' : ''}`,
   getCheckInMessage: (name: string): string => `You’ve reached ${name}.`,
   completedTitle: 'Trail complete!',

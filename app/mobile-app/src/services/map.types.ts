@@ -50,7 +50,6 @@ export interface MapViewProps {
 export interface MarkerProps {
   coordinate: LatLng;
   identifier?: string;
-  accessibilityLabel: string;
   image?: number;
   zIndex?: number;
   onPress?(): void;

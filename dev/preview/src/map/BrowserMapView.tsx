@@ -72,7 +72,7 @@ export function BrowserMapView(props: Readonly<MapViewProps>): ReactElement {
       maxZoom={maxZoom}
       zoomSnap={0.05}
       dragging={isInteractive}
-      keyboard={isInteractive}
+      keyboard={false}
       scrollWheelZoom={isInteractive}
       doubleClickZoom={isInteractive}
       zoomControl={false}

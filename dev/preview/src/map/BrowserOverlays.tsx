@@ -7,7 +7,6 @@ import type { MarkerProps, PolylineProps } from '@/services/map.types';
 
 export function BrowserMarker({
   coordinate: { latitude, longitude },
-  accessibilityLabel,
   image,
   zIndex = 0,
   onPress,
@@ -34,8 +33,6 @@ export function BrowserMarker({
 
   return createPortal(
     <div
-      role={onPress ? 'button' : 'img'}
-      aria-label={accessibilityLabel}
       data-testid={testID}
       onClick={() => onPress?.()}
       style={{ position: 'absolute', display: 'flex', transform: 'translate(-50%, -50%)' }}

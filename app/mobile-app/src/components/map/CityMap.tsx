@@ -100,14 +100,18 @@ export function CityMap({
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}
     >
       {source ? (
-        <MapCanvas
-          key={source}
-          camera={camera}
-          tileSource={source}
-          height={(size ?? windowSize).height}
-          bottomInset={creditInset}
-          {...contentProps}
-        />
+        // react-native-maps passes no label to a marker, so each would be an unnamed stop for
+        // VoiceOver and TalkBack. Every screen with a map also lists what its markers show.
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          <MapCanvas
+            key={source}
+            camera={camera}
+            tileSource={source}
+            height={(size ?? windowSize).height}
+            bottomInset={creditInset}
+            {...contentProps}
+          />
+        </View>
       ) : (
         <MapPlaceholder onRetry={hasFailed ? retry : undefined} />
       )}

@@ -16,7 +16,6 @@ const VARIANTS = {
 export interface RoutePinProps {
   id: string;
   position: Coordinates;
-  accessibilityLabel: string;
   /** A stop number. Without it the pin shows `icon`. */
   label?: string;
   icon?: IconName;
@@ -27,7 +26,6 @@ export interface RoutePinProps {
 export function RoutePin({
   id,
   position,
-  accessibilityLabel,
   label,
   icon = 'place',
   variant = 'default',
@@ -46,7 +44,6 @@ export function RoutePin({
     <Marker
       key={`${variant}-${label ?? icon}`}
       coordinate={toLatLng(position)}
-      accessibilityLabel={accessibilityLabel}
       zIndex={zIndex}
       onPress={onPress}
       testID={`route-pin-${id}`}

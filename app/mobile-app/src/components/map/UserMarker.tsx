@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import type { Coordinates } from '@rambla/core';
 import { useServices } from '@/hooks/useAppContext';
-import { mapStrings } from '@/i18n/map.strings';
 import userImage from '../../../assets/markers/user.png';
 import { toLatLng } from './camera';
 
@@ -17,7 +16,6 @@ export const UserMarker = memo(function UserMarker({
       coordinate={toLatLng(position)}
       image={userImage}
       zIndex={Z_INDEX}
-      accessibilityLabel={mapStrings.youAreHere}
       testID="user-marker"
     />
   );

@@ -4,7 +4,6 @@ import { radii } from '@rambla/tokens';
 import { RouteMap } from '@/components/map/RouteMap';
 import type { RoutePinProps } from '@/components/map/RoutePin';
 import { useTrailLegs } from '@/hooks/useTrailLegs';
-import { trailsStrings } from '@/i18n/trails.strings';
 
 interface TrailMapProps {
   trail: Trail;
@@ -39,7 +38,6 @@ export function TrailMap({
       label: isVisited ? undefined : String(index + 1),
       icon: 'check',
       variant: isVisited ? 'done' : unvisitedVariant,
-      accessibilityLabel: trailsStrings.getPinLabel(index + 1, stop.name, isVisited),
       onPress: () => onStopPress(stop),
     };
   });

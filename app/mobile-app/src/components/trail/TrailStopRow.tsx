@@ -64,7 +64,7 @@ export function TrailStopRow({
           inset={CARD_INSET + (isCompact ? 0 : DISC_SIZE + spacing.sm)}
           role="heading"
           aria-level={3}
-          aria-label={strings.getPinLabel(stopNumber, stop.name, state === 'visited')}
+          aria-label={strings.getStopLabel(stopNumber, stop.name, state === 'visited')}
         >
           {isCompact ? `${stopNumber}. ${stop.name}` : stop.name}
         </FittedText>

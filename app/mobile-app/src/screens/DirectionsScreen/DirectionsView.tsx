@@ -73,7 +73,6 @@ export function DirectionsView({
             {
               id: 'destination',
               position,
-              accessibilityLabel: name,
               icon: DESTINATION_ICON,
               variant: 'highlighted',
             },

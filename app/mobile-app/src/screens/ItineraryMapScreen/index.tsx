@@ -33,7 +33,6 @@ export function ItineraryMapScreen({
       id: venue.id,
       position: venue,
       label: String(stopNumber),
-      accessibilityLabel: itineraryStrings.getStopLabel(stopNumber, venue.name),
       variant: stopNumber === selectedStopNumber ? 'highlighted' : 'default',
       onPress: () => setSelectedStopNumber(stopNumber),
     };

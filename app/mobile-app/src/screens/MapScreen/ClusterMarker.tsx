@@ -4,7 +4,6 @@ import Svg, { Circle } from 'react-native-svg';
 import { sizes } from '@rambla/tokens';
 import { Text } from '@/components/ui';
 import { useServices } from '@/hooks/useAppContext';
-import { mapStrings } from '@/i18n/map.strings';
 import type { LatLng } from '@/services/map.types';
 import { useColors } from '@/theme';
 
@@ -33,13 +32,7 @@ export function ClusterMarker({
   const ring = { ...center, r: discRadius - RING_INSET + 1, strokeWidth: RING_WIDTH, fill: 'none' };
   const circumference = 2 * Math.PI * ring.r;
   return (
-    <Marker
-      coordinate={coordinate}
-      accessibilityLabel={mapStrings.describeCluster(venueCount, openCount)}
-      zIndex={2}
-      onPress={onPress}
-      testID="cluster-marker"
-    >
+    <Marker coordinate={coordinate} zIndex={2} onPress={onPress} testID="cluster-marker">
       <View collapsable={false} style={[styles.container, { width: size, height: size }]}>
         <Svg width={size} height={size} style={styles.disc}>
           <Circle {...center} cy={center.cy + 1} r={discRadius + 1.5} fill={colors.shadow} />

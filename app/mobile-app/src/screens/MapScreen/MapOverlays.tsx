@@ -4,7 +4,6 @@ import { toLatLng } from '@/components/map/camera';
 import { UserMarker } from '@/components/map/UserMarker';
 import { useServices } from '@/hooks/useAppContext';
 import type { MapVenue } from '@/hooks/useMapVenues';
-import { mapStrings } from '@/i18n/map.strings';
 import { useScheme } from '@/theme';
 import { selectedMarkerImages } from './markerImages';
 
@@ -32,7 +31,6 @@ export function MapOverlays(): ReactElement {
           key={`${selection.venue.id}-${selection.status}`}
           coordinate={toLatLng(selection.venue)}
           image={images[selection.status]}
-          accessibilityLabel={mapStrings.getSelectedLabel(selection.venue.name)}
           zIndex={3}
           testID="selected-marker"
         />

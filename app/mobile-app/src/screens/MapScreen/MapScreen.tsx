@@ -11,13 +11,13 @@ import { NO_FILTERS } from '@/hooks/useMapVenues';
 import { mapStrings } from '@/i18n/map.strings';
 import type { TabScreenProps } from '@/navigation/routes.types';
 import { useFloatingShadow } from '@/theme';
-import { ClusterSheet } from './ClusterSheet';
 import { FilterSheet } from './FilterSheet';
 import { MapOverlayContext } from './MapOverlays';
 import { MapPanel } from './MapPanel';
 import { MapToolbar } from './MapToolbar';
 import { useMapScreen } from './useMapScreen';
 import { VenueCard } from './VenueCard';
+import { VenueListSheet } from './VenueListSheet';
 import { VenueMap } from './VenueMap';
 
 export function MapScreen({ navigation, route }: Readonly<TabScreenProps<'Map'>>): ReactElement {
@@ -27,7 +27,8 @@ export function MapScreen({ navigation, route }: Readonly<TabScreenProps<'Map'>>
   const [cardHeight, setCardHeight] = useState(0);
   const map = useMapScreen(useVenue(route.params?.venueId), clearLink, panelInset + cardHeight);
   const { location, filters, mapVenues, selection } = map;
-  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'filters' | 'list'>();
+  const openList = useCallback(() => setOpenSheet('list'), []);
   const topInset = useSafeAreaInsets().top;
   const boxShadow = useFloatingShadow();
   const isCompact = useIsCompactLayout();
@@ -35,6 +36,7 @@ export function MapScreen({ navigation, route }: Readonly<TabScreenProps<'Map'>>
   const hasPanel = selection !== undefined || hasLocationNotice;
   useBackPress(hasPanel, map.clearSelection);
 
+  const closeSheet = (): void => setOpenSheet(undefined);
   const openVenue = (venueId: string): void => navigation.navigate('Venue', { venueId });
 
   return (
@@ -60,7 +62,8 @@ export function MapScreen({ navigation, route }: Readonly<TabScreenProps<'Map'>>
         <MapToolbar
           mapVenues={mapVenues}
           filters={filters}
-          onFiltersPress={() => setIsFilterSheetOpen(true)}
+          onListPress={openList}
+          onFiltersPress={() => setOpenSheet('filters')}
           onFiltersClear={() => map.setFilters(NO_FILTERS)}
         />
         {!(hasPanel && isCompact) && (
@@ -93,22 +96,30 @@ export function MapScreen({ navigation, route }: Readonly<TabScreenProps<'Map'>>
           </MapPanel>
         )}
       </YStack>
-      {isFilterSheetOpen && (
+      {openSheet === 'filters' && (
         <FilterSheet
           filters={filters}
           matchCount={mapVenues.length}
           onChange={map.setFilters}
-          onClose={() => setIsFilterSheetOpen(false)}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'list' && (
+        <VenueListSheet
+          title={mapStrings.getListTitle(mapVenues.length, location.fix !== null)}
+          venues={mapVenues.map(({ venue }) => venue)}
+          userPosition={location.fix}
+          onVenuePress={openVenue}
+          onClose={closeSheet}
         />
       )}
       {map.listedVenues.length > 0 && (
-        <ClusterSheet
+        <VenueListSheet
+          title={mapStrings.getPlacesHere(map.listedVenues.length)}
           venues={map.listedVenues}
+          userPosition={null}
+          onVenuePress={openVenue}
           onClose={map.clearSelection}
-          onVenuePress={(venueId) => {
-            map.clearSelection();
-            openVenue(venueId);
-          }}
         />
       )}
     </Screen>

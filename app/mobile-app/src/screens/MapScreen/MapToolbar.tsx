@@ -11,6 +11,7 @@ import { VenueCountPill } from './VenueCountPill';
 interface MapToolbarProps {
   mapVenues: readonly MapVenue[];
   filters: MapFilters;
+  onListPress: () => void;
   onFiltersPress: () => void;
   onFiltersClear: () => void;
 }
@@ -18,6 +19,7 @@ interface MapToolbarProps {
 export function MapToolbar({
   mapVenues,
   filters,
+  onListPress,
   onFiltersPress,
   onFiltersClear,
 }: Readonly<MapToolbarProps>): ReactElement {
@@ -43,7 +45,7 @@ export function MapToolbar({
   return (
     <>
       <XStack gap="$md" justifyContent="space-between" pointerEvents="box-none">
-        <VenueCountPill mapVenues={mapVenues} />
+        <VenueCountPill mapVenues={mapVenues} onPress={onListPress} />
         <IconButton
           icon="tune"
           size={sizes.control}

@@ -1,32 +1,38 @@
 import { memo, type ReactElement } from 'react';
-import { Text, YStack } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { radii, sizes, spacing } from '@rambla/tokens';
+import { Icon, Text, Touchable } from '@/components/ui';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { countOpenVenues, type MapVenue } from '@/hooks/useMapVenues';
 import { mapStrings } from '@/i18n/map.strings';
 import { formatVenueCount } from '@/i18n/venue.strings';
-import { useFloatingShadow } from '@/theme';
+import { useColors, useFloatingShadow } from '@/theme';
 
 /** The pill floats over the map, so it limits text scaling. */
 const MAX_FONT_SCALE = 1.4;
 
+interface VenueCountPillProps {
+  mapVenues: readonly MapVenue[];
+  onPress: () => void;
+}
+
+/** Opens the map's venues as a list, which is how a screen reader reaches them. */
 export const VenueCountPill = memo(function VenueCountPill({
   mapVenues,
-}: Readonly<{ mapVenues: readonly MapVenue[] }>): ReactElement {
+  onPress,
+}: Readonly<VenueCountPillProps>): ReactElement {
+  const backgroundColor = useColors().card;
   const boxShadow = useFloatingShadow();
   const separator = useIsCompactLayout() ? '\n' : ' · ';
   const openCount = countOpenVenues(mapVenues);
   return (
-    <YStack
-      flexShrink={1}
-      justifyContent="center"
-      minHeight="$control"
-      paddingHorizontal={20}
-      paddingVertical="$xs"
-      borderRadius="$dialog"
-      backgroundColor="$card"
-      boxShadow={boxShadow}
+    <Touchable
+      accessibilityLabel={mapStrings.getListLabel(mapVenues.length, openCount)}
+      style={[styles.pill, { backgroundColor, boxShadow }]}
+      onPress={onPress}
     >
-      <Text weight="bold" role="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Icon name="format-list-bulleted" color="accent" />
+      <Text weight="bold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {formatVenueCount(mapVenues.length)}
         {mapVenues.length > 0 && (
           <Text
@@ -38,6 +44,19 @@ export const VenueCountPill = memo(function VenueCountPill({
           </Text>
         )}
       </Text>
-    </YStack>
+    </Touchable>
   );
+});
+
+const styles = StyleSheet.create({
+  pill: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.dialog,
+  },
 });

@@ -5,7 +5,6 @@ import { getZoomToFit, toLatLng, type CameraTarget } from '@/components/map/came
 import { CityMap } from '@/components/map/CityMap';
 import { useServices } from '@/hooks/useAppContext';
 import { countOpenVenues, type MapVenue } from '@/hooks/useMapVenues';
-import { mapStrings } from '@/i18n/map.strings';
 import type { MapClustering } from '@/services/map.types';
 import { useScheme } from '@/theme';
 import { ClusterMarker } from './ClusterMarker';
@@ -49,7 +48,6 @@ export const VenueMap = memo(function VenueMap({
           identifier={venue.id}
           coordinate={toLatLng(venue)}
           image={images[status]}
-          accessibilityLabel={`${venue.name}, ${mapStrings.statuses[status]}`}
           zIndex={1}
           onPress={() => onVenuePress(venue)}
           testID={`venue-marker-${venue.id}`}

@@ -12,9 +12,7 @@ const LocationMap = memo(function LocationMap({ venue }: Readonly<{ venue: Venue
   return (
     <RouteMap
       isInteractive={false}
-      pins={[
-        { id: venue.id, position: venue, accessibilityLabel: venue.name, variant: 'highlighted' },
-      ]}
+      pins={[{ id: venue.id, position: venue, variant: 'highlighted' }]}
     />
   );
 });

@@ -38,7 +38,7 @@ describe('before the start', () => {
   it('has a pin for each stop', async () => {
     await renderTrail();
     await finishMapLoading();
-    expect(screen.getAllByTestId(/^route-pin-/)).toHaveLength(3);
+    expect(screen.getAllByTestId(/^route-pin-/, { includeHiddenElements: true })).toHaveLength(3);
   });
 
   it('mounts only the first stops of a long trail', async () => {

@@ -97,7 +97,7 @@ describe('a map press', () => {
 });
 
 describe('a marker image', () => {
-  const marker = <map.Marker coordinate={CENTER} image={IMAGE_ASSET} accessibilityLabel="Café" />;
+  const marker = <map.Marker coordinate={CENTER} image={IMAGE_ASSET} />;
 
   itOnIos('is a child view', () => {
     render(marker);
@@ -171,11 +171,7 @@ describe('clustering', () => {
         },
         clustering: { radius: 44, renderCluster: () => null },
         children: [0, gap].map((x) => (
-          <map.Marker
-            key={x}
-            coordinate={{ latitude: 0, longitude: x * degreesPerPoint }}
-            accessibilityLabel="Café"
-          />
+          <map.Marker key={x} coordinate={{ latitude: 0, longitude: x * degreesPerPoint }} />
         )),
       });
       await finishMapLoading();
