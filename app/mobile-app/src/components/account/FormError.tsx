@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { Icon, Text, XStack } from '@/components/ui';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 
 /** A failure that belongs to no single field. */
 export function FormError({ message }: Readonly<{ message?: string }>): ReactElement | null {
+  useVoiceOverAnnouncement(message);
   if (!message) return null;
   return (
     <XStack

@@ -3,6 +3,7 @@ import type { HuntStep, HuntSummary } from '@rambla/core';
 import { useStampColors } from '@/components/passport/stampStyle';
 import { Card, Icon, Reveal, Text, XStack } from '@/components/ui';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import { huntsStrings as strings } from '@/i18n/hunts.strings';
 import { StepIndicator } from './StepIndicator';
 
@@ -22,6 +23,7 @@ export function ClueCard({
 }: Readonly<ClueCardProps>): ReactElement {
   const isCompact = useIsCompactLayout();
   const { tint } = useStampColors('hunt');
+  useVoiceOverAnnouncement(summary.isHintRevealed ? step.hint : undefined);
   return (
     <Card gap="$md" aria-live="polite" testID="clue-card">
       <XStack columnGap="$sm" justifyContent="space-between" flexWrap="wrap">

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { formatHuntDistance, getApproachRatio } from '@rambla/core';
 import { Text, XStack, YStack } from '@/components/ui';
 import { useCompassAngles } from '@/hooks/useCompassAngles';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import { huntsStrings as strings } from '@/i18n/hunts.strings';
 import { CompassDial } from './CompassDial';
 import { DialFrame } from './DialFrame';
@@ -33,6 +34,8 @@ function getCaption(
 export function Compass(props: Readonly<CompassProps>): ReactElement {
   const { bearingDegrees, distanceMeters, isInRange, isSignalWeak, isCompact } = props;
   const angles = useCompassAngles(bearingDegrees);
+  const caption = getCaption(props, angles.hasCompass);
+  useVoiceOverAnnouncement(caption);
   const align = isCompact ? 'left' : 'center';
 
   function renderDial(size: number): ReactElement {
@@ -64,7 +67,7 @@ export function Compass(props: Readonly<CompassProps>): ReactElement {
         maxFontSizeMultiplier={1.4}
         aria-live="polite"
       >
-        {getCaption(props, angles.hasCompass)}
+        {caption}
       </Text>
     </YStack>
   );

@@ -1,12 +1,7 @@
-import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import {
-  AccessibilityInfo,
-  Platform,
-  StyleSheet,
-  TextInput,
-  type TextInputProps,
-} from 'react-native';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { fontSizes, sizes } from '@rambla/tokens';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import { fontFamilies, useColors, useScheme } from '@/theme';
 import { XStack, YStack } from './Stack';
 import { Text } from './Text';
@@ -48,12 +43,7 @@ export function TextField({
 }: Readonly<TextFieldProps>): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? '$accent' : '$outline';
-
-  // iOS has no live regions.
-  useEffect(() => {
-    if (errorMessage && Platform.OS === 'ios')
-      AccessibilityInfo.announceForAccessibility(errorMessage);
-  }, [errorMessage]);
+  useVoiceOverAnnouncement(errorMessage);
 
   return (
     <YStack gap={6}>

@@ -4,6 +4,7 @@ import { LocationNotice } from '@/components/location/LocationNotice';
 import { Banner, Skeleton, SkeletonGroup } from '@/components/ui';
 import { useServices } from '@/hooks/useAppContext';
 import type { UserLocation } from '@/hooks/useLocation';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import { commonStrings } from '@/i18n/common.strings';
 import { directionsStrings as strings } from '@/i18n/directions.strings';
 import { locationStrings } from '@/i18n/location.strings';
@@ -23,6 +24,7 @@ export function DirectionsStatus({
   venue,
 }: Readonly<DirectionsStatusProps>): ReactElement {
   const { city } = useServices();
+  useVoiceOverAnnouncement(directions.status === 'arrived' ? strings.arrivedTitle : undefined);
   switch (directions.status) {
     case 'loading':
       return (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { formatDistance, type Route, type RouteProgress } from '@rambla/core';
 import { lineHeights, spacing } from '@rambla/tokens';
 import { Icon, Text, XStack, YStack } from '@/components/ui';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import { directionsStrings, formatInstruction } from '@/i18n/directions.strings';
 import { DESTINATION_ICON, getStepIcon } from './getStepIcon';
 
@@ -27,6 +28,10 @@ export function NextTurnCard({
   destinationName,
 }: Readonly<NextTurnCardProps>): ReactElement {
   const nextStep = route.steps[progress.stepIndex + 1];
+  const instruction = nextStep
+    ? formatInstruction(nextStep)
+    : directionsStrings.getFinalInstruction(destinationName);
+  useVoiceOverAnnouncement(instruction);
   const textProps = { color: 'onPrimary', maxFontSizeMultiplier: MAX_FONT_SCALE } as const;
   return (
     <XStack
@@ -52,9 +57,7 @@ export function NextTurnCard({
           aria-live="polite"
           {...textProps}
         >
-          {nextStep
-            ? formatInstruction(nextStep)
-            : directionsStrings.getFinalInstruction(destinationName)}
+          {instruction}
         </Text>
       </YStack>
     </XStack>

@@ -5,10 +5,12 @@ import { TextField } from '../TextField';
 
 describe('TextField', () => {
   it('announces its error only on iOS, which has no live regions', () => {
-    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
 
     render(<TextField label="Name" errorMessage="Enter a name." />, { wrapper: ThemeProvider });
 
-    expect(announce.mock.calls).toEqual(Platform.OS === 'ios' ? [['Enter a name.']] : []);
+    expect(announce.mock.calls).toEqual(
+      Platform.OS === 'ios' ? [['Enter a name.', { queue: true }]] : [],
+    );
   });
 });
