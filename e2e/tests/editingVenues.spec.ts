@@ -53,6 +53,16 @@ test('a new venue is saved with the pin that was placed on the map', async ({ of
   });
 });
 
+test('part of a street name suggests the street that the guide has', async ({ office, server }) => {
+  await office.launch(server, 'venues/new');
+  const streetField = office.page.getByRole('combobox', { name: 'Street' });
+
+  await streetField.pressSequentially('randi');
+  await office.page.getByRole('option', { name: bookshop.street }).click();
+
+  await expect(streetField).toHaveValue(bookshop.street);
+});
+
 for (const [label, value, message] of [
   ['Three-word address (optional)', 'two.words', 'Enter three words'],
   ['Latitude', '-56.19', 'This point is outside the city.'],

@@ -149,6 +149,12 @@ export const scenes: Scene[] = [
   createScene('venue-photo', venuePath, {
     act: uploadPhoto,
   }),
+  createScene('venue-street-suggestions', 'venues/new', {
+    async act({ page }) {
+      await page.getByRole('combobox', { name: 'Street' }).pressSequentially('25 de');
+      await page.getByRole('option', { name: '25 de Mayo' }).waitFor();
+    },
+  }),
   createScene('venue-narrow', venuePath, {
     async act({ page }) {
       await page.setViewportSize(PHONE_VIEWPORT);

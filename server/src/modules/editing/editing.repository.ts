@@ -1,5 +1,6 @@
 import type { ContentKind } from '@rambla/core';
 import type { Queryable } from '../../database/pool';
+import type { GroupingField } from '../content/groupingFields';
 
 /** Returns the distinct authors of a record's revisions after `afterRevision`, earliest first. */
 export async function listAuthors(
@@ -28,4 +29,20 @@ export async function findVenueNames(
     [ids],
   );
   return new Map(rows.map(({ id, name }) => [id, name]));
+}
+
+/** Searches the venues other than `excludedId` whose normalised `field` is `searchText`. */
+export async function findCommonestSpelling(
+  database: Queryable,
+  field: GroupingField,
+  searchText: string,
+  excludedId: string,
+): Promise<string | undefined> {
+  const { rows } = await database.query(
+    `SELECT data->>'${field}' AS spelling FROM venue_index JOIN content_records USING (id)
+     WHERE kind = 'venues' AND search_${field} = $1 AND id <> $2
+     GROUP BY spelling ORDER BY count(*) DESC, spelling LIMIT 1`,
+    [searchText, excludedId],
+  );
+  return rows[0]?.spelling;
 }

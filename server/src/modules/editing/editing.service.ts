@@ -17,6 +17,7 @@ import type { ContentRecord } from '../content/content.types';
 import { listRecords } from '../content/records.repository';
 import { writeRecord } from '../content/writeContent';
 import { measureWalk } from '../walks/walks.service';
+import { adoptSpellings } from './adoptSpellings';
 import { findVenueNames } from './editing.repository';
 
 export interface EditingContext {
@@ -53,8 +54,10 @@ async function prepareEdit(context: EditingContext, edit: RecordEdit): Promise<P
   const { pool, bounds, graph } = context;
   const { kind, data, isDraft } = edit;
   switch (kind) {
-    case 'venues':
-      return { data: parseInput(createVenueInputSchema({ bounds, isDraft }), data) };
+    case 'venues': {
+      const venue = parseInput(createVenueInputSchema({ bounds, isDraft }), data);
+      return { data: await adoptSpellings(pool, edit.id, venue) };
+    }
     case 'offers':
       return prepareOffer(pool, edit);
     case 'trails': {

@@ -1,9 +1,7 @@
+import { GROUPING_FIELDS } from '../../content/groupingFields';
 import type { VenueSummary } from '../venues.repository';
 import { toMatchKey } from './parseCells';
 import type { VenueRow } from './readVenueRow';
-
-/** The app groups venues by these, so a second spelling would split a street or a district. */
-const GROUPING_FIELDS = ['street', 'district'] as const;
 
 export function hasGroupingText({ texts }: VenueRow): boolean {
   return GROUPING_FIELDS.some((field) => texts[field]);

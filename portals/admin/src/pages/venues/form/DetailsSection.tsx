@@ -57,7 +57,7 @@ export function DetailsSection(): ReactElement {
           select
           control={control}
           name="subcategory"
-          label="Type"
+          label="Subcategory"
           slotProps={{ select: { displayEmpty: true } }}
         >
           <MenuItem value="">Not specified</MenuItem>

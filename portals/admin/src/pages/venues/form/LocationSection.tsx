@@ -10,7 +10,7 @@ import { CityMap } from '../../../map/CityMap';
 import { roundCoordinates } from '../../../map/latLng';
 import { MapPin } from '../../../map/MapPin';
 import { toRem } from '../../../theme/units';
-import { DistrictField } from './DistrictField';
+import { DistrictField, StreetField } from './AddressFields';
 import { parseCoordinatePair, parsePosition, type VenueValues } from './venueEditor';
 
 export function LocationSection(): ReactElement {
@@ -45,7 +45,7 @@ export function LocationSection(): ReactElement {
         {pin && <MapPin position={pin} onMove={movePin} />}
       </CityMap>
       <FieldRow template="2fr 1fr">
-        <FormTextField control={control} name="street" label="Street" />
+        <StreetField />
         <FormTextField control={control} name="buildingNumber" label="Number (optional)" />
         <DistrictField />
         <FormTextField control={control} name="postcode" label="Postcode (optional)" />

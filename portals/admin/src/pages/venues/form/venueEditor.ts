@@ -90,7 +90,7 @@ export const venueEditor: EditorDefinition<'venues', VenueValues> = {
   createSchema: createVenueInputSchema,
   createMergeUnits: () => [
     createFieldUnit('Name', ['name']),
-    createFieldUnit<VenueValues>('Type', ['category', 'subcategory'], getVenueTypeLabel),
+    createFieldUnit<VenueValues>('Category', ['category', 'subcategory'], getVenueTypeLabel),
     createFieldUnit('Phone', ['phone']),
     createFieldUnit('Website', ['websiteUrl']),
     createFieldUnit('Today', ['statusOverride', 'statusOverrideDate'], (values) =>
