@@ -25,6 +25,7 @@ function OpenSheet({
   onCreateItinerary,
 }: Readonly<OpenSheetProps>): ReactElement {
   const itineraries = useAccount((state) => state.itineraries);
+  const hasLoadFailed = useAccount((state) => state.loadStatus === 'failed');
   const today = useCityTimeSelector((cityTime) => cityTime.date);
   const { errorMessage, addVenue } = useAddToItinerary(venueId, onClose);
 
@@ -65,10 +66,12 @@ function OpenSheet({
         </ItineraryGate>
       }
       footer={
-        <>
-          <FormError message={errorMessage} />
-          <Button label={itineraryStrings.create} icon="add" onPress={onCreateItinerary} />
-        </>
+        !hasLoadFailed && (
+          <>
+            <FormError message={errorMessage} />
+            <Button label={itineraryStrings.create} icon="add" onPress={onCreateItinerary} />
+          </>
+        )
       }
       onClose={onClose}
       testID="add-to-itinerary-sheet"

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { createItinerary, createNumberedVenues } from '@rambla/dev/src/testing/itineraryFixtures';
+import { createInMemoryRecordStorage } from '@rambla/dev/src/testing/createInMemoryRecordStorage';
+import { renderApp } from '../../../../test/renderApp';
 import { pressButton, renderItineraries } from '../../../../test/renderItineraries';
 import { scrollListToEnd } from '../../../../test/scrollList';
 
@@ -37,6 +39,18 @@ it('reports a failed write inside the sheet', async () => {
   jest.spyOn(app.services.userStorage, 'applyOperations').mockRejectedValue(new Error('disk full'));
   await pressButton(/^Day out/);
   expect(screen.getByTestId('add-to-itinerary-sheet')).toHaveTextContent(/couldn’t save/);
+});
+
+it('offers no new itinerary while the saved ones cannot be read', async () => {
+  const userStorage = createInMemoryRecordStorage();
+  jest.spyOn(userStorage, 'readCollection').mockRejectedValue(new Error('IOERR'));
+  const content = { venues: createNumberedVenues(2) };
+  await renderApp({ path: 'venues/shop-2', content, services: { userStorage } });
+
+  await pressButton('Add to itinerary');
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'New itinerary' })).toBeNull();
 });
 
 it('starts a new itinerary with the venue', async () => {
