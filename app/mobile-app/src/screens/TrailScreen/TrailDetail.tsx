@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { formatDistance, getDistanceMeters, type Trail, type TrailStop } from '@rambla/core';
@@ -41,7 +41,7 @@ export function TrailDetail({ trail, navigation }: Readonly<TrailDetailProps>): 
   const { summary, location, start, markStop, undoStop } = useTrailPlay(
     trail,
     (stop, isCompleted) => {
-      if (isCompleted) return;
+      if (isCompleted) return AccessibilityInfo.announceForAccessibility(strings.completedTitle);
       showToast({ message: strings.getCheckInMessage(stop.name) });
       scrollToStop(stop);
     },

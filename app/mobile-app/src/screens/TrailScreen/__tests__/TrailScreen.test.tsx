@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { moveNorth } from '@rambla/dev/src/testing/contentFixtures';
 import { createTrail, createTrailStop } from '@rambla/dev/src/testing/walkFixtures';
@@ -103,6 +104,14 @@ describe('automatic check-in', () => {
     await pressButton('Undo visit to Stop 3');
     await startAgain();
     expect(await screen.findByText('1 of 3 stops')).toBeOnTheScreen();
+  });
+
+  it('tells a screen reader when reaching the last stop completes the trail', async () => {
+    const app = await startWalk();
+
+    for (const stop of trail.stops) await app.updatePhone({ position: stop });
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Trail complete!');
   });
 
   it('does not mark a later stop when the user starts again there', async () => {
