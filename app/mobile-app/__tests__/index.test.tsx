@@ -8,7 +8,7 @@ import {
   SESSION,
 } from '../test/native/nativeApp';
 import { createElement } from 'react';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { act, render, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
@@ -18,6 +18,8 @@ import { databaseFiles, openDatabases } from '../test/native/fakeSqliteModule';
 import { finishMapLoading } from '../test/renderApp';
 
 jest.mock('expo-splash-screen');
+
+const LOCATION_SETTINGS_ACTION = 'android.settings.LOCATION_SOURCE_SETTINGS';
 
 let phone;
 
@@ -112,6 +114,28 @@ describe('the phone entry point', () => {
 
     expect(openUrl).toHaveBeenCalledWith('https://example.com/');
   });
+
+  it.each([
+    ['denied', true, 'app'],
+    ['granted', false, Platform.select({ ios: 'app', android: LOCATION_SETTINGS_ACTION })],
+  ])(
+    'with permission %s and location services %s, opens the settings page %s',
+    async (status, isServiceEnabled, expectedPage) => {
+      const openedPages = [];
+      jest
+        .spyOn(Linking, 'openSettings')
+        .mockImplementation(async () => void openedPages.push('app'));
+      jest
+        .spyOn(Linking, 'sendIntent')
+        .mockImplementation(async (action) => void openedPages.push(action));
+      Object.assign(phone.location, { status, isServiceEnabled });
+      await launchApp('location-settings');
+
+      await pressControl('button', 'Open settings');
+
+      expect(openedPages).toEqual([expectedPage]);
+    },
+  );
 
   it('keeps the session token in the keychain only', async () => {
     await launchApp('sign-in?email=visitor%40example.com&code=12345678');

@@ -50,7 +50,10 @@ export function useLocation({
     () => ({
       requestAccess: () => void store.getState().requestAccess(),
       refreshAccess: () => void store.getState().refreshAccess(),
-      openSettings: () => void linking.openSettings(),
+      openSettings() {
+        const isServiceOff = store.getState().access?.isServiceEnabled === false;
+        void linking.openSettings(isServiceOff ? 'locationServices' : 'app');
+      },
     }),
     [store, linking],
   );

@@ -37,7 +37,8 @@ export interface LinkingService {
   prefix: string;
   /** Rejects if no installed app handles `url`. */
   openUrl(url: string): Promise<void>;
-  openSettings(): Promise<void>;
+  /** `'locationServices'` is the page with the phone's location switch. */
+  openSettings(page: 'app' | 'locationServices'): Promise<void>;
   getInitialUrl(): Promise<string | null>;
   subscribe(listener: (url: string) => void): Unsubscribe;
 }

@@ -61,9 +61,9 @@ export async function installOnFakePhone() {
 
   const watchIds = new Set<number>();
   const locationListeners = [];
-  const location = { status: 'undetermined', promptCount: 0 };
+  const location = { status: 'undetermined', isServiceEnabled: true, promptCount: 0 };
   Object.assign(getNativeModule('expo-location', 'ExpoLocation'), {
-    hasServicesEnabledAsync: async () => true,
+    hasServicesEnabledAsync: async () => location.isServiceEnabled,
     getLastKnownPositionAsync: async () => null,
     getForegroundPermissionsAsync: async () => ({ status: location.status }),
     async requestForegroundPermissionsAsync() {

@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import NetInfo from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
@@ -60,7 +60,11 @@ export const hapticsService: HapticsService = {
 export const linkingService: LinkingService = {
   prefix: `${Linking.resolveScheme({})}://`,
   openUrl: async (url) => void (await Linking.openURL(url)),
-  openSettings: () => Linking.openSettings(),
+  // iOS lets an app open only its own page.
+  openSettings: (page) =>
+    page === 'locationServices' && Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
   getInitialUrl: () => Linking.getInitialURL(),
   subscribe(listener) {
     const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
