@@ -42,6 +42,7 @@ export interface InputOptions {
 
 const OUTSIDE_CITY_MESSAGE = 'This point is outside the city.';
 const CORRECT_ANSWER_MESSAGE = 'Choose the correct answer.';
+const REPEATED_ANSWER_MESSAGE = 'Another answer is the same.';
 
 function allowEmptyInDraft(schema: z.ZodString, isDraft: boolean): z.ZodString {
   return isDraft ? createTextSchema(schema.maxLength ?? Infinity) : schema;
@@ -112,7 +113,14 @@ export function createHuntInputSchema({ bounds, isDraft }: InputOptions): z.ZodT
       choices: z
         .array(allowEmptyInDraft(choices.element, isDraft))
         .min(MIN_CHOICE_COUNT)
-        .max(MAX_CHOICE_COUNT),
+        .max(MAX_CHOICE_COUNT)
+        .superRefine((texts, context) => {
+          const index = texts.findIndex(
+            (text, textIndex) => text && texts.indexOf(text) < textIndex,
+          );
+          if (isDraft || index === -1) return;
+          context.addIssue({ code: 'custom', path: [index], message: REPEATED_ANSWER_MESSAGE });
+        }),
       correctIndex: z.int().min(0).optional(),
     })
     .refine(

@@ -148,6 +148,13 @@ describe('hunts', () => {
     expect(body.error.field).toBe('steps.0.clue');
   });
 
+  it('refuses to publish a question with two equal answers', async () => {
+    const texts = { clue: 'Clue', hint: 'Hint', question: 'Question' };
+    const steps = [{ ...emptyStep, ...texts, choices: ['Grey', 'Blue', 'Grey '], correctIndex: 0 }];
+    const { body } = await api.saveRecord('hunts', { ...incompleteHunt, steps }).expect(400);
+    expect(body.error.field).toBe('steps.0.choices.2');
+  });
+
   it('applies the length limits to a draft', async () => {
     const steps = [{ ...emptyStep, clue: 'x'.repeat(1001) }];
     await api.saveRecord('hunts', { ...incompleteHunt, steps }, { isDraft: true }).expect(400);
