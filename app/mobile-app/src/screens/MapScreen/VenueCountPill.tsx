@@ -1,8 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { radii, sizes, spacing } from '@rambla/tokens';
 import { Icon, Text, Touchable } from '@/components/ui';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { countOpenVenues, type MapVenue } from '@/hooks/useMapVenues';
 import { mapStrings } from '@/i18n/map.strings';
 import { formatVenueCount } from '@/i18n/venue.strings';
@@ -10,6 +9,7 @@ import { useColors, useFloatingShadow } from '@/theme';
 
 /** The pill floats over the map, so it limits text scaling. */
 const MAX_FONT_SCALE = 1.4;
+const MIN_WIDTH_FOR_ONE_LINE = 350;
 
 interface VenueCountPillProps {
   mapVenues: readonly MapVenue[];
@@ -23,7 +23,8 @@ export const VenueCountPill = memo(function VenueCountPill({
 }: Readonly<VenueCountPillProps>): ReactElement {
   const backgroundColor = useColors().card;
   const boxShadow = useFloatingShadow();
-  const separator = useIsCompactLayout() ? '\n' : ' · ';
+  const { width, fontScale } = useWindowDimensions();
+  const separator = width / fontScale < MIN_WIDTH_FOR_ONE_LINE ? '\n' : ' · ';
   const openCount = countOpenVenues(mapVenues);
   return (
     <Touchable
