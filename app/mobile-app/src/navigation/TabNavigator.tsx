@@ -3,7 +3,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import { FloatingTabBar, useTabBarInset } from '@/components/navigation/FloatingTabBar';
 import { ScreenErrorBoundary } from '@/components/navigation/ScreenErrorBoundary';
 import { TabBarScrim } from '@/components/navigation/TabBarScrim';
-import { BottomInsetContext, type IconName } from '@/components/ui';
+import { BottomInsetContext, Deferred, type IconName } from '@/components/ui';
 import { commonStrings } from '@/i18n/common.strings';
 import { ExploreScreen } from '@/screens/ExploreScreen';
 import { MapScreen } from '@/screens/MapScreen';
@@ -36,7 +36,11 @@ function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   };
   return (
     <>
-      {state.routes[state.index]?.name !== 'Map' && <TabBarScrim />}
+      {state.routes[state.index]?.name !== 'Map' && (
+        <Deferred>
+          <TabBarScrim />
+        </Deferred>
+      )}
       <FloatingTabBar tabs={tabs} selectedIndex={state.index} onSelect={selectTab} />
     </>
   );

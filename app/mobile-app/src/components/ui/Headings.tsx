@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { XStack, YStack } from './Stack';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@rambla/tokens';
 import { Text } from './Text';
 
 interface HeadingProps {
@@ -11,19 +12,17 @@ interface HeadingProps {
 /** A large heading; `subtitle` is its muted second phrase. */
 export function PageHeading({ title, subtitle, trailing }: Readonly<HeadingProps>): ReactElement {
   return (
-    <XStack gap="$md" alignItems="flex-start">
-      <YStack flex={1}>
-        <Text variant="heading" role="heading">
-          {title}
-          {subtitle ? (
-            <Text variant="heading" color="muted" weight="medium">
-              {`\n${subtitle}`}
-            </Text>
-          ) : null}
-        </Text>
-      </YStack>
+    <View style={[styles.row, styles.pageRow]}>
+      <Text variant="heading" role="heading" style={styles.fill}>
+        {title}
+        {subtitle ? (
+          <Text variant="heading" color="muted" weight="medium">
+            {`\n${subtitle}`}
+          </Text>
+        ) : null}
+      </Text>
       {trailing}
-    </XStack>
+    </View>
   );
 }
 
@@ -33,8 +32,8 @@ export function SectionHeading({
   trailing,
 }: Readonly<HeadingProps>): ReactElement {
   return (
-    <XStack gap="$md">
-      <YStack flex={1}>
+    <View style={styles.row}>
+      <View style={styles.fill}>
         <Text variant="section" role="heading" aria-level={2}>
           {title}
         </Text>
@@ -43,8 +42,14 @@ export function SectionHeading({
             {subtitle}
           </Text>
         ) : null}
-      </YStack>
+      </View>
       {trailing}
-    </XStack>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  pageRow: { alignItems: 'flex-start' },
+  fill: { flex: 1 },
+});

@@ -12,7 +12,7 @@ import { commonStrings } from '@/i18n/common.strings';
 import { useColors } from '@/theme';
 import { BottomInsetContext, useBottomPadding } from './BottomInset';
 import { IconButton } from './IconButton';
-import { XStack, YStack } from './Stack';
+import { XStack } from './Stack';
 import { Text } from './Text';
 
 /** The height of the header with a title of one line. */
@@ -83,7 +83,7 @@ export function Screen({
         </View>
       )}
       <BottomInsetContext value={footer ? 0 : inheritedBottomInset}>
-        <YStack flex={1}>{children}</YStack>
+        <View style={styles.fill}>{children}</View>
       </BottomInsetContext>
       {footer && (
         <XStack

@@ -1,6 +1,8 @@
 import { memo, useCallback, useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@rambla/tokens';
 import { LocationNotice } from '@/components/location/LocationNotice';
-import { SectionHeading, YStack } from '@/components/ui';
+import { SectionHeading } from '@/components/ui';
 import { useContent } from '@/hooks/useContent';
 import { useLocation } from '@/hooks/useLocation';
 import type { SearchCriteria } from '@/hooks/useVenueSearch';
@@ -28,20 +30,25 @@ export const BrowseHeader = memo(function BrowseHeader({
   );
   const streetCount = exploreStrings.getStreetCount(getStreetIndex(venues).length);
   return (
-    <YStack gap="$lg" paddingTop="$sm">
+    <View style={styles.header}>
       <SubcategoryTiles onCriteriaChange={onCriteriaChange} />
       <OpenVenueRail
         position={position}
         onVenuePress={onVenuePress}
         onSeeAllPress={showOpenVenues}
       />
-      <YStack gap="$xl" paddingHorizontal="$lg" paddingTop="$sm">
+      <View style={styles.streets}>
         <LocationNotice location={location} purpose="distances" />
         <SectionHeading
           title={exploreStrings.streetsTitle}
           subtitle={`${streetCount} · ${formatVenueCount(venues.length)}`}
         />
-      </YStack>
-    </YStack>
+      </View>
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.lg, paddingTop: spacing.sm },
+  streets: { gap: spacing.xl, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { lineHeights, spacing } from '@rambla/tokens';
-import { PageHeading } from '@/components/ui';
+import { Deferred, PageHeading } from '@/components/ui';
 import { useServices } from '@/hooks/useAppContext';
 import { exploreStrings } from '@/i18n/explore.strings';
 import { Skyline } from './Skyline';
@@ -33,7 +33,11 @@ export const ExploreHeading = memo(function ExploreHeading({
         );
       }}
     >
-      {hasSkyline && hasRoomForSkyline && <Skyline style={styles.skyline} />}
+      {hasSkyline && hasRoomForSkyline && (
+        <Deferred>
+          <Skyline style={styles.skyline} />
+        </Deferred>
+      )}
       <PageHeading title={exploreStrings.getTitle(city.name)} subtitle={exploreStrings.subtitle} />
     </View>
   );

@@ -1,5 +1,5 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   findNearestVenues,
   formatDistance,
@@ -9,7 +9,7 @@ import {
   type Venue,
 } from '@rambla/core';
 import { spacing } from '@rambla/tokens';
-import { Button, SectionHeading, YStack } from '@/components/ui';
+import { Button, SectionHeading } from '@/components/ui';
 import { useServices } from '@/hooks/useAppContext';
 import { useCityTime } from '@/hooks/useCityTime';
 import { useContent } from '@/hooks/useContent';
@@ -61,8 +61,8 @@ export const OpenVenueRail = memo(function OpenVenueRail({
   if (nearestVenues.length === 0) return null;
 
   return (
-    <YStack gap="$xs" testID="open-venue-rail">
-      <YStack paddingLeft="$lg">
+    <View style={styles.rail} testID="open-venue-rail">
+      <View style={styles.heading}>
         <SectionHeading
           title={position ? exploreStrings.openNearYou : exploreStrings.openInCentre}
           trailing={
@@ -75,7 +75,7 @@ export const OpenVenueRail = memo(function OpenVenueRail({
             />
           }
         />
-      </YStack>
+      </View>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -92,8 +92,12 @@ export const OpenVenueRail = memo(function OpenVenueRail({
           />
         ))}
       </ScrollView>
-    </YStack>
+    </View>
   );
 });
 
-const styles = StyleSheet.create({ row: { gap: spacing.md, paddingHorizontal: spacing.lg } });
+const styles = StyleSheet.create({
+  rail: { gap: spacing.xs },
+  heading: { paddingLeft: spacing.lg },
+  row: { gap: spacing.md, paddingHorizontal: spacing.lg },
+});

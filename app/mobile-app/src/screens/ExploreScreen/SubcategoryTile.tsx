@@ -2,10 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SUBCATEGORIES, type Subcategory } from '@rambla/core';
 import { radii, spacing } from '@rambla/tokens';
-import { Text, Touchable } from '@/components/ui';
+import { Icon, Text, Touchable, XStack } from '@/components/ui';
 import { VenueArtwork } from '@/components/venue/VenueArtwork';
+import { exploreStrings } from '@/i18n/explore.strings';
 
-export const TILE_ARTWORK_SIZE = 68;
+const TILE_ARTWORK_SIZE = 68;
 
 interface TileProps {
   label: string;
@@ -16,7 +17,7 @@ interface TileProps {
   children: ReactNode;
 }
 
-export function Tile({ label, onPress, width, children }: Readonly<TileProps>): ReactElement {
+function Tile({ label, onPress, width, children }: Readonly<TileProps>): ReactElement {
   return (
     <Touchable accessibilityLabel={label} onPress={onPress} style={[styles.tile, { width }]}>
       {children}
@@ -43,6 +44,22 @@ export function SubcategoryTile({
         size={TILE_ARTWORK_SIZE}
         style={styles.artwork}
       />
+    </Tile>
+  );
+}
+
+export function AllTypesTile({ onPress }: Readonly<Pick<TileProps, 'onPress'>>): ReactElement {
+  return (
+    <Tile label={exploreStrings.allTypes} onPress={onPress}>
+      <XStack
+        width={TILE_ARTWORK_SIZE}
+        height={TILE_ARTWORK_SIZE}
+        justifyContent="center"
+        borderRadius="$panel"
+        backgroundColor="$card"
+      >
+        <Icon name="apps" size={28} color="accent" />
+      </XStack>
     </Tile>
   );
 }

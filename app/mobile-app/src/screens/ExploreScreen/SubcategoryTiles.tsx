@@ -2,14 +2,13 @@ import { memo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Subcategory } from '@rambla/core';
 import { spacing } from '@rambla/tokens';
-import { Icon, XStack } from '@/components/ui';
+import { Deferred } from '@/components/ui';
 import { useContent } from '@/hooks/useContent';
 import type { SearchCriteria } from '@/hooks/useVenueSearch';
 import { useStagedItems } from '@/hooks/useStagedItems';
-import { exploreStrings } from '@/i18n/explore.strings';
 import { getFacets } from '@/stores/venueIndexes';
 import { SubcategorySheet } from './SubcategorySheet';
-import { SubcategoryTile, Tile, TILE_ARTWORK_SIZE } from './SubcategoryTile';
+import { AllTypesTile, SubcategoryTile } from './SubcategoryTile';
 
 const FEATURED_SUBCATEGORIES: readonly Subcategory[] = [
   'restaurant',
@@ -53,17 +52,9 @@ export const SubcategoryTiles = memo(function SubcategoryTiles({
             onPress={() => onCriteriaChange({ subcategory })}
           />
         ))}
-        <Tile label={exploreStrings.allTypes} onPress={() => setIsSheetOpen(true)}>
-          <XStack
-            width={TILE_ARTWORK_SIZE}
-            height={TILE_ARTWORK_SIZE}
-            justifyContent="center"
-            borderRadius="$panel"
-            backgroundColor="$card"
-          >
-            <Icon name="apps" size={28} color="accent" />
-          </XStack>
-        </Tile>
+        <Deferred>
+          <AllTypesTile onPress={() => setIsSheetOpen(true)} />
+        </Deferred>
       </ScrollView>
       {isSheetOpen && (
         <SubcategorySheet

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getVenueTypeLabel, type Venue } from '@rambla/core';
 import { radii, spacing } from '@rambla/tokens';
-import { Badge, Text, Touchable } from '@/components/ui';
+import { Badge, Deferred, Text, Touchable } from '@/components/ui';
 import { ArtworkBackdrop } from '@/components/venue/ArtworkBackdrop';
 import { VenueArtwork } from '@/components/venue/VenueArtwork';
 import { StatusLine } from '@/components/venue/VenueStatusLabel';
@@ -39,7 +39,11 @@ export const VenueCard = memo(function VenueCard({
       <VenueArtwork
         venue={venue}
         size={100}
-        backdrop={<ArtworkBackdrop />}
+        backdrop={
+          <Deferred>
+            <ArtworkBackdrop />
+          </Deferred>
+        }
         style={styles.artwork}
       />
       {hasOffer && (

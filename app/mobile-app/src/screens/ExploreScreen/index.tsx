@@ -1,7 +1,8 @@
 import { useCallback, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { spacing } from '@rambla/tokens';
 import { ContentGate } from '@/components/content/ContentGate';
-import { Screen, YStack } from '@/components/ui';
+import { Screen } from '@/components/ui';
 import { useContent } from '@/hooks/useContent';
 import type { TabScreenProps } from '@/navigation/routes.types';
 import { isReadingCache } from '@/stores/content.store';
@@ -28,12 +29,14 @@ export function ExploreScreen({ navigation }: Readonly<TabScreenProps<'Explore'>
   );
   return (
     <Screen testID="explore-screen">
-      <YStack flex={1} paddingTop="$sm">
+      <View style={styles.content}>
         {hasNoContent && <ExploreHeading hasSkyline={!isUnavailable} />}
         <ContentGate skeleton={<ExploreSkeleton />}>
           <ExploreContent onVenuePress={openVenue} onStreetPress={openStreet} />
         </ContentGate>
-      </YStack>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1, paddingTop: spacing.sm } });
