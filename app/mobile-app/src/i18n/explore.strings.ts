@@ -14,7 +14,7 @@ export const exploreStrings = {
   streetsTitle: 'Streets A–Z',
   getStreetCount: (count: number): string => (count === 1 ? '1 street' : `${count} streets`),
   letterIndex: 'Jump to streets by letter',
-  orders: { relevance: 'Best match first', distance: 'Nearest first', name: 'A–Z' },
+  orders: { distance: 'Nearest first', name: 'A–Z' },
   keepTyping: 'Keep typing to search.',
   noResultsTitle: 'No places found',
   getNoResultsMessage: (query: string): string =>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '@rambla/tokens';
 import { commonStrings } from '@/i18n/common.strings';
@@ -14,6 +14,20 @@ interface SearchFieldProps extends Omit<BareInputProps, 'onFocus' | 'onBlur'> {
   /** `soft` on a card, `card` on the background. */
   fill?: 'card' | 'soft';
 }
+
+const ClearButton = memo(function ClearButton({
+  onChangeText,
+}: Readonly<Pick<SearchFieldProps, 'onChangeText'>>): ReactElement {
+  return (
+    <IconButton
+      icon="close"
+      color="muted"
+      fill={null}
+      accessibilityLabel={commonStrings.clearSearch}
+      onPress={() => onChangeText('')}
+    />
+  );
+});
 
 export function SearchField({
   accessibilityLabel,
@@ -40,15 +54,7 @@ export function SearchField({
         onBlur={() => setIsFocused(false)}
         {...inputProps}
       />
-      {inputProps.value !== '' && (
-        <IconButton
-          icon="close"
-          color="muted"
-          fill={null}
-          accessibilityLabel={commonStrings.clearSearch}
-          onPress={() => inputProps.onChangeText('')}
-        />
-      )}
+      {inputProps.value !== '' && <ClearButton onChangeText={inputProps.onChangeText} />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, spacing } from '@rambla/tokens';
 import { useColors } from '@/theme';
@@ -9,6 +9,10 @@ interface GroupedRowProps {
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
+
+const RowDivider = memo(function RowDivider(): ReactElement {
+  return <View style={[styles.divider, { backgroundColor: useColors().soft }]} />;
+});
 
 /** One row's slice of a card, so that the rows of a virtualised list look like a `RowGroup`. */
 export function GroupedRow({
@@ -28,7 +32,7 @@ export function GroupedRow({
       ]}
     >
       {children}
-      {!isLast && <View style={[styles.divider, { backgroundColor: colors.soft }]} />}
+      {!isLast && <RowDivider />}
     </View>
   );
 }

@@ -7,8 +7,7 @@ import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useStatusText } from '@/hooks/useStatusText';
 import { preventBreaksInDetails } from '@/i18n/lineBreaks';
 import { formatVenueLabel, venueStrings } from '@/i18n/venue.strings';
-import { OfferBadge } from './OfferBadge';
-import { VenueArtwork } from './VenueArtwork';
+import { RowArtwork } from './RowArtwork';
 import { StatusLine } from './VenueStatusLabel';
 
 /** With less width beside the distance, the name takes the whole line. */
@@ -57,10 +56,11 @@ const VenueRowContent = memo(function VenueRowContent({
       testID="venue-row"
     >
       {!isTextLarge && (
-        <View>
-          <VenueArtwork venue={venue} size={isCompact ? sizes.touchTarget : sizes.control} />
-          {hasOffer && <OfferBadge />}
-        </View>
+        <RowArtwork
+          venue={venue}
+          size={isCompact ? sizes.touchTarget : sizes.control}
+          hasOffer={hasOffer}
+        />
       )}
       <View style={styles.details}>
         {isTextLarge ? (

@@ -26,7 +26,9 @@ export const StatusLine = memo(function StatusLine({
         <Text variant="meta" weight="bold" color={status}>
           {headline}
         </Text>
-        {detail !== undefined && <Text variant="meta" color="muted">{` · ${detail}`}</Text>}
+        <Text variant="meta" color="muted">
+          {detail === undefined ? '' : ` · ${detail}`}
+        </Text>
       </Text>
     </View>
   );

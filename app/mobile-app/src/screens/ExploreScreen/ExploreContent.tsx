@@ -1,17 +1,16 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 import { spacing } from '@rambla/tokens';
 import { LastUpdatedLabel } from '@/components/content/LastUpdatedLabel';
-import { SearchField } from '@/components/ui';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
-import { EMPTY_CRITERIA, hasActiveCriteria, type SearchCriteria } from '@/hooks/useVenueSearch';
-import { exploreStrings } from '@/i18n/explore.strings';
 import { BrowseList } from './BrowseList';
 import { CollapsingHeader } from './CollapsingHeader';
+import { createCriteriaStore, isSearchOpen } from './criteria.store';
 import { DEFAULT_HEADING_HEIGHT, ExploreHeading } from './ExploreHeading';
 import { FilterChips } from './FilterChips';
 import { ListLayer } from './ListLayer';
+import { QueryField } from './QueryField';
 import { ResultList } from './ResultList';
 import { useSearchPreparation } from './useSearchPreparation';
 import { useSearchReset } from './useSearchReset';
@@ -22,18 +21,12 @@ interface ExploreContentProps {
 }
 
 export function ExploreContent(listProps: Readonly<ExploreContentProps>): ReactElement {
-  const isCompactLayout = useIsCompactLayout();
-  const [criteria, setCriteria] = useState(EMPTY_CRITERIA);
+  const [criteriaStore] = useState(createCriteriaStore);
+  const { updateCriteria, resetCriteria } = criteriaStore.getState();
+  const isSearching = useStore(criteriaStore, isSearchOpen);
   const [headingHeight, setHeadingHeight] = useState<number>(DEFAULT_HEADING_HEIGHT);
   const scrollOffset = useSharedValue(0);
-  const isSearching = criteria.query !== '' || hasActiveCriteria(criteria);
   const isSearchPrepared = useSearchPreparation();
-
-  const updateCriteria = useCallback(
-    (changes: Partial<SearchCriteria>) => setCriteria((current) => ({ ...current, ...changes })),
-    [],
-  );
-  const resetCriteria = useCallback(() => setCriteria(EMPTY_CRITERIA), []);
   useSearchReset(isSearching, resetCriteria);
 
   return (
@@ -46,25 +39,9 @@ export function ExploreContent(listProps: Readonly<ExploreContentProps>): ReactE
         isCollapsed={isSearching}
       >
         <View style={styles.search}>
-          <SearchField
-            accessibilityLabel={exploreStrings.searchLabel}
-            placeholder={
-              isCompactLayout
-                ? exploreStrings.shortSearchPlaceholder
-                : exploreStrings.searchPlaceholder
-            }
-            maxLength={200}
-            value={criteria.query}
-            onChangeText={(query) => updateCriteria({ query })}
-            testID="search-input"
-          />
+          <QueryField criteriaStore={criteriaStore} />
         </View>
-        <FilterChips
-          isOpenNow={criteria.isOpenNow}
-          district={criteria.district}
-          subcategory={criteria.subcategory}
-          onChange={updateCriteria}
-        />
+        <FilterChips criteriaStore={criteriaStore} />
         <LastUpdatedLabel marginHorizontal="$lg" marginTop="$xs" />
       </CollapsingHeader>
       <View style={styles.container}>
@@ -78,7 +55,7 @@ export function ExploreContent(listProps: Readonly<ExploreContentProps>): ReactE
         </ListLayer>
         {(isSearchPrepared || isSearching) && (
           <ListLayer isShown={isSearching}>
-            <ResultList criteria={criteria} onCriteriaChange={updateCriteria} {...listProps} />
+            <ResultList criteriaStore={criteriaStore} {...listProps} />
           </ListLayer>
         )}
       </View>

@@ -1,24 +1,22 @@
 import { memo, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { SUBCATEGORIES } from '@rambla/core';
 import { Chip, ChipRow } from '@/components/ui';
 import { useContent } from '@/hooks/useContent';
-import type { SearchCriteria } from '@/hooks/useVenueSearch';
 import { useStagedItems } from '@/hooks/useStagedItems';
 import { exploreStrings } from '@/i18n/explore.strings';
 import { getFacets } from '@/stores/venueIndexes';
+import type { CriteriaStore } from './criteria.store';
 
 const INITIAL_CHIP_COUNT = 4;
 
-interface FilterChipsProps extends Omit<SearchCriteria, 'query'> {
-  onChange: (changes: Partial<SearchCriteria>) => void;
-}
-
 export const FilterChips = memo(function FilterChips({
-  isOpenNow,
-  district,
-  subcategory,
-  onChange,
-}: Readonly<FilterChipsProps>): ReactElement {
+  criteriaStore,
+}: Readonly<{ criteriaStore: CriteriaStore }>): ReactElement {
+  const isOpenNow = useStore(criteriaStore, ({ criteria }) => criteria.isOpenNow);
+  const district = useStore(criteriaStore, ({ criteria }) => criteria.district);
+  const subcategory = useStore(criteriaStore, ({ criteria }) => criteria.subcategory);
+  const { updateCriteria } = criteriaStore.getState();
   const { districts } = useContent((state) => getFacets(state.venues));
   const stagedDistricts = useStagedItems(districts, INITIAL_CHIP_COUNT);
   return (
@@ -29,21 +27,21 @@ export const FilterChips = memo(function FilterChips({
           label={SUBCATEGORIES[subcategory].label}
           icon="close"
           isSelected
-          onPress={() => onChange({ subcategory: undefined })}
+          onPress={() => updateCriteria({ subcategory: undefined })}
         />
       )}
       <Chip
         label={exploreStrings.openNow}
         icon="schedule"
         isSelected={isOpenNow}
-        onPress={() => onChange({ isOpenNow: !isOpenNow })}
+        onPress={() => updateCriteria({ isOpenNow: !isOpenNow })}
       />
       {stagedDistricts.map((name) => (
         <Chip
           key={name}
           label={name}
           isSelected={name === district}
-          onPress={() => onChange({ district: name === district ? undefined : name })}
+          onPress={() => updateCriteria({ district: name === district ? undefined : name })}
         />
       ))}
     </ChipRow>

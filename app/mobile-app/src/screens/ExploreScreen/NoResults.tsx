@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { findMatchingSubcategories, SUBCATEGORIES, suggestSpelling } from '@rambla/core';
 import { EmptyState, type ButtonProps } from '@/components/ui';
 import { useContent } from '@/hooks/useContent';
@@ -13,7 +13,7 @@ interface NoResultsProps {
   onCriteriaChange: (changes: Partial<SearchCriteria>) => void;
 }
 
-export function NoResults({
+export const NoResults = memo(function NoResults({
   query,
   isFilteredOut,
   onCriteriaChange,
@@ -60,4 +60,4 @@ export function NoResults({
       testID="no-results"
     />
   );
-}
+});

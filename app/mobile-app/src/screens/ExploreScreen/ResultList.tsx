@@ -1,86 +1,82 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { FlashListRef } from '@shopify/flash-list';
+import { useStore } from 'zustand';
 import type { Venue } from '@rambla/core';
-import { spacing } from '@rambla/tokens';
-import { Text } from '@/components/ui';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useLocation } from '@/hooks/useLocation';
 import { useSortOrigin } from '@/hooks/useSortOrigin';
 import { useVenueRowDetails } from '@/hooks/useVenueRowDetails';
-import { hasActiveCriteria, useVenueSearch, type SearchCriteria } from '@/hooks/useVenueSearch';
+import { hasActiveCriteria, useVenueSearch } from '@/hooks/useVenueSearch';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import { exploreStrings } from '@/i18n/explore.strings';
+import { formatVenueCount } from '@/i18n/venue.strings';
+import type { CriteriaStore } from './criteria.store';
 import { NoResults } from './NoResults';
 import { RemainingResults, ResultHeaderContext } from './RemainingResults';
-import { SuggestionChips } from './SuggestionChips';
+import { ResultHeading } from './ResultHeading';
 import { TOP_RESULT_COUNT, TopResults } from './TopResults';
-
-/**
- * The rows under the keyboard wait for a pause in typing. `useDeferredValue` can't replace the delay:
- * FlashList updates its cell indices while it renders, so an interrupted render would corrupt them.
- */
-const TYPING_PAUSE_MS = 300;
-
-const NO_VENUES: readonly Venue[] = [];
+import { useDebouncedResults } from './useDebouncedResults';
 
 interface ResultListProps {
-  criteria: SearchCriteria;
-  onCriteriaChange: (changes: Partial<SearchCriteria>) => void;
+  criteriaStore: CriteriaStore;
   onVenuePress: (venueId: string) => void;
   onStreetPress: (street: string) => void;
 }
 
-/** A keystroke renders only the list's header, which holds the top results. */
+/**
+ * A keystroke renders only the list's header, which holds the count and the top results. The rows
+ * under the keyboard and the empty state wait for a pause in typing.
+ */
 export function ResultList({
-  criteria,
-  onCriteriaChange,
+  criteriaStore,
   onVenuePress,
   onStreetPress,
 }: Readonly<ResultListProps>): ReactElement {
+  const { criteria, updateCriteria } = useStore(criteriaStore);
   const { fix } = useLocation();
   const { venues, order, isFilteredOut } = useVenueSearch(criteria, useSortOrigin(fix));
-  const debouncedQuery = useDebouncedValue(criteria.query, '', TYPING_PAUSE_MS);
-  const isTyping = criteria.query !== '' && criteria.query !== debouncedQuery;
-  const debouncedVenues = useDebouncedValue(venues, NO_VENUES, isTyping ? TYPING_PAUSE_MS : 0);
-  const hasRemainingResults = Math.min(venues.length, debouncedVenues.length) > TOP_RESULT_COUNT;
+  const debounced = useDebouncedResults(criteria.query, venues);
   const rowProps = { getRowDetails: useVenueRowDetails(fix), onVenuePress };
 
   const listRef = useRef<FlashListRef<Venue>>(null);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [criteria]);
 
-  const isQueryTooShort = !hasActiveCriteria(criteria);
+  const isSearchable = hasActiveCriteria(criteria);
+  const title = isSearchable ? formatVenueCount(venues.length) : exploreStrings.keepTyping;
+  useVoiceOverAnnouncement(isSearchable && venues === debounced.venues ? title : undefined);
+
+  const hasNoResults =
+    isSearchable &&
+    hasActiveCriteria({ ...criteria, query: debounced.query }) &&
+    venues.length + debounced.venues.length === 0;
+
+  // If the top results are all of them, a tall header keeps the previous query's rows off screen.
+  const hasOutdatedRows =
+    venues.length <= TOP_RESULT_COUNT && debounced.venues.length > TOP_RESULT_COUNT;
+  const windowHeight = useWindowDimensions().height;
+
   const header = (
-    <>
-      <SuggestionChips
+    <View style={hasOutdatedRows && { minHeight: windowHeight }}>
+      <ResultHeading
+        title={title}
+        order={order}
         query={criteria.query}
-        onCriteriaChange={onCriteriaChange}
+        onCriteriaChange={updateCriteria}
         onStreetPress={onStreetPress}
       />
-      {isQueryTooShort && (
-        <Text color="muted" align="center" style={styles.hint}>
-          {exploreStrings.keepTyping}
-        </Text>
-      )}
-      {!isQueryTooShort && venues.length === 0 ? (
+      <TopResults venues={venues} {...rowProps} />
+      {hasNoResults && (
         <NoResults
-          query={criteria.query}
+          query={debounced.query}
           isFilteredOut={isFilteredOut}
-          onCriteriaChange={onCriteriaChange}
+          onCriteriaChange={updateCriteria}
         />
-      ) : (
-        <TopResults venues={venues} order={order} {...rowProps} />
       )}
-    </>
+    </View>
   );
   return (
     <ResultHeaderContext value={header}>
-      <RemainingResults
-        ref={listRef}
-        venues={hasRemainingResults ? debouncedVenues : NO_VENUES}
-        {...rowProps}
-      />
+      <RemainingResults ref={listRef} venues={debounced.venues} {...rowProps} />
     </ResultHeaderContext>
   );
 }
-
-const styles = StyleSheet.create({ hint: { padding: spacing.xl } });

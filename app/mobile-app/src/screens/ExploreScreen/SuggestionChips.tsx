@@ -1,13 +1,6 @@
-import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  findMatchingStreets,
-  findMatchingSubcategories,
-  SUBCATEGORIES,
-  type Street,
-  type Subcategory,
-} from '@rambla/core';
-import { sizes } from '@rambla/tokens';
+import { findMatchingStreets, findMatchingSubcategories, SUBCATEGORIES } from '@rambla/core';
 import { Chip, ChipRow } from '@/components/ui';
 import { useContent } from '@/hooks/useContent';
 import type { SearchCriteria } from '@/hooks/useVenueSearch';
@@ -15,75 +8,51 @@ import { getFacets, getStreetIndex } from '@/stores/venueIndexes';
 
 const MAX_CHIP_COUNT_PER_KIND = 3;
 
-interface Suggestions {
-  subcategories: readonly Subcategory[];
-  streets: readonly Street[];
-}
+/** With less width beside the heading's title, the chips take the next line. */
+const MIN_WIDTH = 160;
 
-interface SuggestionHandlers {
+export interface SuggestionChipsProps {
+  query: string;
   onCriteriaChange: (changes: Partial<SearchCriteria>) => void;
   onStreetPress: (street: string) => void;
 }
 
-function hasSuggestions({ subcategories, streets }: Suggestions): boolean {
-  return subcategories.length + streets.length > 0;
-}
-
-const SuggestionRow = memo(function SuggestionRow({
-  subcategories,
-  streets,
+/** The subcategories and streets that match `query`. */
+export const SuggestionChips = memo(function SuggestionChips({
+  query,
   onCriteriaChange,
   onStreetPress,
-}: Readonly<Suggestions & SuggestionHandlers>): ReactElement {
+}: Readonly<SuggestionChipsProps>): ReactElement | null {
+  const venues = useContent((state) => state.venues);
+  const subcategories = findMatchingSubcategories(getFacets(venues).subcategories, query);
+  const streets = findMatchingStreets(getStreetIndex(venues), query);
+  if (subcategories.length + streets.length === 0) return null;
   return (
-    <ChipRow>
-      {subcategories.slice(0, MAX_CHIP_COUNT_PER_KIND).map((subcategory) => (
-        <Chip
-          key={subcategory}
-          label={SUBCATEGORIES[subcategory].label}
-          icon="category"
-          fill="soft"
-          onPress={() => onCriteriaChange({ subcategory, query: '' })}
-          testID="subcategory-suggestion"
-        />
-      ))}
-      {streets.slice(0, MAX_CHIP_COUNT_PER_KIND).map(({ name }, index) => (
-        <Chip
-          key={index}
-          label={name}
-          icon="signpost"
-          fill="soft"
-          onPress={() => onStreetPress(name)}
-          testID="street-suggestion"
-        />
-      ))}
-    </ChipRow>
+    <View style={styles.container}>
+      <ChipRow>
+        {subcategories.slice(0, MAX_CHIP_COUNT_PER_KIND).map((subcategory) => (
+          <Chip
+            key={subcategory}
+            label={SUBCATEGORIES[subcategory].label}
+            icon="category"
+            fill="soft"
+            onPress={() => onCriteriaChange({ subcategory, query: '' })}
+            testID="subcategory-suggestion"
+          />
+        ))}
+        {streets.slice(0, MAX_CHIP_COUNT_PER_KIND).map(({ name }, index) => (
+          <Chip
+            key={index}
+            label={name}
+            icon="signpost"
+            fill="soft"
+            onPress={() => onStreetPress(name)}
+            testID="street-suggestion"
+          />
+        ))}
+      </ChipRow>
+    </View>
   );
 });
 
-/** The subcategories and streets that match `query`. */
-export function SuggestionChips({
-  query,
-  ...handlers
-}: Readonly<SuggestionHandlers & { query: string }>): ReactElement | null {
-  const venues = useContent((state) => state.venues);
-  const suggestions = useMemo<Suggestions>(
-    () => ({
-      subcategories: findMatchingSubcategories(getFacets(venues).subcategories, query),
-      streets: findMatchingStreets(getStreetIndex(venues), query),
-    }),
-    [venues, query],
-  );
-  // The chips follow the results in a deferred render. Their space is reserved, so no row moves.
-  const deferredSuggestions = useDeferredValue(suggestions);
-  if (!hasSuggestions(suggestions)) return null;
-  return (
-    <View style={styles.container}>
-      {hasSuggestions(deferredSuggestions) && (
-        <SuggestionRow {...deferredSuggestions} {...handlers} />
-      )}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({ container: { minHeight: sizes.touchTarget } });
+const styles = StyleSheet.create({ container: { flexGrow: 1, flexBasis: MIN_WIDTH, minWidth: 0 } });

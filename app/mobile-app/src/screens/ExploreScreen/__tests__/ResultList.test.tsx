@@ -1,8 +1,11 @@
-import { BackHandler, Dimensions } from 'react-native';
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { AccessibilityInfo, BackHandler, Dimensions, Platform } from 'react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { createVenue } from '@rambla/dev/src/testing/contentFixtures';
 import { renderApp } from '../../../../test/renderApp';
 import { content, getListedNames, pressControl, toggleChip, typeQuery } from './exploreFixtures';
+
+const BAR_NAMES = ['Bar A', 'Bar B', 'Bar C', 'Bar D', 'Bar E', 'Bar F'];
+const BARS = BAR_NAMES.map((name) => createVenue({ id: name, name }));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -15,10 +18,47 @@ describe('searching', () => {
   });
 
   it('lists the results that follow the top ones', async () => {
-    const names = ['Bar A', 'Bar B', 'Bar C', 'Bar D', 'Bar E', 'Bar F'];
-    await renderApp({ content: { venues: names.map((name) => createVenue({ id: name, name })) } });
+    await renderApp({ content: { venues: BARS } });
     await typeQuery('bar');
-    await waitFor(() => expect(getListedNames()).toEqual(names));
+    await waitFor(() => expect(getListedNames()).toEqual(BAR_NAMES));
+  });
+
+  it('removes the remaining rows when the top results are all of them', async () => {
+    await renderApp({ content: { venues: BARS } });
+    await typeQuery('bar');
+    await screen.findByText('Bar E');
+    await typeQuery('bar f');
+    await waitFor(() => expect(getListedNames()).toEqual(['Bar F']));
+  });
+
+  it('counts no results at once, before the empty state', async () => {
+    await renderApp({ content });
+    await typeQuery('xyz');
+    expect(screen.getByTestId('result-count')).toHaveTextContent('0 places');
+  });
+
+  it('shows the empty state when typing pauses', async () => {
+    await renderApp({ content });
+    await typeQuery('xyz');
+    expect(await screen.findByText(/Nothing matches “xyz”/)).toBeOnTheScreen();
+  });
+
+  it('removes the empty state at the first keystroke that has results', async () => {
+    await renderApp({ content });
+    await typeQuery('brasilx');
+    await screen.findByTestId('no-results');
+    await typeQuery('brasil');
+    expect(screen.queryByTestId('no-results')).toBeNull();
+  });
+
+  it('announces only the last count to VoiceOver', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
+    await renderApp({ content: { venues: BARS } });
+    announce.mockClear();
+    fireEvent.changeText(screen.getByTestId('search-input'), 'bar');
+    await typeQuery('bar f');
+    await waitFor(() => expect(announce.mock.calls).toEqual([['1 place', { queue: true }]]));
   });
 
   it('shows the name, type, status and distance of a result', async () => {
@@ -72,7 +112,7 @@ describe('searching', () => {
   it('offers to browse a matching subcategory when no venue matches', async () => {
     await renderApp({ content });
     await typeQuery('pharm');
-    await pressControl(screen.getByText('Browse “Pharmacy”'));
+    await pressControl(await screen.findByText('Browse “Pharmacy”'));
     expect(getListedNames()).toEqual(['San Roque']);
   });
 
@@ -86,7 +126,7 @@ describe('searching', () => {
   it('suggests the nearest spelling', async () => {
     await renderApp({ content });
     await typeQuery('brazilero');
-    await pressControl(screen.getByText('Did you mean “Brasilero”?'));
+    await pressControl(await screen.findByText('Did you mean “Brasilero”?'));
     expect(getListedNames()).toEqual(['Café Brasilero']);
   });
 
@@ -94,7 +134,7 @@ describe('searching', () => {
     await renderApp({ content });
     await toggleChip('Open now');
     await typeQuery('fun fun');
-    await pressControl(screen.getByText('Clear filters'));
+    await pressControl(await screen.findByText('Clear filters'));
     expect(getListedNames()).toEqual(['Bar Fun Fun']);
   });
 
