@@ -1,28 +1,37 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
 import { sizes, spacing } from '@rambla/tokens';
 import { Text } from '@/components/ui';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { SearchResults } from '@/hooks/useVenueSearch';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import { exploreStrings } from '@/i18n/explore.strings';
+import { formatVenueCount } from '@/i18n/venue.strings';
 import { SuggestionChips, type SuggestionChipsProps } from './SuggestionChips';
+import { TYPING_PAUSE_MS } from './useDebouncedResults';
 
 interface ResultHeadingProps extends SuggestionChipsProps {
-  title: string;
+  /** `null` while the query is too short to search for. */
+  resultCount: number | null;
   order: SearchResults['order'];
 }
 
-/** The suggestions share the title's line, so that no row moves when they appear or disappear. */
+/** The suggestions share the count's line, so that no row moves when they appear or disappear. */
 export function ResultHeading({
-  title,
+  resultCount,
   order,
   query,
   ...chipProps
 }: Readonly<ResultHeadingProps>): ReactElement {
   const deferredQuery = useDeferredValue(query);
+  const countText = resultCount === null ? undefined : formatVenueCount(resultCount);
+  const debouncedCountText = useDebouncedValue(countText, undefined, TYPING_PAUSE_MS);
+  useVoiceOverAnnouncement(useIsFocused() ? debouncedCountText : undefined);
   return (
     <View style={styles.heading}>
       <Text variant="title" aria-live="polite" testID="result-count">
-        {title}
+        {countText ?? exploreStrings.keepTyping}
       </Text>
       <SuggestionChips query={deferredQuery} {...chipProps} />
       {order !== 'relevance' && (

@@ -7,9 +7,6 @@ import { useLocation } from '@/hooks/useLocation';
 import { useSortOrigin } from '@/hooks/useSortOrigin';
 import { useVenueRowDetails } from '@/hooks/useVenueRowDetails';
 import { hasActiveCriteria, useVenueSearch } from '@/hooks/useVenueSearch';
-import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
-import { exploreStrings } from '@/i18n/explore.strings';
-import { formatVenueCount } from '@/i18n/venue.strings';
 import type { CriteriaStore } from './criteria.store';
 import { NoResults } from './NoResults';
 import { RemainingResults, ResultHeaderContext } from './RemainingResults';
@@ -42,9 +39,6 @@ export function ResultList({
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [criteria]);
 
   const isSearchable = hasActiveCriteria(criteria);
-  const title = isSearchable ? formatVenueCount(venues.length) : exploreStrings.keepTyping;
-  useVoiceOverAnnouncement(isSearchable && venues === debounced.venues ? title : undefined);
-
   const hasNoResults =
     isSearchable &&
     hasActiveCriteria({ ...criteria, query: debounced.query }) &&
@@ -58,7 +52,7 @@ export function ResultList({
   const header = (
     <View style={hasOutdatedRows && { minHeight: windowHeight }}>
       <ResultHeading
-        title={title}
+        resultCount={isSearchable ? venues.length : null}
         order={order}
         query={criteria.query}
         onCriteriaChange={updateCriteria}

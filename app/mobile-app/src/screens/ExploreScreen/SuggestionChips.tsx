@@ -8,7 +8,7 @@ import { getFacets, getStreetIndex } from '@/stores/venueIndexes';
 
 const MAX_CHIP_COUNT_PER_KIND = 3;
 
-/** With less width beside the heading's title, the chips take the next line. */
+/** With less width beside the result count, the chips take the next line. */
 const MIN_WIDTH = 160;
 
 export interface SuggestionChipsProps {

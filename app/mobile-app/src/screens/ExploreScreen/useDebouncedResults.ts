@@ -5,7 +5,7 @@ import { useDebouncedValue } from '@/hooks/useDebouncedValue';
  * `useDeferredValue` can't replace the delay: FlashList updates its cell indices while it renders,
  * so an interrupted render would corrupt them.
  */
-const TYPING_PAUSE_MS = 300;
+export const TYPING_PAUSE_MS = 300;
 
 const NO_VENUES: readonly Venue[] = [];
 

@@ -2,6 +2,7 @@ import { AccessibilityInfo, BackHandler, Dimensions, Platform } from 'react-nati
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { createVenue } from '@rambla/dev/src/testing/contentFixtures';
 import { renderApp } from '../../../../test/renderApp';
+import { TYPING_PAUSE_MS } from '../useDebouncedResults';
 import { content, getListedNames, pressControl, toggleChip, typeQuery } from './exploreFixtures';
 
 const BAR_NAMES = ['Bar A', 'Bar B', 'Bar C', 'Bar D', 'Bar E', 'Bar F'];
@@ -49,16 +50,6 @@ describe('searching', () => {
     await screen.findByTestId('no-results');
     await typeQuery('brasil');
     expect(screen.queryByTestId('no-results')).toBeNull();
-  });
-
-  it('announces only the last count to VoiceOver', async () => {
-    jest.replaceProperty(Platform, 'OS', 'ios');
-    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
-    await renderApp({ content: { venues: BARS } });
-    announce.mockClear();
-    fireEvent.changeText(screen.getByTestId('search-input'), 'bar');
-    await typeQuery('bar f');
-    await waitFor(() => expect(announce.mock.calls).toEqual([['1 place', { queue: true }]]));
   });
 
   it('shows the name, type, status and distance of a result', async () => {
@@ -160,6 +151,31 @@ describe('leaving and entering the search', () => {
     await typeQuery('brasil');
     await pressControl(screen.getByRole('tab', { name: 'Explore' }));
     expect(screen.getByText('Streets A–Z')).toBeOnTheScreen();
+  });
+});
+
+describe('VoiceOver', () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions);
+
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    announce.mockClear();
+  });
+
+  it('announces the count when typing pauses', async () => {
+    await renderApp({ content: { venues: BARS } });
+    fireEvent.changeText(screen.getByTestId('search-input'), 'bar');
+    await typeQuery('bar f');
+    await waitFor(() => expect(announce.mock.calls).toEqual([['1 place', { queue: true }]]));
+  });
+
+  it('does not announce a count that changes behind another tab', async () => {
+    const app = await renderApp({ content });
+    await toggleChip('Open now');
+    await pressControl(screen.getByRole('tab', { name: 'Me' }));
+    await app.updatePhone({ clockInstant: '2027-01-11T17:00:00-03:00' });
+    await act(() => new Promise((resolve) => setTimeout(resolve, 2 * TYPING_PAUSE_MS)));
+    expect(announce).not.toHaveBeenCalledWith('1 place', expect.anything());
   });
 });
 
