@@ -17,7 +17,7 @@ import type { ContentRecord } from '../content/content.types';
 import { listRecords } from '../content/records.repository';
 import { writeRecord } from '../content/writeContent';
 import { measureWalk } from '../walks/walks.service';
-import { adoptSpellings } from './adoptSpellings';
+import { canonicalizeSpellings } from './canonicalizeSpellings';
 import { findVenueNames } from './editing.repository';
 
 export interface EditingContext {
@@ -56,7 +56,7 @@ async function prepareEdit(context: EditingContext, edit: RecordEdit): Promise<P
   switch (kind) {
     case 'venues': {
       const venue = parseInput(createVenueInputSchema({ bounds, isDraft }), data);
-      return { data: await adoptSpellings(pool, edit.id, venue) };
+      return { data: await canonicalizeSpellings(pool, edit.id, venue) };
     }
     case 'offers':
       return prepareOffer(pool, edit);
