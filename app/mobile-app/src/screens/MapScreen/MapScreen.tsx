@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '@rambla/tokens';
 import { LastUpdatedLabel } from '@/components/content/LastUpdatedLabel';
@@ -27,6 +27,7 @@ export function MapScreen({ navigation, route }: Readonly<TabScreenProps<'Map'>>
   const [cardHeight, setCardHeight] = useState(0);
   const map = useMapScreen(useVenue(route.params?.venueId), clearLink, panelInset + cardHeight);
   const { location, filters, mapVenues, selection } = map;
+  const filteredVenues = useMemo(() => mapVenues.map(({ venue }) => venue), [mapVenues]);
   const [openSheet, setOpenSheet] = useState<'filters' | 'list'>();
   const openList = useCallback(() => setOpenSheet('list'), []);
   const topInset = useSafeAreaInsets().top;
@@ -107,7 +108,7 @@ export function MapScreen({ navigation, route }: Readonly<TabScreenProps<'Map'>>
       {openSheet === 'list' && (
         <VenueListSheet
           title={mapStrings.getListTitle(mapVenues.length, location.fix !== null)}
-          venues={mapVenues.map(({ venue }) => venue)}
+          venues={filteredVenues}
           userPosition={location.fix}
           onVenuePress={openVenue}
           onClose={closeSheet}
