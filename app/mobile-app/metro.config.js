@@ -9,8 +9,8 @@ config.resolver.assetExts.push('bin');
 // The Expo CLI still loads them into its own environment, where they have the lower priority.
 config.resolver.blockList.push(/[\\/]\.env(\.[a-z.]+)?$/);
 
-// React Native's default transform. Modules are evaluated on first use instead of at launch, and
-// Babel's CommonJS output loads faster and is smaller than that of Expo's import transform.
+// React Native's default transform. A named import is evaluated on first use instead of at launch,
+// and Babel's CommonJS output loads faster and is smaller than that of Expo's import transform.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: false, inlineRequires: true },
 });

@@ -20,13 +20,24 @@ export interface SearchCriteria {
 }
 
 export interface SearchResults {
-  venues: Venue[];
+  query: string;
+  /** False without a filter or a query that is long enough. */
+  isActive: boolean;
+  venues: readonly Venue[];
   order: 'relevance' | 'distance' | 'name';
   /** Whether venues match the query and the filters exclude all of them. */
   isFilteredOut: boolean;
 }
 
 export const EMPTY_CRITERIA: SearchCriteria = { query: '', isOpenNow: false };
+
+export const INACTIVE_RESULTS: SearchResults = {
+  query: '',
+  isActive: false,
+  venues: [],
+  order: 'relevance',
+  isFilteredOut: false,
+};
 
 export function hasActiveCriteria(criteria: SearchCriteria): boolean {
   const { query, isOpenNow, district, subcategory } = criteria;
@@ -45,14 +56,15 @@ export function useVenueSearch(
   const openAt = isOpenNow ? cityTime : undefined;
 
   return useMemo(() => {
-    if (!isActive) return { venues: [], order: 'relevance', isFilteredOut: false };
+    if (!isActive) return INACTIVE_RESULTS;
     const index = getSearchIndex(allVenues);
     const hasQuery = normalizeQuery(query) !== '';
     const matches = hasQuery ? searchVenues(index, query) : index.entries.map(({ venue }) => venue);
     const venues = filterVenues(matches, { district, subcategory, openAt });
     const isFilteredOut = venues.length === 0 && (matches.length > 0 || !hasQuery);
-    if (hasQuery) return { venues, order: 'relevance', isFilteredOut };
-    if (!origin) return { venues, order: 'name', isFilteredOut };
-    return { venues: sortVenuesByDistance(venues, origin), order: 'distance', isFilteredOut };
+    const results = { query, isActive, venues, isFilteredOut };
+    if (hasQuery) return { ...results, order: 'relevance' };
+    if (!origin) return { ...results, order: 'name' };
+    return { ...results, venues: sortVenuesByDistance(venues, origin), order: 'distance' };
   }, [allVenues, isActive, query, district, subcategory, openAt, origin]);
 }

@@ -10,7 +10,7 @@ interface RowArtworkProps {
   hasOffer: boolean;
 }
 
-const BadgedArtwork = memo(function BadgedArtwork({
+export const RowArtwork = memo(function RowArtwork({
   venue,
   size,
   hasOffer,
@@ -23,9 +23,12 @@ const BadgedArtwork = memo(function BadgedArtwork({
   );
 });
 
-/** When a row gets another venue, its text changes first and its artwork in a deferred render. */
-export function RowArtwork({ venue, size, hasOffer }: Readonly<RowArtworkProps>): ReactElement {
+export function DeferredRowArtwork({
+  venue,
+  size,
+  hasOffer,
+}: Readonly<RowArtworkProps>): ReactElement {
   const deferredVenue = useDeferredValue(venue);
   const deferredHasOffer = useDeferredValue(hasOffer);
-  return <BadgedArtwork venue={deferredVenue} size={size} hasOffer={deferredHasOffer} />;
+  return <RowArtwork venue={deferredVenue} size={size} hasOffer={deferredHasOffer} />;
 }

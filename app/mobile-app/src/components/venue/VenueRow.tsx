@@ -7,7 +7,7 @@ import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useStatusText } from '@/hooks/useStatusText';
 import { preventBreaksInDetails } from '@/i18n/lineBreaks';
 import { formatVenueLabel, venueStrings } from '@/i18n/venue.strings';
-import { RowArtwork } from './RowArtwork';
+import { DeferredRowArtwork, RowArtwork } from './RowArtwork';
 import { StatusLine } from './VenueStatusLabel';
 
 /** With less width beside the distance, the name takes the whole line. */
@@ -24,6 +24,8 @@ interface VenueRowProps {
   hasOffer?: boolean;
   /** Omits the address and shrinks the artwork, for a narrow list of one street. */
   isCompact?: boolean;
+  /** Shows another venue's text before its artwork. Not for a row that scrolling recycles. */
+  isArtworkDeferred?: boolean;
   /** Rendered beside the tappable area, so it can be a control. */
   trailing?: ReactNode;
 }
@@ -36,10 +38,12 @@ const VenueRowContent = memo(function VenueRowContent({
   distance,
   hasOffer = false,
   isCompact = false,
+  isArtworkDeferred = false,
   trailing,
 }: Readonly<VenueRowContentProps>): ReactElement {
   const statusText = useStatusText(venue);
   const isTextLarge = useIsCompactLayout();
+  const Artwork = isArtworkDeferred ? DeferredRowArtwork : RowArtwork;
   const facts = [
     isTextLarge && distance,
     getVenueTypeLabel(venue),
@@ -56,7 +60,7 @@ const VenueRowContent = memo(function VenueRowContent({
       testID="venue-row"
     >
       {!isTextLarge && (
-        <RowArtwork
+        <Artwork
           venue={venue}
           size={isCompact ? sizes.touchTarget : sizes.control}
           hasOffer={hasOffer}

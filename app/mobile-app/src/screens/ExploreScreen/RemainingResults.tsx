@@ -7,6 +7,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
+import { StyleSheet } from 'react-native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Venue } from '@rambla/core';
 import { useBottomPadding } from '@/components/ui';
@@ -53,6 +54,7 @@ export const RemainingResults = memo(function RemainingResults({
       )}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={ResultHeader}
+      ListHeaderComponentStyle={styles.header}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom }}
@@ -61,3 +63,6 @@ export const RemainingResults = memo(function RemainingResults({
     />
   );
 });
+
+// The header's overlay must be drawn over the rows.
+const styles = StyleSheet.create({ header: { zIndex: 1 } });

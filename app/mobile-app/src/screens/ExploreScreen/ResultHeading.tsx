@@ -9,7 +9,7 @@ import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import { exploreStrings } from '@/i18n/explore.strings';
 import { formatVenueCount } from '@/i18n/venue.strings';
 import { SuggestionChips, type SuggestionChipsProps } from './SuggestionChips';
-import { TYPING_PAUSE_MS } from './useDebouncedResults';
+import { DEBOUNCE_DELAY_MS } from './useDebouncedResults';
 
 interface ResultHeadingProps extends SuggestionChipsProps {
   /** `null` while the query is too short to search for. */
@@ -26,7 +26,7 @@ export function ResultHeading({
 }: Readonly<ResultHeadingProps>): ReactElement {
   const deferredQuery = useDeferredValue(query);
   const countText = resultCount === null ? undefined : formatVenueCount(resultCount);
-  const debouncedCountText = useDebouncedValue(countText, undefined, TYPING_PAUSE_MS);
+  const debouncedCountText = useDebouncedValue(countText, undefined, DEBOUNCE_DELAY_MS);
   useVoiceOverAnnouncement(useIsFocused() ? debouncedCountText : undefined);
   return (
     <View style={styles.heading}>

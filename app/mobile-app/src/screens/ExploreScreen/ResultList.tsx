@@ -1,14 +1,14 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useStore } from 'zustand';
 import type { Venue } from '@rambla/core';
 import { useLocation } from '@/hooks/useLocation';
 import { useSortOrigin } from '@/hooks/useSortOrigin';
 import { useVenueRowDetails } from '@/hooks/useVenueRowDetails';
-import { hasActiveCriteria, useVenueSearch } from '@/hooks/useVenueSearch';
+import { useVenueSearch, type SearchResults } from '@/hooks/useVenueSearch';
 import type { CriteriaStore } from './criteria.store';
 import { NoResults } from './NoResults';
+import { OutdatedRowsOverlay } from './OutdatedRowsOverlay';
 import { RemainingResults, ResultHeaderContext } from './RemainingResults';
 import { ResultHeading } from './ResultHeading';
 import { TOP_RESULT_COUNT, TopResults } from './TopResults';
@@ -18,6 +18,18 @@ interface ResultListProps {
   criteriaStore: CriteriaStore;
   onVenuePress: (venueId: string) => void;
   onStreetPress: (street: string) => void;
+}
+
+function isEmptySearch({ isActive, venues }: SearchResults): boolean {
+  return isActive && venues.length === 0;
+}
+
+function areRowsOutdated(results: SearchResults, listedResults: SearchResults): boolean {
+  return (
+    results.query !== listedResults.query &&
+    (results.venues.length !== listedResults.venues.length ||
+      results.venues.some((venue, index) => venue !== listedResults.venues[index]))
+  );
 }
 
 /**
@@ -31,46 +43,38 @@ export function ResultList({
 }: Readonly<ResultListProps>): ReactElement {
   const { criteria, updateCriteria } = useStore(criteriaStore);
   const { fix } = useLocation();
-  const { venues, order, isFilteredOut } = useVenueSearch(criteria, useSortOrigin(fix));
-  const debounced = useDebouncedResults(criteria.query, venues);
+  const results = useVenueSearch(criteria, useSortOrigin(fix));
+  const debouncedResults = useDebouncedResults(results);
   const rowProps = { getRowDetails: useVenueRowDetails(fix), onVenuePress };
 
   const listRef = useRef<FlashListRef<Venue>>(null);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [criteria]);
 
-  const isSearchable = hasActiveCriteria(criteria);
-  const hasNoResults =
-    isSearchable &&
-    hasActiveCriteria({ ...criteria, query: debounced.query }) &&
-    venues.length + debounced.venues.length === 0;
-
-  // If the top results are all of them, a tall header keeps the previous query's rows off screen.
-  const hasOutdatedRows =
-    venues.length <= TOP_RESULT_COUNT && debounced.venues.length > TOP_RESULT_COUNT;
-  const windowHeight = useWindowDimensions().height;
-
   const header = (
-    <View style={hasOutdatedRows && { minHeight: windowHeight }}>
+    <>
       <ResultHeading
-        resultCount={isSearchable ? venues.length : null}
-        order={order}
+        resultCount={results.isActive ? results.venues.length : null}
+        order={results.order}
         query={criteria.query}
         onCriteriaChange={updateCriteria}
         onStreetPress={onStreetPress}
       />
-      <TopResults venues={venues} {...rowProps} />
-      {hasNoResults && (
+      <TopResults venues={results.venues} {...rowProps} />
+      {isEmptySearch(results) && isEmptySearch(debouncedResults) && (
         <NoResults
-          query={debounced.query}
-          isFilteredOut={isFilteredOut}
+          query={debouncedResults.query}
+          isFilteredOut={debouncedResults.isFilteredOut}
           onCriteriaChange={updateCriteria}
         />
       )}
-    </View>
+      {areRowsOutdated(results, debouncedResults) && (
+        <OutdatedRowsOverlay hasPendingRows={results.venues.length > TOP_RESULT_COUNT} />
+      )}
+    </>
   );
   return (
     <ResultHeaderContext value={header}>
-      <RemainingResults ref={listRef} venues={debounced.venues} {...rowProps} />
+      <RemainingResults ref={listRef} venues={debouncedResults.venues} {...rowProps} />
     </ResultHeaderContext>
   );
 }

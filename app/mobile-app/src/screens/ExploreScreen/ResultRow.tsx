@@ -15,18 +15,25 @@ interface ResultRowProps extends SharedResultRowProps {
   venue: Venue;
   isFirst: boolean;
   isLast: boolean;
+  isArtworkDeferred?: boolean;
 }
 
 export const ResultRow = memo(function ResultRow({
   venue,
   isFirst,
   isLast,
+  isArtworkDeferred,
   getRowDetails,
   onVenuePress,
 }: Readonly<ResultRowProps>): ReactElement {
   return (
     <GroupedRow isFirst={isFirst} isLast={isLast} style={styles.row}>
-      <VenueRow venue={venue} onPress={onVenuePress} {...getRowDetails(venue)} />
+      <VenueRow
+        venue={venue}
+        isArtworkDeferred={isArtworkDeferred}
+        onPress={onVenuePress}
+        {...getRowDetails(venue)}
+      />
     </GroupedRow>
   );
 });

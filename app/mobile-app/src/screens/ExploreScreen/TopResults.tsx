@@ -27,6 +27,7 @@ export function TopResults({ venues, ...rowProps }: Readonly<TopResultsProps>): 
           venue={venue}
           isFirst={index === 0}
           isLast={index === venues.length - 1}
+          isArtworkDeferred
           {...rowProps}
         />
       ))}

@@ -1,23 +1,20 @@
-import type { Venue } from '@rambla/core';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useEffect, useState } from 'react';
+import { INACTIVE_RESULTS, type SearchResults } from '@/hooks/useVenueSearch';
 
 /**
  * `useDeferredValue` can't replace the delay: FlashList updates its cell indices while it renders,
  * so an interrupted render would corrupt them.
  */
-export const TYPING_PAUSE_MS = 300;
+export const DEBOUNCE_DELAY_MS = 300;
 
-const NO_VENUES: readonly Venue[] = [];
-
-interface DebouncedResults {
-  query: string;
-  venues: readonly Venue[];
-}
-
-/** `query` and its results at the last pause in typing. A change of filters needs no pause. */
-export function useDebouncedResults(query: string, venues: readonly Venue[]): DebouncedResults {
-  const debouncedQuery = useDebouncedValue(query, '', query === '' ? 0 : TYPING_PAUSE_MS);
-  const isTyping = query !== '' && query !== debouncedQuery;
-  const debouncedVenues = useDebouncedValue(venues, NO_VENUES, isTyping ? TYPING_PAUSE_MS : 0);
-  return { query: debouncedQuery, venues: debouncedVenues };
+/** The results at the last pause in typing. Other changes follow in the next task. */
+export function useDebouncedResults(results: SearchResults): SearchResults {
+  const [debouncedResults, setDebouncedResults] = useState(INACTIVE_RESULTS);
+  const isTyping = results.query !== '' && results.query !== debouncedResults.query;
+  useEffect(() => {
+    const delayMs = isTyping ? DEBOUNCE_DELAY_MS : 0;
+    const timeoutId = setTimeout(() => setDebouncedResults(results), delayMs);
+    return () => clearTimeout(timeoutId);
+  }, [results, isTyping]);
+  return debouncedResults;
 }

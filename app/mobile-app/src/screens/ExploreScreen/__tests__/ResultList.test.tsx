@@ -2,7 +2,7 @@ import { AccessibilityInfo, BackHandler, Dimensions, Platform } from 'react-nati
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { createVenue } from '@rambla/dev/src/testing/contentFixtures';
 import { renderApp } from '../../../../test/renderApp';
-import { TYPING_PAUSE_MS } from '../useDebouncedResults';
+import { DEBOUNCE_DELAY_MS } from '../useDebouncedResults';
 import { content, getListedNames, pressControl, toggleChip, typeQuery } from './exploreFixtures';
 
 const BAR_NAMES = ['Bar A', 'Bar B', 'Bar C', 'Bar D', 'Bar E', 'Bar F'];
@@ -24,18 +24,42 @@ describe('searching', () => {
     await waitFor(() => expect(getListedNames()).toEqual(BAR_NAMES));
   });
 
-  it('removes the remaining rows when the top results are all of them', async () => {
+  it("covers the previous query's rows while typing", async () => {
     await renderApp({ content: { venues: BARS } });
     await typeQuery('bar');
     await screen.findByText('Bar E');
-    await typeQuery('bar f');
-    await waitFor(() => expect(getListedNames()).toEqual(['Bar F']));
+    fireEvent.changeText(screen.getByTestId('search-input'), 'bar f');
+    expect(screen.getByTestId('outdated-rows-overlay')).toBeOnTheScreen();
+  });
+
+  it('uncovers the rows when typing pauses', async () => {
+    await renderApp({ content: { venues: BARS } });
+    await typeQuery('bar');
+    await screen.findByText('Bar E');
+    expect(screen.queryByTestId('outdated-rows-overlay')).toBeNull();
+  });
+
+  it('does not cover rows that a keystroke leaves unchanged', async () => {
+    await renderApp({ content: { venues: BARS } });
+    await typeQuery('ba');
+    await screen.findByText('Bar E');
+    fireEvent.changeText(screen.getByTestId('search-input'), 'bar');
+    expect(screen.queryByTestId('outdated-rows-overlay')).toBeNull();
   });
 
   it('counts no results at once, before the empty state', async () => {
     await renderApp({ content });
-    await typeQuery('xyz');
+    fireEvent.changeText(screen.getByTestId('search-input'), 'xyz');
     expect(screen.getByTestId('result-count')).toHaveTextContent('0 places');
+    expect(screen.queryByTestId('no-results')).toBeNull();
+  });
+
+  it("keeps the filters' empty state until typing pauses", async () => {
+    await renderApp({ content: { venues: BARS } });
+    await toggleChip('Open now');
+    await screen.findByText('Clear filters');
+    fireEvent.changeText(screen.getByTestId('search-input'), 'xyz');
+    expect(screen.getByText('Nothing matches with these filters on.')).toBeOnTheScreen();
   });
 
   it('shows the empty state when typing pauses', async () => {
@@ -174,7 +198,7 @@ describe('VoiceOver', () => {
     await toggleChip('Open now');
     await pressControl(screen.getByRole('tab', { name: 'Me' }));
     await app.updatePhone({ clockInstant: '2027-01-11T17:00:00-03:00' });
-    await act(() => new Promise((resolve) => setTimeout(resolve, 2 * TYPING_PAUSE_MS)));
+    await act(() => new Promise((resolve) => setTimeout(resolve, 2 * DEBOUNCE_DELAY_MS)));
     expect(announce).not.toHaveBeenCalledWith('1 place', expect.anything());
   });
 });
