@@ -26,6 +26,7 @@ function isEmptySearch({ isActive, venues }: SearchResults): boolean {
 
 function areRowsOutdated(results: SearchResults, listedResults: SearchResults): boolean {
   return (
+    listedResults.venues.length > TOP_RESULT_COUNT &&
     results.query !== listedResults.query &&
     (results.venues.length !== listedResults.venues.length ||
       results.venues.some((venue, index) => venue !== listedResults.venues[index]))
