@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { INACTIVE_RESULTS, type SearchResults } from '@/hooks/useVenueSearch';
 
 /**
@@ -9,12 +9,8 @@ export const DEBOUNCE_DELAY_MS = 300;
 
 /** The results at the last pause in typing. Other changes follow in the next task. */
 export function useDebouncedResults(results: SearchResults): SearchResults {
-  const [debouncedResults, setDebouncedResults] = useState(INACTIVE_RESULTS);
-  const isTyping = results.query !== '' && results.query !== debouncedResults.query;
-  useEffect(() => {
-    const delayMs = isTyping ? DEBOUNCE_DELAY_MS : 0;
-    const timeoutId = setTimeout(() => setDebouncedResults(results), delayMs);
-    return () => clearTimeout(timeoutId);
-  }, [results, isTyping]);
-  return debouncedResults;
+  return useDebouncedValue(results, INACTIVE_RESULTS, (debouncedResults) => {
+    const isTyping = results.query !== '' && results.query !== debouncedResults.query;
+    return isTyping ? DEBOUNCE_DELAY_MS : 0;
+  });
 }
