@@ -47,6 +47,12 @@ it('keeps a street that the edit does not change', async () => {
   expect(venue.street).toBe('Sarandí');
 });
 
+it("lets a street's only venue respell it", async () => {
+  await addVenuesOnStreets(['Sarandi']);
+
+  expect((await saveVenue({ id: 'stored-0', street: 'Sarandí' }, 1)).street).toBe('Sarandí');
+});
+
 it('keeps a correction of the stored spelling', async () => {
   await addVenuesOnStreets(['SARANDI', 'SARANDI']);
 
