@@ -4,6 +4,7 @@ import { getStepTarget } from '@rambla/core';
 import { CITY_CENTER, createVenue, moveNorth } from '@rambla/dev/src/testing/contentFixtures';
 import { createNorthboundGraphAsset } from '@rambla/dev/src/testing/itineraryFixtures';
 import { createHunt, createHuntStep } from '@rambla/dev/src/testing/walkFixtures';
+import { pressButton } from '../../test/pressButton';
 import { flushAsyncWork, renderApp } from '../../test/renderApp';
 
 const DESTINATION = moveNorth(CITY_CENTER, 800);
@@ -25,11 +26,6 @@ async function renderSilently(options: Parameters<typeof renderApp>[0]) {
   await flushAsyncWork();
   announce.mockClear();
   return app;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushAsyncWork();
 }
 
 describe('directions', () => {

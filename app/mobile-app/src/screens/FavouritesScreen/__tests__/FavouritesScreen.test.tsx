@@ -10,7 +10,8 @@ import {
   getAccount,
   signIn,
 } from '../../../../test/accountApi';
-import { flushAsyncWork, renderApp } from '../../../../test/renderApp';
+import { pressButton } from '../../../../test/pressButton';
+import { renderApp } from '../../../../test/renderApp';
 
 const content = {
   venues: [
@@ -25,11 +26,6 @@ async function renderFavourites(...venueIds: string[]) {
   const app = await renderApp({ path: 'favourites', content, handleRequest });
   await addFavourites(app, ...venueIds);
   return app;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushAsyncWork();
 }
 
 describe('Favourites', () => {

@@ -6,18 +6,14 @@ import { moveNorth } from '@rambla/dev/src/testing/contentFixtures';
 import { createHunt, createHuntStep } from '@rambla/dev/src/testing/walkFixtures';
 import type { PhoneSettings } from '@rambla/preview/src/simulator/simulator';
 import * as theme from '@/theme/ThemeProvider';
-import { flushAsyncWork, renderApp } from '../../../../test/renderApp';
+import { pressButton } from '../../../../test/pressButton';
+import { renderApp } from '../../../../test/renderApp';
 
 const firstTarget = getStepTarget(createHuntStep(1));
 const secondTarget = getStepTarget(createHuntStep(2));
 
 function renderHunt(phone: Partial<PhoneSettings> = {}) {
   return renderApp({ path: 'hunts/hunt-a', content: { hunts: [createHunt()] }, phone });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushAsyncWork();
 }
 
 async function openFirstQuestion() {

@@ -11,7 +11,7 @@ import {
   createVenue,
   moveNorth,
 } from '@rambla/dev/src/testing/contentFixtures';
-import { flushAsyncWork } from '../../../../test/renderApp';
+import { pressButton } from '../../../../test/pressButton';
 import { renderMap } from '../../../../test/renderMap';
 
 const bakery = createVenue({ id: 'bakery', name: 'Bakery', ...moveNorth(CITY_CENTER, 300) });
@@ -22,11 +22,6 @@ const cafe = createVenue({
   openingHours: createDailyHours('09:00', '17:00'),
   ...moveNorth(CITY_CENTER, 100),
 });
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushAsyncWork();
-}
 
 async function openList() {
   await pressButton(/Show as a list$/);

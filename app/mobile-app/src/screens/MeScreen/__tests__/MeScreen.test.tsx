@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createInMemoryRecordStorage } from '@rambla/dev/src/testing/createInMemoryRecordStorage';
 import {
   addFavourites,
@@ -8,18 +8,14 @@ import {
   getAccount,
   signIn,
 } from '../../../../test/accountApi';
-import { flushAsyncWork, renderApp } from '../../../../test/renderApp';
+import { pressButton } from '../../../../test/pressButton';
+import { renderApp } from '../../../../test/renderApp';
 
 async function renderSignedIn() {
   const api = createAccountTestApi();
   const app = await renderApp({ path: 'me', handleRequest: api.handleRequest });
   await signIn(app);
   return { api, app };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushAsyncWork();
 }
 
 describe('for a guest', () => {

@@ -11,6 +11,7 @@ import {
   PASSWORD,
   signIn,
 } from '../../../../test/accountApi';
+import { pressButton } from '../../../../test/pressButton';
 import { flushAsyncWork, renderApp } from '../../../../test/renderApp';
 import { RESEND_DELAY_SECONDS } from '../ResendButton';
 
@@ -28,11 +29,6 @@ function typeText(label: string, text: string) {
 
 function getPasswordInput() {
   return screen.getAllByLabelText('Password').find((element) => element.props.onChangeText)!;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushAsyncWork();
 }
 
 async function submitForm() {

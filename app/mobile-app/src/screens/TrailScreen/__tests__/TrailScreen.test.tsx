@@ -3,6 +3,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { moveNorth } from '@rambla/dev/src/testing/contentFixtures';
 import { createTrail, createTrailStop } from '@rambla/dev/src/testing/walkFixtures';
 import type { PhoneSettings } from '@rambla/preview/src/simulator/simulator';
+import { pressButton } from '../../../../test/pressButton';
 import { finishMapLoading, flushAsyncWork, renderApp } from '../../../../test/renderApp';
 
 const trail = createTrail();
@@ -10,11 +11,6 @@ const firstStop = createTrailStop(1);
 
 function renderTrail(phone: Partial<PhoneSettings> = {}) {
   return renderApp({ path: 'trails/trail-a', content: { trails: [trail] }, phone });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushAsyncWork();
 }
 
 async function startWalk(phone: Partial<PhoneSettings> = {}) {
